@@ -1,0 +1,50 @@
+import type { Decimal, Instant } from './common';
+
+export const METER_STATUSES = [
+  'Active',
+  'LowBalance',
+  'ValveClosed',
+  'Tamper',
+  'Offline',
+] as const;
+export type MeterStatus = (typeof METER_STATUSES)[number];
+
+export const MOST_LINKED_METERS = 10;
+export const LONGEST_NICKNAME = 30;
+
+export type MeterRefusalCode =
+  'MeterNotFound' | 'AlreadyLinked' | 'MeterLimitReached';
+
+/** A meter as one linked account sees it: GET /meters/{id}, POST /meters, PATCH /meters/{id}. */
+export interface Meter {
+  id: string;
+  serial: string;
+  consumerNumber: string;
+  nickname: string | null;
+  userId: string;
+  planId: string;
+  balance: Decimal;
+  currency: string;
+  status: MeterStatus;
+  valveOpen: boolean;
+  lastReadingAt: Instant;
+  /** The last Bluetooth sync that reached the server. */
+  lastSyncAt: Instant | null;
+  /** The 18-digit PAN that the meter advertises; a device id differs from phone to phone. */
+  bleId: string;
+  /** Paid for, and not yet in `balance`. */
+  waitingCredit: Decimal;
+  creditMayBeDelayed: boolean;
+  todayScm: Decimal;
+  ratePerScm: Decimal;
+  lowBalanceThreshold: Decimal;
+  /** The counter of the signed report behind `balance`; a higher one is newer. */
+  reportCounter: number;
+  /** When the server read this, so that an older reply never replaces a newer one. */
+  asOf: Instant;
+}
+
+/** GET /meters */
+export interface MeterList {
+  meters: Meter[];
+}

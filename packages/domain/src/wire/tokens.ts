@@ -1,0 +1,60 @@
+import type { Decimal, Instant } from './common';
+
+export const TOKEN_STATES = [
+  'Issued',
+  'DeliveredRemote',
+  'DeliveredBle',
+  'Failed',
+] as const;
+export type TokenState = (typeof TOKEN_STATES)[number];
+
+export const MOST_REPORTS_IN_UPLOAD = 100;
+
+/**
+ * Listed by GET /meters/{id}/tokens as a page, newest first. It names its
+ * payment by reference, since the payment's id is the payer's private key.
+ */
+export interface CreditToken {
+  id: string;
+  paymentReference: string;
+  meterId: string;
+  serial: string;
+  /** The meter's PAN, as in `Meter.bleId`, so that a token alone is enough to sync. */
+  bleId: string;
+  /** 20 digits; may start with 0. */
+  token: string;
+  /** Tokens go to a meter in rising order of this. */
+  tid: number;
+  state: TokenState;
+  /** What was paid. */
+  amount: Decimal;
+  /** What the meter adds; the token format rounds up. */
+  credited: Decimal;
+  currency: string;
+  issuedAt: Instant;
+  deliveredAt: Instant | null;
+}
+
+/** GET /waiting-tokens: every Issued token of the account's meters, oldest first. */
+export interface WaitingTokens {
+  tokens: CreditToken[];
+}
+
+/** One command and the meter's signed answer, each in base64. */
+export interface SignedExchange {
+  command: string;
+  report: string;
+}
+
+/** POST /meters/{id}/reports, or for a guest POST /payments/{id}/reports. */
+export interface ReportUpload {
+  exchanges: SignedExchange[];
+}
+
+export const REPORT_VERDICTS = ['Accepted', 'Repeated', 'Rejected'] as const;
+export type ReportVerdict = (typeof REPORT_VERDICTS)[number];
+
+export interface ReportUploadResult {
+  /** In the order sent. Each is final, so the phone can drop the exchange. */
+  verdicts: ReportVerdict[];
+}
