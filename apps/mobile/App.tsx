@@ -1,0 +1,3 @@
+const App = () => null;
+
+export default App;

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { inlineBuildSettings } = require('./buildSettings');
+
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    inlineBuildSettings,
+    ['module-resolver', { alias: { src: path.join(__dirname, 'src') } }],
+    'react-native-worklets/plugin',
+  ],
+};
