@@ -1,0 +1,15 @@
+import { DAY_MS } from '@smart-gas-meter/domain/time';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+export function dateIn(timeZone: string, time: Date): CalendarDate {
+  // Swedish dates are written as ISO 8601 ones.
+  const format =
+    formats.get(timeZone) ?? new Intl.DateTimeFormat('sv', { timeZone });
+  formats.set(timeZone, format);
+  return format.format(time);
+}
+
+export const dayAfter = (date: CalendarDate): CalendarDate =>
+  new Date(Date.parse(date) + DAY_MS).toISOString().slice(0, 10);
