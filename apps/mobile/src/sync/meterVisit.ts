@@ -1,0 +1,145 @@
+import {
+  decodeIdentity,
+  decodeReportPage,
+  GATT,
+} from '@smart-gas-meter/domain/gattProfile';
+import {
+  decodeReport,
+  encodeCommand,
+  nextSeq,
+  PROTOCOL_VERSION,
+  provesDelivery,
+  type Report,
+} from '@smart-gas-meter/domain/meterFrames';
+import {
+  SyncFailure,
+  type MeterAnswer,
+  type SyncJob,
+  type SyncStep,
+  type TokenToSend,
+} from './meterLink';
+import type { Radio } from './radio';
+import { Waiter, type Patience } from './waiting';
+
+const NONCE_BYTES = 8;
+
+/** A nonce only has to differ from the last, so it needs no secure source. */
+const randomByte = () => Math.floor(Math.random() * 256);
+
+function answersCommand({ outcome, tid }: Report, sent: TokenToSend | null) {
+  if (sent === null) return outcome === 'Read';
+  return outcome !== 'Read' && (!provesDelivery(outcome) || tid === sent.tid);
+}
+
+/** One stay beside one meter, over however many connections it takes. */
+export class MeterVisit {
+  private readonly wait: Waiter;
+  private seq = randomByte();
+  private deviceId = '';
+  private connected = false;
+  private servicesForgotten = false;
+
+  constructor(
+    private readonly radio: Radio,
+    private readonly job: SyncJob,
+    private readonly patience: Patience,
+  ) {
+    this.wait = new Waiter(job.signal);
+  }
+
+  async find() {
+    const { radio, job, patience, wait } = this;
+    job.onStep({ name: 'Preparing' });
+    await wait.within(patience.prompt, 'RadioNotReady', radio.askPermission);
+    await wait.within(patience.prompt, 'RadioNotReady', radio.poweredOn);
+    job.onStep({ name: 'Finding' });
+    this.deviceId = await wait.within(patience.scan, 'NotFound', () =>
+      radio.find(heard => decodeIdentity(heard.serviceData)?.pan === job.bleId),
+    );
+  }
+
+  /**
+   * A broken link leaves the outcome unknown, so the same token is sent again.
+   * That is safe: the meter remembers a token and answers "Used".
+   */
+  async ask(sent: TokenToSend | null, step: SyncStep): Promise<MeterAnswer> {
+    const pauses = [...this.patience.retryPauses];
+    let resent = false;
+    for (;;) {
+      try {
+        if (!this.connected) await this.connect();
+        this.job.onStep(step);
+        return { ...(await this.exchange(sent)), resent };
+      } catch (error) {
+        resent ||= this.connected;
+        const pause = pauses.shift();
+        if (pause === undefined || !this.mayMend(error)) throw error;
+        this.connected = false;
+        this.job.onStep({ name: 'Connecting' });
+        await this.call(this.radio.disconnect);
+        await this.wait.pause(pause);
+      }
+    }
+  }
+
+  private mayMend(error: unknown) {
+    if (!(error instanceof SyncFailure)) return false;
+    if (error.problem === 'UnsupportedMeter' && !this.servicesForgotten) {
+      // Android may be showing the services that it cached before a firmware update.
+      this.servicesForgotten = true;
+      return true;
+    }
+    return error.problem === 'OutOfRange' || error.problem === 'Busy';
+  }
+
+  private async connect() {
+    const { radio, job, patience, wait } = this;
+    job.onStep({ name: 'Connecting' });
+    await wait.within(patience.connect, 'OutOfRange', () =>
+      radio.connect(this.deviceId, { forgetServices: this.servicesForgotten }),
+    );
+    const identity = decodeIdentity(await this.read(GATT.identity));
+    if (identity?.version !== PROTOCOL_VERSION) {
+      throw new SyncFailure('UnsupportedMeter');
+    }
+    if (identity.pan !== job.bleId) throw new SyncFailure('NotFound');
+    this.connected = true;
+  }
+
+  private async exchange(sent: TokenToSend | null) {
+    this.seq = nextSeq(this.seq);
+    const token = sent?.token ?? null;
+    const nonce = Uint8Array.from({ length: NONCE_BYTES }, randomByte);
+    const commandBytes = encodeCommand({ seq: this.seq, nonce, token });
+    await this.call(() => this.radio.write(GATT.command, commandBytes));
+
+    const bytes: number[] = [];
+    for (const page of GATT.reportPages) {
+      bytes.push(...(await this.awaitPage(page)));
+    }
+    const reportBytes = Uint8Array.from(bytes);
+    const report = decodeReport(reportBytes);
+    if (!report || !answersCommand(report, sent)) {
+      throw new SyncFailure('UnsupportedMeter');
+    }
+    return { token, report, commandBytes, reportBytes };
+  }
+
+  private async awaitPage(characteristic: string) {
+    for (let poll = 0; poll < this.patience.polls; poll++) {
+      const page = decodeReportPage(await this.read(characteristic));
+      if (!page) throw new SyncFailure('UnsupportedMeter');
+      if (page.seq === this.seq) return page.part;
+      await this.wait.pause(this.patience.pollEvery);
+    }
+    throw new SyncFailure('NoAnswer');
+  }
+
+  private read(characteristic: string) {
+    return this.call(() => this.radio.read(characteristic));
+  }
+
+  private call<Value>(call: () => Promise<Value>) {
+    return this.wait.within(this.patience.call, 'OutOfRange', call);
+  }
+}

@@ -1,0 +1,57 @@
+import { asksToRetry } from '@smart-gas-meter/domain/meterFrames';
+import { SyncFailure, type MeterLink, type SyncJob } from './meterLink';
+import { MeterVisit } from './meterVisit';
+import type { Radio } from './radio';
+import { PATIENCE, Waiter } from './waiting';
+
+async function deliver(visit: MeterVisit, job: SyncJob) {
+  const tokens = [...job.tokens].sort((a, b) => a.tid - b.tid);
+  await visit.find();
+  for (const [index, token] of tokens.entries()) {
+    const answer = await visit.ask(token, {
+      name: 'Sending',
+      position: index + 1,
+      count: tokens.length,
+    });
+    await job.onAnswer(answer);
+    const { outcome } = answer.report;
+    // A newer token that overtook this one could make the meter refuse it as old.
+    if (asksToRetry(outcome)) {
+      throw new SyncFailure(outcome === 'Overflow' ? 'Overflow' : 'LockedOut');
+    }
+  }
+  await job.onAnswer(await visit.ask(null, { name: 'Reading' }));
+}
+
+const ignore = () => {};
+
+/** The sync procedure, the same over a phone's Bluetooth and the simulated air. */
+export function createRadioLink(
+  openRadio: () => Radio,
+  patience = PATIENCE,
+): MeterLink {
+  let radioFree = Promise.resolve();
+
+  const briefly = (call: () => Promise<void>) =>
+    new Waiter().within(patience.call, 'RadioNotReady', call);
+
+  /** Uses take turns, since on Android a second connection drops the first. */
+  function withRadio(use: (radio: Radio) => Promise<void>) {
+    const turn = radioFree.then(async () => {
+      const radio = openRadio();
+      try {
+        await use(radio);
+      } finally {
+        await briefly(radio.release).catch(ignore);
+      }
+    });
+    radioFree = turn.catch(ignore);
+    return turn;
+  }
+
+  return {
+    checkPermission: () => withRadio(radio => briefly(radio.checkPermission)),
+    sync: job =>
+      withRadio(radio => deliver(new MeterVisit(radio, job, patience), job)),
+  };
+}
