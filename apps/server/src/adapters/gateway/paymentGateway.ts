@@ -1,0 +1,3 @@
+export interface PaymentGateway {
+  baseUrl: string;
+}

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { Socket } from 'node:net';
+import {
+  commandTopic,
+  reportTopic,
+  serialOfTopic,
+} from '@smart-gas-meter/domain/meterTopics';
+import mqtt from 'mqtt';
+import type { Logger } from 'pino';
+import type { Settings } from '../settings';
+
+export interface MeterNetwork {
+  /** Best effort: a command is repeated until a signed report proves it. */
+  send(serial: string, command: Uint8Array): void;
+  /** Resolves once reports are flowing. A message is a command followed by its report. */
+  listen(onMessage: (serial: string, message: Buffer) => void): Promise<void>;
+  isConnected(): boolean;
+  close(): Promise<void>;
+}
+
+/** How long a start waits for the broker before going on without it. */
+const FIRST_CONNECTION_MS = 5_000;
+
+export function connectMeterNetwork(
+  settings: Settings,
+  log: Logger,
+): MeterNetwork {
+  const client = mqtt.connect(settings.MQTT_URL, {
+    protocolVersion: 4,
+    clientId: `server-${randomUUID()}`,
+    resubscribe: false,
+    reconnectOnConnackError: true,
+  });
+  client.on('error', err =>
+    log.warn({ err }, 'The meter network is out of reach'),
+  );
+  client.on('connect', () => {
+    // Messages are tiny, and waiting to fill a packet adds 40 ms to each credit.
+    if (client.stream instanceof Socket) client.stream.setNoDelay(true);
+  });
+  const topic = `${settings.MQTT_SHARED_SUBSCRIPTION ? '$share/servers/' : ''}${reportTopic('+')}`;
+  const subscribe = () =>
+    client.subscribeAsync(topic, { qos: 1 }).then(
+      () => undefined,
+      (err: unknown) =>
+        log.error({ err }, 'The broker refused our subscription'),
+    );
+
+  return {
+    send(serial, command) {
+      // Queued while the broker is away, commands would pile up and arrive stale.
+      if (client.connected)
+        client.publish(commandTopic(serial), Buffer.from(command), { qos: 1 });
+    },
+    async listen(onMessage) {
+      client.on('message', (from, message) =>
+        onMessage(serialOfTopic(from), message),
+      );
+      await new Promise<void>(resolve => {
+        setTimeout(resolve, FIRST_CONNECTION_MS).unref();
+        const begin = () => void subscribe().then(resolve);
+        client.on('connect', begin);
+        if (client.connected) begin();
+      });
+    },
+    isConnected: () => client.connected,
+    close: () => client.endAsync(true),
+  };
+}

@@ -1,0 +1,41 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** Who may call a route. `linkedMeter` needs a session linked to the `:meterId` in the path. */
+export type Access = 'public' | 'signedIn' | 'linkedMeter' | 'backOffice';
+
+export interface DeclaredRoute {
+  method: string;
+  url: string;
+  access: Access;
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The server refuses to start if an API route leaves this out. */
+    access?: Access;
+    /** A hot route may fold its access check into its own query, saving a round trip. */
+    checkedByHandler?: boolean;
+  }
+  interface FastifyRequest {
+    /** Set on `signedIn` and `linkedMeter` routes. */
+    userId: string;
+  }
+  interface FastifyInstance {
+    declaredRoutes: DeclaredRoute[];
+  }
+}

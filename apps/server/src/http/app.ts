@@ -1,0 +1,110 @@
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { SERVER_TIME_HEADER } from '@smart-gas-meter/domain/wire/common';
+import Fastify, {
+  LogController,
+  type FastifyBaseLogger,
+  type FastifyInstance,
+} from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Feature } from '../feature';
+import type { Services } from '../services';
+import { guardRoutes } from './access';
+import type { Api } from './api';
+import { addressOf } from './caller';
+import { answerError, answerUnknownPath } from './errors';
+import { tooManyTries } from './refusal';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+/** No reply of the API is a page to run, frame or keep. */
+const SAFE_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy':
+    "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'self'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
+
+/** Clients often label an empty POST as JSON, and mean no body by it. */
+function acceptEmptyJson(api: Api): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeContentTypeParser(['application/json', 'text/plain']);
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null, undefined),
+  );
+  api.addHook('preValidation', (request, _reply, done) => {
+    request.body ??= {};
+    done();
+  });
+}
+
+async function serveApi(
+  api: Api,
+  services: Services,
+  features: Feature[],
+): Promise<void> {
+  api.setValidatorCompiler(validatorCompiler);
+  api.setSerializerCompiler(serializerCompiler);
+  acceptEmptyJson(api);
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply
+      .headers(SAFE_HEADERS)
+      .header(SERVER_TIME_HEADER, services.clock.now().toISOString());
+    done();
+  });
+  await api.register(swagger, {
+    openapi: {
+      info: { title: 'Smart Gas Meter', version: '1' },
+      components: {
+        securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  // A coarse guard against floods. The limits that protect customers are in the database.
+  await api.register(rateLimit, {
+    max: services.settings.REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    keyGenerator: addressOf,
+    allowList: request => request.routeOptions.config.access === 'backOffice',
+    errorResponseBuilder: (_request, { ttl }) => tooManyTries(ttl),
+  });
+  guardRoutes(api, services);
+  api.get(
+    '/openapi.json',
+    { config: { access: 'public' }, schema: { hide: true } },
+    () => api.swagger(),
+  );
+  for (const feature of features) feature.routes?.(api, services);
+}
+
+export function buildApp(
+  services: Services,
+  features: Feature[],
+): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = services.log;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    exposeHeadRoutes: false,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 2 * MINUTE_MS,
+    trustProxy: services.settings.TRUSTED_PROXIES ?? false,
+    frameworkErrors: answerError,
+  });
+  app.decorate('declaredRoutes', []);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(answerUnknownPath);
+  app.register(async (api: Api) => serveApi(api, services, features));
+  return app;
+}

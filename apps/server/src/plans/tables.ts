@@ -1,0 +1,38 @@
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  date,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
+import { bigCount } from '../adapters/columns';
+
+export const plans = pgTable('plans', {
+  /** The supplier's own code for the plan. */
+  id: text().primaryKey(),
+  name: text().notNull(),
+  benefits: text().array().notNull(),
+  lowBalanceDefault: bigCount().notNull(),
+});
+
+/** A plan's prices from one day until the next row's. */
+export const planRates = pgTable(
+  'plan_rates',
+  {
+    planId: text()
+      .notNull()
+      .references(() => plans.id),
+    validFrom: date().notNull(),
+    rate: integer().notNull(),
+    fixedMonthly: bigCount().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.planId, table.validFrom] }),
+    check(
+      'plan_rates_prices',
+      sql`${table.rate} > 0 and ${table.fixedMonthly} >= 0`,
+    ),
+  ],
+);

@@ -1,0 +1,64 @@
+import { systemClock } from '@smart-gas-meter/domain/time';
+import type { FastifyInstance } from 'fastify';
+import { openDatabase } from './adapters/database';
+import { createHyperswitchGateway } from './adapters/gateway/hyperswitch';
+import { createSmtpMail } from './adapters/mail';
+import { connectMeterNetwork } from './adapters/meterNetwork';
+import { migrateDatabase } from './adapters/migrations';
+import { createKannelSms } from './adapters/sms';
+import { createVault } from './adapters/vault';
+import { runSweeps, startBackground } from './background';
+import { createCalendar } from './calendar';
+import { features } from './features';
+import { buildApp } from './http/app';
+import { createLog } from './log';
+import type { Adapters, Services } from './services';
+import type { Settings } from './settings';
+
+export interface Server {
+  /** Not yet listening. What is added to it stands outside the API's guards. */
+  app: FastifyInstance;
+  services: Services;
+  /** Starts jobs, sweeps and the meter network's listener. */
+  startBackground(): Promise<void>;
+  runSweeps(): Promise<void>;
+  /** Finishes what is under way, then lets go of everything. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database and builds the server on the adapters that the settings name, or on those given. */
+export async function createServer(
+  settings: Settings,
+  given: Partial<Adapters> = {},
+): Promise<Server> {
+  const log = given.log ?? createLog(settings.LOG_LEVEL);
+  await migrateDatabase(settings.DATABASE_URL, log);
+  const services: Services = {
+    settings,
+    log,
+    db: openDatabase(settings, log),
+    calendar: createCalendar(settings.TIME_ZONE),
+    vault: createVault(settings.MASTER_KEY),
+    clock: given.clock ?? systemClock,
+    gateway: given.gateway ?? createHyperswitchGateway(settings),
+    meterNetwork: given.meterNetwork ?? connectMeterNetwork(settings, log),
+    sms: given.sms ?? createKannelSms(settings.SMS_URL),
+    mail: given.mail ?? createSmtpMail(settings),
+  };
+  const app = buildApp(services, features);
+  let stopBackground: (() => Promise<void>) | undefined;
+  return {
+    app,
+    services,
+    async startBackground() {
+      stopBackground = await startBackground(services);
+    },
+    runSweeps: () => runSweeps(services),
+    async close() {
+      await app.close();
+      await stopBackground?.();
+      await services.meterNetwork.close();
+      await services.db.$client.end();
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import type { Clock } from '@smart-gas-meter/domain/time';
+import type { Logger } from 'pino';
+import type { Database } from './adapters/database';
+import type { PaymentGateway } from './adapters/gateway/paymentGateway';
+import type { MailSender } from './adapters/mail';
+import type { MeterNetwork } from './adapters/meterNetwork';
+import type { SmsSender } from './adapters/sms';
+import type { Vault } from './adapters/vault';
+import type { Calendar } from './calendar';
+import type { Settings } from './settings';
+
+/** The outside world, which features reach only through what is passed in here. */
+export interface Adapters {
+  clock: Clock;
+  log: Logger;
+  gateway: PaymentGateway;
+  meterNetwork: MeterNetwork;
+  sms: SmsSender;
+  mail: MailSender;
+}
+
+export interface Services extends Adapters {
+  settings: Settings;
+  db: Database;
+  calendar: Calendar;
+  vault: Vault;
+}

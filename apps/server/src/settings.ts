@@ -1,0 +1,99 @@
+import { IANAZone } from 'luxon';
+import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/mobile';
+import { z } from 'zod';
+
+const text = z.string().trim().min(1);
+const whole = (fallback: number) =>
+  z.coerce.number().int().positive().default(fallback);
+const port = z.coerce.number().int().min(0).max(65_535);
+const hexKey = (bytes: number) =>
+  z
+    .string()
+    .regex(
+      new RegExp(`^[0-9a-f]{${bytes * 2}}$`, 'i'),
+      `must be ${bytes * 2} hex digits`,
+    )
+    .transform(hex => Buffer.from(hex, 'hex'));
+const address = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be an address such as ${example}` });
+const webAddress = address(/^https?$/, 'https://gas.example').transform(url =>
+  url.replace(/\/+$/, ''),
+);
+
+/** Keyed by the environment's own names; docs/production.md explains each. */
+const settingsSchema = z.object({
+  PORT: port.default(3000),
+  HOST: text.default('127.0.0.1'),
+  PUBLIC_URL: webAddress,
+  TRUSTED_PROXIES: text.optional(),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'])
+    .default('info'),
+
+  SWEEP_SECONDS: whole(60),
+
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/gas'),
+  DATABASE_CONNECTIONS: whole(16),
+  MQTT_URL: address(/^mqtts?$/, 'mqtts://user:password@host'),
+  MQTT_SHARED_SUBSCRIPTION: z.stringbool().default(true),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
+  MAIL_FROM: z.email('must be an e-mail address'),
+  SMS_URL: address(
+    /^https?$/,
+    'http://host:13013/cgi-bin/sendsms?username=u&password=p&from=GAS',
+  ),
+
+  GATEWAY_URL: webAddress,
+  GATEWAY_API_KEY: text,
+  GATEWAY_PROFILE_ID: text,
+  GATEWAY_WEBHOOK_KEY: text,
+  GATEWAY_TIMEOUT_MS: whole(10_000),
+
+  BACKOFFICE_KEY: z.string().min(24, 'must have at least 24 characters'),
+  MASTER_KEY: hexKey(32),
+  VENDING_KEY: hexKey(20),
+  SUPPLY_GROUP_CODE: z.string().regex(/^\d{6}$/, 'must be 6 digits'),
+
+  SUPPLIER_NAME: text,
+  HELPLINE: text,
+  ESCALATION_CONTACT: text,
+  CURRENCY: z.string().regex(/^[A-Z]{3}$/, 'must be a code such as INR'),
+  TIME_ZONE: text.refine(
+    zone => IANAZone.isValidZone(zone),
+    'must be a zone such as Asia/Kolkata',
+  ),
+  PHONE_COUNTRY: z.custom<CountryCode>(
+    code => typeof code === 'string' && isSupportedCountry(code),
+    'must be a code such as IN',
+  ),
+  URGENT_ANSWER_HOURS: whole(24),
+  ORDINARY_ANSWER_HOURS: whole(168),
+  MOST_SCM_PER_HOUR: z.coerce.number().positive().default(10),
+
+  REQUESTS_PER_MINUTE: whole(6_000),
+  LOOKUPS_PER_MINUTE: whole(60),
+  MISSED_LOOKUPS_PER_TEN_MINUTES: whole(10),
+  PAYMENTS_PER_MINUTE: whole(60),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+export class SettingsError extends Error {}
+
+/** Names every setting that is missing or wrong at once, and never repeats a value. */
+export function readSettings(
+  environment: Record<string, string | undefined>,
+): Settings {
+  const given = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value),
+  );
+  const result = settingsSchema.safeParse(given);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return `  ${name} ${name in given ? `is wrong: ${message}` : 'is missing'}`;
+  });
+  throw new SettingsError(
+    `Check these settings:\n${[...new Set(problems)].join('\n')}`,
+  );
+}

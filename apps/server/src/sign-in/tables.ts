@@ -1,0 +1,25 @@
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigCount, bytes, instant } from '../adapters/columns';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  phone: text().unique(),
+  email: text().unique(),
+  name: text().notNull().default(''),
+  createdAt: instant().notNull(),
+  notifyOn: boolean().notNull().default(true),
+  /** Null follows each meter's plan. */
+  lowBalanceThreshold: bigCount(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: bytes().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    lastUsedAt: instant().notNull(),
+  },
+  table => [index().on(table.userId), index().on(table.lastUsedAt)],
+);
