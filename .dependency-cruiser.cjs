@@ -1,0 +1,46 @@
+const tests = '\\.(test|spec)\\.|(^|/)(__tests__|testing|e2e)/';
+const source = path => ({ path, pathNot: tests });
+const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+module.exports = {
+  forbidden: [
+    forbid(
+      'no-cycles',
+      {},
+      { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    ),
+    forbid('apps-stay-apart', source('^apps/([^/]+)/'), {
+      path: '^(apps|cli)/',
+      pathNot: '^apps/$1/',
+    }),
+    forbid('packages-know-no-app', source('^packages/'), {
+      path: '^(apps|cli)/',
+    }),
+    forbid('domain-has-no-dependencies', source('^packages/domain/'), {
+      pathNot: '^packages/domain/',
+    }),
+    forbid('no-token-codec-on-a-phone', source('^apps/mobile/'), {
+      path: '^packages/sts/',
+    }),
+    forbid(
+      'no-preview-on-a-phone',
+      { path: '^apps/mobile/src/', pathNot: '\\.web\\.tsx?$' },
+      { path: '^apps/mobile/web/' },
+    ),
+    forbid(
+      'no-test-code-in-the-product',
+      source('^(apps/[^/]+/src|packages|cli)/'),
+      { path: tests, pathNot: 'node_modules' },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '^apps/mobile/(android|ios)/' },
+    tsConfig: { fileName: 'tsconfig.imports.json' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'node', 'default'],
+    },
+  },
+};
