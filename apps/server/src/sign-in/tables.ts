@@ -23,3 +23,15 @@ export const sessions = pgTable(
   },
   table => [index().on(table.userId), index().on(table.lastUsedAt)],
 );
+
+/** Several can be alive for one subject, since a slow text may arrive after a second was asked for. */
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    /** A keyed hash of what the code proves and for whom. */
+    subject: bytes().notNull(),
+    codeHash: bytes().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [index().on(table.subject)],
+);

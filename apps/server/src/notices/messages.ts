@@ -1,0 +1,86 @@
+import {
+  moneyText,
+  roundMoney,
+  type Money,
+} from '@smart-gas-meter/domain/money';
+import { DAY_MS, later, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { eq, sql } from 'drizzle-orm';
+import type { Job } from '../feature';
+import type { Services } from '../services';
+import { sendTo } from '../sign-in/contact';
+import type { Contact } from '../sign-in/identifier';
+import type { Settings } from '../settings';
+import { stillTrue } from './stillTrue';
+import { notices } from './tables';
+
+const AT_ONCE = 10;
+const RETRY_AFTER_MS = 5 * MINUTE_MS;
+const GIVE_UP_AFTER_MS = DAY_MS;
+
+type DueMessage = Pick<Contact, 'kind' | 'value'> & {
+  id: string;
+  serial: string;
+  balance: Money;
+  wanted: boolean;
+};
+
+/** Putting the next try off is the claim, so instances never send the same message together. */
+async function claimDue({ db, clock }: Services): Promise<DueMessage[]> {
+  const now = clock.now();
+  const { rows } = await db.execute<DueMessage>(sql`
+    with due as materialized (
+      select id from notices where message_due_at <= ${now}
+      order by message_due_at limit ${AT_ONCE} for update skip locked
+    )
+    update notices set message_due_at = ${later(now, RETRY_AFTER_MS)}
+    from due, users, meters
+    where notices.id = due.id and users.id = notices.user_id and meters.id = notices.meter_id
+    returning notices.id, meters.serial, meters.balance,
+      case when users.phone is null then 'email' else 'phone' end as kind,
+      coalesce(users.phone, users.email) as value,
+      users.notify_on and notices.at > ${later(now, -GIVE_UP_AFTER_MS)} and ${stillTrue} as wanted`);
+  return rows;
+}
+
+/** It leaves out the nickname, which would let anyone's words go out under the supplier's name. */
+function lowBalanceMessage(
+  { SUPPLIER_NAME, CURRENCY }: Settings,
+  { serial, balance }: DueMessage,
+) {
+  const advice =
+    balance > 0
+      ? 'Recharge soon to keep your gas on.'
+      : 'Recharge to get your gas back on.';
+  return {
+    subject: 'Your gas balance is low',
+    text: `${SUPPLIER_NAME}: low balance. Your meter ending ${serial.slice(-4)} has ${CURRENCY} ${moneyText(roundMoney(balance))} left. ${advice}`,
+  };
+}
+
+async function send(services: Services, due: DueMessage): Promise<void> {
+  try {
+    if (due.wanted)
+      await sendTo(services, due, lowBalanceMessage(services.settings, due));
+  } catch (err) {
+    services.log.warn({ err }, 'A low-balance message will be tried again');
+    return;
+  }
+  await services.db
+    .update(notices)
+    .set({ messageDueAt: null })
+    .where(eq(notices.id, due.id));
+}
+
+/** A closed app hears no notice, so a low balance is also told by SMS or e-mail. */
+export async function sendDueMessages(services: Services): Promise<void> {
+  let due: DueMessage[];
+  do {
+    due = await claimDue(services);
+    await Promise.all(due.map(message => send(services, message)));
+  } while (due.length === AT_ONCE);
+}
+
+export const sendMessagesJob: Job<null> = {
+  name: 'send_notice_messages',
+  run: sendDueMessages,
+};

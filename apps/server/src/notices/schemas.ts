@@ -1,0 +1,33 @@
+import { COMPLAINT_STATUSES } from '@smart-gas-meter/domain/wire/complaints';
+import type { NoticeList } from '@smart-gas-meter/domain/wire/notices';
+import { z } from 'zod';
+import { decimal, instantText } from '../http/schemas';
+
+const anyNotice = z.object({ id: z.string(), at: instantText });
+const meterNotice = anyNotice.extend({
+  meterId: z.string(),
+  currency: z.string(),
+});
+
+export const noticeListSchema = z.object({
+  notices: z.array(
+    z.discriminatedUnion('kind', [
+      meterNotice.extend({ kind: z.literal('LowBalance'), balance: decimal }),
+      meterNotice.extend({
+        kind: z.literal('PaymentConfirmedLate'),
+        amount: decimal,
+        reference: z.string(),
+      }),
+      meterNotice.extend({
+        kind: z.literal('CreditArrived'),
+        credited: decimal,
+      }),
+      anyNotice.extend({
+        kind: z.literal('ComplaintChanged'),
+        complaintId: z.string(),
+        reference: z.string(),
+        status: z.enum(COMPLAINT_STATUSES),
+      }),
+    ]),
+  ),
+}) satisfies z.ZodType<NoticeList>;
