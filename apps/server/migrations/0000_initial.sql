@@ -12,6 +12,19 @@ CREATE TABLE "meter_links" (
 	CONSTRAINT "meter_links_user_id_meter_id_pk" PRIMARY KEY("user_id","meter_id")
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notices_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"meter_id" uuid,
+	"once_key" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"seen_at" timestamp (3) with time zone,
+	"message_due_at" timestamp (3) with time zone,
+	CONSTRAINT "notices_userId_onceKey_unique" UNIQUE("user_id","once_key")
+);
+--> statement-breakpoint
 CREATE TABLE "plan_rates" (
 	"plan_id" text NOT NULL,
 	"valid_from" date NOT NULL,
@@ -54,6 +67,12 @@ CREATE TABLE "meters" (
 	CONSTRAINT "meters_consumerNumber_unique" UNIQUE("consumer_number")
 );
 --> statement-breakpoint
+CREATE TABLE "one_time_codes" (
+	"subject" "bytea" NOT NULL,
+	"code_hash" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" "bytea" PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -74,9 +93,14 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "meter_links" ADD CONSTRAINT "meter_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_links" ADD CONSTRAINT "meter_links_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_link_fk" FOREIGN KEY ("user_id","meter_id") REFERENCES "public"."meter_links"("user_id","meter_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_rates" ADD CONSTRAINT "plan_rates_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meters" ADD CONSTRAINT "meters_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "meter_links_meter_id_index" ON "meter_links" USING btree ("meter_id");--> statement-breakpoint
+CREATE INDEX "notices_at_index" ON "notices" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "notices_message_due_at_index" ON "notices" USING btree ("message_due_at") WHERE "notices"."message_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "one_time_codes_subject_index" ON "one_time_codes" USING btree ("subject");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");
