@@ -54,7 +54,7 @@ export class MeterVisit {
     await wait.within(patience.prompt, 'RadioNotReady', radio.poweredOn);
     job.onStep({ name: 'Finding' });
     this.deviceId = await wait.within(patience.scan, 'NotFound', () =>
-      radio.find(heard => decodeIdentity(heard.serviceData)?.pan === job.bleId),
+      radio.find(heard => decodeIdentity(heard)?.pan === job.bleId),
     );
   }
 

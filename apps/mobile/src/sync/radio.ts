@@ -1,8 +1,3 @@
-export interface Advertisement {
-  deviceId: string;
-  serviceData: Uint8Array;
-}
-
 /**
  * The phone's Bluetooth, for one sync. A call fails with a SyncFailure. It may
  * also never settle: the caller keeps the time and ends with `release`.
@@ -12,7 +7,7 @@ export interface Radio {
   askPermission: () => Promise<void>;
   poweredOn: () => Promise<void>;
   /** Scans for the meters' service until `wanted` is heard, and gives its device id. */
-  find: (wanted: (heard: Advertisement) => boolean) => Promise<string>;
+  find: (wanted: (serviceData: Uint8Array) => boolean) => Promise<string>;
   connect: (
     deviceId: string,
     options: { forgetServices: boolean },

@@ -1,0 +1,92 @@
+import {
+  provesDelivery,
+  type Report,
+} from '@smart-gas-meter/domain/meterFrames';
+import { moneyOf } from '@smart-gas-meter/domain/money';
+import type { Instant } from '@smart-gas-meter/domain/wire/common';
+import type {
+  CreditToken,
+  SignedExchange,
+} from '@smart-gas-meter/domain/wire/tokens';
+
+/** A meter, and by what right this phone carries things for it. */
+export interface Errand {
+  meterId: string;
+  /** A guest's key to their one token; null for the signed-in account. */
+  guestPaymentId: string | null;
+}
+
+export interface HeldToken extends Errand {
+  creditToken: CreditToken;
+}
+
+export interface HeardReport extends Errand {
+  /** The digits that it answers; null for a reading of the register. */
+  token: string | null;
+  exchange: SignedExchange;
+  report: Report;
+  at: Instant;
+  /** False while it waits in the outbox. */
+  confirmed: boolean;
+}
+
+/** What the phone carries: tokens to the meter, and the meter's reports back. */
+export interface Carried {
+  tokens: HeldToken[];
+  /** Oldest first. */
+  reports: HeardReport[];
+}
+
+export const NOTHING_CARRIED: Carried = { tokens: [], reports: [] };
+
+export const isOfErrand = (errand: Errand) => (item: Errand) =>
+  item.meterId === errand.meterId &&
+  item.guestPaymentId === errand.guestPaymentId;
+
+export const without = (
+  { tokens, reports }: Carried,
+  unwanted: (item: Errand) => boolean,
+): Carried => ({
+  tokens: tokens.filter(held => !unwanted(held)),
+  reports: reports.filter(heard => !unwanted(heard)),
+});
+
+/** Every token that the server has not yet confirmed, oldest first. */
+export const issuedTokens = ({ tokens }: Carried, errand: Errand) =>
+  tokens
+    .filter(isOfErrand(errand))
+    .map(held => held.creditToken)
+    .filter(token => token.state === 'Issued')
+    .sort((a, b) => a.tid - b.tid);
+
+export const latestReport = ({ reports }: Carried, meterId: string) =>
+  reports.filter(heard => heard.meterId === meterId).pop();
+
+export const proofOfDelivery = (
+  { reports }: Carried,
+  { meterId, token }: CreditToken,
+) =>
+  reports.find(
+    heard =>
+      heard.meterId === meterId &&
+      heard.token === token &&
+      provesDelivery(heard.report.outcome),
+  );
+
+/** The tokens that the meter has not told this phone it has. */
+export const undeliveredTokens = (carried: Carried, errand: Errand) =>
+  issuedTokens(carried, errand).filter(
+    token => !proofOfDelivery(carried, token),
+  );
+
+/** A confirmed report stays only while it may be newer than what the screens hold. */
+export function tidied(carried: Carried): Carried {
+  const stillTells = (heard: HeardReport) =>
+    !heard.confirmed ||
+    heard === latestReport(carried, heard.meterId) ||
+    carried.tokens.some(held => held.creditToken.token === heard.token);
+  return { ...carried, reports: carried.reports.filter(stillTells) };
+}
+
+export const totalCredit = (tokens: CreditToken[]) =>
+  tokens.reduce((sum, token) => sum + moneyOf(token.credited), 0);

@@ -1,0 +1,98 @@
+import {
+  MOST_REPORTS_IN_UPLOAD,
+  type ReportVerdict,
+} from '@smart-gas-meter/domain/wire/tokens';
+import { serverNow } from 'src/hooks/useClock';
+import { currentSession } from 'src/hooks/useSession';
+import { asFailure } from 'src/networking/failure';
+import { sendGuestReports, sendMeterReports } from 'src/networking/tokens';
+import { toBase64 } from 'src/utils/base64';
+import { isOfErrand, type Errand, type HeardReport } from './carried';
+import { carriedStore, changeCarried, restoreCarried } from './carriedStore';
+import type { MeterAnswer } from './meterLink';
+import { refreshWaitingTokens } from './waitingTokens';
+
+export const saveAnswer = (errand: Errand, answer: MeterAnswer) =>
+  changeCarried(carried => {
+    // A sign-out or a closed receipt may have overtaken the meter's answer.
+    const stillWanted = errand.guestPaymentId
+      ? carried.tokens.some(isOfErrand(errand))
+      : currentSession() !== null;
+    if (!stillWanted) return carried;
+    const heard: HeardReport = {
+      meterId: errand.meterId,
+      guestPaymentId: errand.guestPaymentId,
+      token: answer.token,
+      exchange: {
+        command: toBase64(answer.commandBytes),
+        report: toBase64(answer.reportBytes),
+      },
+      report: answer.report,
+      at: serverNow().toISOString(),
+      confirmed: false,
+    };
+    return { ...carried, reports: [...carried.reports, heard] };
+  });
+
+const listeners = new Set<() => void>();
+
+/** Tells when the server has newer balances than the screens. Returns how to stop. */
+export function onReportsUploaded(listener: () => void) {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Null if the server may yet take them. */
+async function verdictsOn(
+  { meterId, guestPaymentId }: Errand,
+  batch: HeardReport[],
+): Promise<ReportVerdict[] | null> {
+  const upload = { exchanges: batch.map(heard => heard.exchange) };
+  try {
+    const { verdicts } = await (guestPaymentId
+      ? sendGuestReports(guestPaymentId, upload)
+      : sendMeterReports(meterId, upload));
+    return verdicts.length === batch.length ? verdicts : null;
+  } catch (error) {
+    const { kind, status } = asFailure(error);
+    const noLongerOurs = kind === 'refused' && status === 404;
+    return noLongerOurs ? batch.map(() => 'Rejected') : null;
+  }
+}
+
+const settle = (batch: HeardReport[], verdicts: ReportVerdict[]) =>
+  changeCarried(carried => ({
+    ...carried,
+    reports: carried.reports.flatMap(heard => {
+      const verdict = verdicts[batch.indexOf(heard)];
+      if (!verdict) return [heard];
+      return verdict === 'Rejected' ? [] : [{ ...heard, confirmed: true }];
+    }),
+  }));
+
+async function uploadAll() {
+  await restoreCarried();
+  let unsent = carriedStore.getState().reports.filter(h => !h.confirmed);
+  let anySettled = false;
+  for (let next = unsent[0]; next; next = unsent[0]) {
+    const ofErrand = unsent.filter(isOfErrand(next));
+    const batch = ofErrand.slice(0, MOST_REPORTS_IN_UPLOAD);
+    const verdicts = await verdictsOn(next, batch);
+    if (verdicts) await settle(batch, verdicts);
+    anySettled ||= verdicts !== null;
+    // One meter's trouble does not hold back another's reports.
+    const done = verdicts ? batch : ofErrand;
+    unsent = unsent.filter(heard => !done.includes(heard));
+  }
+  if (!anySettled) return;
+  listeners.forEach(listener => listener());
+  await refreshWaitingTokens();
+}
+
+let lastUpload = Promise.resolve();
+
+/** What fails to go stays in the outbox for the next call. */
+export function uploadReports() {
+  lastUpload = lastUpload.then(uploadAll, uploadAll);
+  return lastUpload;
+}

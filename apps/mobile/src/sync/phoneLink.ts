@@ -1,0 +1,5 @@
+import { openRadio } from 'src/device/radio';
+import { createRadioLink } from './radioLink';
+
+/** The app's one MeterLink. It touches Bluetooth only when it is called. */
+export const meterLink = createRadioLink(openRadio);

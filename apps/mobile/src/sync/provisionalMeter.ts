@@ -1,0 +1,46 @@
+import { meterStatus } from '@smart-gas-meter/domain/meterStatus';
+import { moneyOf, moneyText } from '@smart-gas-meter/domain/money';
+import type { Meter } from '@smart-gas-meter/domain/wire/meters';
+import {
+  latestReport,
+  totalCredit,
+  undeliveredTokens,
+  type Carried,
+} from './carried';
+
+export interface SyncedMeter extends Meter {
+  /** The figures came straight from the meter, and the server has yet to confirm them. */
+  provisional: boolean;
+}
+
+/** The server's view of a meter, moved on by any newer report that this phone heard. */
+export function withLatestReport(
+  meter: Meter,
+  carried: Carried,
+  now: Date,
+): SyncedMeter {
+  const heard = latestReport(carried, meter.id);
+  if (!heard || heard.report.counter <= meter.reportCounter) {
+    return { ...meter, provisional: false };
+  }
+  const { report, at, confirmed } = heard;
+  const undelivered = totalCredit(
+    undeliveredTokens(carried, { meterId: meter.id, guestPaymentId: null }),
+  );
+  return {
+    ...meter,
+    balance: moneyText(report.balance),
+    valveOpen: report.valveOpen,
+    status: meterStatus(
+      { ...report, lastReadingAt: new Date(at) },
+      moneyOf(meter.lowBalanceThreshold),
+      now,
+    ),
+    waitingCredit: moneyText(
+      Math.min(undelivered, moneyOf(meter.waitingCredit)),
+    ),
+    lastReadingAt: at,
+    lastSyncAt: at,
+    provisional: !confirmed,
+  };
+}
