@@ -1,0 +1,63 @@
+import type { Litres, Money, Rate } from '@smart-gas-meter/domain/money';
+import { sql } from 'drizzle-orm';
+import { check, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bigCount, instant } from '../adapters/columns';
+import { meters } from '../registry/tables';
+
+/** The month's gas at one rate. */
+export interface GasLine {
+  rate: Rate;
+  litres: Litres;
+  charge: Money;
+}
+
+/**
+ * A row is written once and holds all that its invoice shows. Money is rounded
+ * to hundredths as shown, but for the two lifetime totals. "Late" figures
+ * belong to earlier months, and arrived after their statements were issued.
+ */
+export const statements = pgTable(
+  'statements',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    meterId: uuid()
+      .notNull()
+      .references(() => meters.id),
+    /** YYYY-MM */
+    month: text().notNull(),
+    issuedAt: instant().notNull(),
+    customerName: text().notNull(),
+    planName: text().notNull(),
+
+    openingLitres: bigCount().notNull(),
+    lateLitres: bigCount().notNull(),
+    closingLitres: bigCount().notNull(),
+    /** The last reading that was taken before the month ended. */
+    lastReadingAt: instant().notNull(),
+    /** One entry for each day of the month; null where there was no reading. */
+    dailyLitres: jsonb().$type<(Litres | null)[]>().notNull(),
+    gasLines: jsonb().$type<GasLine[]>().notNull(),
+
+    openingBalance: bigCount().notNull(),
+    credit: bigCount().notNull(),
+    lateCredit: bigCount().notNull(),
+    gasCharge: bigCount().notNull(),
+    lateGasCharge: bigCount().notNull(),
+    fixedCharge: bigCount().notNull(),
+    adjustment: bigCount().notNull(),
+    closingBalance: bigCount().notNull(),
+
+    /** What has been stated so far, exactly. The next statement goes on from these. */
+    creditTotal: bigCount().notNull(),
+    gasCostTotal: bigCount().notNull(),
+  },
+  table => [
+    unique().on(table.meterId, table.month),
+    check(
+      'statements_add_up',
+      sql`${table.openingBalance} + ${table.credit} + ${table.lateCredit} - ${table.gasCharge} - ${table.lateGasCharge} - ${table.fixedCharge} + ${table.adjustment} = ${table.closingBalance}`,
+    ),
+  ],
+);
+
+export type StatementRow = typeof statements.$inferSelect;
