@@ -1,3 +1,5 @@
+CREATE TYPE "public"."payment_status" AS ENUM('Created', 'Pending', 'Success', 'Failed', 'Cancelled', 'Refunded');--> statement-breakpoint
+CREATE TYPE "public"."token_state" AS ENUM('Issued', 'DeliveredRemote', 'DeliveredBle', 'Failed');--> statement-breakpoint
 CREATE TABLE "try_counts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"tries" integer NOT NULL,
@@ -23,6 +25,58 @@ CREATE TABLE "notices" (
 	"seen_at" timestamp (3) with time zone,
 	"message_due_at" timestamp (3) with time zone,
 	CONSTRAINT "notices_userId_onceKey_unique" UNIQUE("user_id","once_key")
+);
+--> statement-breakpoint
+CREATE TABLE "discrepancies" (
+	"gateway_ref" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"reference" text,
+	"gateway_status" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"noticed_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"resolution" text
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"reference" text NOT NULL,
+	"gateway_ref" text NOT NULL,
+	"meter_id" uuid NOT NULL,
+	"user_id" uuid,
+	"guest" boolean NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"tid" integer NOT NULL,
+	"credit_total_before" bigint NOT NULL,
+	"status" "payment_status" NOT NULL,
+	"checkout_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"ask_at" timestamp (3) with time zone,
+	"prompted_at" timestamp (3) with time zone,
+	CONSTRAINT "payments_requestId_unique" UNIQUE("request_id"),
+	CONSTRAINT "payments_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "payments_gatewayRef_unique" UNIQUE("gateway_ref"),
+	CONSTRAINT "payments_one_for_each_tid" UNIQUE("meter_id","tid"),
+	CONSTRAINT "payments_as_paid" UNIQUE("id","meter_id","tid","paid_at"),
+	CONSTRAINT "payments_amount" CHECK ("payments"."amount" > 0),
+	CONSTRAINT "payments_guest_has_no_user" CHECK (not "payments"."guest" or "payments"."user_id" is null),
+	CONSTRAINT "payments_paid_stays_paid" CHECK (("payments"."paid_at" is not null) = ("payments"."status" in ('Success', 'Refunded'))),
+	CONSTRAINT "payments_open_is_watched" CHECK ("payments"."status" not in ('Created', 'Pending') or "payments"."ask_at" is not null)
+);
+--> statement-breakpoint
+CREATE TABLE "refunds" (
+	"payment_id" uuid PRIMARY KEY NOT NULL,
+	"attempt" integer NOT NULL,
+	"state" text NOT NULL,
+	"note" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ask_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "plan_rates" (
@@ -91,16 +145,77 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "statements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"meter_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"customer_name" text NOT NULL,
+	"plan_name" text NOT NULL,
+	"opening_litres" bigint NOT NULL,
+	"late_litres" bigint NOT NULL,
+	"closing_litres" bigint NOT NULL,
+	"last_reading_at" timestamp (3) with time zone NOT NULL,
+	"daily_litres" jsonb NOT NULL,
+	"gas_lines" jsonb NOT NULL,
+	"opening_balance" bigint NOT NULL,
+	"credit" bigint NOT NULL,
+	"late_credit" bigint NOT NULL,
+	"gas_charge" bigint NOT NULL,
+	"late_gas_charge" bigint NOT NULL,
+	"fixed_charge" bigint NOT NULL,
+	"adjustment" bigint NOT NULL,
+	"closing_balance" bigint NOT NULL,
+	"credit_total" bigint NOT NULL,
+	"gas_cost_total" bigint NOT NULL,
+	CONSTRAINT "statements_meterId_month_unique" UNIQUE("meter_id","month"),
+	CONSTRAINT "statements_add_up" CHECK ("statements"."opening_balance" + "statements"."credit" + "statements"."late_credit" - "statements"."gas_charge" - "statements"."late_gas_charge" - "statements"."fixed_charge" + "statements"."adjustment" = "statements"."closing_balance")
+);
+--> statement-breakpoint
+CREATE TABLE "credit_accounts" (
+	"meter_id" uuid PRIMARY KEY NOT NULL,
+	"issued" bigint NOT NULL,
+	"unrecorded" bigint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "credit_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"meter_id" uuid NOT NULL,
+	"tid" integer NOT NULL,
+	"token" text NOT NULL,
+	"credited" bigint NOT NULL,
+	"state" "token_state" NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	"balance_after" bigint,
+	"failure" text,
+	"send_at" timestamp (3) with time zone NOT NULL,
+	"text_at" timestamp (3) with time zone,
+	CONSTRAINT "credit_tokens_one_for_each_payment" UNIQUE("payment_id"),
+	CONSTRAINT "credit_tokens_digits" CHECK ("credit_tokens"."token" ~ '^[0-9]{20}$'),
+	CONSTRAINT "credit_tokens_delivery" CHECK (("credit_tokens"."delivered_at" is null) = ("credit_tokens"."state" in ('Issued', 'Failed')))
+);
+--> statement-breakpoint
 ALTER TABLE "meter_links" ADD CONSTRAINT "meter_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_links" ADD CONSTRAINT "meter_links_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_link_fk" FOREIGN KEY ("user_id","meter_id") REFERENCES "public"."meter_links"("user_id","meter_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_rates" ADD CONSTRAINT "plan_rates_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meters" ADD CONSTRAINT "meters_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statements" ADD CONSTRAINT "statements_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credit_tokens" ADD CONSTRAINT "credit_tokens_only_for_paid" FOREIGN KEY ("payment_id","meter_id","tid","issued_at") REFERENCES "public"."payments"("id","meter_id","tid","paid_at") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "meter_links_meter_id_index" ON "meter_links" USING btree ("meter_id");--> statement-breakpoint
 CREATE INDEX "notices_at_index" ON "notices" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "notices_message_due_at_index" ON "notices" USING btree ("message_due_at") WHERE "notices"."message_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_ask_at_index" ON "payments" USING btree ("ask_at") WHERE "payments"."ask_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id") WHERE "payments"."user_id" is not null;--> statement-breakpoint
 CREATE INDEX "one_time_codes_subject_index" ON "one_time_codes" USING btree ("subject");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");
+CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
+CREATE INDEX "credit_tokens_by_meter" ON "credit_tokens" USING btree ("meter_id","tid");--> statement-breakpoint
+CREATE INDEX "credit_tokens_undelivered" ON "credit_tokens" USING btree ("meter_id","tid") WHERE "credit_tokens"."delivered_at" is null;
