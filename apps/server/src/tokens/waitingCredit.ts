@@ -1,0 +1,11 @@
+import { sql } from 'drizzle-orm';
+
+/**
+ * Credit that is paid for but not yet on a query's `meters` row, as a column
+ * for that query to select. It goes by the meter's lifetime total and not by
+ * tokens' states, so a token that was keyed in by hand never shows twice.
+ */
+export const waitingCredit = sql<number>`greatest(0, (
+  select issued + unrecorded - (meters.credit_total - meters.opening_credit_total)
+  from credit_accounts where credit_accounts.meter_id = meters.id
+))`;
