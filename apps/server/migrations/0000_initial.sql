@@ -1,5 +1,54 @@
 CREATE TYPE "public"."payment_status" AS ENUM('Created', 'Pending', 'Success', 'Failed', 'Cancelled', 'Refunded');--> statement-breakpoint
 CREATE TYPE "public"."token_state" AS ENUM('Issued', 'DeliveredRemote', 'DeliveredBle', 'Failed');--> statement-breakpoint
+CREATE TABLE "complaint_entries" (
+	"complaint_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"by" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"note" text,
+	"request_id" uuid,
+	CONSTRAINT "complaint_entries_complaint_id_position_pk" PRIMARY KEY("complaint_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "complaint_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"uploaded_by" uuid,
+	"expires_at" timestamp (3) with time zone,
+	"complaint_id" uuid,
+	"position" smallint,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "complaint_photos_in_order" UNIQUE("complaint_id","position"),
+	CONSTRAINT "complaint_photos_one_owner" CHECK ((uploaded_by is null) <> (complaint_id is null))
+);
+--> statement-breakpoint
+CREATE TABLE "complaints" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "complaints_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 100001 CACHE 1),
+	"user_id" uuid,
+	"request_id" uuid NOT NULL,
+	"meter_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"description" text NOT NULL,
+	"payment_reference" text,
+	"follow_up_of" uuid,
+	"status" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"answer_by" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"reopened_at" timestamp (3) with time zone,
+	"entry_count" integer DEFAULT 1 NOT NULL,
+	"last_news_entry" integer DEFAULT 0 NOT NULL,
+	"last_seen_entry" integer DEFAULT 0 NOT NULL,
+	"stage" smallint GENERATED ALWAYS AS (case status when 'Closed' then 0 when 'Resolved' then 1 else 2 end) STORED NOT NULL,
+	"can_wait" boolean GENERATED ALWAYS AS (category <> 'Leak') STORED NOT NULL,
+	CONSTRAINT "complaints_number_unique" UNIQUE("number"),
+	CONSTRAINT "complaints_followUpOf_unique" UNIQUE("follow_up_of"),
+	CONSTRAINT "complaints_one_for_a_request" UNIQUE("user_id","request_id"),
+	CONSTRAINT "complaints_resolved_when_answered" CHECK ((status in ('Resolved', 'Closed')) = (resolved_at is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "try_counts" (
 	"key" text PRIMARY KEY NOT NULL,
 	"tries" integer NOT NULL,
@@ -197,6 +246,12 @@ CREATE TABLE "credit_tokens" (
 	CONSTRAINT "credit_tokens_delivery" CHECK (("credit_tokens"."delivered_at" is null) = ("credit_tokens"."state" in ('Issued', 'Failed')))
 );
 --> statement-breakpoint
+ALTER TABLE "complaint_entries" ADD CONSTRAINT "complaint_entries_complaint_id_complaints_id_fk" FOREIGN KEY ("complaint_id") REFERENCES "public"."complaints"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaint_photos" ADD CONSTRAINT "complaint_photos_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaint_photos" ADD CONSTRAINT "complaint_photos_complaint_id_complaints_id_fk" FOREIGN KEY ("complaint_id") REFERENCES "public"."complaints"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complaints" ADD CONSTRAINT "complaints_follow_up_of_complaints_id_fk" FOREIGN KEY ("follow_up_of") REFERENCES "public"."complaints"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_links" ADD CONSTRAINT "meter_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meter_links" ADD CONSTRAINT "meter_links_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +264,13 @@ ALTER TABLE "meters" ADD CONSTRAINT "meters_plan_id_plans_id_fk" FOREIGN KEY ("p
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statements" ADD CONSTRAINT "statements_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_tokens" ADD CONSTRAINT "credit_tokens_only_for_paid" FOREIGN KEY ("payment_id","meter_id","tid","issued_at") REFERENCES "public"."payments"("id","meter_id","tid","paid_at") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "complaint_entries_one_reopening" ON "complaint_entries" USING btree ("complaint_id") WHERE kind = 'Change' and status = 'Reopened';--> statement-breakpoint
+CREATE INDEX "complaint_photos_of_uploader" ON "complaint_photos" USING btree ("uploaded_by");--> statement-breakpoint
+CREATE INDEX "complaint_photos_to_expire" ON "complaint_photos" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "complaints_of_author" ON "complaints" USING btree ("user_id","stage","number");--> statement-breakpoint
+CREATE INDEX "complaints_queue" ON "complaints" USING btree ("stage","can_wait","answer_by","number");--> statement-breakpoint
+CREATE INDEX "complaints_of_meter" ON "complaints" USING btree ("meter_id");--> statement-breakpoint
+CREATE INDEX "complaints_to_close" ON "complaints" USING btree ("resolved_at") WHERE status = 'Resolved';--> statement-breakpoint
 CREATE INDEX "meter_links_meter_id_index" ON "meter_links" USING btree ("meter_id");--> statement-breakpoint
 CREATE INDEX "notices_at_index" ON "notices" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "notices_message_due_at_index" ON "notices" USING btree ("message_due_at") WHERE "notices"."message_due_at" is not null;--> statement-breakpoint
