@@ -41,7 +41,7 @@ CREATE TABLE "complaints" (
 	"entry_count" integer DEFAULT 1 NOT NULL,
 	"last_news_entry" integer DEFAULT 0 NOT NULL,
 	"last_seen_entry" integer DEFAULT 0 NOT NULL,
-	"stage" smallint GENERATED ALWAYS AS (case status when 'Closed' then 0 when 'Resolved' then 1 else 2 end) STORED NOT NULL,
+	"stage" smallint GENERATED ALWAYS AS (case status when 'Closed' then 2 when 'Resolved' then 1 else 0 end) STORED NOT NULL,
 	"can_wait" boolean GENERATED ALWAYS AS (category <> 'Leak') STORED NOT NULL,
 	CONSTRAINT "complaints_number_unique" UNIQUE("number"),
 	CONSTRAINT "complaints_followUpOf_unique" UNIQUE("follow_up_of"),
@@ -267,7 +267,7 @@ ALTER TABLE "credit_tokens" ADD CONSTRAINT "credit_tokens_only_for_paid" FOREIGN
 CREATE UNIQUE INDEX "complaint_entries_one_reopening" ON "complaint_entries" USING btree ("complaint_id") WHERE kind = 'Change' and status = 'Reopened';--> statement-breakpoint
 CREATE INDEX "complaint_photos_of_uploader" ON "complaint_photos" USING btree ("uploaded_by");--> statement-breakpoint
 CREATE INDEX "complaint_photos_to_expire" ON "complaint_photos" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "complaints_of_author" ON "complaints" USING btree ("user_id","stage","number");--> statement-breakpoint
+CREATE INDEX "complaints_of_author" ON "complaints" USING btree ("user_id","stage",(-number));--> statement-breakpoint
 CREATE INDEX "complaints_queue" ON "complaints" USING btree ("stage","can_wait","answer_by","number");--> statement-breakpoint
 CREATE INDEX "complaints_of_meter" ON "complaints" USING btree ("meter_id");--> statement-breakpoint
 CREATE INDEX "complaints_to_close" ON "complaints" USING btree ("resolved_at") WHERE status = 'Resolved';--> statement-breakpoint
