@@ -13,11 +13,15 @@ const MINUTES_IN_DAY = 1_440;
 export const isReservedTid = (tid: number) => tid % MINUTES_IN_DAY === 1;
 
 /** The minute of `time`, reserved or not. A meter made then remembers it as its factory TID. */
-export const tidAt = (time: Date, baseYear = BASE_YEAR) =>
+export const tidAt = (time: Date, baseYear: BaseYear = BASE_YEAR) =>
   Math.floor((time.getTime() - Date.UTC(baseYear, 0, 1)) / MINUTE_MS);
 
 /** The TID for a meter's next token. Two tokens never share one, or the second would look used. */
-export function nextTid(lastTid: number, now: Date, baseYear = BASE_YEAR) {
+export function nextTid(
+  lastTid: number,
+  now: Date,
+  baseYear: BaseYear = BASE_YEAR,
+) {
   const free = Math.max(tidAt(now, baseYear), lastTid + 1);
   const tid = isReservedTid(free) ? free + 1 : free;
   if (tid > LARGEST_TID) {
