@@ -1,6 +1,10 @@
+import { accountFeature } from './account/feature';
+import { complaintsFeature } from './complaints/feature';
 import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
 import { limitsFeature } from './limits/feature';
+import { noticesFeature } from './notices/feature';
+import { signInFeature } from './sign-in/feature';
 import { supplierFeature } from './supplier/feature';
 
 /** Sweeps run in this order: payments before tokens, and both before notices go out. */
@@ -8,4 +12,8 @@ export const features: Feature[] = [
   healthFeature,
   supplierFeature,
   limitsFeature,
+  signInFeature,
+  accountFeature,
+  complaintsFeature,
+  noticesFeature,
 ];

@@ -74,6 +74,10 @@ const settingsSchema = z.object({
   LOOKUPS_PER_MINUTE: whole(60),
   MISSED_LOOKUPS_PER_TEN_MINUTES: whole(10),
   PAYMENTS_PER_MINUTE: whole(60),
+  COMPLAINTS_PER_DAY: whole(50),
+  PHOTOS_PER_HOUR: whole(60),
+  UNUSED_CODES_PER_HOUR: whole(200),
+  FOREIGN_CODES_PER_HOUR: whole(30),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

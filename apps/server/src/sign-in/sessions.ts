@@ -14,6 +14,11 @@ const RENEW_AFTER_MS = HOUR_MS;
 
 export const hashOfSession = (token: string) => hash('sha256', token, 'buffer');
 
+const anyId = z.guid();
+
+/** Null matches no row, where text that is not an id would fail the query. */
+export const idOrNull = (text: string) => anyId.safeParse(text).data ?? null;
+
 export async function openSession(
   db: Queryable,
   userId: string,
@@ -85,19 +90,13 @@ export const requireUser = async (
   token: string,
 ): Promise<string> => (await requireSession(services, token, null)).userId;
 
-const anyId = z.guid();
-
 /** The same, if that user is linked to the meter. */
 export async function requireLink(
   services: Services,
   token: string,
   meterId: string,
 ): Promise<string> {
-  const session = await requireSession(
-    services,
-    token,
-    anyId.safeParse(meterId).data ?? null,
-  );
+  const session = await requireSession(services, token, idOrNull(meterId));
   if (!session.linkedMeterId) throw meterNotFound();
   return session.userId;
 }

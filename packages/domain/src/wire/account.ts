@@ -1,7 +1,10 @@
 import type { Decimal, Instant } from './common';
 
 export const CODE_DIGITS = 6;
+export const CODE_LIFE_MINUTES = 5;
+export const HIGHEST_THRESHOLD = 100_000;
 
+/** The `CodeIncorrect` that starts a lockout carries `retryAfterSeconds`, as `CodeLockedOut` does. */
 export type SignInRefusalCode =
   'IdentifierInvalid' | 'CodeIncorrect' | 'CodeLockedOut' | 'CodeNotSent';
 
@@ -27,3 +30,5 @@ export interface AccountSettings {
   /** Null follows each meter's plan. */
   lowBalanceThreshold: Decimal | null;
 }
+
+export type SettingsChange = Partial<Omit<AccountSettings, 'userId'>>;

@@ -48,3 +48,16 @@ export interface Meter {
 export interface MeterList {
   meters: Meter[];
 }
+
+/** POST /meters/ownership-code */
+export interface OwnershipCodeSent {
+  /** The registered mobile's last two digits: enough to know which phone to pick up. */
+  mobileEnding: string;
+}
+
+/** POST /meters */
+export interface LinkRequest {
+  consumerNumber: string;
+  code: string;
+  nickname?: string | null;
+}
