@@ -1,4 +1,5 @@
 CREATE TYPE "public"."payment_status" AS ENUM('Created', 'Pending', 'Success', 'Failed', 'Cancelled', 'Refunded');--> statement-breakpoint
+CREATE TYPE "public"."reading_verdict" AS ENUM('Counted', 'First', 'Step', 'Fall', 'Jump', 'Contradicted', 'Conflict');--> statement-breakpoint
 CREATE TYPE "public"."token_state" AS ENUM('Issued', 'DeliveredRemote', 'DeliveredBle', 'Failed');--> statement-breakpoint
 CREATE TABLE "complaint_entries" (
 	"complaint_id" uuid NOT NULL,
@@ -144,6 +145,40 @@ CREATE TABLE "plans" (
 	"low_balance_default" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "daily_usage" (
+	"meter_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"litres" bigint NOT NULL,
+	"cost" bigint NOT NULL,
+	"history_litres" bigint DEFAULT 0 NOT NULL,
+	"history_cost" bigint DEFAULT 0 NOT NULL,
+	"readings" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "daily_usage_meter_id_date_pk" PRIMARY KEY("meter_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "future_readings" (
+	"at" timestamp (3) with time zone NOT NULL,
+	"meter_id" uuid NOT NULL,
+	"rank" bigint NOT NULL,
+	"litres" bigint NOT NULL,
+	CONSTRAINT "future_readings_at_meter_id_rank_pk" PRIMARY KEY("at","meter_id","rank")
+);
+--> statement-breakpoint
+CREATE TABLE "readings" (
+	"meter_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"rank" bigint NOT NULL,
+	"litres" bigint NOT NULL,
+	"used_litres" bigint,
+	"cost" bigint,
+	"balance" bigint,
+	"credit_total" bigint,
+	"adjustment" bigint,
+	"verdict" "reading_verdict" NOT NULL,
+	"tag" "bytea",
+	CONSTRAINT "readings_meter_id_at_rank_pk" PRIMARY KEY("meter_id","at","rank")
+);
+--> statement-breakpoint
 CREATE TABLE "meters" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"serial" text NOT NULL,
@@ -156,7 +191,7 @@ CREATE TABLE "meters" (
 	"last_tid" integer NOT NULL,
 	"opened_at" timestamp (3) with time zone NOT NULL,
 	"opening_balance" bigint NOT NULL,
-	"opening_litres" bigint NOT NULL,
+	"opening_litres" bigint,
 	"opening_credit_total" bigint NOT NULL,
 	"balance" bigint NOT NULL,
 	"valve_open" boolean NOT NULL,
@@ -166,8 +201,21 @@ CREATE TABLE "meters" (
 	"last_reading_at" timestamp (3) with time zone NOT NULL,
 	"last_heard_at" timestamp (3) with time zone,
 	"last_sync_at" timestamp (3) with time zone,
+	"reported_at" timestamp (3) with time zone,
+	"litres" bigint,
+	"settled_rank" bigint,
+	"gas_cost_total" bigint DEFAULT 0 NOT NULL,
+	"statement_due_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "meters_serial_unique" UNIQUE("serial"),
 	CONSTRAINT "meters_consumerNumber_unique" UNIQUE("consumer_number")
+);
+--> statement-breakpoint
+CREATE TABLE "counter_clashes" (
+	"meter_id" uuid NOT NULL,
+	"counter" bigint NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"message" "bytea" NOT NULL,
+	CONSTRAINT "counter_clashes_meter_id_counter_pk" PRIMARY KEY("meter_id","counter")
 );
 --> statement-breakpoint
 CREATE TABLE "one_time_codes" (
@@ -261,6 +309,7 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_rates" ADD CONSTRAINT "plan_rates_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meters" ADD CONSTRAINT "meters_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "counter_clashes" ADD CONSTRAINT "counter_clashes_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statements" ADD CONSTRAINT "statements_meter_id_meters_id_fk" FOREIGN KEY ("meter_id") REFERENCES "public"."meters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_tokens" ADD CONSTRAINT "credit_tokens_only_for_paid" FOREIGN KEY ("payment_id","meter_id","tid","issued_at") REFERENCES "public"."payments"("id","meter_id","tid","paid_at") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -276,6 +325,12 @@ CREATE INDEX "notices_at_index" ON "notices" USING btree ("at");--> statement-br
 CREATE INDEX "notices_message_due_at_index" ON "notices" USING btree ("message_due_at") WHERE "notices"."message_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "payments_ask_at_index" ON "payments" USING btree ("ask_at") WHERE "payments"."ask_at" is not null;--> statement-breakpoint
 CREATE INDEX "payments_user_id_index" ON "payments" USING btree ("user_id") WHERE "payments"."user_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "readings_counter" ON "readings" USING btree ("meter_id","rank") WHERE rank < 4294967296;--> statement-breakpoint
+CREATE INDEX "readings_set_aside" ON "readings" USING btree ("at","meter_id","rank") WHERE verdict > 'Step';--> statement-breakpoint
+CREATE INDEX "readings_steps" ON "readings" USING btree ("at","meter_id","rank") WHERE verdict = 'Step';--> statement-breakpoint
+CREATE INDEX "readings_adjustments" ON "readings" USING btree ("at","meter_id","rank") WHERE abs(adjustment) > 100000;--> statement-breakpoint
+CREATE INDEX "meters_statement_due_at_index" ON "meters" USING btree ("statement_due_at");--> statement-breakpoint
+CREATE INDEX "counter_clashes_at_meter_id_counter_index" ON "counter_clashes" USING btree ("at","meter_id","counter");--> statement-breakpoint
 CREATE INDEX "one_time_codes_subject_index" ON "one_time_codes" USING btree ("subject");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
