@@ -1,3 +1,51 @@
-const App = () => null;
+import { useEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard, ToastHost } from 'src/components/common';
+import { buildSettings } from 'src/config/buildSettings';
+import { startCrashReports } from 'src/device/crashReports';
+import { useConnectionWatch } from 'src/hooks/useConnection';
+import { restoreSession } from 'src/hooks/useSession';
+import { restoreSupplier, useSupplierRefresh } from 'src/hooks/useSupplier';
+import AppNavigation from 'src/routes';
+import { paletteStyles, usePalette } from 'src/theme';
+
+startCrashReports(buildSettings.sentryDsn);
+
+async function restoreFromDevice() {
+  await restoreSession();
+  restoreSupplier();
+}
+
+const Restored = () => {
+  useSupplierRefresh();
+  return <AppNavigation />;
+};
+
+/** Shows only the page colour until the stored session is known, so the wrong screen never flashes. */
+const App = () => {
+  const styles = useStyles();
+  const { dark } = usePalette();
+  const [restored, setRestored] = useState(false);
+  useConnectionWatch();
+  useEffect(() => {
+    void restoreFromDevice().then(() => setRestored(true));
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+        <CrashGuard>{restored && <Restored />}</CrashGuard>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const useStyles = paletteStyles(palette => ({
+  root: { flex: 1, backgroundColor: palette.page },
+}));
 
 export default App;

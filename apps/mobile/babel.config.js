@@ -5,7 +5,13 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     inlineBuildSettings,
-    ['module-resolver', { alias: { src: path.join(__dirname, 'src') } }],
+    [
+      'module-resolver',
+      {
+        alias: { src: path.join(__dirname, 'src') },
+        extensions: ['.ts', '.tsx'],
+      },
+    ],
     'react-native-worklets/plugin',
   ],
 };

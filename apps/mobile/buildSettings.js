@@ -1,6 +1,6 @@
 const DEVELOPMENT = {
   APP_SERVER_URL: 'http://localhost:3000',
-  APP_HELPLINE: '1800 000 0000',
+  APP_HELPLINE: '0000 000 000',
 };
 
 /** Reads the app's settings from the environment; a release has no defaults. */

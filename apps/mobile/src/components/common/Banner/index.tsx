@@ -1,0 +1,72 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { IconName } from 'src/assets/icons/outlines';
+import { corners, gaps, type Tone, usePalette } from 'src/theme';
+import Down from '../Down';
+import Icon from '../Icon';
+import Label from '../Label';
+
+const ICONS: Record<Tone, IconName> = {
+  good: 'checkCircle',
+  caution: 'warning',
+  problem: 'alert',
+  notice: 'info',
+  neutral: 'info',
+};
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  /** Sits under the message: usually a link button. */
+  children?: ReactNode;
+}
+
+/** A tinted message in the flow of a screen. A problem is read out when it appears. */
+const Banner = ({
+  message,
+  title,
+  tone = 'problem',
+  icon = ICONS[tone],
+  children,
+}: BannerProps) => {
+  const backgroundColor = usePalette().tones[tone].wash;
+  const urgent = tone === 'problem';
+  useEffect(() => {
+    // iOS has no live regions.
+    if (urgent && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [urgent, message]);
+  return (
+    <View
+      role={urgent ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor }]}>
+      <Icon name={icon} ink={tone} size={18} />
+      <Down gap={gaps.hair} grow style={styles.words}>
+        {title !== undefined && (
+          <Label size="small" weight="semibold" ink={tone}>
+            {title}
+          </Label>
+        )}
+        <Label size="small" ink={title === undefined ? tone : 'main'}>
+          {message}
+        </Label>
+        {children}
+      </Down>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: gaps.small,
+    padding: gaps.medium,
+    borderRadius: corners.banner,
+  },
+  words: { alignItems: 'flex-start' },
+});
+
+export default Banner;

@@ -1,0 +1,30 @@
+import { View, type ViewProps } from 'react-native';
+import { gaps } from 'src/theme';
+
+interface DownProps extends ViewProps {
+  gap?: number;
+  /** Takes the room that is left, which also lets text wrap inside an `Across`. */
+  grow?: boolean;
+  centred?: boolean;
+}
+
+/** Lays its children one under another. */
+const Down = ({
+  gap = gaps.small,
+  grow,
+  centred,
+  style,
+  ...view
+}: DownProps) => (
+  <View
+    {...view}
+    style={[
+      { gap },
+      grow && { flex: 1 },
+      centred && { alignItems: 'center' },
+      style,
+    ]}
+  />
+);
+
+export default Down;

@@ -1,0 +1,40 @@
+import { Text, type TextProps } from 'react-native';
+import {
+  fontFamilies,
+  type Lettering,
+  lettering,
+  MOST_FONT_SCALE,
+  type Weight,
+} from 'src/theme';
+import { type Ink, useInk } from '../inks';
+
+interface LabelProps extends TextProps {
+  size?: Lettering;
+  ink?: Ink;
+  weight?: Weight;
+  centred?: boolean;
+}
+
+/** All text goes through here, so that it takes the theme's lettering and inks. */
+const Label = ({
+  size = 'normal',
+  ink = 'main',
+  weight,
+  centred,
+  style,
+  ...text
+}: LabelProps) => (
+  <Text
+    maxFontSizeMultiplier={MOST_FONT_SCALE}
+    {...text}
+    style={[
+      lettering[size],
+      { color: useInk(ink) },
+      weight && { fontFamily: fontFamilies[weight] },
+      centred && { textAlign: 'center' },
+      style,
+    ]}
+  />
+);
+
+export default Label;

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { gaps, sizes } from 'src/theme';
+import Across from '../Across';
+import Down from '../Down';
+import Label from '../Label';
+import RoundButton from '../RoundButton';
+
+export interface TitleBarProps {
+  title?: string;
+  subtitle?: ReactNode;
+  /** Replaces the back button; null leaves the place empty. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+const BackButton = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RoundButton
+      icon="back"
+      label={t('common.back')}
+      onPress={navigation.goBack}
+    />
+  );
+};
+
+const TitleBar = ({
+  title,
+  subtitle,
+  leading = <BackButton />,
+  trailing,
+}: TitleBarProps) => (
+  <Across gap={gaps.tiny} style={styles.bar}>
+    {leading}
+    <Down gap={0} grow style={leading === null && styles.unled}>
+      {title !== undefined && (
+        <Label size="title" role="heading" numberOfLines={1}>
+          {title}
+        </Label>
+      )}
+      {typeof subtitle === 'string' ? (
+        <Label size="note" ink="soft" numberOfLines={1}>
+          {subtitle}
+        </Label>
+      ) : (
+        subtitle
+      )}
+    </Down>
+    {trailing}
+  </Across>
+);
+
+const styles = StyleSheet.create({
+  bar: { minHeight: sizes.control + gaps.tiny, paddingHorizontal: gaps.tiny },
+  unled: { paddingLeft: gaps.medium },
+});
+
+export default TitleBar;

@@ -1,0 +1,70 @@
+export const common = {
+  appName: 'Smart Gas Meter',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  done: 'Done',
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  noConnection: 'No connection',
+  lastUpdated: 'Last updated {{age}}',
+  offlineSince: 'No connection · Last updated {{age}}',
+  staleSince: 'Could not refresh · Last updated {{age}}',
+  scm: 'SCM',
+  scmAmount: '{{scm}} SCM',
+  token: 'Token',
+  tokenSpoken: 'Token {{digits}}',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  age: {
+    now: 'just now',
+    minutes_one: '{{count}} minute ago',
+    minutes_other: '{{count}} minutes ago',
+    hours_one: '{{count}} hour ago',
+    hours_other: '{{count}} hours ago',
+  },
+  formats: {
+    date: 'D MMM YYYY',
+    time: 'h:mm a',
+    dateTime: 'D MMM YYYY, h:mm a',
+  },
+  step: {
+    done: 'Done',
+    active: 'In progress',
+    ahead: 'Not yet',
+    failed: 'Failed',
+  },
+  failure: {
+    line: '{{title}}. {{message}}',
+    signedOut: 'Your session has ended. Sign in again.',
+    offline: {
+      title: 'No connection',
+      message: 'Check your mobile data or Wi-Fi.',
+    },
+    timeout: {
+      title: 'This is taking too long',
+      message: 'Your signal may be weak. Try again.',
+    },
+    fault: {
+      title: 'Something went wrong on our side',
+      message: 'Try again in a moment.',
+    },
+    tooManyTries: {
+      title: 'Too many tries',
+      message: 'Wait {{wait}}, then try again.',
+    },
+    notFound: {
+      title: 'We could not find that',
+      message: 'It may have been removed from your account.',
+    },
+    refused: {
+      title: 'That was not accepted',
+      message: 'Check the details and try again.',
+    },
+  },
+  crash: {
+    title: 'This screen stopped working',
+    message: 'Your payments and credit are safe.',
+    reload: 'Reload',
+  },
+} as const;

@@ -1,0 +1,3 @@
+import type { FeatureScreens } from './stack';
+
+export const accountScreens: FeatureScreens = {};

@@ -1,0 +1,4 @@
+export * from './lettering';
+export * from './measures';
+export type { Palette, Tone } from './palettes';
+export * from './usePalette';

@@ -1,0 +1,40 @@
+/** Weight is chosen by font file, under its PostScript name. */
+export const fontFamilies = {
+  regular: 'Poppins-Regular',
+  medium: 'Poppins-Medium',
+  semibold: 'Poppins-SemiBold',
+  bold: 'Poppins-Bold',
+} as const;
+
+export type Weight = keyof typeof fontFamilies;
+
+const letters = (
+  fontSize: number,
+  lineHeight: number,
+  weight: Weight,
+  letterSpacing = 0,
+) => ({
+  fontSize,
+  lineHeight,
+  letterSpacing,
+  fontFamily: fontFamilies[weight],
+});
+
+export const lettering = {
+  giant: letters(32, 40, 'bold', -0.4),
+  figure: letters(28, 36, 'bold', -0.4),
+  headline: letters(24, 32, 'bold', -0.3),
+  heading: letters(20, 28, 'semibold', -0.2),
+  title: letters(18, 24, 'semibold', -0.1),
+  large: letters(16, 24, 'regular'),
+  normal: letters(14, 20, 'regular'),
+  small: letters(13, 18, 'regular'),
+  note: letters(12, 16, 'regular', 0.1),
+  tiny: letters(11, 14, 'medium', 0.2),
+  capitals: { ...letters(11, 14, 'semibold', 1), textTransform: 'uppercase' },
+} as const;
+
+export type Lettering = keyof typeof lettering;
+
+/** How far the system's text size may enlarge ours. */
+export const MOST_FONT_SCALE = 1.6;

@@ -1,0 +1,47 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComplaintCategory } from '@smart-gas-meter/domain/wire/complaints';
+import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
+
+/** `name` is the masked name for a guest, and the meter's own name for an account. */
+export type RechargeMeter = Omit<QuickPayMeter, 'maskedName'> & {
+  name: string;
+};
+
+type OfMeter = { meterId: string };
+
+export type RouteParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  QuickPayLookup: undefined;
+
+  Meters: undefined;
+  AddMeter: undefined;
+  MeterDetail: OfMeter;
+  MeterTokens: OfMeter;
+  Usage: OfMeter;
+  Plan: OfMeter;
+  Statements: OfMeter;
+  Settings: undefined;
+  Complaints: undefined;
+  NewComplaint:
+    | {
+        meterId?: string;
+        category?: ComplaintCategory;
+        paymentReference?: string;
+        followUpOf?: string;
+      }
+    | undefined;
+  ComplaintDetail: { complaintId: string };
+
+  LeakNotice: undefined;
+  RechargeAmount: { meter: RechargeMeter; guest: boolean; amount?: number };
+  PaymentResult: { requestId: string };
+  BluetoothSync: OfMeter & {
+    serial: string;
+    bleId: string;
+    guestPayment?: boolean;
+  };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;

@@ -1,0 +1,22 @@
+import { AxiosError } from 'axios';
+import { AppRegistry, TextInput } from 'react-native';
+import { http } from 'src/networking/client';
+import App from '../App';
+import { phoneSwitches } from './phoneSwitches';
+
+// Airplane mode cuts the customer API. The simulated radio does not go through it.
+http.interceptors.request.use(request => {
+  if (phoneSwitches().airplane)
+    throw new AxiosError('Airplane mode', AxiosError.ERR_NETWORK);
+  return request;
+});
+
+// The bottom sheet's text input asks for this, and react-native-web lacks it.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.activeElement,
+});
+
+AppRegistry.registerComponent('preview', () => App);
+AppRegistry.runApplication('preview', {
+  rootTag: document.getElementById('root'),
+});
