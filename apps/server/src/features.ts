@@ -4,6 +4,8 @@ import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
 import { limitsFeature } from './limits/feature';
 import { noticesFeature } from './notices/feature';
+import { plansFeature } from './plans/feature';
+import { registryFeature } from './registry/feature';
 import { signInFeature } from './sign-in/feature';
 import { supplierFeature } from './supplier/feature';
 
@@ -12,6 +14,8 @@ export const features: Feature[] = [
   healthFeature,
   supplierFeature,
   limitsFeature,
+  plansFeature,
+  registryFeature,
   signInFeature,
   accountFeature,
   complaintsFeature,

@@ -1,0 +1,74 @@
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+import { eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import { invalidInput, Refusal } from '../http/refusal';
+import type { PlanRate } from './rateBook';
+import type { PlanChange } from './schemas';
+import { planRates, plans } from './tables';
+
+/** Gas used today has been priced already, so even today's rate is past changing. */
+function refuseBackDating(
+  known: PlanRate[],
+  given: PlanRate[],
+  today: CalendarDate,
+) {
+  const isKnown = ({ validFrom, rate, fixedMonthly }: PlanRate) =>
+    known.some(
+      old =>
+        old.validFrom === validFrom &&
+        old.rate === rate &&
+        old.fixedMonthly === fixedMonthly,
+    );
+  const late = given.find(rate => rate.validFrom <= today && !isKnown(rate));
+  if (late) {
+    throw new Refusal(
+      409,
+      'BackDatedRate',
+      `A rate cannot be back-dated to ${late.validFrom}: start it after today, ${today}.`,
+    );
+  }
+}
+
+/** Makes a plan, or changes the given parts of one. A rate that has not begun can be replaced. */
+export async function savePlan(
+  tx: Queryable,
+  { rates: givenRates, ...terms }: PlanChange,
+  today: CalendarDate,
+): Promise<void> {
+  const { id, name, benefits = [], lowBalanceDefault } = terms;
+  const rates = givenRates.map(({ ratePerScm, ...rest }) => ({
+    ...rest,
+    planId: id,
+    rate: ratePerScm,
+  }));
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('plans'))`);
+  const known = await tx
+    .select()
+    .from(planRates)
+    .where(eq(planRates.planId, id));
+  if (known.length > 0) {
+    refuseBackDating(known, rates, today);
+    await tx.update(plans).set(terms).where(eq(plans.id, id));
+  } else if (
+    name !== undefined &&
+    lowBalanceDefault !== undefined &&
+    rates.some(rate => rate.validFrom <= today)
+  ) {
+    await tx.insert(plans).values({ id, name, benefits, lowBalanceDefault });
+  } else {
+    throw invalidInput(
+      `There is no plan ${id} yet. A new plan needs a name, a low-balance default and a rate that is in force today.`,
+    );
+  }
+  if (rates.length === 0) return;
+  await tx
+    .insert(planRates)
+    .values(rates)
+    .onConflictDoUpdate({
+      target: [planRates.planId, planRates.validFrom],
+      set: {
+        rate: sql`excluded.rate`,
+        fixedMonthly: sql`excluded.fixed_monthly`,
+      },
+    });
+}

@@ -1,0 +1,94 @@
+import { MONEY_PER_WHOLE } from '@smart-gas-meter/domain/money';
+import { sql } from 'drizzle-orm';
+import {
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { bigCount, bytes, instant } from '../adapters/columns';
+import { UNSIGNED_RANK, VERDICTS } from './reading';
+
+export const readingVerdict = pgEnum('reading_verdict', VERDICTS);
+
+/** Literals, so that the planner can match a query to its partial index. */
+export const isTrusted = sql.raw(`rank < ${UNSIGNED_RANK}`);
+export const isAccepted = sql.raw(`verdict <= 'Step'`);
+export const isSetAside = sql.raw(`verdict > 'Step'`);
+export const isStep = sql.raw(`verdict = 'Step'`);
+export const isLargeAdjustment = sql.raw(
+  `abs(adjustment) > ${MONEY_PER_WHOLE}`,
+);
+
+// These tables are written for every report, always with the meter's row
+// locked, so they do without the cost of a foreign key.
+
+/** Each meter's series: its opening register, its signed reports and the supplier's readings. */
+export const readings = pgTable(
+  'readings',
+  {
+    meterId: uuid().notNull(),
+    at: instant().notNull(),
+    /** Orders readings of one instant; for a signed report, its counter. */
+    rank: bigCount().notNull(),
+    litres: bigCount().notNull(),
+    /** The use since the last accepted reading, and its price; null unless Counted. */
+    usedLitres: bigCount(),
+    cost: bigCount(),
+    /** As at this reading; null if it is set aside or from before the opening. */
+    balance: bigCount(),
+    creditTotal: bigCount(),
+    /** A signed balance less the one that our own pricing leads to. */
+    adjustment: bigCount(),
+    verdict: readingVerdict().notNull(),
+    /** A report's tag covers all its bytes, so it tells a repeat from a clash. */
+    tag: bytes(),
+  },
+  table => [
+    primaryKey({ columns: [table.meterId, table.at, table.rank] }),
+    uniqueIndex('readings_counter')
+      .on(table.meterId, table.rank)
+      .where(isTrusted),
+    index('readings_set_aside')
+      .on(table.at, table.meterId, table.rank)
+      .where(isSetAside),
+    index('readings_steps')
+      .on(table.at, table.meterId, table.rank)
+      .where(isStep),
+    index('readings_adjustments')
+      .on(table.at, table.meterId, table.rank)
+      .where(isLargeAdjustment),
+  ],
+);
+
+/** Kept out of the series, so that one sent again when its time has come is taken. */
+export const futureReadings = pgTable(
+  'future_readings',
+  {
+    at: instant().notNull(),
+    meterId: uuid().notNull(),
+    rank: bigCount().notNull(),
+    litres: bigCount().notNull(),
+  },
+  table => [primaryKey({ columns: [table.at, table.meterId, table.rank] })],
+);
+
+/** A day has a row only while it has a Counted reading. */
+export const dailyUsage = pgTable(
+  'daily_usage',
+  {
+    meterId: uuid().notNull(),
+    date: date().notNull(),
+    litres: bigCount().notNull(),
+    cost: bigCount().notNull(),
+    /** The part of those from before the meter's opening, which is shown but never billed. */
+    historyLitres: bigCount().notNull().default(0),
+    historyCost: bigCount().notNull().default(0),
+    readings: integer().notNull().default(1),
+  },
+  table => [primaryKey({ columns: [table.meterId, table.date] })],
+);

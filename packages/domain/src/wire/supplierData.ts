@@ -1,0 +1,83 @@
+import type { CalendarDate, Decimal, Instant } from './common';
+
+export const MOST_METERS_IN_BATCH = 1_000;
+export const MOST_READINGS_IN_BATCH = 5_000;
+
+/** A row of a batch that was not taken. The other rows are not held up by it. */
+export interface RejectedRow {
+  /** The row's place in the batch, from 0. */
+  index: number;
+  message: string;
+}
+
+export interface DatedRate {
+  validFrom: CalendarDate;
+  ratePerScm: Decimal;
+  fixedMonthly: Decimal;
+}
+
+/** POST /backoffice/plans, which adds the given rates to those that the plan has. */
+export interface SupplierPlan {
+  id: string;
+  name: string;
+  benefits: string[];
+  lowBalanceDefault: Decimal;
+  rates: DatedRate[];
+}
+
+/** One of `meters` in POST /backoffice/meters. */
+export interface MeterRegistration {
+  serial: string;
+  consumerNumber: string;
+  customerName: string;
+  mobile: string;
+  planId: string;
+  /** Hex. Left out, it is derived from the vending key. */
+  decoderKey?: string;
+  /** Hex. Until it is given, no report of the meter's can be verified. */
+  receiptKey?: string;
+  /** When the opening figures held; left out, now. */
+  openedAt?: Instant;
+  openingBalance?: Decimal;
+  /** Left out, use is counted from the first reading. */
+  openingScm?: Decimal;
+  /** The meter's lifetime total of credit at that time. */
+  openingCreditTotal?: Decimal;
+}
+
+export interface RegistrationResult {
+  registered: number;
+  updated: number;
+  unchanged: number;
+  rejected: RejectedRow[];
+}
+
+/** GET /backoffice/meters/{serial} */
+export interface RegisteredMeter {
+  id: string;
+  serial: string;
+  consumerNumber: string;
+  customerName: string;
+  mobile: string;
+  planId: string;
+  openedAt: Instant;
+  balance: Decimal;
+  creditTotal: Decimal;
+  cumulativeScm: Decimal | null;
+  valveOpen: boolean;
+  tamper: boolean;
+  reportCounter: number;
+  lastReadingAt: Instant;
+  lastHeardAt: Instant | null;
+  lastSyncAt: Instant | null;
+}
+
+/** POST /backoffice/readings. Every row is in one count, or is rejected. */
+export interface ReadingsResult {
+  stored: number;
+  repeated: number;
+  setAside: number;
+  /** Rows with no register, which is not a register of zero. */
+  blank: number;
+  rejected: RejectedRow[];
+}
