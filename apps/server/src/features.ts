@@ -3,6 +3,7 @@ import { complaintsFeature } from './complaints/feature';
 import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
 import { limitsFeature } from './limits/feature';
+import { metersFeature } from './meters/feature';
 import { noticesFeature } from './notices/feature';
 import { plansFeature } from './plans/feature';
 import { registryFeature } from './registry/feature';
@@ -18,6 +19,7 @@ export const features: Feature[] = [
   registryFeature,
   signInFeature,
   accountFeature,
+  metersFeature,
   complaintsFeature,
   noticesFeature,
 ];

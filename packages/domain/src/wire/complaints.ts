@@ -1,3 +1,5 @@
+import type { Instant } from './common';
+
 export const COMPLAINT_CATEGORIES = [
   'NoGas',
   'Leak',
@@ -16,3 +18,104 @@ export const COMPLAINT_STATUSES = [
   'Reopened',
 ] as const;
 export type ComplaintStatus = (typeof COMPLAINT_STATUSES)[number];
+
+/** `System` is the automatic close. */
+export const COMPLAINT_ACTORS = ['Customer', 'Supplier', 'System'] as const;
+export type ComplaintActor = (typeof COMPLAINT_ACTORS)[number];
+
+export const ENTRY_KINDS = ['Change', 'Comment'] as const;
+
+export type PhotoRefusalCode =
+  'PhotoTooLarge' | 'PhotoTooManyPixels' | 'NotAPhoto' | 'PhotoUnreadable';
+
+export type ComplaintRefusalCode =
+  | PhotoRefusalCode
+  | 'ComplaintNotFound'
+  | 'PhotoNotFound'
+  | 'PaymentNotFound'
+  | 'RequestIdReused'
+  | 'MoveNotAllowed'
+  | 'NotResolved'
+  | 'AlreadyReopened'
+  | 'ReopenTimeOver'
+  | 'ComplaintNotOpen'
+  | 'TooManyComments'
+  | 'FollowUpNotAllowed';
+
+/** A line of the timeline. A comment carries the status that it was made in. */
+export interface ComplaintEntry {
+  kind: (typeof ENTRY_KINDS)[number];
+  status: ComplaintStatus;
+  at: Instant;
+  note: string | null;
+  by: ComplaintActor;
+}
+
+export interface ComplaintLink {
+  id: string;
+  reference: string;
+}
+
+/** GET /complaints/{id}. GET /complaints is a page of these: open, then resolved, then closed. */
+export interface Complaint {
+  id: string;
+  /** What people quote, such as "C-100042". */
+  reference: string;
+  /** Lets a phone that never heard the reply know its draft again. */
+  requestId: string;
+  meterId: string;
+  serial: string;
+  /** Null once the author's account is deleted. */
+  userId: string | null;
+  category: ComplaintCategory;
+  description: string;
+  /** Paths on this server, which need the same bearer as the complaint. */
+  photoUrls: string[];
+  paymentReference: string | null;
+  status: ComplaintStatus;
+  createdAt: Instant;
+  answerBy: Instant;
+  resolvedAt: Instant | null;
+  reopenedAt: Instant | null;
+  /** Oldest first. It only grows, so the longer of two copies is the newer. */
+  history: ComplaintEntry[];
+  /** Something that the author did not do has happened since POST /complaints/{id}/seen. */
+  unread: boolean;
+  followUpOf: ComplaintLink | null;
+  followUp: ComplaintLink | null;
+}
+
+/** POST /complaints */
+export interface ComplaintRequest {
+  requestId: string;
+  meterId: string;
+  category: ComplaintCategory;
+  description: string;
+  photoIds?: string[];
+  paymentReference?: string;
+  /** The id of a complaint of the author's that can no longer be reopened. */
+  followUpOf?: string;
+}
+
+/** POST /complaints/{id}/comments */
+export interface CommentRequest {
+  requestId: string;
+  note: string;
+}
+
+/** POST /complaint-photos, whose body is the file itself. */
+export interface UploadedPhoto {
+  id: string;
+  /** When it is dropped, unless a complaint has taken it. */
+  expiresAt: Instant;
+}
+
+/** GET /backoffice/complaints/{id}. The queue is a page of these: leaks, then by `answerBy`. */
+export interface QueuedComplaint extends Complaint {
+  consumerNumber: string;
+  /** Who the meter is registered to, who need not be the author. */
+  customerName: string;
+  /** The author's mobile or e-mail, until the account is deleted. */
+  contact: string | null;
+  overdue: boolean;
+}

@@ -1,0 +1,142 @@
+import { isDeepStrictEqual } from 'node:util';
+import { needsFollowUp } from '@smart-gas-meter/domain/complaintStates';
+import { DAY_MS, later } from '@smart-gas-meter/domain/time';
+import type { ComplaintRequest } from '@smart-gas-meter/domain/wire/complaints';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import { meterNotFound, notSignedIn, tooManyTries } from '../http/refusal';
+import { meterLinks } from '../meters/tables';
+import { payments } from '../payments/tables';
+import type { Services } from '../services';
+import { users } from '../sign-in/tables';
+import { answerByFor } from './answerTime';
+import { attachPhotos } from './photos/store';
+import { refuse } from './refusals';
+import { complaintEntries, complaints } from './tables';
+import {
+  byAuthor,
+  requireComplaint,
+  selectComplaints,
+  type FullComplaint,
+} from './views';
+
+type AuthoredRequest = ComplaintRequest & { userId: string };
+
+const detailsOf = (complaint: ComplaintRequest | FullComplaint) => [
+  complaint.meterId,
+  complaint.category,
+  complaint.description,
+  complaint.photoIds ?? [],
+  complaint.paymentReference ?? null,
+  complaint.followUpOf ?? null,
+];
+
+/** One author's requests take turns, so a repeat always finds the first and no limit is outrun. */
+async function takeAuthorsTurn(tx: Queryable, userId: string) {
+  const [author] = await tx
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!author) throw notSignedIn();
+}
+
+/** A follow-up needs no link: the author may have removed the meter since. */
+async function checkSubject(
+  tx: Queryable,
+  request: AuthoredRequest,
+  now: Date,
+) {
+  const { userId, meterId, followUpOf, paymentReference } = request;
+  if (followUpOf) {
+    const earlier = await requireComplaint(tx, byAuthor(userId, followUpOf));
+    if (
+      earlier.followUp ||
+      earlier.meterId !== meterId ||
+      !needsFollowUp(earlier, now)
+    )
+      throw refuse('FollowUpNotAllowed');
+  } else {
+    const link = and(
+      eq(meterLinks.userId, userId),
+      eq(meterLinks.meterId, meterId),
+    );
+    if (!(await tx.$count(meterLinks, link))) throw meterNotFound();
+  }
+  if (paymentReference) {
+    const payment = and(
+      eq(payments.reference, paymentReference),
+      eq(payments.meterId, meterId),
+    );
+    if (!(await tx.$count(payments, payment))) throw refuse('PaymentNotFound');
+  }
+}
+
+/** Leaks are counted apart, so that other complaints never use up the turn of one. */
+async function checkDailyLimit(
+  tx: Queryable,
+  { userId, category }: AuthoredRequest,
+  most: number,
+  now: Date,
+) {
+  const dayAgo = later(now, -DAY_MS);
+  const [oldestCounted] = await tx
+    .select({ createdAt: complaints.createdAt })
+    .from(complaints)
+    .where(
+      and(
+        eq(complaints.userId, userId),
+        eq(complaints.canWait, category !== 'Leak'),
+        gt(complaints.createdAt, dayAgo),
+      ),
+    )
+    .orderBy(desc(complaints.createdAt))
+    .offset(most - 1)
+    .limit(1);
+  if (oldestCounted)
+    throw tooManyTries(oldestCounted.createdAt.getTime() - dayAgo.getTime());
+}
+
+/** The same request gives the same complaint, however often it is sent. */
+export function raiseComplaint(
+  { db, clock, settings }: Services,
+  request: AuthoredRequest,
+): Promise<FullComplaint> {
+  const { photoIds = [], ...fields } = request;
+  const ofRequest = sql`${complaints.userId} = ${request.userId} and ${complaints.requestId} = ${request.requestId}`;
+  return db.transaction(async tx => {
+    await takeAuthorsTurn(tx, request.userId);
+    const [raised] = await selectComplaints(tx).where(ofRequest);
+    if (raised) {
+      if (isDeepStrictEqual(detailsOf(raised), detailsOf(request)))
+        return raised;
+      throw refuse('RequestIdReused');
+    }
+
+    const now = clock.now();
+    await checkSubject(tx, request, now);
+    await checkDailyLimit(tx, request, settings.COMPLAINTS_PER_DAY, now);
+    const id = crypto.randomUUID();
+    await tx.insert(complaints).values({
+      ...fields,
+      id,
+      status: 'Open',
+      createdAt: now,
+      answerBy: answerByFor(settings, request.category, now),
+    });
+    await tx.insert(complaintEntries).values({
+      complaintId: id,
+      position: 1,
+      kind: 'Change',
+      status: 'Open',
+      by: 'Customer',
+      at: now,
+    });
+    await attachPhotos(
+      tx,
+      { userId: request.userId, complaintId: id, photoIds },
+      now,
+    );
+    return requireComplaint(tx, ofRequest);
+  });
+}
