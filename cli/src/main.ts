@@ -1,14 +1,24 @@
+#!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../../package.json';
 import { backOfficeCommands } from './backoffice';
 import { CommandError } from './commandError';
+import { addDemoCommand } from './demo/command';
+import { addServeCommand } from './serve/command';
+import { addTokenCommands } from './token';
 
 const program = new Command('smart-gas-meter')
   .description('A prepaid gas meter backend, its demo and its back office.')
   .version(version)
   .showHelpAfterError();
 
-for (const addCommands of [...backOfficeCommands]) addCommands(program);
+for (const addCommands of [
+  addDemoCommand,
+  addServeCommand,
+  addTokenCommands,
+  ...backOfficeCommands,
+])
+  addCommands(program);
 
 try {
   await program.parseAsync();

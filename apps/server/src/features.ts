@@ -4,6 +4,7 @@ import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
 import { limitsFeature } from './limits/feature';
 import { metersFeature } from './meters/feature';
+import { metricsFeature } from './metrics/feature';
 import { noticesFeature } from './notices/feature';
 import { plansFeature } from './plans/feature';
 import { registryFeature } from './registry/feature';
@@ -13,6 +14,7 @@ import { supplierFeature } from './supplier/feature';
 /** Sweeps run in this order: payments before tokens, and both before notices go out. */
 export const features: Feature[] = [
   healthFeature,
+  metricsFeature,
   supplierFeature,
   limitsFeature,
   plansFeature,

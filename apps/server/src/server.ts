@@ -1,5 +1,6 @@
 import { systemClock } from '@smart-gas-meter/domain/time';
 import type { FastifyInstance } from 'fastify';
+import { collectDefaultMetrics, Registry } from 'prom-client';
 import { openDatabase } from './adapters/database';
 import { createHyperswitchGateway } from './adapters/gateway/hyperswitch';
 import { createSmtpMail } from './adapters/mail';
@@ -22,6 +23,8 @@ export interface Server {
   /** Starts jobs, sweeps and the meter network's listener. */
   startBackground(): Promise<void>;
   runSweeps(): Promise<void>;
+  /** Adds memory, CPU and event-loop figures to the metrics; once for a process. */
+  reportProcessMetrics(): void;
   /** Finishes what is under way, then lets go of everything. */
   close(): Promise<void>;
 }
@@ -39,6 +42,7 @@ export async function createServer(
     db: openDatabase(settings, log),
     calendar: createCalendar(settings.TIME_ZONE),
     vault: createVault(settings.MASTER_KEY),
+    metrics: new Registry(),
     clock: given.clock ?? systemClock,
     gateway: given.gateway ?? createHyperswitchGateway(settings),
     meterNetwork: given.meterNetwork ?? connectMeterNetwork(settings, log),
@@ -54,6 +58,8 @@ export async function createServer(
       stopBackground = await startBackground(services);
     },
     runSweeps: () => runSweeps(services),
+    reportProcessMetrics: () =>
+      collectDefaultMetrics({ register: services.metrics }),
     async close() {
       await app.close();
       await stopBackground?.();

@@ -1,5 +1,6 @@
 import type { Clock } from '@smart-gas-meter/domain/time';
 import type { Logger } from 'pino';
+import type { Registry } from 'prom-client';
 import type { Database } from './adapters/database';
 import type { PaymentGateway } from './adapters/gateway/paymentGateway';
 import type { MailSender } from './adapters/mail';
@@ -24,4 +25,5 @@ export interface Services extends Adapters {
   db: Database;
   calendar: Calendar;
   vault: Vault;
+  metrics: Registry;
 }

@@ -49,7 +49,8 @@ const settingsSchema = z.object({
   GATEWAY_WEBHOOK_KEY: text,
   GATEWAY_TIMEOUT_MS: whole(10_000),
 
-  BACKOFFICE_KEY: z.string().min(24, 'must have at least 24 characters'),
+  BACKOFFICE_KEY: text,
+  METRICS_KEY: text.optional(),
   MASTER_KEY: hexKey(32),
   VENDING_KEY: hexKey(20),
   SUPPLY_GROUP_CODE: z.string().regex(/^\d{6}$/, 'must be 6 digits'),

@@ -10,8 +10,22 @@ type Guard = (request: FastifyRequest) => Promise<void>;
 
 const digest = (text: string) => hash('sha256', text, 'buffer');
 
+/** Admits the bearer of any of the keys that are set. */
+export function keyGuard(...keys: (string | undefined)[]): Guard {
+  const known = keys.filter(key => key !== undefined).map(digest);
+  return async request => {
+    const given = digest(bearerOf(request));
+    if (!known.some(key => timingSafeEqual(given, key))) {
+      throw new Refusal(
+        401,
+        'NotBackOffice',
+        'The back-office key is missing or wrong.',
+      );
+    }
+  };
+}
+
 function guardsFor(services: Services): Record<Access, Guard | undefined> {
-  const backOfficeKey = digest(services.settings.BACKOFFICE_KEY);
   return {
     public: undefined,
     async signedIn(request) {
@@ -21,15 +35,7 @@ function guardsFor(services: Services): Record<Access, Guard | undefined> {
       const { meterId } = request.params as { meterId: string };
       request.userId = await requireLink(services, bearerOf(request), meterId);
     },
-    async backOffice(request) {
-      if (!timingSafeEqual(digest(bearerOf(request)), backOfficeKey)) {
-        throw new Refusal(
-          401,
-          'NotBackOffice',
-          'The back-office key is missing or wrong.',
-        );
-      }
-    },
+    backOffice: keyGuard(services.settings.BACKOFFICE_KEY),
   };
 }
 

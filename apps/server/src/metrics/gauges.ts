@@ -1,0 +1,68 @@
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import { and, eq, inArray, isNotNull, isNull, min } from 'drizzle-orm';
+import { Gauge } from 'prom-client';
+import { discrepancies, payments } from '../payments/tables';
+import type { Services } from '../services';
+import { creditTokens } from '../tokens/tables';
+
+/** Where money is waiting. Each count reads a partial index, so none grows with history. */
+export function addGauges({
+  db,
+  clock,
+  meterNetwork,
+  metrics,
+}: Services): void {
+  const waiting = and(
+    isNull(creditTokens.deliveredAt),
+    eq(creditTokens.state, 'Issued'),
+  );
+  const gauge = (
+    name: string,
+    help: string,
+    read: () => PromiseLike<number> | number,
+  ) =>
+    new Gauge({
+      name: `gas_${name}`,
+      help,
+      registers: [metrics],
+      async collect() {
+        this.set(await read());
+      },
+    });
+
+  gauge('payments_open', 'Payments that are Created or Pending', () =>
+    db.$count(
+      payments,
+      and(
+        isNotNull(payments.askAt),
+        inArray(payments.status, ['Created', 'Pending']),
+      ),
+    ),
+  );
+  gauge('tokens_waiting', 'Credit paid for and not yet on its meter', () =>
+    db.$count(creditTokens, waiting),
+  );
+  gauge(
+    'oldest_waiting_token_seconds',
+    'How long the oldest of those has waited',
+    async () => {
+      const [oldest] = await db
+        .select({ at: min(creditTokens.issuedAt) })
+        .from(creditTokens)
+        .where(waiting);
+      return oldest?.at
+        ? (clock.now().getTime() - oldest.at.getTime()) / SECOND_MS
+        : 0;
+    },
+  );
+  gauge(
+    'discrepancies_open',
+    'Money at the gateway that our records do not explain',
+    () => db.$count(discrepancies, isNull(discrepancies.resolvedAt)),
+  );
+  gauge(
+    'meter_network_connected',
+    '1 while this instance reaches the broker',
+    () => Number(meterNetwork.isConnected()),
+  );
+}

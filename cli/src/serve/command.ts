@@ -1,0 +1,18 @@
+import type { Command } from 'commander';
+
+const SETTINGS_HELP = `
+Settings come from the environment. Run it with none to see those that are
+required; docs/production.md explains them all.`;
+
+export function addServeCommand(program: Command): void {
+  program
+    .command('serve')
+    .description(
+      'Run one production instance: the API, jobs and the meter network',
+    )
+    .addHelpText('after', SETTINGS_HELP)
+    .action(async () => {
+      const { runServer } = await import('./runServer');
+      await runServer(process.env);
+    });
+}
