@@ -1,0 +1,105 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { moneyText, rateText, scmText } from '@smart-gas-meter/domain/money';
+import type { RefusalBody } from '@smart-gas-meter/domain/wire/common';
+import type {
+  MeterRegistration,
+  RegisteredMeter,
+  RegistrationResult,
+} from '@smart-gas-meter/domain/wire/supplierData';
+import { PLAN, TARIFF } from './demoTerms';
+import type { FleetMeter, StoredMeter } from './meters/fleetMeter';
+import { SandboxRefusal } from './refusal';
+
+const PATIENCE_MS = 20_000;
+const LOOK_EVERY_MS = 10;
+
+/** The server's back-office API, which is all that the sandbox knows of the server. */
+export class BackOffice {
+  readonly #url: string;
+  readonly #key: string;
+
+  constructor(serverUrl: string, key: string) {
+    this.#url = `${serverUrl}/backoffice`;
+    this.#key = key;
+  }
+
+  /** `path` is under /backoffice. */
+  fetch(method: string, path: string, body?: unknown): Promise<Response> {
+    return fetch(`${this.#url}${path}`, {
+      method,
+      headers: {
+        'authorization': `Bearer ${this.#key}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify(body),
+    });
+  }
+
+  /** Safe to repeat. */
+  async registerPlan() {
+    const { validFrom, lowBalanceDefault, ...plan } = PLAN;
+    const ratePerScm = rateText(TARIFF.rate);
+    const fixedMonthly = moneyText(TARIFF.fixedMonthly);
+    await this.#call('POST', '/plans', {
+      ...plan,
+      lowBalanceDefault: moneyText(lowBalanceDefault),
+      rates: [{ validFrom, ratePerScm, fixedMonthly }],
+    });
+  }
+
+  /** Hands the server a meter's keys, and its figures at `openedAt`. */
+  async registerMeter({ premises, state }: StoredMeter, openedAt: Date) {
+    const meter: MeterRegistration = {
+      consumerNumber: premises.consumerNumber,
+      customerName: premises.customerName,
+      mobile: premises.mobile,
+      serial: state.serial,
+      planId: PLAN.id,
+      decoderKey: state.decoderKey,
+      receiptKey: state.receiptKey,
+      openedAt: openedAt.toISOString(),
+      openingBalance: moneyText(state.balance),
+      openingScm: scmText(state.litres),
+    };
+    const { rejected } = await this.#call<RegistrationResult>(
+      'POST',
+      '/meters',
+      { meters: [meter] },
+    );
+    if (rejected[0])
+      throw new SandboxRefusal(400, 'InvalidInput', rejected[0].message);
+  }
+
+  /** Waits until the server has taken in all that these meters have sent so far. */
+  async untilHeard(meters: FleetMeter[]) {
+    const giveUpAt = Date.now() + PATIENCE_MS;
+    for (const { serial, lastSent } of meters) {
+      while (
+        lastSent &&
+        (await this.#reportCounter(serial)) < lastSent.counter
+      ) {
+        if (Date.now() > giveUpAt) {
+          const message = `The server has not taken in the report of meter ${serial}.`;
+          throw new SandboxRefusal(504, 'ReportNotTaken', message);
+        }
+        await pause(LOOK_EVERY_MS);
+      }
+    }
+  }
+
+  async #reportCounter(serial: string) {
+    const meter = await this.#call<RegisteredMeter>('GET', `/meters/${serial}`);
+    return meter.reportCounter;
+  }
+
+  async #call<Reply>(
+    method: string,
+    path: string,
+    body?: object,
+  ): Promise<Reply> {
+    const reply = await this.fetch(method, path, body);
+    if (reply.ok) return (await reply.json()) as Reply;
+    const { code, message } = (await reply.json()) as RefusalBody;
+    throw new SandboxRefusal(reply.status, code, message);
+  }
+}

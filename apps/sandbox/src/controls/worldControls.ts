@@ -1,0 +1,67 @@
+import { later, SECOND_MS } from '@smart-gas-meter/domain/time';
+import { LARGEST_TID, tidAt } from '@smart-gas-meter/sts/tid';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { SandboxRefusal } from '../refusal';
+import type { Sandbox } from '../sandbox';
+import type { Overview } from '../wire';
+import { clockView, meterView, paymentView } from './views';
+
+const MOST_IN_OVERVIEW = 30;
+
+const recipient = z.object({ to: z.string().optional() });
+const outage = z.object({ down: z.boolean() });
+const advance = z.object({ advanceSeconds: z.number().min(0) });
+
+/** The inbox, the clock, and the view of everything that the demo page polls. */
+export const worldControls =
+  (
+    { clock, fleet, gateway, inbox, backOffice }: Sandbox,
+    runSweeps: () => Promise<void>,
+  ): FastifyPluginAsyncZod =>
+  async app => {
+    app.get(
+      '/inbox',
+      { schema: { querystring: recipient } },
+      async ({ query }) => ({
+        messages: inbox.messagesTo(query.to),
+      }),
+    );
+
+    app.patch('/inbox', { schema: { body: outage } }, async ({ body }) => {
+      inbox.down = body.down;
+      return body;
+    });
+
+    app.get('/clock', async () => clockView(clock));
+
+    app.post('/clock', { schema: { body: advance } }, async ({ body }) => {
+      const ms = Math.round(body.advanceSeconds * SECOND_MS);
+      if (!(tidAt(later(clock.now(), ms)) < LARGEST_TID)) {
+        const message =
+          'The clock cannot pass November 2045, when token identifiers run out.';
+        throw new SandboxRefusal(400, 'InvalidInput', message);
+      }
+      await clock.advance(ms);
+      await fleet.reportAll();
+      await backOffice.untilHeard(fleet.all());
+      await gateway.webhooks.retryDue();
+      await runSweeps();
+      return clockView(clock);
+    });
+
+    app.get('/overview', async (): Promise<Overview> => ({
+      clock: clockView(clock),
+      meters: fleet
+        .all()
+        .slice(0, MOST_IN_OVERVIEW)
+        .map(meter => meterView(meter, clock.now())),
+      payments: gateway
+        .all()
+        .slice(-MOST_IN_OVERVIEW)
+        .map(paymentView)
+        .reverse(),
+      gateway: gateway.switches,
+      messages: inbox.messagesTo().slice(0, MOST_IN_OVERVIEW),
+    }));
+  };
