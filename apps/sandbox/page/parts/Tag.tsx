@@ -1,0 +1,5 @@
+export type Tone = 'good' | 'caution' | 'problem' | 'notice' | 'neutral';
+
+export const Tag = ({ tone, children }: { tone: Tone; children: string }) => (
+  <span className={`tag ${tone}`}>{children}</span>
+);
