@@ -1,0 +1,65 @@
+import { inspectLooks } from './looks';
+
+const SWITCHES = 'sandbox:phone';
+const APPEARANCE = 'mmkv.default\\appearance';
+const SESSION = 'keychain.session';
+
+const record = value => JSON.stringify({ version: 1, value });
+
+/** The app's preview as a phone: its switches, its storage and its launches. */
+export function phoneOn(page) {
+  /** Storage belongs to the demo's origin, so a blank page must go there first. */
+  async function reachStorage() {
+    if (page.url() === 'about:blank') await page.goto('/health');
+  }
+
+  return {
+    /** Launches the app, or kills and relaunches it. A customer is one from `demo.addCustomer()`. */
+    async open({ customer } = {}) {
+      await reachStorage();
+      const session =
+        customer && record({ token: customer.token, user: customer.user });
+      await page.evaluate(
+        ([appearanceKey, appearance, sessionKey, signedIn]) => {
+          // Following the system lets a test change the theme without a relaunch.
+          localStorage[appearanceKey] ??= appearance;
+          if (signedIn) localStorage[sessionKey] = signedIn;
+        },
+        [APPEARANCE, record('system'), SESSION, session],
+      );
+      await page.goto('/app/');
+    },
+
+    /** Any of airplane, radioOn, dropLinkAfterWrite, bluetoothPermission and cameraPermission. */
+    async set(switches) {
+      await reachStorage();
+      await page.evaluate(
+        ([key, changes]) => {
+          const held = JSON.parse(localStorage[key] ?? '{}');
+          localStorage[key] = JSON.stringify({ ...held, ...changes });
+          dispatchEvent(new StorageEvent('storage', { key }));
+        },
+        [SWITCHES, switches],
+      );
+    },
+
+    /** All that the app has stored on the device, by key, but for the theme. */
+    async stored() {
+      const entries = await page.evaluate(() => Object.entries(localStorage));
+      return Object.fromEntries(
+        entries.filter(
+          ([key]) => /^(mmkv|keychain)/.test(key) && key !== APPEARANCE,
+        ),
+      );
+    },
+
+    /** Picks Success, Failed, Cancelled or Pending on the gateway's page. */
+    pay: outcome =>
+      page
+        .frameLocator('iframe')
+        .getByRole('button', { name: outcome, exact: true })
+        .click(),
+
+    inspect: name => inspectLooks(page, name),
+  };
+}
