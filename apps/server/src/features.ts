@@ -6,10 +6,12 @@ import { limitsFeature } from './limits/feature';
 import { metersFeature } from './meters/feature';
 import { metricsFeature } from './metrics/feature';
 import { noticesFeature } from './notices/feature';
+import { paymentsFeature } from './payments/feature';
 import { plansFeature } from './plans/feature';
 import { registryFeature } from './registry/feature';
 import { signInFeature } from './sign-in/feature';
 import { supplierFeature } from './supplier/feature';
+import { tokensFeature } from './tokens/feature';
 
 /** Sweeps run in this order: payments before tokens, and both before notices go out. */
 export const features: Feature[] = [
@@ -17,6 +19,8 @@ export const features: Feature[] = [
   metricsFeature,
   supplierFeature,
   limitsFeature,
+  paymentsFeature,
+  tokensFeature,
   plansFeature,
   registryFeature,
   signInFeature,

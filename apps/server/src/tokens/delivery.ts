@@ -1,11 +1,15 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { encodeCommand } from '@smart-gas-meter/domain/meterFrames';
+import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
 import type { Job } from '../feature';
 import { meters } from '../registry/tables';
 import type { Services } from '../services';
 import { creditTokens } from './tables';
+
+export const FIRST_RETRY_MS = 10 * SECOND_MS;
+export const TEXT_AFTER_MS = 2 * MINUTE_MS;
 
 /** Naming `delivered_at` lets a query use the small index of undelivered tokens. */
 export const isIssued = and(

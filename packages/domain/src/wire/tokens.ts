@@ -26,6 +26,8 @@ export interface CreditToken {
   /** Tokens go to a meter in rising order of this. */
   tid: number;
   state: TokenState;
+  /** True for a Failed token whose money has gone back to the payer. */
+  refunded?: boolean;
   /** What was paid. */
   amount: Decimal;
   /** What the meter adds; the token format rounds up. */

@@ -1,6 +1,134 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { z } from 'zod';
 import type { Settings } from '../../settings';
-import type { PaymentGateway } from './paymentGateway';
+import {
+  errorBody,
+  linkBody,
+  merchantBody,
+  minorUnits,
+  paymentBody,
+  refundBody,
+  webhookBody,
+} from './hyperswitchBodies';
+import { GatewayFault, type PaymentGateway } from './paymentGateway';
 
+const DUPLICATE = 'HE_01';
+const NOT_FOUND = 'HE_02';
+const SHORTEST_LINK_SECONDS = 60;
+
+interface Reply {
+  status: number;
+  body: unknown;
+}
+
+const errorOf = (reply: Reply) => errorBody.safeParse(reply.body).data;
+
+function bodyOf<Body>(reply: Reply, schema: z.ZodType<Body>): Body {
+  const result = schema.safeParse(reply.body);
+  if (reply.status === 200 && result.success) return result.data;
+  throw new GatewayFault(
+    `The gateway answered ${reply.status} with ${errorOf(reply) ?? 'a body that we cannot read'}`,
+  );
+}
+
+/** Speaks to Hyperswitch's v1 API, with payment links for the hosted page. */
 export function createHyperswitchGateway(settings: Settings): PaymentGateway {
-  return { baseUrl: settings.GATEWAY_URL };
+  /** A GET, or with a body a POST. */
+  async function call(
+    path: string,
+    body?: object,
+    timeoutMs = Infinity,
+  ): Promise<Reply> {
+    try {
+      const response = await fetch(settings.GATEWAY_URL + path, {
+        method: body ? 'POST' : 'GET',
+        headers: {
+          'api-key': settings.GATEWAY_API_KEY,
+          'content-type': 'application/json',
+        },
+        body: JSON.stringify(body),
+        // Following one would hand our key to another host.
+        redirect: 'error',
+        signal: AbortSignal.timeout(
+          Math.min(timeoutMs, settings.GATEWAY_TIMEOUT_MS),
+        ),
+      });
+      return { status: response.status, body: await response.json() };
+    } catch (cause) {
+      throw new GatewayFault('The gateway did not answer', { cause });
+    }
+  }
+
+  const read: PaymentGateway['read'] = async (gatewayRef, timeoutMs) => {
+    const path = `/payments/${gatewayRef}?force_sync=true`;
+    const reply = await call(path, undefined, timeoutMs);
+    return errorOf(reply) === NOT_FOUND ? null : bodyOf(reply, paymentBody);
+  };
+
+  /** Only the reply to the first create is sure to hold the link, but its form is fixed. */
+  async function linkOfExisting(gatewayRef: string): Promise<string> {
+    const reply = await call(`/payments/${gatewayRef}`);
+    return (
+      linkBody.safeParse(reply.body).data ??
+      `${settings.GATEWAY_URL}/payment_link/${bodyOf(reply, merchantBody)}/${gatewayRef}?locale=en`
+    );
+  }
+
+  return {
+    read,
+
+    async open({ gatewayRef, reference, amount, currency, returnUrl, lifeMs }) {
+      const reply = await call('/payments', {
+        payment_id: gatewayRef,
+        description: reference,
+        amount: minorUnits(amount, currency),
+        currency,
+        profile_id: settings.GATEWAY_PROFILE_ID,
+        capture_method: 'automatic',
+        payment_link: true,
+        payment_link_config: { skip_status_screen: true },
+        return_url: returnUrl,
+        session_expiry: Math.max(
+          SHORTEST_LINK_SECONDS,
+          Math.floor(lifeMs / SECOND_MS),
+        ),
+      });
+      return errorOf(reply) === DUPLICATE
+        ? linkOfExisting(gatewayRef)
+        : bodyOf(reply, linkBody);
+    },
+
+    async cancel(gatewayRef, timeoutMs) {
+      const reply = await call(`/payments/${gatewayRef}/cancel`, {}, timeoutMs);
+      const refused = reply.status === 400 || reply.status === 404;
+      return refused ? read(gatewayRef, timeoutMs) : bodyOf(reply, paymentBody);
+    },
+
+    async refund({ refundRef, gatewayRef, amount, currency }) {
+      const reply = await call('/refunds', {
+        refund_id: refundRef,
+        payment_id: gatewayRef,
+        amount: minorUnits(amount, currency),
+      });
+      if (reply.status !== 400) return bodyOf(reply, refundBody);
+      // A repeat is refused, as a duplicate or as too much, and never replayed.
+      const earlier = await call(`/refunds/${refundRef}`);
+      return errorOf(earlier) === NOT_FOUND
+        ? { refundRef, gatewayRef, amount, currency, state: 'Failed' }
+        : bodyOf(earlier, refundBody);
+    },
+
+    readWebhook(body, headers) {
+      const given = Buffer.from(String(headers['x-webhook-signature-512']));
+      const expected = Buffer.from(
+        createHmac('sha512', settings.GATEWAY_WEBHOOK_KEY)
+          .update(body)
+          .digest('hex'),
+      );
+      if (given.length !== expected.length || !timingSafeEqual(given, expected))
+        return null;
+      return webhookBody.parse(JSON.parse(body.toString()));
+    },
+  };
 }

@@ -1,0 +1,139 @@
+import { later, MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import {
+  GatewayFault,
+  type GatewayPayment,
+} from '../adapters/gateway/paymentGateway';
+import type { Services } from '../services';
+import { CHECKOUT_LIFE_MS, isOpen, LATE_SUCCESS_MS } from './deadlines';
+import { isStillOpen, recordEnd, settle } from './settle';
+import { payments, type PaymentRow } from './tables';
+
+/** A customer is watching, so a slow gateway is left to the sweep. */
+const CUSTOMER_WAIT_MS = 4 * SECOND_MS;
+
+/** The least time between two questions that a customer prompts about one payment. */
+const GAP_MS = { cue: SECOND_MS, poll: 5 * SECOND_MS, latePoll: MINUTE_MS };
+
+function isAbandoned(payment: PaymentRow, word: GatewayPayment, now: Date) {
+  if (!isOpen(payment)) return false;
+  if (word.state === 'Unpaid') return now >= payment.expiresAt;
+  const givenUpAt = later(payment.expiresAt, LATE_SUCCESS_MS);
+  return word.state === 'InFlight' && now >= givenUpAt;
+}
+
+async function actOn(
+  services: Services,
+  payment: PaymentRow,
+  word: GatewayPayment | null,
+): Promise<void> {
+  if (word) return settle(services, word);
+  // It never reached the gateway, so no page was ever shown on which to pay.
+  if (!payment.checkoutUrl && services.clock.now() >= payment.expiresAt)
+    await recordEnd(services, payment, 'Cancelled');
+}
+
+/** Says whether the gateway answered. If it did not, the payment stays as it was. */
+export async function unlessGatewayFails(
+  { log }: Services,
+  work: () => Promise<void>,
+): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch (err) {
+    if (!(err instanceof GatewayFault)) throw err;
+    log.warn({ err }, 'The gateway gave no answer');
+    return false;
+  }
+}
+
+/** Asks the gateway about a payment, cancels it there if it was abandoned, and settles it by the answer. */
+export const askGateway = (
+  services: Services,
+  payment: PaymentRow,
+  timeoutMs?: number,
+): Promise<boolean> =>
+  unlessGatewayFails(services, async () => {
+    const { gateway, clock } = services;
+    let word = await gateway.read(payment.gatewayRef, timeoutMs);
+    if (word && isAbandoned(payment, word, clock.now()))
+      word = await gateway.cancel(payment.gatewayRef, timeoutMs);
+    await actOn(services, payment, word);
+  });
+
+/** Of any number of polls on any number of instances, one takes the turn. */
+async function takeTurn(
+  { db, clock }: Services,
+  { id, promptedAt }: PaymentRow,
+): Promise<boolean> {
+  const taken = await db
+    .update(payments)
+    .set({ promptedAt: clock.now() })
+    .where(
+      and(
+        eq(payments.id, id),
+        sql`${payments.promptedAt} is not distinct from ${promptedAt}`,
+      ),
+    )
+    .returning({ id: payments.id });
+  return taken.length > 0;
+}
+
+function turnHasCome(payment: PaymentRow, prompt: Prompt, now: Date) {
+  const { promptedAt, createdAt } = payment;
+  if (prompt === 'cue')
+    return !promptedAt || now >= later(promptedAt, GAP_MS.cue);
+  const isRecent = now < later(createdAt, CHECKOUT_LIFE_MS);
+  const gapMs = isRecent ? GAP_MS.poll : GAP_MS.latePoll;
+  return now >= later(promptedAt ?? createdAt, gapMs);
+}
+
+/** A `cue` is a sign that something has just happened, such as a return from the gateway's page. */
+export type Prompt = 'cue' | 'poll';
+
+/** Asks for a waiting customer in case the webhook was lost, unless we asked a moment ago. Says whether it did. */
+export async function askForCustomer(
+  services: Services,
+  payment: PaymentRow,
+  prompt: Prompt,
+): Promise<boolean> {
+  if (
+    !payment.askAt ||
+    !turnHasCome(payment, prompt, services.clock.now()) ||
+    !(await takeTurn(services, payment))
+  ) {
+    return false;
+  }
+  await askGateway(services, payment, CUSTOMER_WAIT_MS);
+  return true;
+}
+
+/** A payment is Cancelled only when the gateway says so: the customer may have paid a moment ago. */
+export async function cancelPayment(
+  services: Services,
+  payment: PaymentRow,
+): Promise<void> {
+  const { db, clock, gateway } = services;
+  const now = clock.now();
+  // The wish is written first, so the sweep carries it out if the gateway cannot now.
+  const [wished] = await db
+    .update(payments)
+    .set({ expiresAt: now, askAt: now })
+    .where(
+      and(
+        eq(payments.id, payment.id),
+        isStillOpen,
+        gt(payments.expiresAt, now),
+      ),
+    )
+    .returning();
+  if (!wished) {
+    await askForCustomer(services, payment, 'cue');
+    return;
+  }
+  await unlessGatewayFails(services, async () => {
+    const word = await gateway.cancel(wished.gatewayRef, CUSTOMER_WAIT_MS);
+    await actOn(services, wished, word);
+  });
+}

@@ -1,0 +1,99 @@
+import { moneyText, rateText } from '@smart-gas-meter/domain/money';
+import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
+import { eq, sql } from 'drizzle-orm';
+import { perDatabase } from '../adapters/database';
+import { meterNotFound, tooManyTries } from '../http/refusal';
+import { tryCounts } from '../limits/tables';
+import { rateInForce } from '../plans/rateInForce';
+import { creditMayBeDelayed } from '../registry/meterCondition';
+import { meters } from '../registry/tables';
+import type { Services } from '../services';
+import { maskedName } from './maskedName';
+
+const value = sql.placeholder;
+const isNumbered = eq(meters.consumerNumber, value('consumerNumber'));
+/** The window for misses opens at the first miss, not at the first lookup. */
+const startsAfresh = sql`try_counts.resets_at <= ${value('now')} or try_counts.tries = 0`;
+
+/**
+ * Finds the meter and counts the lookup in one round trip. A hit locks the
+ * count of misses too, so a burst takes turns and learns no more than a queue.
+ */
+const lookupStatement = perDatabase(db => {
+  const counted = db.$with('counted', {
+    key: tryCounts.key,
+    tries: tryCounts.tries,
+    resetsAt: tryCounts.resetsAt,
+  }).as(sql`
+    insert into try_counts (key, tries, resets_at) values
+      (${value('lookupsKey')}, 1, ${value('lookupsResetAt')}),
+      (${value('missesKey')}, (not exists (select from meters where ${isNumbered}))::int, ${value('missesResetAt')})
+    on conflict (key) do update set
+      tries = excluded.tries + case when ${startsAfresh} then 0 else try_counts.tries end,
+      resets_at = case when ${startsAfresh} then excluded.resets_at else try_counts.resets_at end
+    returning key, tries, resets_at`);
+  return db
+    .with(counted)
+    .select({
+      key: counted.key,
+      tries: counted.tries,
+      resetsAt: counted.resetsAt,
+      rate: rateInForce(value('today')),
+      meter: {
+        id: meters.id,
+        customerName: meters.customerName,
+        serial: meters.serial,
+        balance: meters.balance,
+        lastReadingAt: meters.lastReadingAt,
+        lastHeardAt: meters.lastHeardAt,
+      },
+    })
+    .from(counted)
+    .leftJoin(meters, isNumbered)
+    .prepare('quickpay_lookup');
+});
+
+/**
+ * A street that shares one address mostly types numbers that exist, and
+ * someone walking the numbers mostly does not, so misses are limited apart.
+ * Once they are spent, hits are refused too: the refusal must tell nothing.
+ */
+export async function lookUpMeter(
+  { db, clock, calendar, settings }: Services,
+  address: string,
+  consumerNumber: string,
+): Promise<QuickPayMeter> {
+  const now = clock.now();
+  const missesKey = `missedLookups:${address}`;
+  const rows = await lookupStatement(db).execute({
+    consumerNumber,
+    now,
+    today: calendar.dateOf(now),
+    lookupsKey: `lookups:${address}`,
+    lookupsResetAt: later(now, MINUTE_MS),
+    missesKey,
+    missesResetAt: later(now, 10 * MINUTE_MS),
+  });
+  const waitsMs = rows
+    .filter(({ key, tries, meter }) =>
+      key === missesKey
+        ? tries - (meter ? 0 : 1) >= settings.MISSED_LOOKUPS_PER_TEN_MINUTES
+        : tries > settings.LOOKUPS_PER_MINUTE,
+    )
+    .map(({ resetsAt }) => resetsAt.getTime() - now.getTime());
+  if (waitsMs.length > 0) throw tooManyTries(Math.max(...waitsMs));
+  const [found] = rows;
+  if (!found?.meter) throw meterNotFound();
+  const { meter, rate } = found;
+  return {
+    meterId: meter.id,
+    maskedName: maskedName(meter.customerName),
+    serial: meter.serial,
+    balance: moneyText(meter.balance),
+    balanceAt: meter.lastReadingAt.toISOString(),
+    currency: settings.CURRENCY,
+    ratePerScm: rateText(rate),
+    creditMayBeDelayed: creditMayBeDelayed(meter, now),
+  };
+}

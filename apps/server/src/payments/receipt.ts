@@ -1,0 +1,92 @@
+import { moneyText } from '@smart-gas-meter/domain/money';
+import { later } from '@smart-gas-meter/domain/time';
+import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { perDatabase, type Queryable } from '../adapters/database';
+import { Refusal } from '../http/refusal';
+import { creditMayBeDelayed } from '../registry/meterCondition';
+import { meters } from '../registry/tables';
+import type { Services } from '../services';
+import { requireUser } from '../sign-in/sessions';
+import { creditTokens } from '../tokens/tables';
+import { tokenView } from '../tokens/tokenView';
+import { GUEST_RECEIPT_MS } from './deadlines';
+import { paymentRecord } from './history';
+import { payments } from './tables';
+
+export const paymentNotFound = () =>
+  new Refusal(404, 'PaymentNotFound', 'We could not find that payment.');
+
+export const selectReceipts = (db: Queryable) =>
+  db
+    .select({
+      payment: payments,
+      token: creditTokens,
+      serial: meters.serial,
+      lastHeardAt: meters.lastHeardAt,
+    })
+    .from(payments)
+    .innerJoin(meters, eq(meters.id, payments.meterId))
+    .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id));
+
+export type Receipt = Awaited<ReturnType<typeof selectReceipts>>[number];
+
+const receiptById = perDatabase(db =>
+  selectReceipts(db)
+    .where(eq(payments.id, sql.placeholder('id')))
+    .prepare('receipt_by_id'),
+);
+
+const anyId = z.guid();
+
+export async function readReceipt(
+  { db }: Services,
+  id: string,
+): Promise<Receipt> {
+  const [receipt] = anyId.safeParse(id).success
+    ? await receiptById(db).execute({ id })
+    : [];
+  if (!receipt) throw paymentNotFound();
+  return receipt;
+}
+
+/** A guest's receipt lasts while money or credit is unaccounted for, and a week more. */
+function hasLapsed({ payment, token }: Receipt, now: Date): boolean {
+  const finishedAt = token?.deliveredAt ?? payment.endedAt;
+  return finishedAt !== null && now >= later(finishedAt, GUEST_RECEIPT_MS);
+}
+
+/** A guest's receipt opens for whoever holds its id; any other, only for its payer's session. */
+export async function openReceipt(
+  services: Services,
+  id: string,
+  session: string,
+): Promise<Receipt> {
+  const receipt = await readReceipt(services, id);
+  const allowed = receipt.payment.guest
+    ? !hasLapsed(receipt, services.clock.now())
+    : receipt.payment.userId === (await requireUser(services, session));
+  if (!allowed) throw paymentNotFound();
+  return receipt;
+}
+
+export function paymentView(receipt: Receipt, now: Date): Payment {
+  const { payment, token, serial } = receipt;
+  const canBePaid = payment.status === 'Pending' && now < payment.expiresAt;
+  const balanceAfter = token?.balanceAfter ?? null;
+  return {
+    ...paymentRecord(receipt),
+    id: payment.id,
+    meterId: payment.meterId,
+    serial,
+    userId: payment.userId,
+    guest: payment.guest,
+    gatewayRef: payment.gatewayRef,
+    checkoutUrl: canBePaid ? payment.checkoutUrl : null,
+    paidAt: payment.paidAt?.toISOString() ?? null,
+    creditToken: token && tokenView({ token, payment, serial }),
+    balanceAfterCredit: balanceAfter === null ? null : moneyText(balanceAfter),
+    creditMayBeDelayed: creditMayBeDelayed(receipt, now),
+  };
+}

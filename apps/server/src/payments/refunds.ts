@@ -1,0 +1,151 @@
+import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { and, eq, ne, sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import type { GatewayRefund } from '../adapters/gateway/paymentGateway';
+import { Refusal } from '../http/refusal';
+import { meters } from '../registry/tables';
+import type { Services } from '../services';
+import { shownNeverApplied } from '../tokens/evidence';
+import { creditAccounts, creditTokens } from '../tokens/tables';
+import { noteDiscrepancy } from './discrepancies';
+import { unlessGatewayFails } from './inquiry';
+import { refundRefOf } from './references';
+import { payments, refunds, type PaymentRow } from './tables';
+
+const notRefundable = (why: string) => new Refusal(409, 'NotRefundable', why);
+
+/** A token that anyone may have seen still works, so only one that its meter refused for good is refunded. */
+async function checkRefundable(tx: Queryable, payment: PaymentRow) {
+  const [token] = await tx
+    .select({ state: creditTokens.state, neverApplied: shownNeverApplied })
+    .from(creditTokens)
+    .innerJoin(payments, eq(payments.id, creditTokens.paymentId))
+    .innerJoin(meters, eq(meters.id, creditTokens.meterId))
+    .where(eq(creditTokens.paymentId, payment.id));
+  if (!token) throw notRefundable('This payment has not been paid.');
+  if (token.state === 'Issued')
+    throw notRefundable('Its token is waiting, and still works at the meter.');
+  if (token.state !== 'Failed')
+    throw notRefundable('Its credit is on the meter.');
+  if (!token.neverApplied) {
+    throw notRefundable(
+      "The meter's lifetime total holds enough unexplained credit to include this token.",
+    );
+  }
+}
+
+/** The meter's lock keeps out a report that could prove delivery between the check and the intent. */
+const recordIntent = (
+  { db, clock }: Services,
+  payment: PaymentRow,
+  note: string,
+) =>
+  db.transaction(async tx => {
+    await tx
+      .select({ id: meters.id })
+      .from(meters)
+      .where(eq(meters.id, payment.meterId))
+      .for('no key update');
+    await checkRefundable(tx, payment);
+    const startedAt = clock.now();
+    const askAt = later(startedAt, MINUTE_MS);
+    const intent = { state: 'Started', note, startedAt, askAt } as const;
+    await tx
+      .insert(refunds)
+      .values({ paymentId: payment.id, attempt: 1, ...intent })
+      .onConflictDoUpdate({
+        target: refunds.paymentId,
+        set: { attempt: sql`${refunds.attempt} + 1`, ...intent },
+        setWhere: eq(refunds.state, 'Failed'),
+      });
+  });
+
+const findRefund = async ({ db }: Services, gatewayRef: string) => {
+  const [found] = await db
+    .select({ payment: payments, refund: refunds })
+    .from(payments)
+    .leftJoin(refunds, eq(refunds.paymentId, payments.id))
+    .where(eq(payments.gatewayRef, gatewayRef));
+  return found;
+};
+
+/** Only the call that moves the refund's row goes on, so the meter's account falls once. */
+const recordRefunded = ({ db, clock }: Services, payment: PaymentRow) =>
+  db.transaction(async tx => {
+    const moved = await tx
+      .update(refunds)
+      .set({ state: 'Succeeded', askAt: null })
+      .where(
+        and(eq(refunds.paymentId, payment.id), ne(refunds.state, 'Succeeded')),
+      )
+      .returning({ paymentId: refunds.paymentId });
+    if (moved.length === 0) return;
+    await tx
+      .update(payments)
+      .set({ status: 'Refunded', endedAt: clock.now() })
+      .where(eq(payments.id, payment.id));
+    await tx
+      .update(creditAccounts)
+      .set({
+        issued: sql`issued - (select credited from credit_tokens where payment_id = ${payment.id})`,
+      })
+      .where(eq(creditAccounts.meterId, payment.meterId));
+  });
+
+/** Acts on the gateway's word about a refund. One that we did not ask for leaves a live token unpaid, so it is listed. */
+export async function settleRefund(
+  services: Services,
+  word: GatewayRefund,
+): Promise<void> {
+  const { db, clock } = services;
+  const found = await findRefund(services, word.gatewayRef);
+  if (!found?.payment.paidAt) return;
+  const { payment, refund } = found;
+  const isOurs =
+    refund && word.refundRef === refundRefOf(payment.reference, refund.attempt);
+  if (word.state === 'Succeeded') {
+    if (isOurs) return recordRefunded(services, payment);
+    await noteDiscrepancy(db, clock.now(), 'TakenBack', {
+      ...word,
+      reference: payment.reference,
+      status: `refunded as ${word.refundRef}`,
+    });
+  } else if (word.state === 'Failed' && isOurs) {
+    await db
+      .update(refunds)
+      .set({ state: 'Failed', askAt: null })
+      .where(
+        and(
+          eq(refunds.paymentId, payment.id),
+          eq(refunds.attempt, refund.attempt),
+          eq(refunds.state, 'Started'),
+        ),
+      );
+  }
+}
+
+/** Carries a recorded intent to the gateway. Safe to repeat: the refund's id is derived from the payment. */
+export async function completeRefund(
+  services: Services,
+  gatewayRef: string,
+): Promise<void> {
+  const found = await findRefund(services, gatewayRef);
+  if (found?.refund?.state !== 'Started') return;
+  const { reference, amount, currency } = found.payment;
+  const refundRef = refundRefOf(reference, found.refund.attempt);
+  const order = { refundRef, gatewayRef, amount, currency };
+  await unlessGatewayFails(services, async () =>
+    settleRefund(services, await services.gateway.refund(order)),
+  );
+}
+
+/** Refunds a payment whose token failed. If the gateway is away or slow, the sweep finishes it. */
+export async function refundPayment(
+  services: Services,
+  payment: PaymentRow,
+  note: string,
+): Promise<void> {
+  if (payment.status === 'Refunded') return;
+  await recordIntent(services, payment, note);
+  await completeRefund(services, payment.gatewayRef);
+}

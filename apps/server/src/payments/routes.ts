@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import type { Api } from '../http/api';
+import { addressOf, bearerOf } from '../http/caller';
+import { typedConsumerNumber } from '../meters/schemas';
+import type { Services } from '../services';
+import { requireLink } from '../sign-in/sessions';
+import { askForCustomer, cancelPayment } from './inquiry';
+import { lookUpMeter } from './lookup';
+import { openReceipt, paymentView, readReceipt } from './receipt';
+import {
+  paymentRequestSchema,
+  paymentSchema,
+  quickPayMeterSchema,
+} from './schemas';
+import { startPayment } from './start';
+
+const paymentParams = z.object({ id: z.string() });
+
+/** Public, because a guest has no session. Each handler checks the one that a signed-in payment needs. */
+export function customerRoutes(api: Api, services: Services): void {
+  const { clock } = services;
+  const config = { access: 'public' } as const;
+  const viewAfresh = async (id: string) =>
+    paymentView(await readReceipt(services, id), clock.now());
+
+  api.post(
+    '/quickpay/lookup',
+    {
+      config,
+      schema: {
+        summary: 'What a guest may know of a meter, by its consumer number',
+        body: z.object({ consumerNumber: typedConsumerNumber }),
+        response: { 200: quickPayMeterSchema },
+      },
+    },
+    request =>
+      lookUpMeter(services, addressOf(request), request.body.consumerNumber),
+  );
+
+  api.post(
+    '/payments',
+    {
+      config,
+      schema: {
+        summary: 'Start a payment; the same request id gives the same payment',
+        body: paymentRequestSchema,
+        response: { 200: paymentSchema },
+      },
+    },
+    async request => {
+      const { body } = request;
+      const userId = body.guest
+        ? null
+        : await requireLink(services, bearerOf(request), body.meterId);
+      const address = addressOf(request);
+      const id = await startPayment(services, { ...body, userId, address });
+      const receipt = await openReceipt(services, id, bearerOf(request));
+      return paymentView(receipt, clock.now());
+    },
+  );
+
+  api.get(
+    '/payments/:id',
+    {
+      config,
+      schema: {
+        summary: 'A payment and its token, as they stand',
+        params: paymentParams,
+        querystring: z.object({
+          returned: z.stringbool().default(false).meta({
+            description: "The customer is just back from the gateway's page",
+          }),
+        }),
+        response: { 200: paymentSchema },
+      },
+    },
+    async request => {
+      const { id } = request.params;
+      const receipt = await openReceipt(services, id, bearerOf(request));
+      const prompt = request.query.returned ? 'cue' : 'poll';
+      return (await askForCustomer(services, receipt.payment, prompt))
+        ? viewAfresh(id)
+        : paymentView(receipt, clock.now());
+    },
+  );
+
+  api.post(
+    '/payments/:id/cancel',
+    {
+      config,
+      schema: {
+        summary: 'Cancel a payment, unless the gateway says it is too late',
+        params: paymentParams,
+        response: { 200: paymentSchema },
+      },
+    },
+    async request => {
+      const { id } = request.params;
+      const { payment } = await openReceipt(services, id, bearerOf(request));
+      await cancelPayment(services, payment);
+      return viewAfresh(id);
+    },
+  );
+}

@@ -1,0 +1,144 @@
+import { AMOUNT_LIMITS, amountProblem } from '@smart-gas-meter/domain/amount';
+import { wholeMoney } from '@smart-gas-meter/domain/money';
+import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import {
+  CHECKOUT_RETURN_PATH,
+  type PaymentRequest,
+} from '@smart-gas-meter/domain/wire/payments';
+import { nextTid } from '@smart-gas-meter/sts/tid';
+import { and, eq } from 'drizzle-orm';
+import { meterNotFound, Refusal } from '../http/refusal';
+import { countTry } from '../limits/tries';
+import { meters } from '../registry/tables';
+import type { Services } from '../services';
+import { CHECKOUT_LIFE_MS } from './deadlines';
+import { askForCustomer, unlessGatewayFails } from './inquiry';
+import { newGatewayRef, newReference } from './references';
+import { payments, type PaymentRow } from './tables';
+
+export interface Order extends PaymentRequest {
+  /** Null for a guest, even one who has a session. */
+  userId: string | null;
+  address: string;
+}
+
+function checkAmount(amount: number): void {
+  const problem = amountProblem(amount);
+  if (!problem) return;
+  const { least, most } = AMOUNT_LIMITS;
+  throw new Refusal(
+    400,
+    'AmountOutOfRange',
+    problem === 'NotWhole'
+      ? 'The amount must be a whole number.'
+      : `The amount must be from ${least} to ${most}.`,
+  );
+}
+
+async function findEarlier({ db }: Services, { requestId }: Order) {
+  const [earlier] = await db
+    .select()
+    .from(payments)
+    .where(eq(payments.requestId, requestId));
+  return earlier;
+}
+
+/** Writes the payment and reserves its TID. Gives nothing if a twin of the request got there first. */
+function record({ db, clock, settings }: Services, order: Order) {
+  return db.transaction(async tx => {
+    const thisMeter = eq(meters.id, order.meterId);
+    const [meter] = await tx
+      .select({ lastTid: meters.lastTid, creditTotal: meters.creditTotal })
+      .from(meters)
+      .where(thisMeter)
+      .for('no key update');
+    if (!meter) throw meterNotFound();
+    const now = clock.now();
+    const tid = nextTid(meter.lastTid, now);
+    const expiresAt = later(now, CHECKOUT_LIFE_MS);
+    const [payment] = await tx
+      .insert(payments)
+      .values({
+        requestId: order.requestId,
+        reference: newReference(),
+        gatewayRef: newGatewayRef(),
+        meterId: order.meterId,
+        userId: order.userId,
+        guest: order.guest,
+        amount: wholeMoney(order.amount),
+        currency: settings.CURRENCY,
+        tid,
+        creditTotalBefore: meter.creditTotal,
+        status: 'Created',
+        createdAt: now,
+        expiresAt,
+        askAt: expiresAt,
+      })
+      .onConflictDoNothing({ target: payments.requestId })
+      .returning();
+    if (payment) await tx.update(meters).set({ lastTid: tid }).where(thisMeter);
+    return payment;
+  });
+}
+
+const isFor = (payment: PaymentRow, order: Order) =>
+  payment.meterId === order.meterId.toLowerCase() &&
+  payment.amount === wholeMoney(order.amount) &&
+  payment.guest === order.guest &&
+  payment.userId === order.userId;
+
+/** The row exists before the gateway hears of it, so the sweep can finish whatever is cut short here. */
+async function openCheckout(services: Services, payment: PaymentRow) {
+  const { db, clock, gateway, settings } = services;
+  const opened = await unlessGatewayFails(services, async () => {
+    const checkoutUrl = await gateway.open({
+      gatewayRef: payment.gatewayRef,
+      reference: payment.reference,
+      amount: payment.amount,
+      currency: payment.currency,
+      returnUrl: settings.PUBLIC_URL + CHECKOUT_RETURN_PATH,
+      lifeMs: payment.expiresAt.getTime() - clock.now().getTime(),
+    });
+    await db
+      .update(payments)
+      .set({ status: 'Pending', checkoutUrl })
+      .where(and(eq(payments.id, payment.id), eq(payments.status, 'Created')));
+  });
+  if (opened) return;
+  throw new Refusal(
+    503,
+    'GatewayUnavailable',
+    'The payment service is not answering. No money was taken. Try again shortly.',
+  );
+}
+
+/** Gives the id of the one payment for this request, however often it is sent. */
+export async function startPayment(
+  services: Services,
+  order: Order,
+): Promise<string> {
+  checkAmount(order.amount);
+  let payment = await findEarlier(services, order);
+  // Asking again about a payment that is open costs nothing, and must never be refused.
+  if (!payment || payment.status === 'Created') {
+    await countTry(services, {
+      key: `payments:${order.address}`,
+      most: services.settings.PAYMENTS_PER_MINUTE,
+      windowMs: MINUTE_MS,
+    });
+  }
+  payment ??=
+    (await record(services, order)) ?? (await findEarlier(services, order));
+  if (!payment || !isFor(payment, order)) {
+    throw new Refusal(
+      409,
+      'RequestIdReused',
+      'This request id belongs to a payment with other details.',
+    );
+  }
+  if (payment.status !== 'Created') return payment.id;
+  if (services.clock.now() < payment.expiresAt)
+    await openCheckout(services, payment);
+  else await askForCustomer(services, payment, 'cue');
+  return payment.id;
+}

@@ -1,0 +1,106 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { encodeCommand } from '@smart-gas-meter/domain/meterFrames';
+import { SimulatedGateway } from '@smart-gas-meter/sandbox/gateway/gateway';
+import { gatewayRoutes } from '@smart-gas-meter/sandbox/gateway/gatewayRoutes';
+import Fastify from 'fastify';
+import { startTestServer } from './testServer';
+import { testEnvironment } from './testSettings';
+
+const LOOPBACK = { host: '127.0.0.1', port: 0 };
+
+/**
+ * A test server whose real gateway adapter speaks HTTP to the simulated
+ * gateway. That sends a webhook only when a test asks for one.
+ */
+export async function startPaymentServer({ environment, ...options } = {}) {
+  const simulated = await SimulatedGateway.open({
+    apiKey: testEnvironment.GATEWAY_API_KEY,
+    webhookKey: testEnvironment.GATEWAY_WEBHOOK_KEY,
+    webhookUrl: () => `${url}/webhooks/gateway`,
+    clock: { now: () => server.clock.now() },
+  });
+  await simulated.setSwitches({ loseWebhooks: true });
+  const gatewayCalls = [];
+  const host = Fastify({ forceCloseConnections: true });
+  host.addHook('onRequest', async ({ method, url }) => {
+    gatewayCalls.push(`${method} ${url}`);
+  });
+  await host.register(gatewayRoutes(simulated));
+  const server = await startTestServer({
+    ...options,
+    environment: {
+      GATEWAY_URL: await host.listen(LOOPBACK),
+      PAYMENTS_PER_MINUTE: '1000',
+      ...environment,
+    },
+  });
+  const url = await server.app.listen(LOOPBACK);
+
+  /** As a guest, unless a `user` is given. */
+  const requestPayment = (meter, { user, address, ...fields } = {}) =>
+    server.call('POST', '/payments', {
+      token: user?.token,
+      address,
+      body: {
+        requestId: randomUUID(),
+        meterId: meter.id,
+        amount: 500,
+        guest: !user,
+        ...fields,
+      },
+    });
+
+  async function startPayment(meter, fields) {
+    const { status, body } = await requestPayment(meter, fields);
+    if (status !== 200) throw new Error(body.message);
+    return body;
+  }
+
+  /** Sets the gateway's record, and gives how many of its webhooks were acknowledged. */
+  async function gatewaySays(
+    payment,
+    outcome,
+    { webhooks = 1, ...fields } = {},
+  ) {
+    const record = await simulated.setOutcome(payment.gatewayRef, outcome);
+    return simulated.announce(Object.assign(record, fields), webhooks);
+  }
+
+  const receipt = async (payment, user) =>
+    (
+      await server.call('GET', `/payments/${payment.id}`, {
+        token: user?.token,
+      })
+    ).body;
+
+  return {
+    ...server,
+    url,
+    simulated,
+    gatewayCalls,
+    requestPayment,
+    startPayment,
+    gatewaySays,
+    receipt,
+    /** The receipt of a payment that has just succeeded. */
+    async pay(meter, fields) {
+      const payment = await startPayment(meter, fields);
+      await gatewaySays(payment, 'Success');
+      return receipt(payment, fields?.user);
+    },
+    async sweepAfter(ms) {
+      server.clock.advance(ms);
+      await server.runSweeps();
+    },
+    async close() {
+      await server.close();
+      await host.close();
+    },
+  };
+}
+
+/** Has the meter answer a command to enter these digits, or to read its register. */
+export function exchangeWith({ clock }, meter, token = null) {
+  const command = encodeCommand({ seq: 1, nonce: randomBytes(8), token });
+  return { command, report: meter.device.answer(command, clock.now()) };
+}
