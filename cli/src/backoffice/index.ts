@@ -1,4 +1,7 @@
 import type { Command } from 'commander';
+import { addLinkCommands } from './links';
 
 /** Each adds its commands to the program. They reach the server only through its API. */
-export const backOfficeCommands: ((program: Command) => void)[] = [];
+export const backOfficeCommands: ((program: Command) => void)[] = [
+  addLinkCommands,
+];

@@ -1,8 +1,4 @@
-import {
-  MONEY_PLACES,
-  parseDecimal,
-  wholeMoney,
-} from '@smart-gas-meter/domain/money';
+import { MONEY_PLACES } from '@smart-gas-meter/domain/money';
 import {
   HIGHEST_THRESHOLD,
   type AccountSettings,
@@ -10,6 +6,7 @@ import {
 } from '@smart-gas-meter/domain/wire/account';
 import { z } from 'zod';
 import { decimal, instantText } from '../http/schemas';
+import { decimalField } from '../registry/supplierFields';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -25,13 +22,7 @@ export const accountSettingsSchema = z.object({
   lowBalanceThreshold: decimal.nullable(),
 }) satisfies z.ZodType<AccountSettings>;
 
-const threshold = z
-  .union([z.string().max(20), z.number()])
-  .transform(given => parseDecimal(String(given).trim(), MONEY_PLACES) ?? -1)
-  .refine(
-    money => money >= 0 && money <= wholeMoney(HIGHEST_THRESHOLD),
-    `must be an amount from 0 to ${HIGHEST_THRESHOLD}`,
-  );
+const threshold = decimalField(MONEY_PLACES, 0, HIGHEST_THRESHOLD);
 
 export const settingsChangeSchema = z
   .object({ notifyOn: z.boolean(), lowBalanceThreshold: threshold.nullable() })

@@ -1,0 +1,95 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { z } from 'zod';
+import { userSchema } from '../account/schemas';
+import { userOnWire } from '../account/users';
+import type { Api } from '../http/api';
+import { meterNotFound, Refusal } from '../http/refusal';
+import { instantText } from '../http/schemas';
+import type { Services } from '../services';
+import { requireContact } from '../sign-in/identifier';
+import { typedIdentifier } from '../sign-in/schemas';
+import { users } from '../sign-in/tables';
+import { findMeter } from './links';
+import { typedConsumerNumber } from './schemas';
+import { meterLinks } from './tables';
+
+const config = { access: 'backOffice' } as const;
+const consumerParams = z.object({ consumerNumber: typedConsumerNumber });
+
+const linkListSchema = z.object({
+  links: z.array(z.object({ user: userSchema, linkedAt: instantText })),
+});
+export type LinkList = z.output<typeof linkListSchema>;
+
+/** For when a tenant leaves, or a code reached the wrong person. */
+export function backOfficeLinkRoutes(
+  api: Api,
+  { db, settings }: Services,
+): void {
+  async function meterIdOf(consumerNumber: string): Promise<string> {
+    const meter = await findMeter(db, consumerNumber);
+    if (!meter) throw meterNotFound();
+    return meter.id;
+  }
+
+  api.get(
+    '/backoffice/links/:consumerNumber',
+    {
+      config,
+      schema: {
+        summary: "The accounts linked to a consumer's meter",
+        params: consumerParams,
+        response: { 200: linkListSchema },
+      },
+    },
+    async ({ params }) => {
+      const rows = await db
+        .select({ user: users, linkedAt: meterLinks.linkedAt })
+        .from(meterLinks)
+        .innerJoin(users, eq(users.id, meterLinks.userId))
+        .where(eq(meterLinks.meterId, await meterIdOf(params.consumerNumber)))
+        .orderBy(meterLinks.linkedAt);
+      return {
+        links: rows.map(({ user, linkedAt }) => ({
+          user: userOnWire(user),
+          linkedAt: linkedAt.toISOString(),
+        })),
+      };
+    },
+  );
+
+  api.post(
+    '/backoffice/links/:consumerNumber/remove',
+    {
+      config,
+      schema: {
+        summary: "Removes one account's link to a consumer's meter",
+        params: consumerParams,
+        body: z.object({ identifier: typedIdentifier }),
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ params, body }) => {
+      const { kind, value } = requireContact(settings, body.identifier);
+      const meterId = await meterIdOf(params.consumerNumber);
+      const account = db
+        .select({ id: users.id })
+        .from(users)
+        .where(eq(users[kind], value));
+      const { rowCount } = await db
+        .delete(meterLinks)
+        .where(
+          and(
+            eq(meterLinks.meterId, meterId),
+            inArray(meterLinks.userId, account),
+          ),
+        );
+      if (rowCount) return {};
+      throw new Refusal(
+        404,
+        'LinkNotFound',
+        'That account is not linked to this meter.',
+      );
+    },
+  );
+}
