@@ -1,3 +1,6 @@
-import type { FeatureScreens } from './stack';
+import LeakNotice from 'src/components/screens/SignedOut/LeakNotice';
+import { type FeatureScreens, Stack } from './stack';
 
-export const complaintScreens: FeatureScreens = {};
+export const complaintScreens: FeatureScreens = {
+  either: <Stack.Screen name="LeakNotice" component={LeakNotice} />,
+};

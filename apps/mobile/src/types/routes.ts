@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComplaintCategory } from '@smart-gas-meter/domain/wire/complaints';
 import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
+import type { ComplaintSubject } from './complaints';
 
 /** `name` is the masked name for a guest, and the meter's own name for an account. */
 export type RechargeMeter = Omit<QuickPayMeter, 'maskedName'> & {
@@ -23,14 +23,7 @@ export type RouteParams = {
   Statements: OfMeter;
   Settings: undefined;
   Complaints: undefined;
-  NewComplaint:
-    | {
-        meterId?: string;
-        category?: ComplaintCategory;
-        paymentReference?: string;
-        followUpOf?: string;
-      }
-    | undefined;
+  NewComplaint: (ComplaintSubject & { leakAdviceSeen?: boolean }) | undefined;
   ComplaintDetail: { complaintId: string };
 
   LeakNotice: undefined;

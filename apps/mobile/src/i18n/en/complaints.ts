@@ -1,1 +1,223 @@
-export const complaints = {} as const;
+export const complaints = {
+  category: {
+    NoGas: 'No gas',
+    Leak: 'Leak',
+    MeterFault: 'Meter fault',
+    Billing: 'Billing',
+    RechargeNotCredited: 'Recharge not credited',
+    Other: 'Other',
+  },
+  status: {
+    Open: 'Open',
+    InProgress: 'In progress',
+    Resolved: 'Resolved',
+    Closed: 'Closed',
+    Reopened: 'Reopened',
+  },
+  counter: '{{length}} / {{most}}',
+  tooShort_one: 'Write a few words first.',
+  tooShort_other: 'Write at least {{count}} characters.',
+  tooLong_one: 'That is {{count}} character too long.',
+  tooLong_other: 'That is {{count}} characters too long.',
+  cannotOpen: 'This phone could not open that. Use {{contact}}.',
+  leak: {
+    title: 'Smell gas?',
+    act: 'Get outside, then call us',
+    helpline: 'Emergency helpline',
+    call: 'Call the helpline',
+    callSpoken: 'Call the helpline, {{number}}',
+    steps: {
+      flames: {
+        title: 'No flames or switches',
+        detail:
+          'Put out flames. Do not smoke or turn anything electrical on or off.',
+      },
+      valve: {
+        title: 'Turn off the gas',
+        detail:
+          'Close the valve beside your meter, if you can reach it safely.',
+      },
+      air: { title: 'Open doors and windows', detail: 'Do not use a fan.' },
+      leave: {
+        title: 'Get everyone out',
+        detail:
+          'Use your phone only outside. Stay out until we say it is safe.',
+      },
+    },
+    notInstead: 'A complaint does not replace the call.',
+    complain: 'Also raise a complaint',
+    carryOn: 'Continue with the complaint',
+  },
+  list: {
+    title: 'Complaints',
+    new: 'New complaint',
+    emptyTitle: 'No complaints',
+    emptyMessage:
+      'If something is wrong with your gas, meter or bill, tell us and follow the answer here.',
+    leakDetail: 'What to do, and the emergency helpline',
+    unread: 'New update',
+    draft: 'Draft',
+    notSent: 'Not sent yet',
+    draftSpoken: 'Draft, not sent yet. {{title}}. {{description}}',
+    photosOnly: 'Photos, with no description yet',
+  },
+  standing: {
+    answerBy: 'Answer by {{at}}',
+    overdue: 'Overdue since {{at}}',
+    resolved: 'Resolved {{at}}',
+    closed: 'Closed {{at}}',
+  },
+  form: {
+    title: 'New complaint',
+    followUpTitle: 'Follow-up',
+    follows: 'This follows {{reference}}, so we will see its history too.',
+    saved: 'Draft saved on this phone',
+    discard: 'Discard draft',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'Its text and photos will be removed from this phone.',
+    discardConfirm: 'Discard',
+    keep: 'Keep it',
+    noMeterTitle: 'Add a meter first',
+    noMeterMessage: 'A complaint is about one of your meters.',
+    addMeter: 'Add a meter',
+    meter: 'Which meter?',
+    meterSerial: 'Meter {{serial}}',
+    chooseMeter: 'Choose a meter.',
+    category: 'What is wrong?',
+    chooseCategory: 'Choose what is wrong.',
+    description: 'Description',
+    descriptionExample: 'What happened, and when did it start?',
+    descriptionHint: 'At least {{least}} characters.',
+    aboutPayment:
+      'I paid for recharge {{reference}}, but the credit has not reached my meter.',
+    alreadyOpenTitle: 'You already have one open',
+    alreadyOpen:
+      '{{reference}} is about the same thing. A comment there reaches us as fast.',
+    view: 'View {{reference}}',
+    send: 'Send complaint',
+    offline: 'Your draft stays here. Send it when you are back online.',
+    sent: 'Complaint {{reference}} sent',
+    alreadySent: '{{reference}} had already reached us',
+    alreadySentChanged:
+      '{{reference}} had already reached us. Your later words are kept as an unsent comment.',
+    unconfirmed:
+      'We could not confirm that it arrived. Send it again: it will not be raised twice.',
+    photoFailed: 'A photo did not upload, so nothing was sent yet.',
+    sendWithout: 'Send without it',
+    refused: {
+      MeterNotFound: 'That meter is no longer on your account. Choose another.',
+      PaymentNotFound:
+        'That payment is not for this meter, so we took it off. Send again.',
+      FollowUpNotAllowed:
+        'The earlier complaint cannot take this follow-up. Send again to raise it as a new one.',
+    },
+  },
+  payment: {
+    which: 'Which payment?',
+    none: 'This meter has no recent payments. Say in the description when and how you paid.',
+    unavailable:
+      'Your payments could not be loaded. You can still send the complaint.',
+    reference: 'Payment {{reference}}',
+    syncTitle: 'You may not need to wait',
+    sync: 'Paid credit is waiting for your meter. Stand beside it and send the credit over Bluetooth.',
+    syncNow: 'Sync to meter now',
+    delivered:
+      'Your meter confirmed this credit on {{at}}. If that looks wrong, send the complaint.',
+  },
+  photos: {
+    title: 'Photos (optional)',
+    add: 'Add a photo',
+    addShort: 'Add',
+    take: 'Take a photo',
+    choose: 'Choose from gallery',
+    shutter: 'Capture',
+    numbered: 'Photo {{number}}',
+    view: 'View photo {{number}}',
+    remove: 'Remove photo {{number}}',
+    retry: 'Upload photo {{number}} again',
+    reload: 'Load photo {{number}} again',
+    retryShort: 'Retry',
+    uploading: 'Uploading photo {{number}}',
+    uploaded: 'Photo {{number}} is uploaded',
+    waiting: 'Photo {{number}} will upload when you are online',
+    failed: 'Photo {{number}}: {{reason}}',
+    notUploaded: 'It did not upload. Tap it to try again.',
+    notLoaded: 'Not loaded',
+    leakHint: 'Never go back inside to take a photo.',
+    openSettings: 'Open settings',
+    refused: {
+      PhotoTooLarge: 'It is over {{megabytes}} MB. Choose a smaller one.',
+      PhotoTooManyPixels:
+        'It is over {{megapixels}} megapixels. Choose a smaller one.',
+      NotAPhoto: 'It is not a JPEG, PNG, WebP or HEIC photo. Choose another.',
+      PhotoUnreadable: 'It is damaged and cannot be read. Choose another.',
+      TooManyTries: 'Too many uploads just now. Try again in {{wait}}.',
+    },
+    trouble: {
+      cameraDenied:
+        'The camera is not allowed for this app. You can still send the complaint without photos.',
+      galleryDenied:
+        'Photos are not allowed for this app. You can still send the complaint without photos.',
+      cameraFailed:
+        'The camera did not work. Choose from the gallery, or send without photos.',
+      notAdded:
+        'That photo could not be added. Try another, or send without it.',
+    },
+  },
+  detail: {
+    title: 'Complaint',
+    reference: 'Reference',
+    overdue: 'Overdue',
+    lateTitle: 'We are late',
+    late: 'We should have answered by now, and we are sorry. You can take it further, quoting {{reference}}.',
+    escalate: 'Escalation contact',
+    timeline: 'Timeline',
+    yours: 'What you told us',
+    meter: 'Meter',
+    payment: 'Payment',
+    follows: 'Follows {{reference}}',
+    followUp: 'Followed up in {{reference}}',
+    entry: {
+      Open: 'Complaint received',
+      InProgress: 'We are working on it',
+      Resolved: 'Marked as resolved',
+      Closed: 'Closed automatically',
+      Reopened: 'You reopened it',
+      yourComment: 'Your comment',
+      ourReply: 'Our reply',
+    },
+  },
+  comment: {
+    add: 'Add a comment',
+    resume: 'Finish your comment',
+    label: 'Your comment',
+    example: 'Anything new that we should know',
+    send: 'Send comment',
+    sent: 'Comment added',
+    notOpen:
+      'This complaint was just resolved, so your comment was not sent. Your words are kept.',
+    tooMany:
+      'This complaint has as many comments as it can take. Call the helpline to add more.',
+  },
+  reopen: {
+    title: 'Still not fixed?',
+    until:
+      'You can reopen this once, until {{at}}. After that it closes by itself.',
+    left: '{{time}} left',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    hours_one: '{{count}} hour',
+    hours_other: '{{count}} hours',
+    both: '{{days}} {{hours}}',
+    note: 'What is still wrong? (optional)',
+    action: 'Reopen',
+    done: 'Complaint reopened',
+    AlreadyReopened:
+      'A complaint can be reopened only once, and this one has been.',
+    ReopenTimeOver:
+      'The {{days}} days for reopening this complaint have passed.',
+    followUpAdvice: 'Raise a follow-up, and we will see this history with it.',
+    followUp: 'Raise a follow-up',
+    unsent: 'Your unsent comment is kept for the follow-up.',
+  },
+} as const;

@@ -1,0 +1,20 @@
+import { Linking } from 'react-native';
+import { t } from 'src/i18n';
+import { showToast } from './toast';
+
+/** Dials a number or starts a mail, whichever the supplier's text is. Null if it is neither. */
+export function contactLink(contact: string): string | null {
+  const [address] = /[\w.+-]+@[\w-]+(\.[\w-]+)+/.exec(contact) ?? [];
+  if (address) return `mailto:${address}`;
+  const [number] = /\+?\d[\d ()-]+\d/.exec(contact) ?? [];
+  return number ? `tel:${number.replace(/[^+\d]/g, '')}` : null;
+}
+
+/** A tablet may have no dialler, so a failure repeats the contact. */
+export async function openContact(contact: string) {
+  try {
+    await Linking.openURL(contactLink(contact) ?? contact);
+  } catch {
+    showToast(t('complaints.cannotOpen', { contact }), 'problem');
+  }
+}
