@@ -1,0 +1,172 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import {
+  COMPLAINT_CATEGORIES,
+  COMPLAINT_STATUSES,
+  type QueuedComplaint,
+} from '@smart-gas-meter/domain/wire/complaints';
+import { Option, type Command } from 'commander';
+import { CommandError } from '../commandError';
+import {
+  backOfficeResponse,
+  callBackOffice,
+  listFromBackOffice,
+  printable,
+  printJson,
+  printTable,
+} from './client';
+
+const QUEUE = '/backoffice/complaints';
+const EXCERPT_LENGTH = 48;
+
+const pathOf = (reference: string) =>
+  `${QUEUE}/${encodeURIComponent(reference)}`;
+const fetchComplaint = (reference: string) =>
+  callBackOffice<QueuedComplaint>('GET', pathOf(reference));
+
+/** Every line is marked, so that no one's words can pass for a line of ours. */
+const quoted = (text: string) =>
+  text
+    .split(/\r?\n/)
+    .map(line => `  | ${printable(line)}`)
+    .join('\n');
+
+function excerpt(text: string) {
+  const characters = Array.from(text);
+  return characters.length > EXCERPT_LENGTH
+    ? `${characters.slice(0, EXCERPT_LENGTH - 1).join('')}…`
+    : text;
+}
+
+const dueText = ({ answerBy, overdue }: QueuedComplaint) =>
+  overdue ? `${answerBy} OVERDUE` : answerBy;
+
+interface QueueOptions {
+  status?: string;
+  category?: string;
+  consumerNumber?: string;
+  overdue?: boolean;
+  json?: boolean;
+}
+
+async function printQueue({ json, overdue = false, ...filters }: QueueOptions) {
+  const queue = await listFromBackOffice<QueuedComplaint>(QUEUE, {
+    ...filters,
+    overdue: String(overdue),
+  });
+  if (json) return printJson(queue);
+  printTable(
+    queue.map(complaint => ({
+      'reference': complaint.reference,
+      'category': complaint.category,
+      'status': complaint.status,
+      'answer by': dueText(complaint),
+      'consumer': complaint.consumerNumber,
+      'description': excerpt(complaint.description),
+    })),
+    'No complaint matches.',
+  );
+}
+
+function printComplaint(complaint: QueuedComplaint) {
+  console.log(
+    `${complaint.reference}  ${complaint.category}  ${complaint.status}`,
+  );
+  const facts = {
+    'Answer by': dueText(complaint),
+    'Customer': `${complaint.customerName}, ${complaint.consumerNumber}`,
+    'Meter': complaint.serial,
+    'Contact': complaint.contact ?? 'the account was deleted',
+    'Payment': complaint.paymentReference,
+    'Follows': complaint.followUpOf?.reference,
+    'Follow-up': complaint.followUp?.reference,
+    'Photos': complaint.photoUrls.length,
+  };
+  for (const [name, value] of Object.entries(facts)) {
+    if (value) console.log(name.padEnd(11) + printable(String(value)));
+  }
+  console.log(`\n${quoted(complaint.description)}\n`);
+  for (const { at, kind, status, by, note } of complaint.history) {
+    console.log(`${at}  ${kind === 'Comment' ? kind : status} (${by})`);
+    if (note) console.log(quoted(note));
+  }
+}
+
+async function savePhotos(reference: string, folder: string) {
+  const complaint = await fetchComplaint(reference);
+  if (complaint.photoUrls.length === 0)
+    return console.log('This complaint has no photos.');
+  for (const [index, url] of complaint.photoUrls.entries()) {
+    const photo = await (await backOfficeResponse('GET', url)).arrayBuffer();
+    const path = join(folder, `${complaint.reference}-${index + 1}.jpg`);
+    try {
+      await mkdir(folder, { recursive: true });
+      await writeFile(path, Buffer.from(photo));
+    } catch (cause) {
+      throw new CommandError(`Could not write ${path}. Check the folder.`, {
+        cause,
+      });
+    }
+    console.log(path);
+  }
+}
+
+export function addComplaintCommands(program: Command): void {
+  const complaints = program
+    .command('complaints')
+    .description('work through the queue of complaints');
+  const aboutOne = (name: string, description: string) =>
+    complaints
+      .command(name)
+      .description(description)
+      .argument('<reference>', 'such as C-100042');
+
+  complaints
+    .command('list')
+    .description(
+      'list those waiting for an answer: leaks first, then by due time',
+    )
+    .addOption(
+      new Option('--status <status>', 'another set').choices([
+        ...COMPLAINT_STATUSES,
+        'All',
+      ]),
+    )
+    .addOption(
+      new Option('--category <category>', 'only one category').choices(
+        COMPLAINT_CATEGORIES,
+      ),
+    )
+    .option('--consumer-number <digits>', "only one consumer's")
+    .option('--overdue', 'only those past their answer time')
+    .option('--json', 'print every field as JSON')
+    .action(printQueue);
+
+  aboutOne('show', 'show a complaint and its history').action(
+    async (reference: string) =>
+      printComplaint(await fetchComplaint(reference)),
+  );
+
+  aboutOne('status', 'move a complaint on; its author is told')
+    .argument('<status>', 'InProgress or Resolved')
+    .argument('[note]', 'what the author reads')
+    .action(async (reference: string, status: string, note?: string) => {
+      const moved = await callBackOffice<QueuedComplaint>(
+        'POST',
+        `${pathOf(reference)}/status`,
+        { status, note },
+      );
+      console.log(`${moved.reference} is now ${moved.status}.`);
+    });
+
+  aboutOne('reply', 'write to the author, leaving the status as it is')
+    .argument('<note>')
+    .action(async (reference: string, note: string) => {
+      await callBackOffice('POST', `${pathOf(reference)}/comments`, { note });
+      console.log('Reply added.');
+    });
+
+  aboutOne('photos', "save a complaint's photos as JPEG files")
+    .argument('[folder]', 'where to put them', '.')
+    .action(savePhotos);
+}
