@@ -175,6 +175,7 @@ CREATE TABLE "readings" (
 	"credit_total" bigint,
 	"adjustment" bigint,
 	"verdict" "reading_verdict" NOT NULL,
+	"is_history" boolean DEFAULT false NOT NULL,
 	"tag" "bytea",
 	CONSTRAINT "readings_meter_id_at_rank_pk" PRIMARY KEY("meter_id","at","rank")
 );
