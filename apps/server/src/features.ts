@@ -1,4 +1,5 @@
 import { accountFeature } from './account/feature';
+import { auditFeature } from './audit/feature';
 import { complaintsFeature } from './complaints/feature';
 import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
@@ -8,7 +9,9 @@ import { metricsFeature } from './metrics/feature';
 import { noticesFeature } from './notices/feature';
 import { paymentsFeature } from './payments/feature';
 import { plansFeature } from './plans/feature';
+import { readingsFeature } from './readings/feature';
 import { registryFeature } from './registry/feature';
+import { reportsFeature } from './reports/feature';
 import { signInFeature } from './sign-in/feature';
 import { supplierFeature } from './supplier/feature';
 import { tokensFeature } from './tokens/feature';
@@ -21,8 +24,11 @@ export const features: Feature[] = [
   limitsFeature,
   paymentsFeature,
   tokensFeature,
+  auditFeature,
   plansFeature,
   registryFeature,
+  readingsFeature,
+  reportsFeature,
   signInFeature,
   accountFeature,
   metersFeature,

@@ -9,11 +9,17 @@ import mqtt from 'mqtt';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 
+/** A message is a command followed by its report. A promise holds back the next message until it settles. */
+export type MessageListener = (
+  serial: string,
+  message: Buffer,
+) => Promise<void> | undefined;
+
 export interface MeterNetwork {
   /** Best effort: a command is repeated until a signed report proves it. */
   send(serial: string, command: Uint8Array): void;
-  /** Resolves once reports are flowing. A message is a command followed by its report. */
-  listen(onMessage: (serial: string, message: Buffer) => void): Promise<void>;
+  /** Resolves once reports are flowing. */
+  listen(onMessage: MessageListener): Promise<void>;
   isConnected(): boolean;
   close(): Promise<void>;
 }
@@ -53,9 +59,12 @@ export function connectMeterNetwork(
         client.publish(commandTopic(serial), Buffer.from(command), { qos: 1 });
     },
     async listen(onMessage) {
-      client.on('message', (from, message) =>
-        onMessage(serialOfTopic(from), message),
-      );
+      // Until `done`, the client reads no more, so a backlog waits at the broker.
+      client.handleMessage = ({ topic: from, payload }, done) => {
+        const room = onMessage(serialOfTopic(from), Buffer.from(payload));
+        if (room) void room.then(() => done());
+        else done();
+      };
       await new Promise<void>(resolve => {
         setTimeout(resolve, FIRST_CONNECTION_MS).unref();
         const begin = () => void subscribe().then(resolve);

@@ -44,6 +44,7 @@ export interface JudgedReading extends Reading {
   usedLitres: Litres | null;
   cost: Money | null;
   adjustment: Money | null;
+  isHistory: boolean;
 }
 
 export const isOpening = ({ rank }: Place) => rank === OPENING_RANK;

@@ -1,6 +1,7 @@
 import { MONEY_PER_WHOLE } from '@smart-gas-meter/domain/money';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   index,
   integer,
@@ -45,6 +46,8 @@ export const readings = pgTable(
     /** A signed balance less the one that our own pricing leads to. */
     adjustment: bigCount(),
     verdict: readingVerdict().notNull(),
+    /** Its use began before the meter's opening, so it is shown but never billed. */
+    isHistory: boolean().notNull().default(false),
     /** A report's tag covers all its bytes, so it tells a repeat from a clash. */
     tag: bytes(),
   },
@@ -85,7 +88,7 @@ export const dailyUsage = pgTable(
     date: date().notNull(),
     litres: bigCount().notNull(),
     cost: bigCount().notNull(),
-    /** The part of those from before the meter's opening, which is shown but never billed. */
+    /** The part of those that is history. */
     historyLitres: bigCount().notNull().default(0),
     historyCost: bigCount().notNull().default(0),
     readings: integer().notNull().default(1),

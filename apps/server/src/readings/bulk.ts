@@ -1,0 +1,28 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+type Scalar = number | string | boolean | null | undefined;
+type Column<Row> = [type: string, pick: (row: Row) => Scalar];
+
+/**
+ * Rows as a table named `given`, sent as one array a column. The arrays are
+ * joined with no quoting, which is several times faster than the driver's way,
+ * so a string must be an id, a date or another value that we made.
+ */
+export function givenRows<Row>(
+  rows: Row[],
+  columns: Record<string, Column<Row>>,
+): SQL {
+  const arrays = Object.values(columns).map(([type, pick]) => {
+    const values = rows.map(row => pick(row) ?? 'NULL').join(',');
+    return sql`${`{${values}}`}::${sql.raw(type)}[]`;
+  });
+  const names = sql.raw(Object.keys(columns).join(', '));
+  return sql`unnest(${sql.join(arrays, sql`, `)}) as given (${names})`;
+}
+
+/** Times cross to and from the database as Unix milliseconds, which need no parsing. */
+export const instantOf = (column: string) =>
+  sql.raw(`(timestamptz 'epoch' + ${column} * interval '1 millisecond')`);
+
+export const millisecondsOf = (column: string) =>
+  sql.raw(`(date_part('epoch', ${column}) * 1000)::bigint`);

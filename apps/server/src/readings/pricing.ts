@@ -1,0 +1,102 @@
+import type { Money } from '@smart-gas-meter/domain/money';
+import { fixedChargeForDay, gasCost } from '@smart-gas-meter/domain/tariff';
+import { DAY_MS } from '@smart-gas-meter/domain/time';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+import type { Calendar } from '../calendar';
+import { rateOn, type RateBook } from '../plans/rateBook';
+import {
+  accepts,
+  isUnsigned,
+  type JudgedReading,
+  type Reading,
+  type Verdict,
+} from './reading';
+
+export interface Prices {
+  book: RateBook;
+  calendar: Calendar;
+}
+
+export interface Account {
+  planId: string;
+  /** Unix milliseconds. */
+  openedAt: number;
+  openingBalance: Money;
+  openingCreditTotal: Money;
+}
+
+/** The day whose use a reading gives. One at exactly midnight closes the day before. */
+export const usageDateOf = (calendar: Calendar, at: number) =>
+  calendar.dateOf(new Date(at - 1));
+
+export const addDays = (date: CalendarDate, days: number): CalendarDate =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+
+/** As a meter takes it: each day's share when that day begins. */
+export function fixedChargeBetween(
+  book: RateBook,
+  planId: string,
+  after: CalendarDate,
+  through: CalendarDate,
+): Money {
+  let charge = 0;
+  for (let date = through; date > after; date = addDays(date, -1))
+    charge += fixedChargeForDay(rateOn(book, planId, date).fixedMonthly, date);
+  return charge;
+}
+
+/** The figures at the last accepted reading, or the opening ones if none has come since. */
+export const standingAt = (account: Account, last: Reading | null) => ({
+  at: Math.max(last?.at ?? 0, account.openedAt),
+  balance: last?.balance ?? account.openingBalance,
+  creditTotal: last?.creditTotal ?? account.openingCreditTotal,
+});
+
+/** Works out a reading's use and price, and the balance that it leaves. */
+export function priceReading(
+  { book, calendar }: Prices,
+  account: Account,
+  last: Reading | null,
+  reading: Reading,
+  verdict: Verdict,
+): JudgedReading {
+  const { at, rank, litres, tag } = reading;
+  const priced: JudgedReading = {
+    at,
+    rank,
+    litres,
+    tag,
+    verdict,
+    usedLitres: null,
+    cost: null,
+    balance: null,
+    creditTotal: null,
+    adjustment: null,
+    isHistory: false,
+  };
+  if (last && verdict === 'Counted') {
+    const { rate } = rateOn(book, account.planId, usageDateOf(calendar, at));
+    priced.usedLitres = litres - last.litres;
+    priced.cost = gasCost(priced.usedLitres, rate);
+    priced.isHistory = last.at < account.openedAt;
+  }
+  if (!accepts(verdict) || at < account.openedAt) return priced;
+
+  const before = standingAt(account, last);
+  const fixedCharge = fixedChargeBetween(
+    book,
+    account.planId,
+    calendar.dateOf(new Date(before.at)),
+    calendar.dateOf(new Date(at)),
+  );
+  const left = before.balance - billedCost(priced) - fixedCharge;
+  const own = isUnsigned(reading) ? undefined : reading;
+  priced.balance = own?.balance ?? left;
+  priced.creditTotal = own?.creditTotal ?? before.creditTotal;
+  priced.adjustment =
+    priced.balance - left - (priced.creditTotal - before.creditTotal);
+  return priced;
+}
+
+export const billedCost = ({ cost, isHistory }: JudgedReading): Money =>
+  isHistory ? 0 : (cost ?? 0);

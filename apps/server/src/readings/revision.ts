@@ -1,0 +1,95 @@
+import { LOOK_AHEAD } from './judging';
+import type { LockedMeter } from './lockedMeters';
+import {
+  accepts,
+  inSeriesOrder,
+  type JudgedReading,
+  type Place,
+  type Reading,
+} from './reading';
+import type { SeriesChanges } from './seriesChanges';
+import type { Stretch, StretchWanted } from './stretches';
+import { closeSeries, walk, type Rules } from './walk';
+
+const LONGEST_STRETCH = 5_000;
+
+/** Work left on a meter whose new readings are late, repeated or in doubt. */
+export interface Revision extends StretchWanted {
+  meter: LockedMeter;
+  /** New readings not yet placed, in series order. */
+  pending: Reading[];
+}
+
+/** Starts far enough back to take in every verdict that the first new reading bears on. */
+export function revisionFor(
+  meter: LockedMeter,
+  pending: Reading[],
+  after = LOOK_AHEAD + 4 + pending.length * 2,
+): Revision | undefined {
+  const [from] = pending;
+  return (
+    from && {
+      meterId: meter.id,
+      meter,
+      pending,
+      from,
+      before: LOOK_AHEAD,
+      after: Math.min(after, LONGEST_STRETCH),
+    }
+  );
+}
+
+const keyOf = ({ at, rank }: Place) => `${at} ${rank}`;
+
+/** Whether the readings after this one start from the same figures as they did. */
+const leavesSameFigures = (now: JudgedReading, was?: JudgedReading) =>
+  was !== undefined &&
+  accepts(now.verdict) === accepts(was.verdict) &&
+  now.balance === was.balance &&
+  now.creditTotal === was.creditTotal;
+
+/** Places new readings in one stretch and judges it again. Gives the work that is then left. */
+export function revise(
+  rules: Rules,
+  changes: SeriesChanges,
+  { meter, pending, from, before, after }: Revision,
+  stretch: Stretch = { last: null, readings: [] },
+): Revision | undefined {
+  const stored = new Map(stretch.readings.map(row => [keyOf(row), row]));
+  const unknown = pending.filter(reading => !stored.has(keyOf(reading)));
+  // Beyond a stretch that was cut short, there may be readings that we have not seen.
+  const cut = stretch.readings.filter(row => inSeriesOrder(row, from) >= 0)[
+    after - 1
+  ];
+  const readings = [
+    ...stretch.readings,
+    ...unknown.filter(reading => !cut || inSeriesOrder(reading, cut) < 0),
+  ].sort(inSeriesOrder);
+  const count = cut ? readings.length - LOOK_AHEAD : readings.length;
+  const walked = walk(rules, meter, stretch.last, readings, count);
+
+  // A stretch with nothing before it carries on from one whose changes had not died out.
+  let isInStep = before > 0;
+  for (const reading of walked.judged) {
+    const was = stored.get(keyOf(reading));
+    changes.record(meter, reading, was);
+    if (accepts(reading.verdict) || (was && accepts(was.verdict)))
+      isInStep = leavesSameFigures(reading, was);
+  }
+
+  const next = readings[count];
+  if (!next) {
+    closeSeries(meter, walked);
+    return undefined;
+  }
+  const left = unknown.filter(reading => inSeriesOrder(reading, next) >= 0);
+  if (isInStep) return revisionFor(meter, left, after);
+  return {
+    meterId: meter.id,
+    meter,
+    pending: left,
+    from: next,
+    before: 0,
+    after: Math.min(after * 4, LONGEST_STRETCH),
+  };
+}

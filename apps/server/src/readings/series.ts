@@ -1,0 +1,90 @@
+import type { Queryable } from '../adapters/database';
+import { readRateBook } from '../plans/rateBook';
+import type { Services } from '../services';
+import { isUnbroken } from './judging';
+import type { LockedMeter } from './lockedMeters';
+import { inSeriesOrder, type Reading } from './reading';
+import { revise, revisionFor, type Revision } from './revision';
+import { SeriesChanges } from './seriesChanges';
+import { readStretches } from './stretches';
+import { closeSeries, walk, type Rules } from './walk';
+
+/** Bounds memory, however much history a batch disturbs. */
+const MOST_READ_AT_ONCE = 10_000;
+
+/** The meter's newest reading, if its row says that nothing near it is in doubt. */
+function settledEndOf(meter: LockedMeter): Reading | null {
+  const { lastReadingAt: at, settledRank: rank, litres } = meter;
+  if (rank === null || litres === null) return null;
+  const { balance, creditTotal } = meter;
+  return { at, rank, litres, balance, creditTotal };
+}
+
+/** The usual case: readings that simply carry a series on, with no need to read it. */
+function append(
+  rules: Rules,
+  changes: SeriesChanges,
+  meter: LockedMeter,
+  readings: Reading[],
+): boolean {
+  const end = settledEndOf(meter);
+  const [first] = readings;
+  if (!end || !first || inSeriesOrder(first, end) <= 0) return false;
+  if (!isUnbroken(end, readings, rules.mostLitresPerHour)) return false;
+  const walked = walk(rules, meter, end, readings);
+  for (const reading of walked.judged) changes.record(meter, reading);
+  closeSeries(meter, walked);
+  return true;
+}
+
+function takeRound(queue: Revision[]): Revision[] {
+  let readings = 0;
+  const overflow = queue.findIndex(
+    ({ before, after }) => (readings += before + after) > MOST_READ_AT_ONCE,
+  );
+  return queue.splice(0, overflow < 0 ? queue.length : overflow);
+}
+
+const withoutRepeats = (readings: Reading[]) =>
+  readings.toSorted(inSeriesOrder).filter((reading, index, sorted) => {
+    const previous = sorted[index - 1];
+    return !previous || inSeriesOrder(previous, reading) !== 0;
+  });
+
+/**
+ * Adds readings to their meters' series and daily totals, and brings the
+ * locked meters' figures up to date for the caller to save. The result is that
+ * of walking each whole series from its start. A repeat is in neither count.
+ */
+export async function addToSeries(
+  { settings, calendar }: Services,
+  tx: Queryable,
+  arrivals: Map<LockedMeter, Reading[]>,
+): Promise<{ stored: number; setAside: number }> {
+  const rules: Rules = {
+    calendar,
+    book: await readRateBook(tx),
+    mostLitresPerHour: settings.MOST_SCM_PER_HOUR * 1_000,
+  };
+  const changes = new SeriesChanges(calendar);
+  const queue: Revision[] = [];
+  for (const [meter, given] of arrivals) {
+    const readings = given.length > 1 ? withoutRepeats(given) : given;
+    if (append(rules, changes, meter, readings)) continue;
+    const revision = revisionFor(meter, readings);
+    if (revision) queue.push(revision);
+  }
+  await changes.write(tx);
+
+  while (queue.length > 0) {
+    const round = takeRound(queue);
+    const stretches = await readStretches(tx, round);
+    for (const revision of round) {
+      const stretch = stretches.get(revision.meterId);
+      const left = revise(rules, changes, revision, stretch);
+      if (left) queue.push(left);
+    }
+    await changes.write(tx);
+  }
+  return changes.tally;
+}

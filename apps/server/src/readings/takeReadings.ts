@@ -1,0 +1,120 @@
+import type { ReadingsResult } from '@smart-gas-meter/domain/wire/supplierData';
+import type { Queryable } from '../adapters/database';
+import {
+  isFuture,
+  quoted,
+  readRegister,
+  readTime,
+  RowProblem,
+} from '../registry/supplierFields';
+import type { Services } from '../services';
+import { sql } from 'drizzle-orm';
+import { givenRows, instantOf } from './bulk';
+import { groupBy, laneOf, looksLikeSerial } from './grouping';
+import { lockMeters, saveMeters, type LockedMeter } from './lockedMeters';
+import { unsignedReading, type Reading } from './reading';
+import { addToSeries } from './series';
+
+interface Row {
+  index: number;
+  serial: string;
+  reading: Reading;
+}
+
+const noSuchMeter = (serial: unknown) =>
+  `No meter has the serial ${quoted(serial)}`;
+
+function readRow(
+  services: Services,
+  given: unknown,
+  index: number,
+): Row | RowProblem | 'blank' {
+  if (typeof given !== 'object' || given === null)
+    return new RowProblem('A reading is {serial, at, cumulativeScm}');
+  const { serial, at, cumulativeScm }: Record<string, unknown> = { ...given };
+  if (typeof serial === 'number')
+    return new RowProblem('Give the serial as text, to keep a leading zero');
+  if (typeof serial !== 'string' || !looksLikeSerial(serial))
+    return new RowProblem(`${noSuchMeter(serial)}; one has 11 or 13 digits`);
+  if (cumulativeScm === null || cumulativeScm === '') return 'blank';
+  const time = readTime(services, at);
+  if (time instanceof RowProblem) return time;
+  const litres = readRegister(cumulativeScm);
+  if (litres instanceof RowProblem) return litres;
+  return { index, serial, reading: unsignedReading(time, litres) };
+}
+
+async function keepFutureReadings(
+  tx: Queryable,
+  early: { meterId: string; reading: Reading }[],
+): Promise<number> {
+  if (early.length === 0) return 0;
+  const { rowCount } = await tx.execute(sql`
+    insert into future_readings (meter_id, at, rank, litres)
+    select meter_id, ${instantOf('at')}, rank, litres from ${givenRows(early, {
+      meter_id: ['uuid', row => row.meterId],
+      at: ['bigint', row => row.reading.at],
+      rank: ['bigint', row => row.reading.rank],
+      litres: ['bigint', row => row.reading.litres],
+    })} on conflict do nothing`);
+  return rowCount ?? 0;
+}
+
+async function storeRows(services: Services, tx: Queryable, rows: Row[]) {
+  const now = services.clock.now();
+  const bySerial = groupBy(rows, row => row.serial);
+  const locked = await lockMeters(tx, [...bySerial.keys()]);
+  const arrivals = new Map<LockedMeter, Reading[]>();
+  const early = [];
+  for (const meter of locked.values()) {
+    const due: Reading[] = [];
+    for (const { reading } of bySerial.get(meter.serial) ?? []) {
+      if (isFuture(reading.at, now)) early.push({ meterId: meter.id, reading });
+      else due.push(reading);
+    }
+    arrivals.set(meter, due);
+  }
+  const { stored, setAside } = await addToSeries(services, tx, arrivals);
+  await saveMeters(tx, now, locked);
+  return {
+    stored,
+    setAside: setAside + (await keepFutureReadings(tx, early)),
+    strangers: rows.filter(row => !locked.has(row.serial)),
+  };
+}
+
+/** Takes a batch of the supplier's own readings. Safe to repeat, as it must be if it fails part way. */
+export async function takeReadings(
+  services: Services,
+  given: unknown[],
+): Promise<ReadingsResult> {
+  const counts = { stored: 0, setAside: 0, blank: 0 };
+  const rejected: ReadingsResult['rejected'] = [];
+  const rows: Row[] = [];
+  given.forEach((item, index) => {
+    const row = readRow(services, item, index);
+    if (row === 'blank') counts.blank++;
+    else if (row instanceof RowProblem)
+      rejected.push({ index, message: row.message });
+    else rows.push(row);
+  });
+
+  const lanes = [...groupBy(rows, row => laneOf(row.serial)).values()];
+  const results = await Promise.all(
+    lanes.map(lane =>
+      services.db.transaction(tx => storeRows(services, tx, lane)),
+    ),
+  );
+  for (const { stored, setAside, strangers } of results) {
+    counts.stored += stored;
+    counts.setAside += setAside;
+    for (const { index, serial } of strangers)
+      rejected.push({ index, message: noSuchMeter(serial) });
+  }
+  const { stored, setAside, blank } = counts;
+  return {
+    ...counts,
+    repeated: given.length - stored - setAside - blank - rejected.length,
+    rejected: rejected.sort((a, b) => a.index - b.index),
+  };
+}

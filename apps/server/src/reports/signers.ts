@@ -1,0 +1,72 @@
+import { panOf } from '@smart-gas-meter/sts/meterNumber';
+import { isSignedBy } from '@smart-gas-meter/sts/reportTag';
+import { sql } from 'drizzle-orm';
+import { perDatabase } from '../adapters/database';
+import { openReceiptKey } from '../registry/meterKeys';
+import { meters } from '../registry/tables';
+import type { Services } from '../services';
+
+export interface Signed {
+  serial: string;
+  commandBytes: Buffer;
+  reportBytes: Buffer;
+}
+
+const MOST_KEYS_KEPT = 200_000;
+const PAN_DIGITS = 18;
+
+/**
+ * By serial: the PAN and the receipt key, packed in one short string. Only a
+ * key that has verified a report is kept, and such a key can no longer change.
+ */
+const provenKeys = perDatabase(() => new Map<string, string>());
+
+async function readKeys({ db, vault }: Services, serials: string[]) {
+  if (serials.length === 0) return new Map<string, string>();
+  const rows = await db
+    .select({
+      serial: meters.serial,
+      sealedReceiptKey: meters.sealedReceiptKey,
+    })
+    .from(meters)
+    .where(sql`${meters.serial} = any(${sql.param(serials)}::text[])`);
+  return new Map(
+    rows.map(meter => [
+      meter.serial,
+      Buffer.concat([
+        Buffer.from(panOf(meter.serial)),
+        openReceiptKey(vault, meter),
+      ]).toString('latin1'),
+    ]),
+  );
+}
+
+const signerOf = (packed: string) => ({
+  pan: packed.slice(0, PAN_DIGITS),
+  receiptKey: Buffer.from(packed.slice(PAN_DIGITS), 'latin1'),
+});
+
+/** Checks each tag under its meter's key. It takes no lock, so a forgery never holds a meter up. */
+export async function checkSignatures(
+  services: Services,
+  messages: Signed[],
+): Promise<('Genuine' | 'UnknownMeter' | 'BadTag')[]> {
+  const proven = provenKeys(services.db);
+  // Taken before the wait, during which another batch may push a key out.
+  const kept = messages.map(({ serial }) => proven.get(serial));
+  const read = await readKeys(
+    services,
+    messages.filter((_, index) => !kept[index]).map(({ serial }) => serial),
+  );
+  return messages.map(({ serial, commandBytes, reportBytes }, index) => {
+    const packed = kept[index] ?? read.get(serial);
+    if (!packed) return 'UnknownMeter';
+    if (!isSignedBy(signerOf(packed), commandBytes, reportBytes))
+      return 'BadTag';
+    if (!kept[index]) {
+      if (proven.size >= MOST_KEYS_KEPT) proven.clear();
+      proven.set(serial, packed);
+    }
+    return 'Genuine';
+  });
+}

@@ -1,0 +1,71 @@
+import {
+  COMMAND_BYTES,
+  decodeCommand,
+  decodeReport,
+} from '@smart-gas-meter/domain/meterFrames';
+import type { ReportVerdict } from '@smart-gas-meter/domain/wire/tokens';
+import { groupBy, looksLikeSerial } from '../readings/grouping';
+import { OPENING_RANK } from '../readings/reading';
+import type { Services } from '../services';
+import { reportsTaken } from './counts';
+import { checkSignatures } from './signers';
+import { storeReports, type Arrival, type Channel } from './storeReports';
+
+export interface MeterMessage {
+  serial: string;
+  /** A command followed by its report. */
+  message: Buffer;
+}
+
+function decode({ serial, message }: MeterMessage): Arrival | null {
+  const commandBytes = message.subarray(0, COMMAND_BYTES);
+  const reportBytes = message.subarray(COMMAND_BYTES);
+  const command = decodeCommand(commandBytes);
+  const report = decodeReport(reportBytes);
+  if (!command || !report || !looksLikeSerial(serial)) return null;
+  if (report.counter === OPENING_RANK) return null;
+  return {
+    serial,
+    commandBytes,
+    reportBytes,
+    command,
+    report,
+    fate: 'NotStored',
+    neighbours: undefined,
+  };
+}
+
+/**
+ * The one way in for signed reports, from the network or a phone. What fails a
+ * check changes nothing, and the rest are stored together or not at all.
+ * Verdicts are in the order given.
+ */
+export async function takeReports(
+  services: Services,
+  channel: Channel,
+  messages: MeterMessage[],
+): Promise<ReportVerdict[]> {
+  const arrivals = messages.map(decode);
+  const wellFormed = arrivals.filter(arrival => arrival !== null);
+  const signatures = await checkSignatures(services, wellFormed);
+  const genuine: Arrival[] = [];
+  wellFormed.forEach((arrival, index) => {
+    const signature = signatures[index] ?? 'BadTag';
+    if (signature === 'Genuine') genuine.push(arrival);
+    else arrival.fate = signature;
+  });
+  if (genuine.length > 0) {
+    await services.db.transaction(tx =>
+      storeReports(services, tx, channel, genuine),
+    );
+  }
+
+  const fates = arrivals.map(arrival => arrival?.fate ?? 'Malformed');
+  for (const [fate, { length }] of groupBy(fates, each => each))
+    reportsTaken.inc({ channel, fate }, length);
+  if (fates.includes('CounterClash'))
+    services.log.warn('A meter signed two reports under one counter');
+  return fates.map(fate =>
+    fate === 'Accepted' || fate === 'Repeated' ? fate : 'Rejected',
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  MOST_REPORTS_IN_UPLOAD,
+  REPORT_VERDICTS,
+  type ReportUpload,
+  type ReportUploadResult,
+} from '@smart-gas-meter/domain/wire/tokens';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { meterNotFound } from '../http/refusal';
+import { meters } from '../registry/tables';
+import type { Services } from '../services';
+import { takeReports } from './takeReports';
+
+/** Any text passes here: one spoiled exchange is Rejected, and must not hold up a phone's others. */
+export const reportUploadSchema = z.object({
+  exchanges: z
+    .array(z.object({ command: z.string(), report: z.string() }))
+    .max(MOST_REPORTS_IN_UPLOAD),
+}) satisfies z.ZodType<ReportUpload>;
+
+export const reportUploadResultSchema = z.object({
+  verdicts: z.array(z.enum(REPORT_VERDICTS)),
+}) satisfies z.ZodType<ReportUploadResult>;
+
+/** Takes what a phone carried from a meter. The caller has checked that the phone may speak for it. */
+export async function takeUpload(
+  services: Services,
+  meterId: string,
+  { exchanges }: ReportUpload,
+): Promise<ReportUploadResult> {
+  const [meter] = await services.db
+    .select({ serial: meters.serial })
+    .from(meters)
+    .where(eq(meters.id, meterId));
+  if (!meter) throw meterNotFound();
+  const messages = exchanges.map(({ command, report }) => ({
+    serial: meter.serial,
+    message: Buffer.concat([
+      Buffer.from(command, 'base64'),
+      Buffer.from(report, 'base64'),
+    ]),
+  }));
+  return { verdicts: await takeReports(services, 'bluetooth', messages) };
+}
