@@ -1,4 +1,7 @@
 // Only libraries are faked, and each fake lives in __tests__/fixtures/libraries.
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('./__tests__/fixtures/libraries/fileSystem'),
+);
 jest.mock('@gorhom/bottom-sheet', () =>
   require('./__tests__/fixtures/libraries/bottomSheet'),
 );

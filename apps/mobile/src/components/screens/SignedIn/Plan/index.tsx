@@ -1,0 +1,88 @@
+import { moneyOf } from '@smart-gas-meter/domain/money';
+import type { Plan as PlanTerms } from '@smart-gas-meter/domain/wire/usage';
+import { useTranslation } from 'react-i18next';
+import {
+  Across,
+  Down,
+  FactLine,
+  Figure,
+  Icon,
+  Label,
+  Lines,
+  Panel,
+  ResourceView,
+  Rule,
+  ScreenFrame,
+  SpotlightPanel,
+} from 'src/components/common';
+import { usePlan } from 'src/hooks/usePlan';
+import { gaps } from 'src/theme';
+import type { ScreenProps } from 'src/types/routes';
+import { calendarLabel, moneyLabel } from 'src/utils/format';
+
+const LOADING_HEIGHTS = [152, 98, 140];
+
+const Terms = ({ plan }: { plan: PlanTerms }) => {
+  const { t } = useTranslation();
+  const hasFixedCharge = moneyOf(plan.fixedMonthly) > 0;
+  const fixedCharge = t('statements.plan.aMonth', {
+    amount: moneyLabel(plan.fixedMonthly, plan.currency),
+  });
+  return (
+    <>
+      <SpotlightPanel>
+        <Label size="title" role="heading">
+          {plan.name}
+        </Label>
+        <Rule />
+        <Figure
+          label={t('statements.plan.rate')}
+          value={moneyLabel(plan.ratePerScm, plan.currency)}
+          unit={t('statements.plan.perScm')}
+        />
+      </SpotlightPanel>
+      <Lines>
+        <FactLine
+          label={t('statements.plan.fixed')}
+          value={hasFixedCharge ? fixedCharge : t('statements.plan.none')}
+        />
+        <FactLine
+          label={t('statements.plan.validFrom')}
+          value={calendarLabel(plan.validFrom)}
+        />
+      </Lines>
+      <Panel title={t('statements.plan.benefits')}>
+        {plan.benefits.map((benefit, index) => (
+          <Across key={index} gap={gaps.medium} align="flex-start">
+            <Icon name="checkCircle" ink="accent" />
+            <Down grow>
+              <Label>{benefit}</Label>
+            </Down>
+          </Across>
+        ))}
+        {plan.benefits.length === 0 && (
+          <Label ink="soft">{t('statements.plan.noBenefits')}</Label>
+        )}
+      </Panel>
+      {hasFixedCharge && (
+        <Label size="note" ink="faint" centred>
+          {t('statements.plan.fixedNote')}
+        </Label>
+      )}
+    </>
+  );
+};
+
+const Plan = ({ route }: ScreenProps<'Plan'>) => {
+  const { t } = useTranslation();
+  const plan = usePlan(route.params.meterId);
+  return (
+    <ScreenFrame title={t('statements.plan.title')} pullToRefresh={plan}>
+      <ResourceView resource={plan} heights={LOADING_HEIGHTS}>
+        {terms => <Terms plan={terms} />}
+      </ResourceView>
+    </ScreenFrame>
+  );
+};
+
+export default Plan;

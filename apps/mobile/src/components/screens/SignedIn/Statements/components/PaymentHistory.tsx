@@ -1,0 +1,68 @@
+import type { PaymentRecord } from '@smart-gas-meter/domain/wire/payments';
+import { useTranslation } from 'react-i18next';
+import {
+  Across,
+  Down,
+  Icon,
+  Label,
+  NoticePanel,
+  Panel,
+  ResourceList,
+  StateTag,
+} from 'src/components/common';
+import { usePaymentHistory } from 'src/hooks/useStatements';
+import { gaps } from 'src/theme';
+import { paymentLine } from '../statementsModel';
+
+const LOADING_HEIGHTS = [124, 124, 124];
+
+const PaymentCard = ({ payment }: { payment: PaymentRecord }) => {
+  const { amount, when, reference, status, tone, credit } =
+    paymentLine(payment);
+  return (
+    <Panel accessible>
+      <Down gap={gaps.hair}>
+        <Across spread wrap>
+          <Label size="title">{amount}</Label>
+          <StateTag label={status} tone={tone} />
+        </Across>
+        <Label size="note" ink="soft">
+          {when}
+        </Label>
+        <Label size="note" ink="soft" selectable>
+          {reference}
+        </Label>
+      </Down>
+      {credit && (
+        <Across>
+          <Icon name={credit.icon} ink={credit.tone} size={16} />
+          <Down grow>
+            <Label size="small" ink={credit.tone}>
+              {credit.text}
+            </Label>
+          </Down>
+        </Across>
+      )}
+    </Panel>
+  );
+};
+
+const PaymentHistory = ({ meterId }: { meterId: string }) => {
+  const { t } = useTranslation();
+  return (
+    <ResourceList
+      list={usePaymentHistory(meterId)}
+      heights={LOADING_HEIGHTS}
+      renderItem={payment => <PaymentCard payment={payment} />}
+      empty={
+        <NoticePanel
+          icon="receipt"
+          title={t('statements.payments.emptyTitle')}
+          message={t('statements.payments.emptyMessage')}
+        />
+      }
+    />
+  );
+};
+
+export default PaymentHistory;

@@ -1,0 +1,97 @@
+import {
+  type Usage as UsageReply,
+  USAGE_PERIODS,
+  type UsagePeriod,
+} from '@smart-gas-meter/domain/wire/usage';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  NoticePanel,
+  ResourceView,
+  ScreenFrame,
+  SegmentBar,
+} from 'src/components/common';
+import { useUsage, windowNow } from 'src/hooks/useUsage';
+import type { ScreenProps } from 'src/types/routes';
+import PeriodStepper from './components/PeriodStepper';
+import UsageFigures from './components/UsageFigures';
+import { type Measure, spanLabel } from './usageModel';
+
+const LOADING_HEIGHTS = [96, 380];
+
+const Usage = ({ route }: ScreenProps<'Usage'>) => {
+  const { t } = useTranslation();
+  const { meterId } = route.params;
+  const [period, setPeriod] = useState<UsagePeriod>('daily');
+  const [stepsBack, setStepsBack] = useState(0);
+  const [measure, setMeasure] = useState<Measure>('scm');
+  const usage = useUsage(meterId, period, stepsBack);
+
+  // The last chart stays, dimmed, until the next one comes.
+  const [lastShown, setLastShown] = useState<UsageReply | null>(null);
+  if (usage.data && usage.data !== lastShown) setLastShown(usage.data);
+  const loading = !usage.data && !usage.failure;
+  const standIn = loading && lastShown?.buckets.length ? lastShown : null;
+
+  const empty =
+    stepsBack === 0 ? (
+      <NoticePanel
+        icon="chart"
+        title={t('statements.usage.emptyTitle')}
+        message={t('statements.usage.emptyMessage')}
+      />
+    ) : (
+      <NoticePanel
+        icon="chart"
+        title={t('statements.usage.emptyPastTitle')}
+        action={{
+          label: t('statements.usage.toLatest'),
+          onPress: () => setStepsBack(0),
+        }}
+      />
+    );
+
+  return (
+    <ScreenFrame
+      title={t('statements.usage.title')}
+      pullToRefresh={usage}
+      pinned={
+        <SegmentBar
+          label={t('statements.usage.period')}
+          options={USAGE_PERIODS.map(value => ({
+            value,
+            label: t(`statements.usage.${value}`),
+          }))}
+          value={period}
+          onChange={chosen => {
+            setPeriod(chosen);
+            setStepsBack(0);
+          }}
+        />
+      }>
+      <PeriodStepper
+        label={spanLabel(period, usage.data ?? windowNow(period, stepsBack))}
+        stepsBack={stepsBack}
+        onChange={setStepsBack}
+      />
+      <ResourceView
+        resource={{ ...usage, data: usage.data ?? standIn }}
+        heights={LOADING_HEIGHTS}>
+        {shown =>
+          shown.buckets.length === 0 ? (
+            empty
+          ) : (
+            <UsageFigures
+              usage={shown}
+              dimmed={loading}
+              measure={measure}
+              onMeasure={setMeasure}
+            />
+          )
+        }
+      </ResourceView>
+    </ScreenFrame>
+  );
+};
+
+export default Usage;

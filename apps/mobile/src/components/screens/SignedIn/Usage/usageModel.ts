@@ -1,0 +1,128 @@
+import {
+  litresOf,
+  moneyOf,
+  moneyText,
+  scmText,
+} from '@smart-gas-meter/domain/money';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+import type { Usage, UsagePeriod } from '@smart-gas-meter/domain/wire/usage';
+import moment from 'moment';
+import { t } from 'src/i18n';
+import {
+  calendarLabel,
+  currencySign,
+  moneyLabel,
+  scmFigure,
+  scmLabel,
+} from 'src/utils/format';
+import { barSpans, type Span } from 'src/utils/usageWindow';
+
+export const MEASURES = ['scm', 'cost'] as const;
+export type Measure = (typeof MEASURES)[number];
+
+export interface Bar {
+  start: CalendarDate;
+  /** The two lines under the bar. */
+  axis: [string, string];
+  title: string;
+  figures: string;
+  /** Null where there were no readings, which is not the same as no use. */
+  value: number | null;
+}
+
+export interface UsageChart {
+  unit: string;
+  bars: Bar[];
+  /** The grid's values, rising from zero to at least the tallest bar. */
+  ticks: number[];
+}
+
+const MOST_GRID_STEPS = 4;
+const LEAST_PEAK: Record<Measure, number> = { scm: 0.04, cost: 4 };
+
+const dateText = (
+  date: CalendarDate,
+  format:
+    | 'weekday'
+    | 'day'
+    | 'month'
+    | 'year'
+    | 'dayMonth'
+    | 'monthYear'
+    | 'fullDay'
+    | 'fullMonth',
+) => moment.utc(date).format(t(`statements.formats.${format}`));
+
+/** "31 Dec – 6 Jan 2027", or "Aug 2026 – Jan 2027". */
+export const spanLabel = (period: UsagePeriod, { from, to }: Span) =>
+  t(
+    'statements.usage.span',
+    period === 'monthly'
+      ? { from: dateText(from, 'monthYear'), to: dateText(to, 'monthYear') }
+      : { from: dateText(from, 'dayMonth'), to: calendarLabel(to) },
+  );
+
+function barNames(
+  period: UsagePeriod,
+  span: Span,
+): Pick<Bar, 'axis' | 'title'> {
+  const { from } = span;
+  switch (period) {
+    case 'daily':
+      return {
+        axis: [dateText(from, 'day'), dateText(from, 'weekday')],
+        title: dateText(from, 'fullDay'),
+      };
+    case 'weekly':
+      return {
+        axis: [dateText(from, 'day'), dateText(from, 'month')],
+        title: spanLabel(period, span),
+      };
+    case 'monthly':
+      return {
+        axis: [dateText(from, 'month'), dateText(from, 'year')],
+        title: dateText(from, 'fullMonth'),
+      };
+  }
+}
+
+function ticksUpTo(peak: number): number[] {
+  const leastStep = peak / MOST_GRID_STEPS;
+  const power = 10 ** Math.floor(Math.log10(leastStep));
+  const step = power * ([1, 2, 5].find(n => n * power >= leastStep) ?? 10);
+  return Array.from({ length: Math.ceil(peak / step) + 1 }, (_, index) =>
+    Number((index * step).toPrecision(6)),
+  );
+}
+
+export function usageChart(usage: Usage, measure: Measure): UsageChart {
+  const bars = barSpans(usage.period, usage.from).map((span): Bar => {
+    const bucket = usage.buckets.find(({ start }) => start === span.from);
+    return {
+      start: span.from,
+      ...barNames(usage.period, span),
+      value: bucket ? Number(bucket[measure]) : null,
+      figures: bucket
+        ? t('statements.usage.figures', {
+            scm: scmLabel(bucket.scm),
+            cost: moneyLabel(bucket.cost, usage.currency),
+          })
+        : t('statements.usage.noReadings'),
+    };
+  });
+  const values = bars.map(bar => bar.value ?? 0);
+  return {
+    unit: measure === 'scm' ? t('common.scm') : currencySign(usage.currency),
+    bars,
+    ticks: ticksUpTo(Math.max(LEAST_PEAK[measure], ...values)),
+  };
+}
+
+export function usageTotals({ buckets, currency }: Usage) {
+  const litres = buckets.reduce((sum, { scm }) => sum + litresOf(scm), 0);
+  const money = buckets.reduce((sum, { cost }) => sum + moneyOf(cost), 0);
+  return {
+    scm: scmFigure(scmText(litres)),
+    cost: moneyLabel(moneyText(money), currency),
+  };
+}
