@@ -16,7 +16,8 @@ export function amountProblem(amount: number): AmountProblem | null {
   return amount > AMOUNT_LIMITS.most ? 'AboveMaximum' : null;
 }
 
-const CURRENCY_MARK = /^(?:[₹₨$€£]|rs\.?|inr)|(?:[₹₨$€£]|rs\.?|inr|\/-)$/gi;
+const CURRENCY_MARK =
+  /^(?:[₹₨$€£]|(?:rs|रु|रू)\.?|inr)|(?:[₹₨$€£]|(?:rs|रु|रू)\.?|inr|\/-)$/gi;
 /** Commas must group thousands or lakhs: "100,50" may be a decimal, so it is not read. */
 const GROUPED_NUMBER = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;
 
