@@ -2,6 +2,7 @@ import { later, SECOND_MS } from '@smart-gas-meter/domain/time';
 import { LARGEST_TID, tidAt } from '@smart-gas-meter/sts/tid';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import type { FleetMeter } from '../meters/fleetMeter';
 import { SandboxRefusal } from '../refusal';
 import type { Sandbox } from '../sandbox';
 import type { Overview } from '../wire';
@@ -12,6 +13,10 @@ const MOST_IN_OVERVIEW = 30;
 const recipient = z.object({ to: z.string().optional() });
 const outage = z.object({ down: z.boolean() });
 const advance = z.object({ advanceSeconds: z.number().min(0) });
+
+/** The demo's own households, and the newest of the meters made by control calls. */
+const isWorthShowing = (meter: FleetMeter, place: number, all: FleetMeter[]) =>
+  meter.premises.burnsDownTo !== null || place >= all.length - MOST_IN_OVERVIEW;
 
 /** The inbox, the clock, and the view of everything that the demo page polls. */
 export const worldControls =
@@ -54,7 +59,7 @@ export const worldControls =
       clock: clockView(clock),
       meters: fleet
         .all()
-        .slice(0, MOST_IN_OVERVIEW)
+        .filter(isWorthShowing)
         .map(meter => meterView(meter, clock.now())),
       payments: gateway
         .all()

@@ -4,16 +4,17 @@ import type { Inbox } from './inbox';
 
 export const SEND_SMS_PATH = '/cgi-bin/sendsms';
 
-const FIELDS = [
-  'username',
-  'password',
-  'from',
-  'to',
-  'text',
-  'charset',
-  'coding',
-] as const;
-type Submission = Partial<Record<(typeof FIELDS)[number], string>>;
+const submission = z
+  .object({
+    password: z.string(),
+    from: z.string(),
+    to: z.string(),
+    text: z.string(),
+    charset: z.string(),
+    coding: z.string(),
+  })
+  .partial();
+type Submission = z.infer<typeof submission>;
 
 /** Kannel's own answer to a submission that it turns away. */
 function refusalOf({ password, from, to }: Submission, expected: string) {
@@ -40,36 +41,24 @@ const textAsDelivered = ({ text = '', charset, coding }: Submission) =>
     ? text
     : text.replace(/[^\n\r -~]/gu, '?');
 
-/** Kannel's sendsms interface: fields in the query, or in X-Kannel headers with the text as the body. */
+/** Kannel's sendsms interface, by GET. */
 export const kannelRoutes =
   (inbox: Inbox, password: string): FastifyPluginAsyncZod =>
   async app => {
-    app.route({
-      method: ['GET', 'POST'],
-      url: SEND_SMS_PATH,
-      schema: { querystring: z.record(z.string(), z.string()) },
-      async handler({ query, headers, body }, reply) {
-        const given: Submission = {};
-        for (const field of FIELDS) {
-          given[field] =
-            headers[`x-kannel-${field}`]?.toString() ?? query[field];
-        }
-        if (typeof body === 'string') {
-          given.text = body;
-          given.charset ??= /charset=([\w-]+)/i.exec(
-            headers['content-type'] ?? '',
-          )?.[1];
-        }
+    app.get(
+      SEND_SMS_PATH,
+      { schema: { querystring: submission } },
+      async ({ query }, reply) => {
         const refusal = inbox.down
           ? { status: 503, text: 'Sending failed.' }
-          : refusalOf(given, password);
+          : refusalOf(query, password);
         reply.type('text/html');
         if (refusal) return reply.code(refusal.status).send(refusal.text);
-        const text = textAsDelivered(given);
-        for (const to of given.to?.trim().split(/ +/) ?? []) {
+        const text = textAsDelivered(query);
+        for (const to of query.to?.trim().split(/ +/) ?? []) {
           await inbox.receive({ channel: 'sms', to, subject: null, text });
         }
         return reply.code(202).send('0: Accepted for delivery');
       },
-    });
+    );
   };
