@@ -16,6 +16,11 @@ jest.mock('@sentry/react-native', () => ({
 jest.mock('@shopify/flash-list', () => ({
   FlashList: require('react-native').FlatList,
 }));
+jest.mock('react-native-ble-plx', () => {
+  const { nativeBlePlx } = require('./__tests__/fixtures/libraries/bluetooth');
+  require('react-native').NativeModules.BlePlx = nativeBlePlx;
+  return jest.requireActual('react-native-ble-plx');
+});
 jest.mock('react-native-keychain', () =>
   require('./__tests__/fixtures/libraries/keychain'),
 );
@@ -33,6 +38,13 @@ jest.mock('react-native-share', () => ({
 jest.mock('react-native-webview', () =>
   require('./__tests__/fixtures/libraries/webView'),
 );
+jest.mock('@notifee/react-native', () =>
+  require('./__tests__/fixtures/libraries/notifee'),
+);
+jest.mock('react-native-device-info', () => ({
+  getVersion: () => '1.2.3',
+  getBuildNumber: () => '45',
+}));
 jest.mock('zustand', () => require('./__tests__/fixtures/libraries/zustand'));
 
 // Hermes lacks it, so the tests must pass without it.

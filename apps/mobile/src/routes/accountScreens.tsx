@@ -1,3 +1,20 @@
-import type { FeatureScreens } from './stack';
+import AddMeter from 'src/components/screens/SignedIn/AddMeter';
+import MeterDetail from 'src/components/screens/SignedIn/MeterDetail';
+import Meters from 'src/components/screens/SignedIn/Meters';
+import Settings from 'src/components/screens/SignedIn/Settings';
+import SignIn from 'src/components/screens/SignedOut/SignIn';
+import { useAccountUpkeep } from 'src/hooks/useAccountUpkeep';
+import { Stack, type FeatureScreens } from './stack';
 
-export const accountScreens: FeatureScreens = {};
+export const accountScreens: FeatureScreens = {
+  signedOut: <Stack.Screen name="SignIn" component={SignIn} />,
+  signedIn: (
+    <>
+      <Stack.Screen name="Meters" component={Meters} />
+      <Stack.Screen name="AddMeter" component={AddMeter} />
+      <Stack.Screen name="MeterDetail" component={MeterDetail} />
+      <Stack.Screen name="Settings" component={Settings} />
+    </>
+  ),
+  useBackground: useAccountUpkeep,
+};

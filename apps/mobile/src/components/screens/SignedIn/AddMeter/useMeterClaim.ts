@@ -1,0 +1,76 @@
+import { readConsumerNumber } from '@smart-gas-meter/domain/consumerNumber';
+import {
+  isNicknameTooLong,
+  tidyNickname,
+} from '@smart-gas-meter/domain/nickname';
+import { MOST_LINKED_METERS } from '@smart-gas-meter/domain/wire/meters';
+import { useState } from 'react';
+import { useAction } from 'src/hooks/useAction';
+import { keepMeter, useMeters } from 'src/hooks/useMeters';
+import { t } from 'src/i18n';
+import { linkMeter, requestOwnershipCode } from 'src/networking/meters';
+import { codeFailureLine } from 'src/utils/codeWords';
+import { showToast } from 'src/utils/toast';
+
+interface SentCode {
+  consumerNumber: string;
+  mobileEnding: string;
+}
+
+/** A duplicate and a full account are caught here so that no code is sent in vain; the server checks both again. */
+export function useMeterClaim(onLinked: () => void) {
+  const linked = useMeters().data ?? [];
+  const [number, setNumber] = useState('');
+  const [nickname, setNickname] = useState('');
+  const [numberProblem, setNumberProblem] = useState<string | null>(null);
+  const [sent, setSent] = useState<SentCode | null>(null);
+
+  const sending = useAction(async () => {
+    const reading = readConsumerNumber(number);
+    if (!reading.ok)
+      return setNumberProblem(t('accounts.addMeter.numberInvalid'));
+    const { consumerNumber } = reading;
+    if (linked.some(meter => meter.consumerNumber === consumerNumber)) {
+      return setNumberProblem(t('accounts.addMeter.alreadyLinked'));
+    }
+    if (isNicknameTooLong(nickname)) return;
+    setSent({
+      consumerNumber,
+      ...(await requestOwnershipCode(consumerNumber)),
+    });
+  });
+  const { failure } = sending;
+  const unknown = failure?.code === 'MeterNotFound';
+
+  return {
+    full: linked.length >= MOST_LINKED_METERS,
+    number,
+    typeNumber(typed: string) {
+      setNumber(typed);
+      setNumberProblem(null);
+      sending.clearFailure();
+    },
+    numberProblem: unknown ? t('accounts.addMeter.unknown') : numberProblem,
+    nickname,
+    setNickname,
+    problem: failure && !unknown ? codeFailureLine(failure) : null,
+    sending,
+    codeStep: sent && {
+      message: t('accounts.addMeter.sentTo', { ending: sent.mobileEnding }),
+      resend: () => requestOwnershipCode(sent.consumerNumber),
+      onBack: () => setSent(null),
+      async verify(code: string) {
+        const { consumerNumber } = sent;
+        keepMeter(
+          await linkMeter({
+            consumerNumber,
+            code,
+            nickname: tidyNickname(nickname),
+          }),
+        );
+        showToast(t('accounts.addMeter.added'));
+        onLinked();
+      },
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Across,
+  Down,
+  Figure,
+  IconDisc,
+  Label,
+  Rule,
+  SpotlightPanel,
+  StateTag,
+} from 'src/components/common';
+import { useClock } from 'src/hooks/useClock';
+import type { SyncedMeter } from 'src/sync/provisionalMeter';
+import { corners, gaps, paletteStyles } from 'src/theme';
+import { moneyLabel } from 'src/utils/format';
+import { statusTag, todayLabel } from 'src/utils/meters';
+import { hasFreshReading } from '../detailModel';
+
+interface BalanceSpotlightProps {
+  meter: SyncedMeter;
+  /** The server could not be asked, so the figures are the phone's last copy. */
+  stale: boolean;
+}
+
+const BalanceSpotlight = ({ meter, stale }: BalanceSpotlightProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useClock();
+  const tag = statusTag(meter);
+  const live =
+    !stale &&
+    !meter.provisional &&
+    !meter.creditMayBeDelayed &&
+    hasFreshReading(meter, now);
+  const otherwise = meter.provisional ? 'fromBluetooth' : 'lastKnown';
+
+  return (
+    <SpotlightPanel alarm={tag.tone === 'problem'}>
+      <Across spread wrap>
+        <Across>
+          <View style={[styles.dot, live && styles.lit]} />
+          <Label size="capitals" ink={live ? 'main' : 'soft'}>
+            {t(`accounts.detail.source.${live ? 'live' : otherwise}`)}
+          </Label>
+        </Across>
+        <StateTag {...tag} />
+      </Across>
+      <Figure
+        size="giant"
+        label={t('accounts.meter.balance')}
+        value={moneyLabel(meter.balance, meter.currency)}
+      />
+      <Rule />
+      <Across gap={gaps.medium} accessible>
+        <IconDisc icon="flame" />
+        <Down gap={0} grow>
+          <Label size="note" ink="soft">
+            {t('accounts.meter.today')}
+          </Label>
+          <Label size="heading">{todayLabel(meter, now)}</Label>
+        </Down>
+      </Across>
+    </SpotlightPanel>
+  );
+};
+
+const useStyles = paletteStyles(palette => ({
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: corners.capsule,
+    borderWidth: 1.5,
+    borderColor: palette.onSpotlight,
+  },
+  lit: { backgroundColor: palette.onSpotlight },
+}));
+
+export default BalanceSpotlight;

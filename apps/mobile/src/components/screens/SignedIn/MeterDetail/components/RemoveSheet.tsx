@@ -1,0 +1,51 @@
+import type { Meter } from '@smart-gas-meter/domain/wire/meters';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from 'src/components/common';
+import { useAction } from 'src/hooks/useAction';
+import { dropMeter } from 'src/hooks/useMeters';
+import { asFailure } from 'src/networking/failure';
+import { unlinkMeter } from 'src/networking/meters';
+import { failureLine } from 'src/utils/failureWords';
+import { meterName } from 'src/utils/meters';
+import { showToast } from 'src/utils/toast';
+
+interface RemoveSheetProps {
+  meter: Meter;
+  open: boolean;
+  onClose(): void;
+  onRemoved(): void;
+}
+
+const RemoveSheet = ({ meter, open, onClose, onRemoved }: RemoveSheetProps) => {
+  const { t } = useTranslation();
+  const removing = useAction(async () => {
+    await unlinkMeter(meter.id).catch((error: unknown) => {
+      // An earlier try, whose reply was lost, has already done it.
+      if (asFailure(error).code !== 'MeterNotFound') throw error;
+    });
+    onRemoved();
+    dropMeter(meter.id);
+    showToast(t('accounts.detail.removed'));
+  });
+
+  return (
+    <ConfirmSheet
+      danger
+      open={open}
+      title={t('accounts.detail.removeQuestion', { name: meterName(meter) })}
+      message={t('accounts.detail.removeMeaning')}
+      confirm={{
+        label: t('accounts.detail.removeConfirm'),
+        onPress: removing.run,
+        busy: removing.busy,
+      }}
+      problem={removing.failure && failureLine(removing.failure)}
+      onClose={() => {
+        removing.clearFailure();
+        onClose();
+      }}
+    />
+  );
+};
+
+export default RemoveSheet;

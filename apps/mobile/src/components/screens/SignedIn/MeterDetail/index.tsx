@@ -1,0 +1,130 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Across,
+  ActionButton,
+  Label,
+  ReadingAge,
+  ResourceView,
+  RoundButton,
+  ScreenFrame,
+  Sheet,
+} from 'src/components/common';
+import { useMeter } from 'src/hooks/useMeters';
+import { useSyncedMeter } from 'src/hooks/useSyncedMeter';
+import type { ScreenProps } from 'src/types/routes';
+import { meterName, rechargeMeterOf } from 'src/utils/meters';
+import MeterOverview from './components/MeterOverview';
+import RemoveSheet from './components/RemoveSheet';
+import RenameForm from './components/RenameForm';
+
+const BLOCK_HEIGHTS = [220, 64, 300];
+
+const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
+  const { t } = useTranslation();
+  const resource = useMeter(route.params.meterId);
+  const meter = useSyncedMeter(resource.data);
+  const [sheet, setSheet] = useState<'rename' | 'remove' | null>(null);
+  const closeSheet = () => setSheet(null);
+  const offline = resource.failure?.kind === 'offline';
+  // A meter that was just removed must not slide away as an error.
+  const leaving = !useIsFocused() && !meter;
+
+  const recharge = meter && (
+    <>
+      {offline && (
+        <Label size="note" ink="soft" centred>
+          {t('common.noConnection')}
+        </Label>
+      )}
+      <ActionButton
+        icon="wallet"
+        label={t('accounts.detail.recharge')}
+        disabled={offline}
+        onPress={() =>
+          navigation.navigate('RechargeAmount', {
+            guest: false,
+            meter: rechargeMeterOf(meter),
+          })
+        }
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ScreenFrame
+        title={meter && meterName(meter)}
+        subtitle={
+          meter && (
+            <ReadingAge
+              at={meter.lastReadingAt}
+              wording={age => t('accounts.meter.lastReading', { age })}
+            />
+          )
+        }
+        trailing={
+          <RoundButton
+            washed
+            icon="refresh"
+            label={t('accounts.detail.refresh')}
+            onPress={resource.refresh}
+            busy={resource.refreshing}
+          />
+        }
+        pullToRefresh={resource}
+        footer={recharge}>
+        {!leaving && (
+          <ResourceView
+            resource={{ ...resource, data: meter ?? null }}
+            heights={BLOCK_HEIGHTS}>
+            {shown => (
+              <>
+                <MeterOverview
+                  meter={shown}
+                  stale={resource.failure !== null}
+                  navigation={navigation}
+                />
+                <Across align="stretch">
+                  <ActionButton
+                    grow
+                    kind="outline"
+                    icon="edit"
+                    label={t('accounts.detail.rename')}
+                    onPress={() => setSheet('rename')}
+                  />
+                  <ActionButton
+                    grow
+                    kind="danger"
+                    icon="trash"
+                    label={t('accounts.detail.remove')}
+                    onPress={() => setSheet('remove')}
+                  />
+                </Across>
+              </>
+            )}
+          </ResourceView>
+        )}
+      </ScreenFrame>
+      {meter && (
+        <>
+          <Sheet
+            open={sheet === 'rename'}
+            title={t('accounts.detail.renameTitle')}
+            onClose={closeSheet}>
+            <RenameForm meter={meter} onSaved={closeSheet} />
+          </Sheet>
+          <RemoveSheet
+            meter={meter}
+            open={sheet === 'remove'}
+            onClose={closeSheet}
+            onRemoved={() => navigation.popTo('Meters')}
+          />
+        </>
+      )}
+    </>
+  );
+};
+
+export default MeterDetail;

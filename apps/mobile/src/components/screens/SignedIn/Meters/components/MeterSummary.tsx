@@ -1,0 +1,89 @@
+import type { Meter } from '@smart-gas-meter/domain/wire/meters';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Across,
+  Down,
+  Figure,
+  FigureTile,
+  Icon,
+  IconDisc,
+  Label,
+  Panel,
+  StateTag,
+} from 'src/components/common';
+import { useClock } from 'src/hooks/useClock';
+import { useSyncedMeter } from 'src/hooks/useSyncedMeter';
+import { corners, gaps, usePalette } from 'src/theme';
+import { summaryOf } from '../summaryModel';
+import TintedTile from './TintedTile';
+
+interface MeterSummaryProps {
+  meter: Meter;
+  onPress(): void;
+}
+
+/** One meter's card: one target, and one stop for a screen reader. */
+const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
+  const { t } = useTranslation();
+  const summary = summaryOf(useSyncedMeter(meter), useClock());
+  const { tone } = summary.tag;
+  const borderColor = usePalette().tones[tone].fill;
+
+  return (
+    <Panel onPress={onPress} aria-label={summary.spoken}>
+      <Across gap={gaps.medium}>
+        <View style={[styles.ring, { borderColor }]}>
+          <IconDisc icon="meter" tone={tone} />
+        </View>
+        <Down gap={gaps.hair} grow>
+          <Across spread wrap style={styles.nameLine}>
+            <Label
+              size="large"
+              weight="semibold"
+              numberOfLines={2}
+              style={styles.shrinking}>
+              {summary.name}
+            </Label>
+            <StateTag {...summary.tag} />
+          </Across>
+          <Label size="note" ink="soft">
+            {summary.reading}
+          </Label>
+        </Down>
+      </Across>
+      <TintedTile tone={tone}>
+        <Figure
+          size="giant"
+          ink={tone === 'neutral' ? undefined : tone}
+          label={t('accounts.meter.balance')}
+          value={summary.balance}
+        />
+        {summary.waiting && (
+          <Across gap={6}>
+            <Icon name="clock" size={16} ink="notice" />
+            <Label
+              size="note"
+              weight="medium"
+              ink="notice"
+              style={styles.shrinking}>
+              {summary.waiting}
+            </Label>
+          </Across>
+        )}
+      </TintedTile>
+      <Across align="stretch">
+        <FigureTile label={t('accounts.meter.today')} value={summary.today} />
+        <FigureTile label={t('accounts.meter.serial')} value={meter.serial} />
+      </Across>
+    </Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  ring: { padding: gaps.hair, borderWidth: 2, borderRadius: corners.capsule },
+  nameLine: { rowGap: gaps.hair },
+  shrinking: { flexShrink: 1 },
+});
+
+export default MeterSummary;

@@ -1,0 +1,127 @@
+import type { Meter } from '@smart-gas-meter/domain/wire/meters';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  Across,
+  ActionButton,
+  Down,
+  FlameMark,
+  Label,
+  NoticePanel,
+  ResourceList,
+  RoundButton,
+  ScreenFrame,
+} from 'src/components/common';
+import { useJustSignedIn } from 'src/hooks/useAccount';
+import { useMeters } from 'src/hooks/useMeters';
+import { useSupplier } from 'src/hooks/useSupplier';
+import { gaps } from 'src/theme';
+import type { ScreenProps } from 'src/types/routes';
+import MeterSummary from './components/MeterSummary';
+
+const CARD_HEIGHTS = [250, 250];
+const idOf = (meter: Meter) => meter.id;
+
+const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
+  const { t } = useTranslation();
+  const meters = useMeters();
+  const supplier = useSupplier();
+  const count = meters.data?.length;
+  const addMeter = () => navigation.navigate('AddMeter');
+
+  useEffect(() => {
+    if (count === undefined || !useJustSignedIn.getState()) return;
+    useJustSignedIn.setState(false, true);
+    if (count === 0 && navigation.isFocused()) navigation.navigate('AddMeter');
+  }, [count, navigation]);
+
+  const heading = count ? (
+    <Across spread>
+      <Down gap={0} grow>
+        <Label size="capitals" ink="soft" role="heading">
+          {t('accounts.meters.heading')}
+        </Label>
+        <Label size="title">{t('accounts.meters.count', { count })}</Label>
+      </Down>
+      <ActionButton
+        kind="link"
+        icon="plus"
+        label={t('accounts.meters.add')}
+        onPress={addMeter}
+      />
+    </Across>
+  ) : null;
+
+  return (
+    <ScreenFrame
+      holdsList
+      title={supplier?.supplierName ?? t('common.appName')}
+      leading={
+        <View style={styles.mark}>
+          <FlameMark size={28} />
+        </View>
+      }
+      trailing={
+        <RoundButton
+          icon="settings"
+          label={t('accounts.settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+      footer={
+        <Across wrap align="stretch">
+          <View style={styles.shortcut}>
+            <ActionButton
+              kind="outline"
+              icon="message"
+              label={t('accounts.meters.complaints')}
+              onPress={() => navigation.navigate('Complaints')}
+            />
+          </View>
+          <View style={styles.shortcut}>
+            <ActionButton
+              kind="outline"
+              icon="warning"
+              label={t('accounts.meters.leak')}
+              onPress={() => navigation.navigate('LeakNotice')}
+            />
+          </View>
+        </Across>
+      }>
+      <ResourceList
+        list={{ ...meters, keyOf: idOf }}
+        heights={CARD_HEIGHTS}
+        header={heading}
+        renderItem={meter => (
+          <MeterSummary
+            meter={meter}
+            onPress={() =>
+              navigation.navigate('MeterDetail', { meterId: meter.id })
+            }
+          />
+        )}
+        empty={
+          <NoticePanel
+            icon="meter"
+            tone="good"
+            title={t('accounts.meters.empty')}
+            message={t('accounts.meters.emptyLead')}
+            action={{
+              label: t('accounts.meters.add'),
+              icon: 'plus',
+              onPress: addMeter,
+            }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  mark: { paddingLeft: gaps.small, paddingRight: gaps.hair },
+  shortcut: { flexGrow: 1 },
+});
+
+export default Meters;

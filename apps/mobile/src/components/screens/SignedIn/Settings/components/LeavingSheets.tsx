@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, ConfirmSheet } from 'src/components/common';
+import { leaveAccount } from 'src/hooks/useAccount';
+import { useAction } from 'src/hooks/useAction';
+import { heldMeters } from 'src/hooks/useMeters';
+import { signOut } from 'src/hooks/useSession';
+import { deleteAccount } from 'src/networking/account';
+import { failureLine } from 'src/utils/failureWords';
+import { hasWaitingCredit } from 'src/utils/meters';
+import { showToast } from 'src/utils/toast';
+
+interface LeavingSheetsProps {
+  signingOut: boolean;
+  deleting: boolean;
+  onClose(): void;
+}
+
+const LeavingSheets = ({
+  signingOut,
+  deleting,
+  onClose,
+}: LeavingSheetsProps) => {
+  const { t } = useTranslation();
+  const deletion = useAction(async () => {
+    await deleteAccount();
+    await signOut();
+    showToast(t('accounts.settings.deleted'));
+  });
+  const warning = heldMeters().some(hasWaitingCredit) && (
+    <Banner tone="caution" message={t('accounts.settings.creditWaiting')} />
+  );
+
+  return (
+    <>
+      <ConfirmSheet
+        open={signingOut}
+        title={t('accounts.settings.signOutQuestion')}
+        message={t('accounts.settings.signOutMeaning')}
+        confirm={{
+          label: t('accounts.settings.signOut'),
+          onPress: leaveAccount,
+        }}
+        onClose={onClose}>
+        {warning}
+      </ConfirmSheet>
+      <ConfirmSheet
+        danger
+        open={deleting}
+        title={t('accounts.settings.deleteQuestion')}
+        message={t('accounts.settings.deleteMeaning')}
+        confirm={{
+          label: t('accounts.settings.deleteConfirm'),
+          onPress: deletion.run,
+          busy: deletion.busy,
+        }}
+        problem={deletion.failure && failureLine(deletion.failure)}
+        onClose={() => {
+          deletion.clearFailure();
+          onClose();
+        }}>
+        {warning}
+      </ConfirmSheet>
+    </>
+  );
+};
+
+export default LeavingSheets;

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ChoiceChips,
+  Label,
+  Lines,
+  LinkLine,
+  Panel,
+  ResourceView,
+  ScreenFrame,
+  Sheet,
+} from 'src/components/common';
+import { appVersion } from 'src/device/appVersion';
+import { accountSettings } from 'src/hooks/useAccount';
+import { heldMeters } from 'src/hooks/useMeters';
+import { useResource } from 'src/hooks/useResource';
+import { useSupplier } from 'src/hooks/useSupplier';
+import { APPEARANCES, chooseAppearance, useAppearance } from 'src/theme';
+import AccountHolder from './components/AccountHolder';
+import AlertChoices from './components/AlertChoices';
+import LeavingSheets from './components/LeavingSheets';
+import ThresholdForm from './components/ThresholdForm';
+
+const BLOCK_HEIGHTS = [130];
+
+const Settings = () => {
+  const { t } = useTranslation();
+  const settings = useResource(accountSettings());
+  const appearance = useAppearance();
+  const currency = useSupplier()?.currency ?? heldMeters()[0]?.currency;
+  const [sheet, setSheet] = useState<'threshold' | 'signOut' | 'delete' | null>(
+    null,
+  );
+  const closeSheet = () => setSheet(null);
+
+  return (
+    <>
+      <ScreenFrame title={t('accounts.settings.title')}>
+        <AccountHolder />
+        <ResourceView resource={settings} heights={BLOCK_HEIGHTS}>
+          {saved => (
+            <AlertChoices
+              settings={saved}
+              currency={currency}
+              onEditThreshold={() => setSheet('threshold')}
+            />
+          )}
+        </ResourceView>
+        <Panel title={t('accounts.settings.appearance')}>
+          <ChoiceChips
+            grow
+            label={t('accounts.settings.appearance')}
+            options={APPEARANCES.map(value => ({
+              value,
+              label: t(`accounts.settings.appearances.${value}`),
+            }))}
+            value={appearance}
+            onChange={chooseAppearance}
+          />
+        </Panel>
+        <Lines>
+          <LinkLine
+            icon="signOut"
+            label={t('accounts.settings.signOut')}
+            onPress={() => setSheet('signOut')}
+          />
+          <LinkLine
+            icon="trash"
+            tone="problem"
+            label={t('accounts.settings.delete')}
+            onPress={() => setSheet('delete')}
+          />
+        </Lines>
+        <Label size="note" ink="faint" centred selectable>
+          {t('accounts.settings.version', { version: appVersion() })}
+        </Label>
+      </ScreenFrame>
+      {settings.data && currency !== undefined && (
+        <Sheet
+          open={sheet === 'threshold'}
+          title={t('accounts.settings.threshold')}
+          onClose={closeSheet}>
+          <ThresholdForm
+            saved={settings.data.lowBalanceThreshold}
+            currency={currency}
+            onSaved={closeSheet}
+          />
+        </Sheet>
+      )}
+      <LeavingSheets
+        signingOut={sheet === 'signOut'}
+        deleting={sheet === 'delete'}
+        onClose={closeSheet}
+      />
+    </>
+  );
+};
+
+export default Settings;

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Banner,
+  CodeEntry,
+  Down,
+  EntryField,
+  FormHeading,
+  Lines,
+  LinkLine,
+  ScreenFrame,
+} from 'src/components/common';
+import { useJustSignedIn } from 'src/hooks/useAccount';
+import { useAction } from 'src/hooks/useAction';
+import { startSession } from 'src/hooks/useSession';
+import { requestSignInCode, verifySignInCode } from 'src/networking/account';
+import { gaps } from 'src/theme';
+import type { ScreenProps } from 'src/types/routes';
+import { codeFailureLine } from 'src/utils/codeWords';
+
+async function signIn(identifier: string, code: string) {
+  const session = await verifySignInCode(identifier, code);
+  useJustSignedIn.setState(true, true);
+  await startSession(session);
+}
+
+const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const identifier = typed.trim();
+  const sending = useAction(async () => {
+    if (!identifier) return;
+    await requestSignInCode(identifier);
+    setSentTo(identifier);
+  });
+  const { failure } = sending;
+  const invalid = failure?.code === 'IdentifierInvalid';
+
+  if (sentTo !== null) {
+    return (
+      <CodeEntry
+        message={t('accounts.signIn.sentTo', { identifier: sentTo })}
+        submitLabel={t('accounts.signIn.submit')}
+        verify={code => signIn(sentTo, code)}
+        resend={() => requestSignInCode(sentTo)}
+        onBack={() => setSentTo(null)}
+      />
+    );
+  }
+
+  return (
+    <ScreenFrame
+      footer={
+        <ActionButton
+          label={t('accounts.code.send')}
+          onPress={sending.run}
+          busy={sending.busy}
+          disabled={!identifier}
+        />
+      }>
+      <Down gap={gaps.wide}>
+        <FormHeading
+          title={t('accounts.signIn.heading')}
+          message={t('accounts.signIn.lead')}
+        />
+        <EntryField
+          label={t('accounts.signIn.identifier')}
+          icon={/[a-z@]/i.test(typed) ? 'mail' : 'mobile'}
+          value={typed}
+          onChangeText={text => {
+            setTyped(text);
+            sending.clearFailure();
+          }}
+          onSubmitEditing={() => sending.run()}
+          problem={invalid ? t('accounts.signIn.invalid') : null}
+          hint={t('accounts.signIn.hint')}
+          inputMode="email"
+          enterKeyHint="send"
+          autoComplete="username"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+        />
+      </Down>
+      {failure && !invalid && (
+        <>
+          <Banner message={codeFailureLine(failure)} />
+          <Lines>
+            <LinkLine
+              icon="wallet"
+              tone="good"
+              label={t('accounts.signIn.payInstead')}
+              detail={t('accounts.signIn.payInsteadDetail')}
+              onPress={() => navigation.replace('QuickPayLookup')}
+            />
+          </Lines>
+        </>
+      )}
+    </ScreenFrame>
+  );
+};
+
+export default SignIn;

@@ -1,0 +1,13 @@
+import { MOST_LINKED_METERS } from '@smart-gas-meter/domain/wire/meters';
+import { t } from 'src/i18n';
+import { failureLine } from './failureWords';
+
+/** Why asking for a one-time code, or using one, failed. */
+export const codeFailureLine = (error: unknown) =>
+  failureLine(error, {
+    CodeNotSent: t('accounts.code.notSent'),
+    AlreadyLinked: t('accounts.addMeter.alreadyLinked'),
+    MeterLimitReached: t('accounts.addMeter.limit', {
+      most: MOST_LINKED_METERS,
+    }),
+  });

@@ -1,0 +1,43 @@
+import { moneyOf } from '@smart-gas-meter/domain/money';
+import type { Meter, MeterStatus } from '@smart-gas-meter/domain/wire/meters';
+import { t } from 'src/i18n';
+import type { Tone } from 'src/theme';
+import type { RechargeMeter } from 'src/types/routes';
+import { scmLabel, supplierMoment } from './format';
+
+export const meterName = ({ nickname, serial }: Meter) =>
+  nickname ?? t('accounts.meter.unnamed', { ending: serial.slice(-4) });
+
+const STATUS_TONES: Record<MeterStatus, Tone> = {
+  Active: 'good',
+  LowBalance: 'caution',
+  ValveClosed: 'problem',
+  Tamper: 'problem',
+  Offline: 'neutral',
+};
+
+export const statusTag = ({ status }: Meter) => ({
+  label: t(`accounts.meter.status.${status}`),
+  tone: STATUS_TONES[status],
+});
+
+export const hasWaitingCredit = (meter: Meter) =>
+  moneyOf(meter.waitingCredit) > 0;
+
+/** With no reading today the use is unknown, not zero; and yesterday's cached figure is not today's. */
+export const todayLabel = (meter: Meter, now: Date) =>
+  supplierMoment(meter.lastReadingAt).isBefore(supplierMoment(now), 'day') ||
+  supplierMoment(meter.asOf).isBefore(supplierMoment(now), 'day')
+    ? t('accounts.meter.noReadingToday')
+    : scmLabel(meter.todayScm);
+
+export const rechargeMeterOf = (meter: Meter): RechargeMeter => ({
+  meterId: meter.id,
+  name: meterName(meter),
+  serial: meter.serial,
+  balance: meter.balance,
+  balanceAt: meter.lastReadingAt,
+  currency: meter.currency,
+  ratePerScm: meter.ratePerScm,
+  creditMayBeDelayed: meter.creditMayBeDelayed,
+});
