@@ -1,10 +1,27 @@
+import QuickPayLookup from 'src/components/screens/SignedOut/QuickPayLookup';
 import Welcome from 'src/components/screens/SignedOut/Welcome';
+import PaymentResult from 'src/components/screens/TopUp/PaymentResult';
+import RechargeAmount from 'src/components/screens/TopUp/RechargeAmount';
+import { useReceiptUpkeep } from 'src/hooks/useReceiptUpkeep';
 import { type FeatureScreens, Stack } from './stack';
 
 export const topUpScreens: FeatureScreens = {
   signedOut: (
     <>
       <Stack.Screen name="Welcome" component={Welcome} />
+      <Stack.Screen name="QuickPayLookup" component={QuickPayLookup} />
     </>
   ),
+  either: (
+    <>
+      <Stack.Screen name="RechargeAmount" component={RechargeAmount} />
+      {/* A swipe must not slip past the question of keeping or erasing the receipt. */}
+      <Stack.Screen
+        name="PaymentResult"
+        component={PaymentResult}
+        options={{ gestureEnabled: false, animation: 'fade' }}
+      />
+    </>
+  ),
+  useBackground: useReceiptUpkeep,
 };

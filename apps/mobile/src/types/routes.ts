@@ -5,6 +5,8 @@ import type { ComplaintSubject } from './complaints';
 /** `name` is the masked name for a guest, and the meter's own name for an account. */
 export type RechargeMeter = Omit<QuickPayMeter, 'maskedName'> & {
   name: string;
+  /** Credit does not reopen such a meter's valve. A guest is never told. */
+  tampered?: boolean;
 };
 
 type OfMeter = { meterId: string };
@@ -28,7 +30,8 @@ export type RouteParams = {
 
   LeakNotice: undefined;
   RechargeAmount: { meter: RechargeMeter; guest: boolean; amount?: number };
-  PaymentResult: { requestId: string };
+  /** With `checkout`, the gateway's sheet opens over the result. */
+  PaymentResult: { requestId: string; checkout?: boolean };
   BluetoothSync: OfMeter & {
     serial: string;
     bleId: string;

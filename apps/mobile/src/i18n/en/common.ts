@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  copied: 'Copied',
   done: 'Done',
   loading: 'Loading',
   tryAgain: 'Try again',

@@ -3,16 +3,11 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import {
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackPress } from 'src/hooks/useBackPress';
 import { corners, gaps, paletteStyles } from 'src/theme';
 import Across from '../Across';
 import Down from '../Down';
@@ -63,26 +58,12 @@ const ShownSheet = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const goBack = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useBackPress(onClose, open);
 
   useEffect(() => {
-    if (!open) {
-      Keyboard.dismiss();
-      sheet.current?.close();
-      return;
-    }
-    const uncount = countOpenSheet();
-    const back =
-      Platform.OS === 'web'
-        ? null
-        : BackHandler.addEventListener('hardwareBackPress', goBack);
-    return () => {
-      uncount();
-      back?.remove();
-    };
+    if (open) return countOpenSheet();
+    Keyboard.dismiss();
+    sheet.current?.close();
   }, [open]);
 
   const heading = (

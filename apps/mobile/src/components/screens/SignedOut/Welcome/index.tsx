@@ -1,32 +1,94 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, FormHeading, ScreenFrame } from 'src/components/common';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActionButton,
+  Down,
+  FlameMark,
+  Label,
+  Lines,
+  RoundButton,
+  ScreenFrame,
+} from 'src/components/common';
+import { chooseAppearance, gaps, usePalette } from 'src/theme';
+import { isAnswered } from 'src/topUp/receipt';
+import { useReceipts } from 'src/topUp/receiptStore';
 import type { ScreenProps } from 'src/types/routes';
+import BurnerArt from './components/BurnerArt';
+import KeptReceipt from './components/KeptReceipt';
 
 const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   const { t } = useTranslation();
+  const { dark } = usePalette();
+  const kept = useReceipts(state => state.receipts)
+    .filter(isAnswered)
+    .filter(({ payment }) => payment.guest);
+
   return (
-    <ScreenFrame leading={null} title={t('common.appName')}>
-      <FormHeading
-        title={t('quickPay.welcome.headline')}
-        message={t('quickPay.welcome.lead')}
-      />
-      <ActionButton
-        label={t('quickPay.welcome.quickPay')}
-        onPress={() => navigation.navigate('QuickPayLookup')}
-      />
-      <ActionButton
-        kind="outline"
-        label={t('quickPay.welcome.signIn')}
-        onPress={() => navigation.navigate('SignIn')}
-      />
-      <ActionButton
-        kind="link"
-        icon="warning"
-        label={t('quickPay.welcome.leak')}
-        onPress={() => navigation.navigate('LeakNotice')}
-      />
+    <ScreenFrame
+      title={t('common.appName')}
+      leading={
+        <View style={styles.mark}>
+          <FlameMark size={26} />
+        </View>
+      }
+      trailing={
+        <RoundButton
+          icon={dark ? 'sun' : 'moon'}
+          label={t(
+            dark ? 'quickPay.welcome.lightTheme' : 'quickPay.welcome.darkTheme',
+          )}
+          onPress={() => chooseAppearance(dark ? 'light' : 'dark')}
+        />
+      }>
+      {kept.length > 0 && (
+        <Lines>
+          {kept.map(receipt => {
+            const { requestId } = receipt.request;
+            return (
+              <KeptReceipt
+                key={requestId}
+                receipt={receipt}
+                onOpen={() =>
+                  navigation.navigate('PaymentResult', { requestId })
+                }
+              />
+            );
+          })}
+        </Lines>
+      )}
+      <Down style={styles.middle}>
+        <BurnerArt />
+        <Label size="figure" role="heading" centred>
+          {t('quickPay.welcome.headline')}
+        </Label>
+        <Label size="large" ink="soft" centred>
+          {t('quickPay.welcome.lead')}
+        </Label>
+      </Down>
+      <Down gap={gaps.medium}>
+        <ActionButton
+          label={t('quickPay.welcome.quickPay')}
+          onPress={() => navigation.navigate('QuickPayLookup')}
+        />
+        <ActionButton
+          kind="outline"
+          label={t('quickPay.welcome.signIn')}
+          onPress={() => navigation.navigate('SignIn')}
+        />
+        <ActionButton
+          kind="link"
+          icon="warning"
+          label={t('quickPay.welcome.leak')}
+          onPress={() => navigation.navigate('LeakNotice')}
+        />
+      </Down>
     </ScreenFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  mark: { paddingLeft: gaps.small },
+  middle: { flexGrow: 1, justifyContent: 'center', paddingBottom: gaps.small },
+});
 
 export default Welcome;

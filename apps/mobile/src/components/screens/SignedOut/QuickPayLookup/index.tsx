@@ -1,0 +1,86 @@
+import { CONSUMER_NUMBER_DIGITS } from '@smart-gas-meter/domain/consumerNumber';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Banner,
+  EntryField,
+  FormHeading,
+  Label,
+  OfflineBanner,
+  Placeholder,
+  RoundButton,
+  ScreenFrame,
+} from 'src/components/common';
+import { useOnline } from 'src/hooks/useConnection';
+import type { ScreenProps } from 'src/types/routes';
+import FoundMeter from './components/FoundMeter';
+import { useLookup } from './useLookup';
+
+/** Room for any way of grouping the digits, so that a paste is never cut short. */
+const LONGEST_PASTE = 64;
+
+const QuickPayLookup = ({ navigation }: ScreenProps<'QuickPayLookup'>) => {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { typed, edit, find, busy, meter, problem, trouble } = useLookup();
+
+  const action = meter
+    ? {
+        label: t('quickPay.lookup.continue'),
+        onPress: () =>
+          navigation.navigate('RechargeAmount', { meter, guest: true }),
+      }
+    : { label: t('quickPay.lookup.find'), onPress: find, busy };
+
+  return (
+    <ScreenFrame
+      title={t('quickPay.lookup.title')}
+      footer={
+        <>
+          <OfflineBanner />
+          {online && trouble !== undefined && <Banner message={trouble} />}
+          <ActionButton {...action} disabled={!online} />
+        </>
+      }>
+      <FormHeading
+        title={t('quickPay.lookup.heading')}
+        message={t('quickPay.lookup.lead')}
+      />
+      <EntryField
+        label={t('quickPay.lookup.field')}
+        hint={
+          meter ? undefined : t('quickPay.lookup.hint', CONSUMER_NUMBER_DIGITS)
+        }
+        problem={problem}
+        icon="hash"
+        value={typed}
+        onChangeText={edit}
+        onSubmitEditing={find}
+        inputMode="numeric"
+        maxLength={LONGEST_PASTE}
+        autoComplete="off"
+        autoFocus
+        trailing={
+          typed !== '' && (
+            <RoundButton
+              icon="closeCircle"
+              label={t('quickPay.lookup.clear')}
+              onPress={() => edit('')}
+            />
+          )
+        }
+      />
+      {busy && <Placeholder heights={[188]} />}
+      {meter && (
+        <>
+          <FoundMeter meter={meter} />
+          <Label size="small" ink="soft" centred>
+            {t('quickPay.lookup.check')}
+          </Label>
+        </>
+      )}
+    </ScreenFrame>
+  );
+};
+
+export default QuickPayLookup;

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { LinkLine } from 'src/components/common';
+import { useReceiptStanding } from 'src/hooks/useReceiptStanding';
+import type { AnsweredReceipt } from 'src/topUp/receipt';
+import { PHASE_LOOKS } from 'src/topUp/standing';
+import { amountLabel } from 'src/utils/format';
+
+interface KeptReceiptProps {
+  receipt: AnsweredReceipt;
+  onOpen(): void;
+}
+
+const KeptReceipt = ({
+  receipt: { payment, meter },
+  onOpen,
+}: KeptReceiptProps) => {
+  const { t } = useTranslation();
+  const { phase } = useReceiptStanding(payment);
+  const amount = amountLabel(payment.amount, payment.currency);
+  return (
+    <LinkLine
+      {...PHASE_LOOKS[phase]}
+      label={t('quickPay.amountFor', { amount, name: meter.name })}
+      detail={t(`quickPay.result.${phase}.title`)}
+      onPress={onOpen}
+    />
+  );
+};
+
+export default KeptReceipt;

@@ -1,0 +1,108 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner, Down, Label, Sheet, Spinner } from 'src/components/common';
+import CheckoutPage from 'src/device/CheckoutPage';
+import { gaps, paletteStyles } from 'src/theme';
+import type { AnsweredReceipt } from 'src/topUp/receipt';
+import { amountLabel } from 'src/utils/format';
+
+/** How the customer left the gateway's page. None of these says whether they paid. */
+export type CheckoutExit = 'cancelled' | 'returned' | 'broken';
+
+interface GatewaySheetProps {
+  open: boolean;
+  receipt: AnsweredReceipt;
+  onExit(exit: CheckoutExit): void;
+}
+
+interface PageProps {
+  url: string | null;
+  onExit(exit: CheckoutExit): void;
+  onLeftForApp(): void;
+}
+
+/** Mounted afresh each time that the sheet opens. */
+const Page = ({ url: firstUrl, onExit, onLeftForApp }: PageProps) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  // The server withdraws the address when time runs out; a bank's step in progress must not vanish.
+  const [url] = useState(firstUrl);
+  const [loaded, setLoaded] = useState(false);
+  const [noApp, setNoApp] = useState(false);
+  return (
+    <Down grow style={styles.body}>
+      {noApp && (
+        <View style={styles.notice}>
+          <Banner message={t('quickPay.checkout.noApp')} />
+        </View>
+      )}
+      <Down grow gap={0}>
+        {url !== null && (
+          <CheckoutPage
+            url={url}
+            title={t('quickPay.checkout.page')}
+            onLoaded={() => setLoaded(true)}
+            onReturn={cancelled => onExit(cancelled ? 'cancelled' : 'returned')}
+            onBroken={() => onExit('broken')}
+            onPaymentApp={opened => {
+              setNoApp(!opened);
+              if (opened) onLeftForApp();
+            }}
+          />
+        )}
+        {!loaded && (
+          <Down centred gap={gaps.gutter} style={styles.cover}>
+            <Spinner large />
+            <Label ink="soft" aria-live="polite">
+              {t('quickPay.checkout.loading')}
+            </Label>
+          </Down>
+        )}
+      </Down>
+    </Down>
+  );
+};
+
+const GatewaySheet = ({
+  open,
+  receipt: { payment, meter },
+  onExit,
+}: GatewaySheetProps) => {
+  const { t } = useTranslation();
+  const leftForApp = useRef(false);
+  const exit = (how: CheckoutExit) => open && onExit(how);
+  return (
+    <Sheet
+      tall
+      open={open}
+      title={t('quickPay.checkout.title')}
+      subtitle={t('quickPay.amountFor', {
+        amount: amountLabel(payment.amount, payment.currency),
+        name: meter.name,
+      })}
+      // Someone back from their payment app has probably paid, so closing then is no cancel.
+      onClose={() => exit(leftForApp.current ? 'returned' : 'cancelled')}>
+      <Page
+        url={payment.checkoutUrl}
+        onExit={exit}
+        onLeftForApp={() => {
+          leftForApp.current = true;
+        }}
+      />
+    </Sheet>
+  );
+};
+
+const useStyles = paletteStyles(palette => ({
+  body: { paddingTop: gaps.tiny },
+  notice: { paddingHorizontal: gaps.gutter },
+  cover: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    backgroundColor: palette.panel,
+  },
+}));
+
+export default GatewaySheet;

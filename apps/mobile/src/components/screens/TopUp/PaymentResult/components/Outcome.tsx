@@ -1,0 +1,75 @@
+import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import {
+  Across,
+  Down,
+  Figure,
+  IconDisc,
+  Label,
+  Panel,
+  Rule,
+  SpotlightPanel,
+  StateTag,
+} from 'src/components/common';
+import { gaps } from 'src/theme';
+import { PHASE_LOOKS, type Standing } from 'src/topUp/standing';
+import { moneyLabel } from 'src/utils/format';
+import { headlineOf } from '../receiptModel';
+
+interface OutcomeProps {
+  payment: Payment;
+  standing: Standing;
+}
+
+/** Says where the money is. Paid money gets the gradient card. */
+const Outcome = ({ payment, standing }: OutcomeProps) => {
+  const { t } = useTranslation();
+  const { status, title, message } = headlineOf(payment, standing);
+  const { icon, tone } = PHASE_LOOKS[standing.phase];
+  const balance = standing.delivery?.balance;
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${status}. ${title}`),
+    [status, title],
+  );
+
+  const content = (
+    <>
+      <Across spread align="flex-start">
+        <IconDisc icon={icon} tone={tone} size={48} />
+        <StateTag label={status} tone={tone} />
+      </Across>
+      <Down gap={gaps.tiny}>
+        <Label size="heading" role="heading">
+          {title}
+        </Label>
+        <Label ink="soft">{message}</Label>
+      </Down>
+      {balance ? (
+        <>
+          <Rule />
+          <Figure
+            size="giant"
+            label={t('quickPay.result.newBalance')}
+            value={moneyLabel(balance, payment.currency)}
+          />
+        </>
+      ) : null}
+    </>
+  );
+
+  return payment.status === 'Success' ? (
+    <SpotlightPanel alarm={standing.phase === 'refused'}>
+      {content}
+    </SpotlightPanel>
+  ) : (
+    <Panel style={styles.unpaid}>{content}</Panel>
+  );
+};
+
+const styles = StyleSheet.create({
+  unpaid: { gap: gaps.gutter, padding: gaps.large },
+});
+
+export default Outcome;

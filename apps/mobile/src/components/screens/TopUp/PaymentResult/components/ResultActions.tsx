@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from 'src/components/common';
+import type { Phase } from 'src/topUp/standing';
+
+interface ResultActionsProps {
+  phase: Phase;
+  /** Left out once the gateway's page can no longer be paid on. */
+  checkout?: { reopen(): void; cancel(): void };
+  onTryAgain(): void;
+  onSync(): void;
+  onDone(): void;
+}
+
+/** At most two buttons, with the next step as the main one. */
+const ResultActions = ({
+  phase,
+  checkout,
+  onTryAgain,
+  onSync,
+  onDone,
+}: ResultActionsProps) => {
+  const { t } = useTranslation();
+  const done = { label: t('common.done'), onPress: onDone };
+  const sync = {
+    label: t('quickPay.result.sync'),
+    icon: 'bluetooth',
+    onPress: onSync,
+  } as const;
+
+  if (phase === 'failed' || phase === 'cancelled') {
+    return (
+      <ActionButton
+        label={t('common.tryAgain')}
+        icon="refresh"
+        onPress={onTryAgain}
+      />
+    );
+  }
+  if (phase === 'waiting') return <ActionButton {...sync} />;
+  if (phase === 'sending' || phase === 'delivered') {
+    return (
+      <>
+        <ActionButton {...done} />
+        <ActionButton {...sync} kind="link" />
+      </>
+    );
+  }
+  if (phase === 'pending' && checkout) {
+    return (
+      <>
+        <ActionButton
+          kind="outline"
+          label={t('quickPay.result.reopen')}
+          onPress={checkout.reopen}
+        />
+        <ActionButton
+          kind="link"
+          label={t('quickPay.result.cancel')}
+          onPress={checkout.cancel}
+        />
+      </>
+    );
+  }
+  return <ActionButton {...done} />;
+};
+
+export default ResultActions;

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  NoticePanel,
+  RoundButton,
+  ScreenFrame,
+  Spinner,
+} from 'src/components/common';
+import { type AnsweredReceipt, isAnswered } from 'src/topUp/receipt';
+import { receiptIn, useReceipts } from 'src/topUp/receiptStore';
+import type { ScreenProps } from 'src/types/routes';
+import CreditHelp from './components/CreditHelp';
+import GatewaySheet from './components/GatewaySheet';
+import KeepSheet from './components/KeepSheet';
+import Outcome from './components/Outcome';
+import ReceiptDetails from './components/ReceiptDetails';
+import ResultActions from './components/ResultActions';
+import { useResultFlow } from './useResultFlow';
+
+type ResultProps = ScreenProps<'PaymentResult'>;
+
+/** The gateway's sheet opens over this screen, so however it is left, the result is what remains. */
+const LiveReceipt = ({
+  receipt,
+  ...screen
+}: ResultProps & { receipt: AnsweredReceipt }) => {
+  const { t } = useTranslation();
+  const flow = useResultFlow(receipt, screen);
+  const unsaved = useReceipts(state => state.unsaved);
+  const { standing, watch } = flow;
+  const undecided = watch.checking || flow.checkoutOpen;
+
+  return (
+    <>
+      <ScreenFrame
+        title={t('quickPay.result.title')}
+        leading={
+          <RoundButton
+            icon="close"
+            label={t('quickPay.result.close')}
+            onPress={flow.close}
+          />
+        }
+        trailing={
+          <RoundButton
+            icon="share"
+            label={t('quickPay.result.share')}
+            onPress={flow.share}
+          />
+        }
+        footer={
+          !undecided && (
+            <ResultActions
+              phase={standing.phase}
+              checkout={flow.checkout}
+              onTryAgain={flow.tryAgain}
+              onSync={flow.sync}
+              onDone={flow.close}
+            />
+          )
+        }>
+        {watch.staleness !== null && (
+          <Banner tone="caution" message={watch.staleness} />
+        )}
+        {unsaved && <Banner message={t('quickPay.result.unsaved')} />}
+        {flow.checkoutBroke && (
+          <Banner message={t('quickPay.checkout.broken')} />
+        )}
+        {undecided ? (
+          <NoticePanel
+            icon="shield"
+            tone="good"
+            {...t('quickPay.result.checking', { returnObjects: true })}>
+            <Spinner />
+          </NoticePanel>
+        ) : (
+          <Outcome payment={receipt.payment} standing={standing} />
+        )}
+        <ReceiptDetails
+          receipt={receipt}
+          standing={standing}
+          help={standing.stuck && <CreditHelp onComplain={flow.complain} />}
+        />
+      </ScreenFrame>
+      <GatewaySheet
+        open={flow.checkoutOpen}
+        receipt={receipt}
+        onExit={flow.leaveCheckout}
+      />
+      <KeepSheet {...flow.keepSheet} onShare={flow.share} />
+    </>
+  );
+};
+
+const PaymentResult = (screen: ResultProps) => {
+  const { t } = useTranslation();
+  const held = useReceipts(({ receipts }) =>
+    receiptIn(receipts, screen.route.params.requestId),
+  );
+  // An erased receipt stays drawn while the screen slides away.
+  const [shown, setShown] = useState(held);
+  if (held && held !== shown) setShown(held);
+
+  return shown && isAnswered(shown) ? (
+    <LiveReceipt {...screen} receipt={shown} />
+  ) : (
+    <ScreenFrame title={t('quickPay.result.title')}>
+      <NoticePanel
+        icon="receipt"
+        {...t('quickPay.result.gone', { returnObjects: true })}
+      />
+    </ScreenFrame>
+  );
+};
+
+export default PaymentResult;

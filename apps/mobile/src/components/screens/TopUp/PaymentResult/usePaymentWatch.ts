@@ -1,0 +1,69 @@
+import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import { useState } from 'react';
+import { serverNow } from 'src/hooks/useClock';
+import { useOnline } from 'src/hooks/useConnection';
+import { useRepeat } from 'src/hooks/useRepeat';
+import { t } from 'src/i18n';
+import { asFailure, type CallFailure } from 'src/networking/failure';
+import { askToCancel, checkPayment } from 'src/topUp/paying';
+import {
+  type AnsweredReceipt,
+  canStillChange,
+  stageOf,
+} from 'src/topUp/receipt';
+
+/** Quick while news is likely, and gentler on the battery once it is not. */
+function pauseMs(payment: Payment) {
+  const ageMs =
+    serverNow().getTime() - Date.parse(payment.paidAt ?? payment.createdAt);
+  const expecting = ['pending', 'issued'].includes(stageOf(payment));
+  if (expecting && ageMs < 5 * MINUTE_MS) return SECOND_MS;
+  return ageMs < 30 * MINUTE_MS ? 3 * SECOND_MS : 10 * SECOND_MS;
+}
+
+/** Keeps a receipt in step with the server for as long as its payment can change. */
+export function usePaymentWatch({
+  payment,
+  request: { requestId },
+}: AnsweredReceipt) {
+  const online = useOnline();
+  const [failure, setFailure] = useState<CallFailure | null>(null);
+  const [checking, setChecking] = useState(false);
+  const lapsed = failure?.code === 'PaymentNotFound';
+  const watching = canStillChange(payment) && !lapsed;
+
+  const noting = (call: Promise<void>) =>
+    call.then(
+      () => setFailure(null),
+      error => setFailure(asFailure(error)),
+    );
+
+  async function whileWaiting(call: Promise<void>) {
+    setChecking(true);
+    await noting(call);
+    setChecking(false);
+  }
+
+  useRepeat(
+    () => noting(checkPayment(requestId)),
+    watching ? pauseMs(payment) : null,
+  );
+
+  function staleness() {
+    if (lapsed) return t('quickPay.result.lapsed');
+    if (!watching) return null;
+    if (!online || failure?.kind === 'offline')
+      return t('quickPay.result.offline');
+    return failure && t('quickPay.result.unreachable');
+  }
+
+  return {
+    /** An answer that the customer has just asked for is on its way. */
+    checking: checking && stageOf(payment) === 'pending',
+    /** Why what is shown may be out of date. */
+    staleness: staleness(),
+    askAfterReturn: () => whileWaiting(checkPayment(requestId, true)),
+    cancel: () => whileWaiting(askToCancel(requestId)),
+  };
+}

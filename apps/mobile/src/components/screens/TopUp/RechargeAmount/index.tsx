@@ -1,0 +1,151 @@
+import { AMOUNT_LIMITS, AMOUNT_PRESETS } from '@smart-gas-meter/domain/amount';
+import { rateOf } from '@smart-gas-meter/domain/money';
+import { estimatedScm } from '@smart-gas-meter/domain/tariff';
+import { useTranslation } from 'react-i18next';
+import {
+  Across,
+  ActionButton,
+  Banner,
+  ChoiceChips,
+  EntryField,
+  FigureTile,
+  Label,
+  OfflineBanner,
+  ScreenFrame,
+  Sheet,
+} from 'src/components/common';
+import { useOnline } from 'src/hooks/useConnection';
+import { adviceBeforePaying } from 'src/topUp/advice';
+import type { ScreenProps } from 'src/types/routes';
+import {
+  amountLabel,
+  currencySign,
+  moneyLabel,
+  scmLabel,
+} from 'src/utils/format';
+import PayeePanel from './components/PayeePanel';
+import { useRecharge } from './useRecharge';
+
+const LONGEST_PASTE = 32;
+
+const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { meter } = screen.route.params;
+  const { typed, amount, problem, edit, pay, busy, trouble, twice } =
+    useRecharge(screen);
+  const inCurrency = (whole: number) => amountLabel(whole, meter.currency);
+  const rate = rateOf(meter.ratePerScm);
+
+  return (
+    <>
+      <ScreenFrame
+        title={t('quickPay.amount.title')}
+        footer={
+          <>
+            <OfflineBanner />
+            {online && trouble !== null && (
+              <Banner
+                title={t('quickPay.amount.notStarted')}
+                message={trouble}
+              />
+            )}
+            <ActionButton
+              icon="lock"
+              label={
+                amount === null
+                  ? t('quickPay.amount.pay')
+                  : t('quickPay.amount.payAmount', {
+                      amount: inCurrency(amount),
+                    })
+              }
+              onPress={pay}
+              busy={busy}
+              disabled={amount === null || !online}
+            />
+          </>
+        }>
+        <PayeePanel meter={meter} />
+        <EntryField
+          label={t('quickPay.amount.field')}
+          hint={t('quickPay.amount.hint', {
+            least: inCurrency(AMOUNT_LIMITS.least),
+            most: inCurrency(AMOUNT_LIMITS.most),
+          })}
+          problem={problem}
+          prefix={currencySign(meter.currency)}
+          prominent
+          value={typed}
+          onChangeText={edit}
+          inputMode="numeric"
+          maxLength={LONGEST_PASTE}
+          autoComplete="off"
+        />
+        <ChoiceChips
+          label={t('quickPay.amount.presets')}
+          options={AMOUNT_PRESETS.map(value => ({
+            value,
+            label: inCurrency(value),
+          }))}
+          value={amount}
+          onChange={preset => edit(String(preset))}
+          grow
+        />
+        {adviceBeforePaying(meter, amount).map(
+          ({ betterAmount, ...advice }) => (
+            <Banner key={advice.title} {...advice}>
+              {betterAmount !== undefined && (
+                <ActionButton
+                  kind="outline"
+                  label={t('quickPay.advice.useAmount', {
+                    least: inCurrency(betterAmount),
+                  })}
+                  onPress={() => edit(String(betterAmount))}
+                />
+              )}
+            </Banner>
+          ),
+        )}
+        <Across align="stretch">
+          <FigureTile
+            label={t('quickPay.amount.estimate')}
+            value={
+              amount !== null && rate > 0
+                ? scmLabel(estimatedScm(amount, rate))
+                : t('quickPay.amount.noEstimate')
+            }
+          />
+          <FigureTile
+            label={t('quickPay.amount.rate')}
+            value={moneyLabel(meter.ratePerScm, meter.currency)}
+          />
+        </Across>
+      </ScreenFrame>
+      {twice && amount !== null && (
+        <Sheet
+          open={twice.open}
+          title={t('quickPay.amount.twice.title')}
+          onClose={twice.close}>
+          <Label ink="soft">
+            {t('quickPay.amount.twice.message', {
+              amount: inCurrency(twice.amount),
+            })}
+          </Label>
+          <ActionButton
+            label={t('quickPay.amount.twice.see')}
+            onPress={twice.see}
+          />
+          <ActionButton
+            kind="outline"
+            label={t('quickPay.amount.twice.payAgain', {
+              amount: inCurrency(amount),
+            })}
+            onPress={twice.payAnyway}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+};
+
+export default RechargeAmount;

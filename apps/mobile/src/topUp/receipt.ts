@@ -1,0 +1,61 @@
+import type {
+  Payment,
+  PaymentRequest,
+} from '@smart-gas-meter/domain/wire/payments';
+import type { RechargeMeter } from 'src/types/routes';
+
+/** One top-up as this phone knows it, from just before Pay is sent until it is closed. */
+export interface Receipt {
+  request: PaymentRequest;
+  meter: RechargeMeter;
+  /** Null until the server answers. No page was shown by then, so no money can have moved. */
+  payment: Payment | null;
+  /** The customer cancelled, and the server has yet to hear of it. */
+  cancelUnsent: boolean;
+  /** Left for later on purpose, so a launch does not open it. */
+  setAside: boolean;
+}
+
+export type AnsweredReceipt = Receipt & { payment: Payment };
+
+export const isAnswered = (receipt: Receipt): receipt is AnsweredReceipt =>
+  receipt.payment !== null;
+
+/** Where a payment stands, in the only order that it can move. */
+const STAGES = [
+  'pending',
+  'cancelled',
+  'failed',
+  'issued',
+  'refused',
+  'delivered',
+  'refunded',
+] as const;
+export type Stage = (typeof STAGES)[number];
+
+export function stageOf({ status, creditToken }: Payment): Stage {
+  switch (status) {
+    case 'Created':
+    case 'Pending':
+      return 'pending';
+    case 'Cancelled':
+      return 'cancelled';
+    case 'Failed':
+      return 'failed';
+    case 'Refunded':
+      return 'refunded';
+    case 'Success':
+      if (!creditToken || creditToken.state === 'Issued') return 'issued';
+      return creditToken.state === 'Failed' ? 'refused' : 'delivered';
+  }
+}
+
+/** Replies can cross, and a late one must not take a receipt backwards. */
+export const furtherOf = (held: Payment | null, fresh: Payment): Payment =>
+  held && STAGES.indexOf(stageOf(held)) > STAGES.indexOf(stageOf(fresh))
+    ? held
+    : fresh;
+
+/** Even Failed and Cancelled can change, since gateways confirm late. */
+export const canStillChange = (payment: Payment) =>
+  !['delivered', 'refunded'].includes(stageOf(payment));

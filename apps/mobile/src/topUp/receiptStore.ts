@@ -1,0 +1,96 @@
+import { create } from 'zustand';
+import { reportCrash } from 'src/device/crashReports';
+import { eraseAtSignOut } from 'src/hooks/useSession';
+import { forgetGuestSync } from 'src/sync/waitingTokens';
+import { secretRecord } from 'src/utils/records';
+import type { Receipt } from './receipt';
+
+/** In the keychain, since a payment's id opens its receipt. A list, so that a new payment replaces none. */
+const saved = secretRecord<Receipt[]>('receipts', 1);
+
+interface ReceiptsState {
+  /** Oldest first. */
+  receipts: Receipt[];
+  /** The keychain refused the last save, so a restart would lose what is shown. */
+  unsaved: boolean;
+}
+
+export const useReceipts = create<ReceiptsState>(() => ({
+  receipts: [],
+  unsaved: false,
+}));
+
+export const heldReceipts = () => useReceipts.getState().receipts;
+
+const hasId = (requestId: string) => (receipt: Receipt) =>
+  receipt.request.requestId === requestId;
+
+export const receiptIn = (receipts: Receipt[], requestId: string) =>
+  receipts.find(hasId(requestId));
+
+/**
+ * Makes one change to memory and to what the keychain holds, so receipts that
+ * this launch could not read are never written over. A failing keychain does not
+ * stop a top-up: the server delivers the credit whatever the phone remembers.
+ */
+async function change(edit: (receipts: Receipt[]) => Receipt[]) {
+  useReceipts.setState({ receipts: edit(heldReceipts()) });
+  try {
+    await saved.update(stored => {
+      const receipts = edit(stored ?? []);
+      return receipts.length > 0 ? receipts : null;
+    });
+    useReceipts.setState({ unsaved: false });
+  } catch (error) {
+    reportCrash(error);
+    useReceipts.setState({ unsaved: true });
+  }
+}
+
+export async function restoreReceipts() {
+  try {
+    const stored = (await saved.read()) ?? [];
+    const isNew = ({ request }: Receipt) =>
+      !receiptIn(heldReceipts(), request.requestId);
+    useReceipts.setState({
+      receipts: [...stored.filter(isNew), ...heldReceipts()],
+    });
+  } catch (error) {
+    reportCrash(error);
+  }
+}
+
+export function putReceipt(receipt: Receipt) {
+  const isSame = hasId(receipt.request.requestId);
+  return change(receipts =>
+    receipts.some(isSame)
+      ? receipts.map(held => (isSame(held) ? receipt : held))
+      : [...receipts, receipt],
+  );
+}
+
+/** Does nothing to a receipt that is closed, so a late reply cannot bring one back. */
+export async function amendReceipt(
+  requestId: string,
+  fields: Partial<Receipt>,
+) {
+  const before = receiptIn(heldReceipts(), requestId);
+  if (!before) return;
+  const after = { ...before, ...fields };
+  const changed = JSON.stringify(after) !== JSON.stringify(before);
+  if (changed || useReceipts.getState().unsaved) await putReceipt(after);
+}
+
+export async function eraseReceipt(requestId: string) {
+  const payment = receiptIn(heldReceipts(), requestId)?.payment;
+  // The token goes first: after a kill between the two, the receipt is still there to close again.
+  const forgetting = payment?.guest && forgetGuestSync(payment.id);
+  const isOther = (receipt: Receipt) => !hasId(requestId)(receipt);
+  useReceipts.setState({ receipts: heldReceipts().filter(isOther) });
+  await forgetting;
+  await change(receipts => receipts.filter(isOther));
+}
+
+eraseAtSignOut(() =>
+  change(receipts => receipts.filter(({ request }) => request.guest)),
+);

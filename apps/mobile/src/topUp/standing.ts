@@ -1,0 +1,76 @@
+import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { Decimal, Instant } from '@smart-gas-meter/domain/wire/common';
+import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import type { IconName } from 'src/assets/icons/outlines';
+import type { Tone } from 'src/theme';
+import { type Stage, stageOf } from './receipt';
+
+/** A meter that is listening answers well within this. */
+const USUAL_DELIVERY_MS = 15 * SECOND_MS;
+/** Past this, delivery is late enough to complain about. */
+const PROMISED_DELIVERY_MS = 2 * MINUTE_MS;
+
+/** A stage as the customer is told it. An issued token is `sending` at first, then `waiting`. */
+export type Phase = Exclude<Stage, 'issued'> | 'sending' | 'waiting';
+
+export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
+  pending: { icon: 'clock', tone: 'caution' },
+  cancelled: { icon: 'close', tone: 'neutral' },
+  failed: { icon: 'alert', tone: 'problem' },
+  sending: { icon: 'signal', tone: 'good' },
+  waiting: { icon: 'clock', tone: 'caution' },
+  refused: { icon: 'alert', tone: 'problem' },
+  delivered: { icon: 'check', tone: 'good' },
+  refunded: { icon: 'reopen', tone: 'notice' },
+};
+
+export interface Standing {
+  phase: Phase;
+  delivery?: {
+    channel: 'DeliveredRemote' | 'DeliveredBle';
+    at: Instant;
+    balance: Decimal | null;
+    /** False while only this phone has heard the meter say so. */
+    reported: boolean;
+  };
+  /** Paid, and not going to reach the meter soon without help. */
+  stuck?: boolean;
+}
+
+/** `synced` is the meter's answer to this phone, where the server has not heard it yet. */
+export function standingOf(
+  payment: Payment,
+  synced: { at: Instant; balance: Decimal } | null,
+  now: Date,
+): Standing {
+  const stage = stageOf(payment);
+  const { creditToken, createdAt, paidAt } = payment;
+  if (stage === 'delivered') {
+    const channel =
+      creditToken?.state === 'DeliveredBle'
+        ? 'DeliveredBle'
+        : 'DeliveredRemote';
+    const at = creditToken?.deliveredAt ?? createdAt;
+    return {
+      phase: stage,
+      delivery: {
+        channel,
+        at,
+        balance: payment.balanceAfterCredit,
+        reported: true,
+      },
+    };
+  }
+  if (stage !== 'issued') return { phase: stage, stuck: stage === 'refused' };
+  if (synced)
+    return {
+      phase: 'delivered',
+      delivery: { ...synced, channel: 'DeliveredBle', reported: false },
+    };
+  const waitedMs = now.getTime() - Date.parse(paidAt ?? createdAt);
+  const slow = payment.creditMayBeDelayed || waitedMs >= USUAL_DELIVERY_MS;
+  return {
+    phase: slow ? 'waiting' : 'sending',
+    stuck: waitedMs >= PROMISED_DELIVERY_MS,
+  };
+}
