@@ -15,6 +15,7 @@ import { buildApp } from './http/app';
 import { createLog } from './log';
 import type { Adapters, Services } from './services';
 import type { Settings } from './settings';
+import { createStsIssuer } from './tokens/issuer';
 
 export interface Server {
   /** Not yet listening. What is added to it stands outside the API's guards. */
@@ -36,15 +37,17 @@ export async function createServer(
 ): Promise<Server> {
   const log = given.log ?? createLog(settings.LOG_LEVEL);
   await migrateDatabase(settings.DATABASE_URL, log);
+  const vault = createVault(settings.MASTER_KEY);
   const services: Services = {
     settings,
     log,
     db: openDatabase(settings, log),
     calendar: createCalendar(settings.TIME_ZONE),
-    vault: createVault(settings.MASTER_KEY),
+    vault,
     metrics: new Registry(),
     clock: given.clock ?? systemClock,
     gateway: given.gateway ?? createHyperswitchGateway(settings),
+    tokenIssuer: given.tokenIssuer ?? createStsIssuer(vault),
     meterNetwork: given.meterNetwork ?? connectMeterNetwork(settings, log),
     sms: given.sms ?? createKannelSms(settings.SMS_URL),
     mail: given.mail ?? createSmtpMail(settings),

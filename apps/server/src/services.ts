@@ -9,12 +9,14 @@ import type { SmsSender } from './adapters/sms';
 import type { Vault } from './adapters/vault';
 import type { Calendar } from './calendar';
 import type { Settings } from './settings';
+import type { TokenIssuer } from './tokens/issuer';
 
 /** The outside world, which features reach only through what is passed in here. */
 export interface Adapters {
   clock: Clock;
   log: Logger;
   gateway: PaymentGateway;
+  tokenIssuer: TokenIssuer;
   meterNetwork: MeterNetwork;
   sms: SmsSender;
   mail: MailSender;
