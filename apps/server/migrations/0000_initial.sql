@@ -205,6 +205,7 @@ CREATE TABLE "meters" (
 	"reported_at" timestamp (3) with time zone,
 	"litres" bigint,
 	"settled_rank" bigint,
+	"gas_litres_total" bigint DEFAULT 0 NOT NULL,
 	"gas_cost_total" bigint DEFAULT 0 NOT NULL,
 	"statement_due_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "meters_serial_unique" UNIQUE("serial"),
