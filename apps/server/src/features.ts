@@ -13,6 +13,7 @@ import { readingsFeature } from './readings/feature';
 import { registryFeature } from './registry/feature';
 import { reportsFeature } from './reports/feature';
 import { signInFeature } from './sign-in/feature';
+import { statementsFeature } from './statements/feature';
 import { supplierFeature } from './supplier/feature';
 import { tokensFeature } from './tokens/feature';
 
@@ -32,6 +33,7 @@ export const features: Feature[] = [
   signInFeature,
   accountFeature,
   metersFeature,
+  statementsFeature,
   complaintsFeature,
   noticesFeature,
 ];

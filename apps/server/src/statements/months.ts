@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+import { addDays } from '../readings/pricing';
 
 /** YYYY-MM in the supplier's zone. */
 export type Month = string;
@@ -7,16 +8,14 @@ export const monthOf = (date: CalendarDate): Month => date.slice(0, 7);
 
 export const firstDayOf = (month: Month): CalendarDate => `${month}-01`;
 
-export function monthAfter(month: Month): Month {
-  const day = new Date(firstDayOf(month));
-  day.setUTCMonth(day.getUTCMonth() + 1);
-  return monthOf(day.toISOString());
-}
+export const monthAfter = (month: Month): Month =>
+  monthOf(addDays(firstDayOf(month), 31));
 
-export function daysOf(month: Month): CalendarDate[] {
-  const lastDay = new Date(Date.parse(firstDayOf(monthAfter(month))) - 1);
-  return Array.from(
-    { length: lastDay.getUTCDate() },
+export const lastDayOf = (month: Month) =>
+  addDays(firstDayOf(monthAfter(month)), -1);
+
+export const daysOf = (month: Month): CalendarDate[] =>
+  Array.from(
+    { length: Number(lastDayOf(month).slice(8)) },
     (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
   );
-}

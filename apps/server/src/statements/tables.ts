@@ -1,11 +1,13 @@
 import type { Litres, Money, Rate } from '@smart-gas-meter/domain/money';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { sql } from 'drizzle-orm';
 import { check, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
 import { meters } from '../registry/tables';
 
-/** The month's gas at one rate. */
+/** The gas of a run of days that shared one rate. */
 export interface GasLine {
+  from: CalendarDate;
   rate: Rate;
   litres: Litres;
   charge: Money;
@@ -13,7 +15,7 @@ export interface GasLine {
 
 /**
  * A row is written once and holds all that its invoice shows. Money is rounded
- * to hundredths as shown, but for the two lifetime totals. "Late" figures
+ * to hundredths as shown, but for the lifetime totals. "Late" figures
  * belong to earlier months, and arrived after their statements were issued.
  */
 export const statements = pgTable(
@@ -29,9 +31,10 @@ export const statements = pgTable(
     customerName: text().notNull(),
     planName: text().notNull(),
 
-    openingLitres: bigCount().notNull(),
+    /** The register; null until the meter's first reading. */
+    openingLitres: bigCount(),
+    closingLitres: bigCount(),
     lateLitres: bigCount().notNull(),
-    closingLitres: bigCount().notNull(),
     /** The last reading that was taken before the month ended. */
     lastReadingAt: instant().notNull(),
     /** One entry for each day of the month; null where there was no reading. */
@@ -49,6 +52,7 @@ export const statements = pgTable(
 
     /** What has been stated so far, exactly. The next statement goes on from these. */
     creditTotal: bigCount().notNull(),
+    gasLitresTotal: bigCount().notNull(),
     gasCostTotal: bigCount().notNull(),
   },
   table => [

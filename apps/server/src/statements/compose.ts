@@ -1,0 +1,115 @@
+import {
+  divideRounded,
+  roundMoney,
+  type Money,
+} from '@smart-gas-meter/domain/money';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+import type { Calendar } from '../calendar';
+import type { RateBook } from '../plans/rateBook';
+import { fixedChargeBetween } from '../readings/pricing';
+import type { DueMonth } from './dueMonths';
+import type { BilledDay, MonthFacts } from './monthFacts';
+import { daysOf, lastDayOf } from './months';
+import type { GasLine, statements } from './tables';
+
+const total = <Item>(items: Item[], value: (item: Item) => number) =>
+  items.reduce((sum, item) => sum + value(item), 0);
+
+/** The rate comes from what each day was charged, so it holds across a change of plan too. */
+function gasLinesOf(days: BilledDay[]): GasLine[] {
+  const lines: GasLine[] = [];
+  for (const { date, litres, cost } of days) {
+    if (litres === 0) continue;
+    const rate = divideRounded(cost, litres);
+    const line = lines.at(-1);
+    if (line?.rate === rate) {
+      line.litres += litres;
+      line.charge += cost;
+    } else lines.push({ from: date, rate, litres, charge: cost });
+  }
+  return lines.map(line => ({ ...line, charge: roundMoney(line.charge) }));
+}
+
+/** Where the meter's account stood when the last statement closed, or when it was opened. */
+const broughtForward = ({ meter, previous }: DueMonth) =>
+  previous ?? {
+    closingLitres: meter.openingLitres,
+    closingBalance: roundMoney(meter.openingBalance),
+    creditTotal: meter.openingCreditTotal,
+    gasLitresTotal: 0,
+    gasCostTotal: 0,
+  };
+
+export function composeStatement(
+  facts: DueMonth & MonthFacts,
+  { calendar, book, now }: { calendar: Calendar; book: RateBook; now: Date },
+): typeof statements.$inferInsert {
+  const { meter, month, previous, days, lateLitres, lateCost } = facts;
+  const before = broughtForward(facts);
+  const openedOn = calendar.dateOf(meter.openedAt);
+  const lastDay = lastDayOf(month);
+  const fixedBetween = (after: CalendarDate, through: CalendarDate): Money =>
+    fixedChargeBetween(book, meter.planId, after, through);
+
+  const closing = facts.atEnd ?? {
+    at: meter.openedAt.getTime(),
+    litres: meter.openingLitres,
+    balance: meter.openingBalance,
+    creditTotal: meter.openingCreditTotal,
+  };
+  // A silent meter still takes its fixed charge; one read at midnight has taken next month's first.
+  const readOn = calendar.dateOf(new Date(closing.at));
+  const closingBalance = roundMoney(
+    closing.balance -
+      fixedBetween(readOn, lastDay) +
+      fixedBetween(lastDay, readOn),
+  );
+
+  const earlierCredit = facts.atStart?.creditTotal ?? meter.openingCreditTotal;
+  const litres = total(days, day => day.litres);
+  const gasLines = gasLinesOf(days);
+
+  const money = {
+    openingBalance: before.closingBalance,
+    credit: roundMoney(closing.creditTotal - earlierCredit),
+    lateCredit: roundMoney(earlierCredit - before.creditTotal),
+    gasCharge: total(gasLines, line => line.charge),
+    lateGasCharge: roundMoney(lateCost),
+    fixedCharge: roundMoney(
+      fixedBetween(previous ? lastDayOf(previous.month) : openedOn, lastDay),
+    ),
+  };
+  const expected =
+    money.openingBalance +
+    money.credit +
+    money.lateCredit -
+    money.gasCharge -
+    money.lateGasCharge -
+    money.fixedCharge;
+
+  return {
+    meterId: meter.id,
+    month,
+    issuedAt: now,
+    customerName: meter.customerName,
+    planName: facts.planName,
+    openingLitres:
+      before.closingLitres ??
+      (closing.litres === null ? null : closing.litres - litres - lateLitres),
+    lateLitres,
+    closingLitres: closing.litres,
+    lastReadingAt: new Date(closing.at),
+    dailyLitres: daysOf(month).map(date =>
+      date < openedOn
+        ? null
+        : (days.find(day => day.date === date)?.litres ?? null),
+    ),
+    gasLines,
+    ...money,
+    adjustment: closingBalance - expected,
+    closingBalance,
+    creditTotal: closing.creditTotal,
+    gasLitresTotal: before.gasLitresTotal + lateLitres + litres,
+    gasCostTotal: before.gasCostTotal + lateCost + total(days, day => day.cost),
+  };
+}

@@ -1,0 +1,97 @@
+import type { Litres, Money } from '@smart-gas-meter/domain/money';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import type { Calendar } from '../calendar';
+import { givenRows, instantOf, millisecondsOf } from '../readings/bulk';
+import type { DueMonth } from './dueMonths';
+import { firstDayOf, lastDayOf } from './months';
+import { endOf } from './schedule';
+
+/** A meter's figures as at one reading. */
+interface Figures {
+  /** Unix milliseconds. */
+  at: number;
+  litres: Litres;
+  balance: Money;
+  creditTotal: Money;
+}
+
+export interface BilledDay {
+  date: CalendarDate;
+  litres: Litres;
+  cost: Money;
+}
+
+/** What is known now about one meter's month. */
+export interface MonthFacts {
+  /** The last reading up to the month's start, and up to its end. Null if none since the opening. */
+  atStart: Figures | null;
+  atEnd: Figures | null;
+  /** Oldest first. */
+  days: BilledDay[];
+  /** How much more the earlier months hold now than their statements said. */
+  lateCost: Money;
+  lateLitres: Litres;
+}
+
+// A reading at the stroke of midnight holds the use of the day before.
+const lastReadingBy = (boundary: string) => sql`(
+  select json_build_object(
+    'at', ${millisecondsOf('at')}, 'litres', litres,
+    'balance', balance, 'creditTotal', credit_total)
+  from readings
+  where meter_id = given.id and balance is not null
+    and at between ${instantOf('given.opened_at')} and ${instantOf(boundary)}
+  order by at desc, rank desc limit 1
+)`;
+
+/**
+ * One query for all the meters. Cost that is neither stated yet nor from this
+ * month on must be late, and only then are a meter's earlier days read.
+ */
+export async function withMonthFacts(
+  db: Queryable,
+  calendar: Calendar,
+  wanted: DueMonth[],
+): Promise<(DueMonth & MonthFacts)[]> {
+  const given = givenRows(wanted, {
+    id: ['uuid', ({ meter }) => meter.id],
+    opened_at: ['bigint', ({ meter }) => meter.openedAt.getTime()],
+    first_day: ['date', ({ month }) => firstDayOf(month)],
+    last_day: ['date', ({ month }) => lastDayOf(month)],
+    starts_at: [
+      'bigint',
+      ({ month }) => calendar.startOf(firstDayOf(month)).getTime(),
+    ],
+    ends_at: ['bigint', ({ month }) => endOf(calendar, month).getTime()],
+    unstated_cost: [
+      'bigint',
+      ({ meter, previous }) =>
+        meter.gasCostTotal - (previous?.gasCostTotal ?? 0),
+    ],
+    stated_litres: ['bigint', ({ previous }) => previous?.gasLitresTotal ?? 0],
+  });
+  const { rows } = await db.execute<
+    Pick<MonthFacts, keyof MonthFacts> & { id: string }
+  >(sql`
+    select given.id, since.days, unstated_cost - since.cost as "lateCost",
+      ${lastReadingBy('given.starts_at')} as "atStart",
+      ${lastReadingBy('given.ends_at')} as "atEnd",
+      case when unstated_cost = since.cost then 0 else (
+        select coalesce(sum(litres - history_litres), 0)::bigint - stated_litres
+        from daily_usage where meter_id = given.id and date < first_day
+      ) end as "lateLitres"
+    from ${given}, lateral (
+      select coalesce(sum(cost - history_cost), 0)::bigint as cost,
+        coalesce(json_agg(json_build_object(
+          'date', date, 'litres', litres - history_litres, 'cost', cost - history_cost
+        ) order by date) filter (where date <= last_day), '[]') as days
+      from daily_usage where meter_id = given.id and date >= first_day
+    ) as since`);
+  const factsOf = new Map(rows.map(facts => [facts.id, facts]));
+  return wanted.flatMap(due => {
+    const facts = factsOf.get(due.meter.id);
+    return facts ? { ...due, ...facts } : [];
+  });
+}
