@@ -69,9 +69,10 @@ async function handOver(path: string, { uid, gid }: Account): Promise<void> {
 export async function startLocalPostgres(
   dataFolder: string,
   settings: Record<string, string> = {},
+  ownBinaries?: string,
 ): Promise<LocalPostgres> {
   const account = postgresAccount();
-  const binaries = await postgresBinaries(account);
+  const binaries = ownBinaries ?? (await postgresBinaries(account));
   const { password, movedTo } = await clusterOf(dataFolder, account);
   const home = movedTo ?? resolve(dataFolder, 'postgres');
   const files = join(home, 'cluster');

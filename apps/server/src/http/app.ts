@@ -88,6 +88,15 @@ async function serveApi(
   for (const feature of features) feature.routes?.(api, services);
 }
 
+/** A connection that was busy when the stop began would otherwise stay open until its client let go. */
+function dropConnectionsOnceIdle(app: FastifyInstance): void {
+  app.addHook('preClose', async () => {
+    if (!app.server.listening) return;
+    const timer = setInterval(() => app.server.closeIdleConnections(), 100);
+    app.server.once('close', () => clearInterval(timer));
+  });
+}
+
 export function buildApp(
   services: Services,
   features: Feature[],
@@ -103,6 +112,7 @@ export function buildApp(
     frameworkErrors: answerError,
   });
   app.decorate('declaredRoutes', []);
+  dropConnectionsOnceIdle(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerUnknownPath);
   app.register(async (api: Api) => serveApi(api, services, features));

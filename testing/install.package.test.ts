@@ -1,0 +1,106 @@
+import { execFile } from 'node:child_process';
+import { rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import { MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { heicPortrait } from '@smart-gas-meter/server/testing/testPhotos';
+import { expect, onTestFinished, test } from 'vitest';
+import { startDemoProcess } from './demoProcess';
+import { temporaryFolder } from './temporaryPostgres';
+
+// Under `npm run`, these would point the inner npm back at this checkout.
+const env = Object.fromEntries(
+  Object.entries(process.env).filter(
+    ([name]) => !/^npm_(config_local_prefix|package_|lifecycle_)/.test(name),
+  ),
+);
+const run = async (command, words, options) =>
+  (await promisify(execFile)(command, words, { env, ...options })).stdout;
+
+const sources = {
+  async 'npm pack'(folder) {
+    const printed = await run('npm', [
+      'pack',
+      '--silent',
+      '--pack-destination',
+      folder,
+    ]);
+    return join(folder, printed.trim());
+  },
+  'a git URL': async () => `git+${pathToFileURL(process.cwd())}`,
+};
+
+/** Every command's help, found by following each help's own list of commands. */
+async function helpTexts(program, path = []) {
+  const help = await run(program, [...path, '--help']);
+  const listed =
+    help.split('Commands:')[1]?.match(/(?<=^ {2})(?!help\b)[a-z][\w-]*/gm) ??
+    [];
+  const below = await Promise.all(
+    listed.map(name => helpTexts(program, [...path, name])),
+  );
+  return [{ command: path.join(' '), help }, ...below.flat()];
+}
+
+/** Fonts and the photo converter are files beside the bundle, which a package can leave out. */
+async function expectShippedFilesToWork(demo) {
+  const seeded = { consumerNumber: '1000000001', mobile: '+919000000001' };
+  const customer = await demo.addCustomer();
+  const { id } = await customer.link(seeded);
+  const { items } = await customer.must('GET', `/meters/${id}/statements`);
+  expect(String(await customer.must('GET', items[0].pdfUrl))).toMatch(/^%PDF/);
+  const upload = await fetch(`${demo.url}/complaint-photos`, {
+    method: 'POST',
+    headers: {
+      'authorization': `Bearer ${customer.token}`,
+      'content-type': 'image/heic',
+    },
+    body: heicPortrait(),
+  });
+  expect(await upload.json()).toHaveProperty('id');
+}
+
+test.each(Object.keys(sources))(
+  'installed from %s, the program runs the demo and a top-up',
+  async source => {
+    const folder = await temporaryFolder();
+    onTestFinished(() => rm(folder, { recursive: true }));
+    await writeFile(join(folder, 'package.json'), '{}');
+    await run(
+      'npm',
+      ['install', '--prefer-offline', await sources[source](folder)],
+      { cwd: folder },
+    );
+    const program = join(folder, 'node_modules/.bin/smart-gas-meter');
+
+    const helps = await helpTexts(program);
+    expect(helps.map(({ command }) => command)).toEqual(
+      expect.arrayContaining([
+        'demo',
+        'serve',
+        'token decode',
+        'import meters',
+        'import readings',
+        'audit',
+      ]),
+    );
+    for (const { command, help } of helps)
+      expect(help).toContain(`Usage: smart-gas-meter ${command}`);
+
+    const demo = await startDemoProcess({ program: [program] });
+    try {
+      for (const page of ['/', '/app/'])
+        expect(String(await demo.must('GET', page))).toContain('<script');
+      const meter = await demo.sandbox.addMeter({ balance: 0 });
+      expect((await demo.topUp(meter, 500)).creditToken.state).toBe(
+        'DeliveredRemote',
+      );
+      expect((await demo.sandbox.meter(meter)).balance).toBe('500.02624');
+      await expectShippedFilesToWork(demo);
+    } finally {
+      await demo.stop();
+    }
+  },
+  10 * MINUTE_MS,
+);
