@@ -21,8 +21,12 @@ export function ThingsToTry({ meters }: { meters: MeterView[] }) {
       </li>
       <li>
         <b>Carry credit by Bluetooth</b>
-        Pay for an offline meter{' '}
-        {offline && <Copyable text={offline.consumerNumber} />} and sync.
+        Top up an offline meter, then sync:{' '}
+        {offline ? (
+          <Copyable text={offline.consumerNumber} />
+        ) : (
+          'disconnect one below'
+        )}
       </li>
     </ul>
   );

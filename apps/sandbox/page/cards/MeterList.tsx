@@ -19,7 +19,7 @@ interface MeterListProps {
 }
 
 export const MeterList = ({ meters, chosen, onChoose }: MeterListProps) => (
-  <Card title="Meters" note="Choose one to work it">
+  <Card title="Meters" note="Pick one to control it">
     <div className="meter-list">
       {meters.map(meter => {
         const [tone, words] = STATUS_TAGS[meter.status];

@@ -112,6 +112,7 @@
   font-weight: 600;
 }
 .field {
+  outline-offset: -2px;
   width: 100%;
   min-width: 0;
   min-height: 44px;

@@ -51,36 +51,36 @@ export const refundedOf = (payment: GatewayPayment, counts: RefundStatus[]) =>
 export const moneyTaken = (payment: GatewayPayment) =>
   (payment.amountReceived ?? 0) - refundedOf(payment, ['succeeded']);
 
-export function paymentResource(payment: GatewayPayment) {
-  const failed = payment.status === 'failed';
-  return {
-    payment_id: payment.id,
-    merchant_id: MERCHANT_ID,
-    status: payment.status,
-    amount: payment.amount,
-    amount_received: payment.amountReceived,
-    currency: payment.currency,
-    description: payment.description,
-    return_url: payment.returnUrl,
-    created: payment.created,
-    updated: payment.updated,
-    expires_on: payment.expiresOn,
-    error_code: failed ? 'card_declined' : null,
-    error_message: failed ? 'The bank declined the payment' : null,
-    connector_transaction_id:
-      payment.status === 'succeeded' ? `txn_${payment.id}` : null,
-  };
-}
+const errorFields = (status: GatewayStatus | RefundStatus) =>
+  status === 'failed'
+    ? { error_code: 'declined', error_message: 'The bank declined it' }
+    : { error_code: null, error_message: null };
 
-export function refundResource(payment: GatewayPayment, refund: GatewayRefund) {
-  const failed = refund.status === 'failed';
-  return {
-    refund_id: refund.id,
-    payment_id: payment.id,
-    amount: refund.amount,
-    currency: payment.currency,
-    status: refund.status,
-    error_code: failed ? 'refund_declined' : null,
-    error_message: failed ? 'The bank declined the refund' : null,
-  };
-}
+export const paymentResource = (payment: GatewayPayment) => ({
+  payment_id: payment.id,
+  merchant_id: MERCHANT_ID,
+  status: payment.status,
+  amount: payment.amount,
+  amount_received: payment.amountReceived,
+  currency: payment.currency,
+  description: payment.description,
+  return_url: payment.returnUrl,
+  created: payment.created,
+  updated: payment.updated,
+  expires_on: payment.expiresOn,
+  connector_transaction_id:
+    payment.status === 'succeeded' ? `txn_${payment.id}` : null,
+  ...errorFields(payment.status),
+});
+
+export const refundResource = (
+  payment: GatewayPayment,
+  refund: GatewayRefund,
+) => ({
+  refund_id: refund.id,
+  payment_id: payment.id,
+  amount: refund.amount,
+  currency: payment.currency,
+  status: refund.status,
+  ...errorFields(refund.status),
+});
