@@ -1,9 +1,19 @@
 import type { Command } from 'commander';
+import { addAuditCommands } from './audit';
 import { addComplaintCommands } from './complaints';
+import { addImportCommands } from './import/commands';
 import { addLinkCommands } from './links';
+import { addPaymentCommands } from './payments';
+import { addPlanCommands } from './plans';
+import { addReadingCommands } from './readings';
 
 /** Each adds its commands to the program. They reach the server only through its API. */
 export const backOfficeCommands: ((program: Command) => void)[] = [
+  addImportCommands,
+  addPlanCommands,
+  addReadingCommands,
+  addAuditCommands,
+  addPaymentCommands,
   addComplaintCommands,
   addLinkCommands,
 ];

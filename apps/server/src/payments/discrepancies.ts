@@ -1,7 +1,17 @@
-import { isNull, or, sql } from 'drizzle-orm';
+import { moneyText } from '@smart-gas-meter/domain/money';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
-import { discrepancies, type DiscrepancyKind } from './tables';
+import { Refusal } from '../http/refusal';
+import { toPage } from '../http/schemas';
+import type { Services } from '../services';
+import type { Discrepancy } from './backOfficeSchemas';
+import {
+  discrepancies,
+  isStillOpen,
+  payments,
+  type DiscrepancyKind,
+} from './tables';
 
 /**
  * Lists money for the back office, and says whether the entry is open. One
@@ -45,3 +55,51 @@ export const isUnexplained = sql`discrepancies.resolved_at is null and not exist
       when 'WrongAmount' then payments.paid_at is not null
       when 'Held' then payments.status <> 'Pending'
     end)`;
+
+const discrepancyView = (
+  row: typeof discrepancies.$inferSelect,
+): Discrepancy => ({
+  ...row,
+  amount: moneyText(row.amount),
+  noticedAt: row.noticedAt.toISOString(),
+});
+
+export async function listDiscrepancies(
+  db: Queryable,
+  { cursor = '', limit }: { cursor?: string; limit: number },
+) {
+  const rows = await db
+    .select()
+    .from(discrepancies)
+    .where(and(isUnexplained, gt(discrepancies.gatewayRef, cursor)))
+    .orderBy(discrepancies.gatewayRef)
+    .limit(limit + 1);
+  return toPage(rows, limit, discrepancyView, row => row.gatewayRef);
+}
+
+/** The back office has put the money right at the gateway, so a payment that it kept Pending now ends. */
+export const resolveDiscrepancy = (
+  { db, clock }: Services,
+  gatewayRef: string,
+  note: string,
+): Promise<Discrepancy> =>
+  db.transaction(async tx => {
+    const now = clock.now();
+    await tx
+      .update(payments)
+      .set({ status: 'Failed', endedAt: now })
+      .where(and(eq(payments.gatewayRef, gatewayRef), isStillOpen));
+    const [resolved] = await tx
+      .update(discrepancies)
+      .set({ resolvedAt: now, resolution: note })
+      .where(
+        and(
+          eq(discrepancies.gatewayRef, gatewayRef),
+          isNull(discrepancies.resolvedAt),
+        ),
+      )
+      .returning();
+    if (!resolved)
+      throw new Refusal(404, 'NotFound', 'There is no such open discrepancy.');
+    return discrepancyView(resolved);
+  });

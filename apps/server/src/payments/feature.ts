@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import type { Api } from '../http/api';
+import { backOfficeRoutes } from './backOfficeRoutes';
 import { gatewayRoutes } from './gatewayRoutes';
 import { historyRoute } from './history';
 import { customerRoutes } from './routes';
@@ -10,6 +11,7 @@ export const paymentsFeature: Feature = {
   routes(api, services) {
     customerRoutes(api, services);
     historyRoute(api, services);
+    backOfficeRoutes(api, services);
     api.register(async (scope: Api) => gatewayRoutes(scope, services));
   },
   async sweep(services) {

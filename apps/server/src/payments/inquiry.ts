@@ -4,10 +4,11 @@ import {
   GatewayFault,
   type GatewayPayment,
 } from '../adapters/gateway/paymentGateway';
+import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { CHECKOUT_LIFE_MS, isOpen, LATE_SUCCESS_MS } from './deadlines';
-import { isStillOpen, recordEnd, settle } from './settle';
-import { payments, type PaymentRow } from './tables';
+import { recordEnd, settle } from './settle';
+import { isStillOpen, payments, type PaymentRow } from './tables';
 
 /** A customer is watching, so a slow gateway is left to the sweep. */
 const CUSTOMER_WAIT_MS = 4 * SECOND_MS;
@@ -32,6 +33,13 @@ async function actOn(
   if (!payment.checkoutUrl && services.clock.now() >= payment.expiresAt)
     await recordEnd(services, payment, 'Cancelled');
 }
+
+export const gatewayUnavailable = (advice: string) =>
+  new Refusal(
+    503,
+    'GatewayUnavailable',
+    `The payment service is not answering. ${advice}`,
+  );
 
 /** Says whether the gateway answered. If it did not, the payment stays as it was. */
 export async function unlessGatewayFails(

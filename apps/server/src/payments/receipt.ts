@@ -18,7 +18,7 @@ import { payments } from './tables';
 export const paymentNotFound = () =>
   new Refusal(404, 'PaymentNotFound', 'We could not find that payment.');
 
-export const selectReceipts = (db: Queryable) =>
+const selectReceipts = (db: Queryable) =>
   db
     .select({
       payment: payments,
@@ -30,7 +30,7 @@ export const selectReceipts = (db: Queryable) =>
     .innerJoin(meters, eq(meters.id, payments.meterId))
     .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id));
 
-export type Receipt = Awaited<ReturnType<typeof selectReceipts>>[number];
+type Receipt = Awaited<ReturnType<typeof selectReceipts>>[number];
 
 const receiptById = perDatabase(db =>
   selectReceipts(db)

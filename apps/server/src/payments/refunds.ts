@@ -1,33 +1,26 @@
 import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
 import type { GatewayRefund } from '../adapters/gateway/paymentGateway';
 import { Refusal } from '../http/refusal';
 import { meters } from '../registry/tables';
 import type { Services } from '../services';
-import { shownNeverApplied } from '../tokens/evidence';
-import { creditAccounts, creditTokens } from '../tokens/tables';
+import { creditAccounts } from '../tokens/tables';
 import { noteDiscrepancy } from './discrepancies';
 import { unlessGatewayFails } from './inquiry';
+import { findFile, type FileRow } from './paymentFiles';
 import { refundRefOf } from './references';
 import { payments, refunds, type PaymentRow } from './tables';
 
 const notRefundable = (why: string) => new Refusal(409, 'NotRefundable', why);
 
 /** A token that anyone may have seen still works, so only one that its meter refused for good is refunded. */
-async function checkRefundable(tx: Queryable, payment: PaymentRow) {
-  const [token] = await tx
-    .select({ state: creditTokens.state, neverApplied: shownNeverApplied })
-    .from(creditTokens)
-    .innerJoin(payments, eq(payments.id, creditTokens.paymentId))
-    .innerJoin(meters, eq(meters.id, creditTokens.meterId))
-    .where(eq(creditTokens.paymentId, payment.id));
+function checkRefundable({ token, refundable }: FileRow): void {
   if (!token) throw notRefundable('This payment has not been paid.');
   if (token.state === 'Issued')
     throw notRefundable('Its token is waiting, and still works at the meter.');
   if (token.state !== 'Failed')
     throw notRefundable('Its credit is on the meter.');
-  if (!token.neverApplied) {
+  if (!refundable) {
     throw notRefundable(
       "The meter's lifetime total holds enough unexplained credit to include this token.",
     );
@@ -46,7 +39,9 @@ const recordIntent = (
       .from(meters)
       .where(eq(meters.id, payment.meterId))
       .for('no key update');
-    await checkRefundable(tx, payment);
+    const file = await findFile(tx, payment.reference);
+    if (file.payment.status === 'Refunded') return;
+    checkRefundable(file);
     const startedAt = clock.now();
     const askAt = later(startedAt, MINUTE_MS);
     const intent = { state: 'Started', note, startedAt, askAt } as const;
@@ -145,7 +140,6 @@ export async function refundPayment(
   payment: PaymentRow,
   note: string,
 ): Promise<void> {
-  if (payment.status === 'Refunded') return;
   await recordIntent(services, payment, note);
   await completeRefund(services, payment.gatewayRef);
 }

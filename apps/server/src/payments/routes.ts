@@ -2,6 +2,11 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { addressOf, bearerOf } from '../http/caller';
 import { typedConsumerNumber } from '../meters/schemas';
+import {
+  reportUploadResultSchema,
+  reportUploadSchema,
+  takeUpload,
+} from '../reports/upload';
 import type { Services } from '../services';
 import { requireLink } from '../sign-in/sessions';
 import { askForCustomer, cancelPayment } from './inquiry';
@@ -99,6 +104,24 @@ export function customerRoutes(api: Api, services: Services): void {
       const { payment } = await openReceipt(services, id, bearerOf(request));
       await cancelPayment(services, payment);
       return viewAfresh(id);
+    },
+  );
+
+  api.post(
+    '/payments/:id/reports',
+    {
+      config,
+      schema: {
+        summary: "Hand in signed reports from this payment's meter, as a guest",
+        params: paymentParams,
+        body: reportUploadSchema,
+        response: { 200: reportUploadResultSchema },
+      },
+    },
+    async request => {
+      const { id } = request.params;
+      const { payment } = await openReceipt(services, id, bearerOf(request));
+      return takeUpload(services, payment.meterId, request.body);
     },
   );
 }

@@ -28,7 +28,7 @@ export const paymentRequestSchema = z.object({
   guest: z.boolean(),
 }) satisfies z.ZodType<PaymentRequest>;
 
-export const sharedPaymentFields = {
+const sharedPaymentFields = {
   reference: z.string(),
   amount: decimal,
   currency: z.string(),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
 import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
 import { meters } from '../registry/tables';
@@ -6,7 +6,12 @@ import type { Services } from '../services';
 import { nextAsk } from './deadlines';
 import { noteDiscrepancy } from './discrepancies';
 import { recordSuccess } from './success';
-import { payments, type DiscrepancyKind, type PaymentRow } from './tables';
+import {
+  isStillOpen,
+  payments,
+  type DiscrepancyKind,
+  type PaymentRow,
+} from './tables';
 
 const findByGatewayRef = perDatabase(db =>
   db
@@ -22,8 +27,6 @@ const findByGatewayRef = perDatabase(db =>
     .where(eq(payments.gatewayRef, sql.placeholder('gatewayRef')))
     .prepare('payment_by_gateway_ref'),
 );
-
-export const isStillOpen = inArray(payments.status, ['Created', 'Pending']);
 
 /** The gateway's refusal or cancel ends an open payment, and nothing else: a Success stands. */
 export async function recordEnd(

@@ -12,7 +12,11 @@ import { countTry } from '../limits/tries';
 import { meters } from '../registry/tables';
 import type { Services } from '../services';
 import { CHECKOUT_LIFE_MS } from './deadlines';
-import { askForCustomer, unlessGatewayFails } from './inquiry';
+import {
+  askForCustomer,
+  gatewayUnavailable,
+  unlessGatewayFails,
+} from './inquiry';
 import { newGatewayRef, newReference } from './references';
 import { payments, type PaymentRow } from './tables';
 
@@ -104,12 +108,8 @@ async function openCheckout(services: Services, payment: PaymentRow) {
       .set({ status: 'Pending', checkoutUrl })
       .where(and(eq(payments.id, payment.id), eq(payments.status, 'Created')));
   });
-  if (opened) return;
-  throw new Refusal(
-    503,
-    'GatewayUnavailable',
-    'The payment service is not answering. No money was taken. Try again shortly.',
-  );
+  if (!opened)
+    throw gatewayUnavailable('No money was taken. Try again shortly.');
 }
 
 /** Gives the id of the one payment for this request, however often it is sent. */

@@ -1,5 +1,5 @@
 import { PAYMENT_STATUSES } from '@smart-gas-meter/domain/wire/payments';
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -81,6 +81,8 @@ export const payments = pgTable(
 );
 
 export type PaymentRow = typeof payments.$inferSelect;
+
+export const isStillOpen = inArray(payments.status, ['Created', 'Pending']);
 
 export const DISCREPANCY_KINDS = [
   'WrongAmount',

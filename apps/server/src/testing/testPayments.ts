@@ -1,8 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { encodeCommand } from '@smart-gas-meter/domain/meterFrames';
+import {
+  decodeCommand,
+  encodeCommand,
+} from '@smart-gas-meter/domain/meterFrames';
 import { SimulatedGateway } from '@smart-gas-meter/sandbox/gateway/gateway';
 import { gatewayRoutes } from '@smart-gas-meter/sandbox/gateway/gatewayRoutes';
 import Fastify from 'fastify';
+import { takeReports } from '../reports/takeReports';
 import { startTestServer } from './testServer';
 import { testEnvironment } from './testSettings';
 
@@ -73,8 +77,45 @@ export async function startPaymentServer({ environment, ...options } = {}) {
       })
     ).body;
 
+  /** The meter's answer to a command to enter these digits, or to read its register. */
+  function exchangeWith(meter, token = null) {
+    const command = encodeCommand({ seq: 1, nonce: randomBytes(8), token });
+    return {
+      command,
+      report: meter.device.answer(command, server.clock.now()),
+    };
+  }
+
+  const hear = (meter, { command, report }, channel = 'network') =>
+    takeReports(server.services, channel, [
+      { serial: meter.serial, message: Buffer.concat([command, report]) },
+    ]);
+
   return {
     ...server,
+    exchangeWith,
+    hear,
+    /** Has the meter answer, and the server hear it. */
+    enter: (meter, token, channel) =>
+      hear(meter, exchangeWith(meter, token), channel),
+    /** The digits of each command sent to the meter so far. */
+    sentTo: ({ serial }) =>
+      server.meterNetwork.sent
+        .filter(sent => sent.serial === serial)
+        .map(({ command }) => decodeCommand(command).token),
+    cancel: async (payment, user) =>
+      (
+        await server.call('POST', `/payments/${payment.id}/cancel`, {
+          token: user?.token,
+        })
+      ).body,
+    faults: async () =>
+      (await server.backOffice('GET', '/backoffice/audit')).body.faults,
+    noticesOf: async ({ token }) =>
+      (await server.call('GET', '/notices', { token })).body.notices,
+    waitingOn: async (meter, { token }) =>
+      (await server.call('GET', `/meters/${meter.id}`, { token })).body
+        .waitingCredit,
     url,
     simulated,
     gatewayCalls,
@@ -97,10 +138,4 @@ export async function startPaymentServer({ environment, ...options } = {}) {
       await host.close();
     },
   };
-}
-
-/** Has the meter answer a command to enter these digits, or to read its register. */
-export function exchangeWith({ clock }, meter, token = null) {
-  const command = encodeCommand({ seq: 1, nonce: randomBytes(8), token });
-  return { command, report: meter.device.answer(command, clock.now()) };
 }

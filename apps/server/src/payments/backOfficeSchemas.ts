@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { decimal, instantText } from '../http/schemas';
+import { TOKEN_FAILURES } from '../tokens/tables';
+import { paymentRecordSchema } from './schemas';
+import { DISCREPANCY_KINDS, REFUND_STATES } from './tables';
+
+/** All that the back office sees of a payment. Its id stays the payer's. */
+export const paymentFileSchema = paymentRecordSchema.extend({
+  gatewayRef: z.string(),
+  guest: z.boolean(),
+  serial: z.string(),
+  consumerNumber: z.string(),
+  lastHeardAt: instantText.nullable(),
+  paidAt: instantText.nullable(),
+  token: z.string().nullable(),
+  failure: z.enum(TOKEN_FAILURES).nullable(),
+  refundable: z.boolean(),
+  refund: z
+    .object({
+      state: z.enum(REFUND_STATES),
+      note: z.string(),
+      startedAt: instantText,
+    })
+    .nullable(),
+});
+export type PaymentFile = z.output<typeof paymentFileSchema>;
+
+export const discrepancySchema = z.object({
+  gatewayRef: z.string(),
+  kind: z.enum(DISCREPANCY_KINDS),
+  reference: z.string().nullable(),
+  gatewayStatus: z.string(),
+  amount: decimal,
+  currency: z.string(),
+  noticedAt: instantText,
+});
+export type Discrepancy = z.output<typeof discrepancySchema>;

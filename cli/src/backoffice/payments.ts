@@ -1,0 +1,155 @@
+import type {
+  Discrepancy,
+  PaymentFile,
+} from '@smart-gas-meter/server/payments/backOfficeSchemas';
+import type { Command } from 'commander';
+import { CommandError } from '../commandError';
+import {
+  callBackOffice,
+  listFromBackOffice,
+  printable,
+  printJson,
+  printTable,
+} from './client';
+
+interface Output {
+  json?: boolean;
+}
+
+const pathOf = (reference: string) =>
+  `/backoffice/payments/${encodeURIComponent(reference)}`;
+
+const tokenText = ({ tokenState, failure }: PaymentFile) =>
+  failure ? `${tokenState} (${failure})` : tokenState;
+
+function printPayment(payment: PaymentFile, { json }: Output) {
+  if (json) return printJson(payment);
+  const { reference, status, amount, currency, refund } = payment;
+  console.log(`${reference}  ${status}  ${amount} ${currency}`);
+  const facts = {
+    'Consumer': payment.consumerNumber,
+    'Meter': `${payment.serial}, last heard ${payment.lastHeardAt ?? 'never'}`,
+    'Payer': payment.guest ? 'a guest' : 'an account',
+    'Gateway': payment.gatewayRef,
+    'Started': payment.createdAt,
+    'Paid': payment.paidAt,
+    'Token': tokenText(payment),
+    'Digits': payment.token,
+    'Credit': payment.credited,
+    'On meter': payment.creditedAt,
+    'Refund': refund
+      ? `${refund.state}: ${refund.note}`
+      : payment.refundable && 'allowed',
+  };
+  for (const [name, value] of Object.entries(facts))
+    if (value) console.log(name.padEnd(10) + printable(value));
+}
+
+async function printUndelivered({ json }: Output, state?: 'Failed') {
+  const list = await listFromBackOffice<PaymentFile>(
+    '/backoffice/undelivered-credit',
+    { state },
+  );
+  if (json) return printJson(list);
+  printTable(
+    list.map(payment => ({
+      'reference': payment.reference,
+      'amount': payment.amount,
+      'paid': payment.paidAt,
+      'meter': payment.serial,
+      'last heard': payment.lastHeardAt ?? 'never',
+      'token': tokenText(payment),
+      'refund': payment.refund?.state ?? (payment.refundable ? 'allowed' : ''),
+    })),
+    state ? 'No token has failed.' : 'All paid credit is on its meter.',
+  );
+}
+
+async function refundPayment(reference: string, note: string) {
+  const { refund, amount, currency } = await callBackOffice<PaymentFile>(
+    'POST',
+    `${pathOf(reference)}/refund`,
+    { note },
+  );
+  if (refund?.state === 'Failed') {
+    throw new CommandError(
+      'The gateway refused the refund. Look at the payment there, then run this again.',
+    );
+  }
+  console.log(
+    refund?.state === 'Succeeded'
+      ? `Refunded ${amount} ${currency}.`
+      : 'The refund is started. The server follows it up with the gateway.',
+  );
+}
+
+async function printDiscrepancies({ json }: Output) {
+  const list = await listFromBackOffice<Discrepancy>(
+    '/backoffice/discrepancies',
+  );
+  if (json) printJson(list);
+  else printTable(list, 'There are no discrepancies.');
+}
+
+async function resolve(gatewayRef: string, note: string) {
+  await callBackOffice(
+    'POST',
+    `/backoffice/discrepancies/${encodeURIComponent(gatewayRef)}/resolve`,
+    { note },
+  );
+  console.log('Resolved.');
+}
+
+export function addPaymentCommands(program: Command): void {
+  const payments = program
+    .command('payments')
+    .description('find payments, undelivered credit and discrepancies; refund');
+  const printing = (name: string, description: string) =>
+    payments
+      .command(name)
+      .description(description)
+      .option('--json', 'print every field as JSON');
+
+  printing('show', 'show a payment and its token')
+    .argument('<reference>', 'as the customer quotes it')
+    .action(async (reference: string, output: Output) =>
+      printPayment(await callBackOffice('GET', pathOf(reference)), output),
+    );
+
+  printing('check', 'ask the gateway about a payment now, then show it')
+    .argument('<reference>')
+    .action(async (reference: string, output: Output) =>
+      printPayment(
+        await callBackOffice('POST', `${pathOf(reference)}/check`),
+        output,
+      ),
+    );
+
+  printing(
+    'undelivered',
+    'list credit that is paid and not on its meter',
+  ).action((output: Output) => printUndelivered(output));
+
+  printing('failed', 'list tokens that their meters refused for good').action(
+    (output: Output) => printUndelivered(output, 'Failed'),
+  );
+
+  payments
+    .command('refund')
+    .description('refund a payment whose token failed and was never applied')
+    .argument('<reference>')
+    .argument('<note>', 'why, for the record')
+    .action(refundPayment);
+
+  printing(
+    'discrepancies',
+    'list money at the gateway that our records do not explain',
+  ).action(printDiscrepancies);
+
+  payments
+    .command('resolve')
+    .description('record that a discrepancy has been put right at the gateway')
+    .argument('<gatewayRef>')
+    .argument('<note>', 'what was done')
+    .action(resolve);
+}
