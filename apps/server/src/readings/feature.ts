@@ -1,6 +1,7 @@
 import { MOST_READINGS_IN_BATCH } from '@smart-gas-meter/domain/wire/supplierData';
 import type { Feature } from '../feature';
 import { meterParams } from '../http/schemas';
+import { reviewRoutes } from './review';
 import {
   readingsBatchSchema,
   readingsResultSchema,
@@ -13,6 +14,8 @@ import { readUsage } from './usage';
 export const readingsFeature: Feature = {
   name: 'readings',
   routes(api, services) {
+    reviewRoutes(api, services);
+
     api.get(
       '/meters/:meterId/usage',
       {

@@ -15,6 +15,7 @@ export interface LockedMeter extends Account {
   litres: Litres | null;
   lastReadingAt: number;
   settledRank: number | null;
+  gasLitresTotal: Litres;
   gasCostTotal: Money;
   reportCounter: number;
   reportedAt: number | null;
@@ -44,7 +45,8 @@ export async function lockMeters(
       opening_balance as "openingBalance", opening_credit_total as "openingCreditTotal",
       balance as "balanceWhenLocked", balance, credit_total as "creditTotal", litres,
       ${millisecondsOf('last_reading_at')} as "lastReadingAt",
-      settled_rank as "settledRank", gas_cost_total as "gasCostTotal",
+      settled_rank as "settledRank",
+      gas_litres_total as "gasLitresTotal", gas_cost_total as "gasCostTotal",
       report_counter as "reportCounter", ${millisecondsOf('reported_at')} as "reportedAt",
       false as "isChanged"
     from meters where serial = any(${sql.param(serials)}::text[])
@@ -64,7 +66,8 @@ export async function saveMeters(
     update meters set
       balance = given.balance, credit_total = given.credit_total, litres = given.litres,
       last_reading_at = ${instantOf('given.last_reading_at')},
-      settled_rank = given.settled_rank, gas_cost_total = given.gas_cost_total,
+      settled_rank = given.settled_rank,
+      gas_litres_total = given.gas_litres_total, gas_cost_total = given.gas_cost_total,
       report_counter = given.report_counter, reported_at = ${instantOf('given.reported_at')},
       valve_open = coalesce(given.valve_open, meters.valve_open),
       tamper = coalesce(given.tamper, meters.tamper),
@@ -77,6 +80,7 @@ export async function saveMeters(
       litres: ['bigint', meter => meter.litres],
       last_reading_at: ['bigint', meter => meter.lastReadingAt],
       settled_rank: ['bigint', meter => meter.settledRank],
+      gas_litres_total: ['bigint', meter => meter.gasLitresTotal],
       gas_cost_total: ['bigint', meter => meter.gasCostTotal],
       report_counter: ['bigint', meter => meter.reportCounter],
       reported_at: ['bigint', meter => meter.reportedAt],

@@ -89,7 +89,8 @@ export function priceReading(
     calendar.dateOf(new Date(before.at)),
     calendar.dateOf(new Date(at)),
   );
-  const left = before.balance - billedCost(priced) - fixedCharge;
+  const billed = priced.isHistory ? 0 : (priced.cost ?? 0);
+  const left = before.balance - billed - fixedCharge;
   const own = isUnsigned(reading) ? undefined : reading;
   priced.balance = own?.balance ?? left;
   priced.creditTotal = own?.creditTotal ?? before.creditTotal;
@@ -97,6 +98,3 @@ export function priceReading(
     priced.balance - left - (priced.creditTotal - before.creditTotal);
   return priced;
 }
-
-export const billedCost = ({ cost, isHistory }: JudgedReading): Money =>
-  isHistory ? 0 : (cost ?? 0);

@@ -4,7 +4,7 @@ import type { Queryable } from '../adapters/database';
 import type { Calendar } from '../calendar';
 import { givenRows, instantOf } from './bulk';
 import type { LockedMeter } from './lockedMeters';
-import { billedCost, usageDateOf } from './pricing';
+import { usageDateOf } from './pricing';
 import { accepts, type JudgedReading } from './reading';
 
 interface Row {
@@ -124,10 +124,14 @@ export class SeriesChanges {
     this.#days.set(key, day);
     day.litres += sign * usedLitres;
     day.cost += sign * cost;
-    day.historyLitres += isHistory ? sign * usedLitres : 0;
-    day.historyCost += isHistory ? sign * cost : 0;
     day.readings += sign;
-    meter.gasCostTotal += sign * billedCost(reading);
+    if (isHistory) {
+      day.historyLitres += sign * usedLitres;
+      day.historyCost += sign * cost;
+    } else {
+      meter.gasLitresTotal += sign * usedLitres;
+      meter.gasCostTotal += sign * cost;
+    }
   }
 
   async write(tx: Queryable): Promise<void> {

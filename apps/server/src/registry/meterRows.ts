@@ -57,6 +57,7 @@ export function newMeterRow(
     reportedAt: null,
     litres: openingLitres,
     settledRank: openingLitres === null ? null : OPENING_RANK,
+    gasLitresTotal: 0,
     gasCostTotal: 0,
     statementDueAt: firstStatementDueAt(calendar, openedAt, now),
   };

@@ -53,7 +53,8 @@ export const meters = pgTable(
     litres: bigCount(),
     /** The last reading's rank, unless there is doubt among the last few: see readings/series.ts. */
     settledRank: bigCount(),
-    /** The price of all gas since the opening. A late reading can change it. */
+    /** All gas used since the opening, and its price. A late reading can change them. */
+    gasLitresTotal: bigCount().notNull().default(0),
     gasCostTotal: bigCount().notNull().default(0),
     statementDueAt: instant().notNull(),
   },

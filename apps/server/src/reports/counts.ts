@@ -1,4 +1,5 @@
 import { Counter } from 'prom-client';
+import type { Services } from '../services';
 
 export type Fate =
   | 'Accepted'
@@ -9,8 +10,23 @@ export type Fate =
   | 'CounterClash'
   | 'NotStored';
 
-export const reportsTaken = new Counter({
-  name: 'meter_reports_total',
-  help: 'Messages from meters, by the channel they came over and what became of them',
-  labelNames: ['channel', 'fate'],
-});
+const NAME = 'gas_meter_reports_total';
+
+export function countReports(
+  { metrics }: Services,
+  channel: string,
+  fate: Fate,
+  count = 1,
+): void {
+  const known = metrics.getSingleMetric(NAME);
+  const counter =
+    known instanceof Counter
+      ? known
+      : new Counter({
+          name: NAME,
+          help: 'Messages from meters, by channel and by what became of them',
+          labelNames: ['channel', 'fate'],
+          registers: [metrics],
+        });
+  counter.inc({ channel, fate }, count);
+}

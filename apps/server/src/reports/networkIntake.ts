@@ -5,7 +5,7 @@ import {
 } from '@smart-gas-meter/domain/meterFrames';
 import { laneOf, LANES, looksLikeSerial } from '../readings/grouping';
 import type { Services } from '../services';
-import { reportsTaken } from './counts';
+import { countReports } from './counts';
 import { takeReports, type MeterMessage } from './takeReports';
 
 const MOST_IN_BATCH = 2_000;
@@ -55,7 +55,7 @@ class Lane {
       if (wait === null || this.#stopping.aborted) break;
       await setTimeout(wait, null, { signal: this.#stopping }).catch(() => {});
     }
-    reportsTaken.inc({ channel: 'network', fate: 'NotStored' }, batch.length);
+    countReports(this.#services, 'network', 'NotStored', batch.length);
   }
 }
 
@@ -73,7 +73,7 @@ export async function startNetworkIntake(
     if (isWellSized && looksLikeSerial(serial) && !stopping.signal.aborted)
       return lanes[laneOf(serial)]?.add({ serial, message });
     const fate = stopping.signal.aborted ? 'NotStored' : 'Malformed';
-    reportsTaken.inc({ channel: 'network', fate });
+    countReports(services, 'network', fate);
     return undefined;
   });
   return async () => {

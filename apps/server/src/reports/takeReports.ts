@@ -7,7 +7,7 @@ import type { ReportVerdict } from '@smart-gas-meter/domain/wire/tokens';
 import { groupBy, looksLikeSerial } from '../readings/grouping';
 import { OPENING_RANK } from '../readings/reading';
 import type { Services } from '../services';
-import { reportsTaken } from './counts';
+import { countReports } from './counts';
 import { checkSignatures } from './signers';
 import { storeReports, type Arrival, type Channel } from './storeReports';
 
@@ -62,7 +62,7 @@ export async function takeReports(
 
   const fates = arrivals.map(arrival => arrival?.fate ?? 'Malformed');
   for (const [fate, { length }] of groupBy(fates, each => each))
-    reportsTaken.inc({ channel, fate }, length);
+    countReports(services, channel, fate, length);
   if (fates.includes('CounterClash'))
     services.log.warn('A meter signed two reports under one counter');
   return fates.map(fate =>

@@ -81,3 +81,29 @@ export interface ReadingsResult {
   blank: number;
   rejected: RejectedRow[];
 }
+
+/** The review lists below come as pages, newest first, and take `?serial=`. */
+interface Finding {
+  serial: string;
+  at: Instant;
+}
+
+/** GET /backoffice/readings/set-aside */
+export interface SetAsideReading extends Finding {
+  cumulativeScm: Decimal;
+  reason: 'Future' | 'Fall' | 'Jump' | 'Contradicted' | 'Conflict';
+}
+
+/** GET /backoffice/adjustments: a signed balance over a whole unit from what our pricing gives. */
+export interface Adjustment extends Finding {
+  counter: number;
+  balance: Decimal;
+  /** Above zero if the meter holds more than we expected. */
+  amount: Decimal;
+}
+
+/** GET /backoffice/alarms */
+export interface MeterAlarm extends Finding {
+  kind: 'CounterClash' | 'RegisterStep';
+  detail: string;
+}

@@ -1,0 +1,54 @@
+import Papa from 'papaparse';
+
+/** A quoted cell may hold line breaks. Past this many lines, its quote is taken to be a stray one. */
+const MOST_LINES_IN_RECORD = 20;
+
+export interface CsvRecord {
+  line: number;
+  /** Null if its quotes do not pair up. */
+  cells: string[] | null;
+}
+
+/** Spreadsheet users write '0123 or ="0123" to keep a number as text. */
+const bare = (cell: string) =>
+  cell.trim().replace(/^'(?=[\d+])|^="(.*)"$/, '$1');
+
+export function cellsOf(text: string, delimiter: string): string[] | null {
+  if (!text.includes('"')) return text.split(delimiter).map(bare);
+  const spaceBeforeQuote = new RegExp(`(^|${delimiter}) +"`, 'g');
+  const { data, errors } = Papa.parse<string[]>(
+    text.trimEnd().replace(spaceBeforeQuote, '$1"'),
+    { delimiter, newline: '\n' },
+  );
+  return errors.length === 0 && data.length === 1 && data[0]
+    ? data[0].map(bare)
+    : null;
+}
+
+/** Joins lines into records, so that a stray quote spoils its own line and no other. */
+export async function* recordsOf(
+  lines: AsyncIterable<string>,
+  firstLine: number,
+  delimiter: string,
+): AsyncGenerator<CsvRecord> {
+  const held: string[] = [];
+  let line = firstLine;
+
+  function* release(isLast: boolean): Generator<CsvRecord> {
+    while (held.length > 0) {
+      let cells = null;
+      let length = 0;
+      while (!cells && length < held.length)
+        cells = cellsOf(held.slice(0, ++length).join('\n'), delimiter);
+      if (!cells && !isLast && length < MOST_LINES_IN_RECORD) return;
+      yield { line, cells };
+      line += held.splice(0, cells ? length : 1).length;
+    }
+  }
+
+  for await (const text of lines) {
+    held.push(text);
+    yield* release(false);
+  }
+  yield* release(true);
+}
