@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import {
   commandTopic,
   reportTopic,
@@ -60,8 +61,17 @@ export async function connectFleet({
     await Promise.all(online.map(meter => meter.report()));
   }
 
+  /** Else each report would wait 40 ms behind the acknowledgement before it. */
+  function sendWithoutDelay() {
+    if (client.stream instanceof Socket) client.stream.setNoDelay(true);
+  }
+
+  sendWithoutDelay();
   client.on('error', onError);
-  client.on('connect', () => void reportAll().catch(onError));
+  client.on('connect', () => {
+    sendWithoutDelay();
+    reportAll().catch(onError);
+  });
   client.on('message', (topic, command) => {
     meters.get(serialOfTopic(topic))?.hearFromNetwork(command).catch(onError);
   });
