@@ -45,3 +45,18 @@ export async function usageOf(
   );
   return body.buckets;
 }
+
+export function burnAndReport({ device }, litres, at) {
+  device.burn(litres, at);
+  return device.reportUnasked(at);
+}
+
+/** The meter as the back office sees it. */
+export const figuresOf = async (server, { serial }) =>
+  (await server.backOffice('GET', `/backoffice/meters/${serial}`)).body;
+
+/** One meter's rows in a review list, newest first. */
+export async function listed(server, list, { serial }) {
+  const path = `/backoffice/${list}?serial=${serial}&limit=200`;
+  return (await server.backOffice('GET', path)).body.items;
+}

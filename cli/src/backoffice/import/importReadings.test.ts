@@ -1,0 +1,166 @@
+import { addMeter } from '@smart-gas-meter/server/testing/testMeters';
+import {
+  figuresOf,
+  usageOf,
+} from '@smart-gas-meter/server/testing/testReadings';
+import { withLuhnDigit } from '@smart-gas-meter/sts/meterNumber';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { openBackOfficeDesk } from '../../../../testing/backOfficeDesk';
+
+let desk;
+beforeAll(async () => {
+  desk = await openBackOfficeDesk();
+});
+afterAll(() => desk.close());
+
+let metersMade = 100;
+
+/** Imports a file for a new meter whose serial, which starts with 0, stands in it as "#". */
+async function importFor(text, ...options) {
+  const serial = withLuhnDigit(`0400000${++metersMade}`);
+  const meter = await addMeter(desk, {
+    serial,
+    openedAt: '2026-12-01T00:00:00Z',
+    openingScm: '2300',
+  });
+  const file = text.replaceAll('0#', serial).replaceAll('#', serial.slice(1));
+  return {
+    meter,
+    file,
+    ...(await desk.importText('readings', file, ...options)),
+  };
+}
+
+const HEADER = 'serial,at,cumulativeScm\n';
+
+test.each([
+  [
+    'clean',
+    `${HEADER}0#,2026-12-13T09:00,2301.500\n0#,2026-12-14T12:30:00Z,2304.000\n`,
+  ],
+  [
+    'semicolons, decimal commas, a mark, CRLF, a title and empty rows',
+    '\ufeffReadings, December;;\r\n;;\r\nCUMULATIVESCM;Serial;At\r\n2301,5;0#;13.12.2026 09:00\r\n;;\r\n\r\n2.304,000;0#;14.12.2026 18:00\r\n',
+  ],
+  [
+    'quotes, grouping and an American clock',
+    '\ufeff"Serial", "At", "Cumulative SCM"\r"0#", "12/13/2026 9:00 AM", "2,301.5"\r"0#", "Dec 14, 2026 6:00 PM", "2,304.00"',
+  ],
+  [
+    'tabs, a lost leading zero and a note of two lines',
+    'serial\tat\tcumulativeScm\tnote\n#\t13-Dec-26 09:00\t२३०१.५\t"gate\nlocked"\n="0#"\t2026/12/14 18:00\t2304\t\n',
+  ],
+])(
+  '%s gives the same readings, and nothing more the second time',
+  async (_, text) => {
+    const { meter, file, ...first } = await importFor(text);
+    expect(first).toEqual({
+      status: 0,
+      err: '',
+      out: '2 rows: 2 stored, 0 repeated, 0 set aside, 0 blank, 0 rejected.\n',
+    });
+    expect((await desk.importText('readings', file)).out).toContain(
+      '0 stored, 2 repeated',
+    );
+    expect(await usageOf(desk, meter, 'period=daily')).toMatchObject([
+      { start: '2026-12-13', scm: '1.500' },
+      { start: '2026-12-14', scm: '2.500' },
+    ]);
+    expect((await figuresOf(desk, meter)).lastReadingAt).toBe(
+      '2026-12-14T12:30:00.000Z',
+    );
+  },
+);
+
+test('names the line and cause of each bad row, and takes the others', async () => {
+  const bad = [
+    ['0#,01/12/2026 10:00,2301', 'could be read two ways'],
+    [
+      '1.2E+11,2026-12-02,2301',
+      'serial "1.2E+11" is a number that a spreadsheet has cut down',
+    ],
+    ['0#,2026-12-02,2.30E+03', 'scientific notation'],
+    ['0#,46358.4,2301', 'day number'],
+    ['0#,"2026-12-02,2301', 'quote is opened'],
+    ['0#,2026-12-02,2301,5', 'more cells than the header'],
+    ['0#,2026-12-02,"2,301"', 'as 2301 or 2.301'],
+    ['0#,2026-12-02', 'ends before its cumulativeScm'],
+    ['0#,2026-12-02,n/a\u001b[2J', '"n/a [2J" is not a number'],
+    ['0#,2026-11-31,2301', 'is not a time'],
+    ['99999999999,2026-12-02,2301', 'No meter has the serial'],
+  ];
+  const rows = bad.map(([row]) => row).join('\n');
+  const { status, out, err } = await importFor(
+    `Title\n${HEADER}\n${rows}\n0#,2026-12-03,2302\n0#,2026-12-04,\n`,
+  );
+  expect(err.trim().split('\n')).toEqual(
+    bad.map(([, cause]) => expect.stringContaining(cause)),
+  );
+  expect(err.match(/^line \d+/gm)).toEqual(
+    bad.map((_, index) => `line ${index + 4}`),
+  );
+  expect([status, out]).toEqual([
+    1,
+    '13 rows: 1 stored, 0 repeated, 0 set aside, 1 blank, 11 rejected.\n',
+  ]);
+});
+
+test('options settle what could be read two ways', async () => {
+  const { meter } = await importFor(
+    `${HEADER}0#,02/12/26 10:00,"2,301"\n`,
+    '--date-order',
+    'dmy',
+    '--decimal-mark',
+    '.',
+  );
+  expect(await usageOf(desk, meter, 'from=2026-01-01')).toMatchObject([
+    { start: '2026-12-02', scm: '1.000' },
+  ]);
+});
+
+test('does not take 2.301 for a decimal in a file that has decimal commas', async () => {
+  const { err } = await importFor(
+    'serial;at;cumulativeScm\n0#;2026-12-02;2.301\n0#;2026-12-03;2301,5\n',
+  );
+  expect(err).toMatch(/^line 2: .* two ways.*\n$/);
+});
+
+test.each([
+  ['', 'The file is empty.'],
+  [HEADER, 'a header but no rows'],
+  ['serial,at\n1,2\n', 'line 1: the header has no column cumulativeScm'],
+  ['serial,at,at,cumulativeScm\n', 'two columns give at'],
+  ['PK\u0003\u0004 a workbook', 'CSV UTF-8'],
+  ['x'.repeat(300_000), 'not a table'],
+])('refuses a file that is no table of readings: %#', async (text, cause) => {
+  expect(await desk.importText('readings', text)).toEqual({
+    status: 1,
+    out: '',
+    err: expect.stringContaining(cause),
+  });
+});
+
+test('a long file goes in batches, with progress and true line numbers', async () => {
+  const rows = Array.from({ length: 10_500 }, (_, minute) => {
+    const at = new Date(Date.UTC(2026, 11, 2, 0, minute)).toISOString();
+    return `${minute === 10_100 ? '99999999999' : '0#'},${at},${(2_300 + minute / 1_000).toFixed(3)}`;
+  });
+  const { meter, out, err } = await importFor(HEADER + rows.join('\r\n'));
+  expect(out).toContain('10499 stored');
+  expect(err).toMatch(/^5000 rows so far\n[^]*line 10102: No meter/);
+  expect(await usageOf(desk, meter)).toMatchObject([{ scm: '10.499' }]);
+});
+
+test('what was set aside can be listed', async () => {
+  const { meter, out } = await importFor(`${HEADER}0#,2026-12-02T00:00Z,0\n`);
+  expect(out).toContain('readings set-aside');
+  const list = await desk.run(
+    'readings',
+    'set-aside',
+    '--serial',
+    meter.serial,
+  );
+  expect(list.out).toContain(
+    `${meter.serial}  2026-12-02T00:00:00.000Z  0.000          Fall`,
+  );
+});
