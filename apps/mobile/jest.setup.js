@@ -35,6 +35,12 @@ jest.mock('react-native-share', () => ({
   __esModule: true,
   default: { open: jest.fn(async () => ({ success: true })) },
 }));
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('react-native-vision-camera', () =>
+  require('./__tests__/fixtures/libraries/camera'),
+);
 jest.mock('react-native-webview', () =>
   require('./__tests__/fixtures/libraries/webView'),
 );

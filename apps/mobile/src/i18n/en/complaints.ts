@@ -14,6 +14,7 @@ export const complaints = {
     Closed: 'Closed',
     Reopened: 'Reopened',
   },
+  view: 'View {{reference}}',
   counter: '{{length}} / {{most}}',
   tooShort_one: 'Write a few words first.',
   tooShort_other: 'Write at least {{count}} characters.',
@@ -57,8 +58,8 @@ export const complaints = {
     leakDetail: 'What to do, and the emergency helpline',
     unread: 'New update',
     draft: 'Draft',
+    untitled: 'Your complaint',
     notSent: 'Not sent yet',
-    draftSpoken: 'Draft, not sent yet. {{title}}. {{description}}',
     photosOnly: 'Photos, with no description yet',
   },
   standing: {
@@ -92,18 +93,18 @@ export const complaints = {
       'I paid for recharge {{reference}}, but the credit has not reached my meter.',
     alreadyOpenTitle: 'You already have one open',
     alreadyOpen:
-      '{{reference}} is about the same thing. A comment there reaches us as fast.',
-    view: 'View {{reference}}',
+      '{{reference}} is about the same thing. You can add a comment there instead.',
+    incomplete: 'Check the marked fields, then send.',
     send: 'Send complaint',
-    offline: 'Your draft stays here. Send it when you are back online.',
     sent: 'Complaint {{reference}} sent',
     alreadySent: '{{reference}} had already reached us',
     alreadySentChanged:
       '{{reference}} had already reached us. Your later words are kept as an unsent comment.',
     unconfirmed:
       'We could not confirm that it arrived. Send it again: it will not be raised twice.',
-    photoFailed: 'A photo did not upload, so nothing was sent yet.',
-    sendWithout: 'Send without it',
+    photoFailed: 'Not sent yet: not every photo has uploaded.',
+    sendWithout_one: 'Send without that photo',
+    sendWithout_other: 'Send without those photos',
     refused: {
       MeterNotFound: 'That meter is no longer on your account. Choose another.',
       PaymentNotFound:
@@ -117,7 +118,6 @@ export const complaints = {
     none: 'This meter has no recent payments. Say in the description when and how you paid.',
     unavailable:
       'Your payments could not be loaded. You can still send the complaint.',
-    reference: 'Payment {{reference}}',
     syncTitle: 'You may not need to wait',
     sync: 'Paid credit is waiting for your meter. Stand beside it and send the credit over Bluetooth.',
     syncNow: 'Sync to meter now',
@@ -125,24 +125,28 @@ export const complaints = {
       'Your meter confirmed this credit on {{at}}. If that looks wrong, send the complaint.',
   },
   photos: {
-    title: 'Photos (optional)',
+    title: 'Photos (optional, up to {{most}})',
     add: 'Add a photo',
     addShort: 'Add',
     take: 'Take a photo',
     choose: 'Choose from gallery',
+    starting:
+      'Waiting for the camera. If nothing shows, choose from the gallery.',
     shutter: 'Capture',
     numbered: 'Photo {{number}}',
     view: 'View photo {{number}}',
     remove: 'Remove photo {{number}}',
     retry: 'Upload photo {{number}} again',
-    reload: 'Load photo {{number}} again',
+    load: 'Load photo {{number}}',
     retryShort: 'Retry',
-    uploading: 'Uploading photo {{number}}',
-    uploaded: 'Photo {{number}} is uploaded',
-    waiting: 'Photo {{number}} will upload when you are online',
+    uploading: 'Uploading photo {{number}}, {{percent}}%',
+    percent: '{{percent}}%',
+    unusable: 'Not usable',
+    waiting: 'Photos will upload when you are back online.',
     failed: 'Photo {{number}}: {{reason}}',
+    tooMany: 'Too many uploads just now. Try again in {{wait}}.',
     notUploaded: 'It did not upload. Tap it to try again.',
-    notLoaded: 'Not loaded',
+    offline: 'Offline',
     leakHint: 'Never go back inside to take a photo.',
     openSettings: 'Open settings',
     refused: {
@@ -151,7 +155,6 @@ export const complaints = {
         'It is over {{megapixels}} megapixels. Choose a smaller one.',
       NotAPhoto: 'It is not a JPEG, PNG, WebP or HEIC photo. Choose another.',
       PhotoUnreadable: 'It is damaged and cannot be read. Choose another.',
-      TooManyTries: 'Too many uploads just now. Try again in {{wait}}.',
     },
     trouble: {
       cameraDenied:
@@ -176,7 +179,6 @@ export const complaints = {
     meter: 'Meter',
     payment: 'Payment',
     follows: 'Follows {{reference}}',
-    followUp: 'Followed up in {{reference}}',
     entry: {
       Open: 'Complaint received',
       InProgress: 'We are working on it',
@@ -208,16 +210,16 @@ export const complaints = {
     days_other: '{{count}} days',
     hours_one: '{{count}} hour',
     hours_other: '{{count}} hours',
-    both: '{{days}} {{hours}}',
-    note: 'What is still wrong? (optional)',
+    lastMinute: 'Under a minute left',
+    note: 'Note (optional)',
+    noteExample: 'What is still wrong?',
     action: 'Reopen',
     done: 'Complaint reopened',
-    AlreadyReopened:
-      'A complaint can be reopened only once, and this one has been.',
-    ReopenTimeOver:
-      'The {{days}} days for reopening this complaint have passed.',
-    followUpAdvice: 'Raise a follow-up, and we will see this history with it.',
+    used: 'A complaint can be reopened only once, and this one has been.',
+    tooLate: 'The {{days}} days for reopening this complaint have passed.',
+    followUpAdvice:
+      '{{reason}} Raise a follow-up, and we will see this history with it.',
+    followedUp: '{{reason}} You followed it up in {{reference}}.',
     followUp: 'Raise a follow-up',
-    unsent: 'Your unsent comment is kept for the follow-up.',
   },
 } as const;

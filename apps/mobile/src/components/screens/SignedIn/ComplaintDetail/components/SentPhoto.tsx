@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Icon,
+  Label,
+  PhotoTile,
+  type ShownPhoto,
+  Spinner,
+} from 'src/components/common';
+import { useAction } from 'src/hooks/useAction';
+import { useOnline } from 'src/hooks/useConnection';
+import { fetchPhoto } from 'src/networking/complaints';
+
+interface SentPhotoProps {
+  path: string;
+  number: number;
+  onView(photo: ShownPhoto): void;
+}
+
+const SentPhoto = ({ path, number, onView }: SentPhotoProps) => {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const [uri, setUri] = useState<string | null>(null);
+  const load = useAction(async () => setUri(await fetchPhoto(path)));
+  const loadIfMissing = useEffectEvent(() => uri ?? load.run());
+  useEffect(() => {
+    if (online) void loadIfMissing();
+  }, [online]);
+
+  if (uri) {
+    const title = t('complaints.photos.numbered', { number });
+    return (
+      <PhotoTile
+        uri={uri}
+        label={t('complaints.photos.view', { number })}
+        onPress={() => onView({ uri, title })}
+      />
+    );
+  }
+  return (
+    <PhotoTile
+      uri={null}
+      label={t('complaints.photos.load', { number })}
+      onPress={load.run}>
+      {load.busy ? (
+        <Spinner />
+      ) : (
+        <>
+          <Icon name={online ? 'refresh' : 'offline'} ink="soft" />
+          <Label size="tiny" ink="soft" centred>
+            {t(
+              online
+                ? 'complaints.photos.retryShort'
+                : 'complaints.photos.offline',
+            )}
+          </Label>
+        </>
+      )}
+    </PhotoTile>
+  );
+};
+
+export default SentPhoto;

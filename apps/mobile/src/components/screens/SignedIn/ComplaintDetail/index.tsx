@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ResourceView, ScreenFrame } from 'src/components/common';
+import { useComplaint } from 'src/hooks/useComplaints';
+import type { ScreenProps } from 'src/types/routes';
+import LoadedComplaint from './components/LoadedComplaint';
+
+const PANEL_HEIGHTS = [190, 160, 120];
+
+const ComplaintDetail = ({
+  navigation,
+  route,
+}: ScreenProps<'ComplaintDetail'>) => {
+  const { t } = useTranslation();
+  const complaint = useComplaint(route.params.complaintId);
+  return complaint.data ? (
+    // A notification can turn this screen to another complaint.
+    <LoadedComplaint
+      key={complaint.data.id}
+      complaint={complaint.data}
+      status={complaint}
+      navigation={navigation}
+    />
+  ) : (
+    <ScreenFrame title={t('complaints.detail.title')}>
+      <ResourceView resource={complaint} heights={PANEL_HEIGHTS}>
+        {() => null}
+      </ResourceView>
+    </ScreenFrame>
+  );
+};
+
+export default ComplaintDetail;

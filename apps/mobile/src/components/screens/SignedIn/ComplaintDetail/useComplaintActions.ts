@@ -1,0 +1,115 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  COMMENT_LIMITS,
+  NOTE_LIMITS,
+  textProblem,
+} from '@smart-gas-meter/domain/complaintInput';
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
+import { useState } from 'react';
+import { forgetNote, saveNote, useUnsentNote } from 'src/hooks/complaintDrafts';
+import { useAction } from 'src/hooks/useAction';
+import {
+  complaintResource,
+  heldComplaint,
+  keepComplaint,
+} from 'src/hooks/useComplaints';
+import { useRepeat } from 'src/hooks/useRepeat';
+import { t } from 'src/i18n';
+import {
+  commentOnComplaint,
+  markComplaintSeen,
+  reopenComplaint,
+} from 'src/networking/complaints';
+import { asFailure } from 'src/networking/failure';
+import { measuredField } from 'src/utils/complaintWords';
+import { failureLine } from 'src/utils/failureWords';
+import { showToast } from 'src/utils/toast';
+
+const MARK_AGAIN_MS = 30 * SECOND_MS;
+
+export function useMarkAsRead({ id, unread, history }: Complaint) {
+  const mark = () =>
+    markComplaintSeen(id, history.length).then(keepComplaint, () => {});
+  useRepeat(
+    mark,
+    useIsFocused() && unread ? MARK_AGAIN_MS : null,
+    history.length,
+  );
+}
+
+/** A refusal with 409 means that the complaint has moved on; this catches the screen up. */
+async function catchUpAfter(error: unknown, id: string) {
+  if (asFailure(error).status === 409) await complaintResource(id).refresh();
+}
+
+export function useReopening(complaint: Complaint) {
+  const { id } = complaint;
+  const text = useUnsentNote(complaint)?.text ?? '';
+  const action = useAction(async () => {
+    if (textProblem(text, NOTE_LIMITS)) return;
+    try {
+      keepComplaint(await reopenComplaint(id, text));
+      forgetNote(id);
+    } catch (error) {
+      await catchUpAfter(error, id);
+      // An earlier try, or another phone, may have done it.
+      if (heldComplaint(id)?.status !== 'Reopened') throw error;
+    }
+    showToast(t('complaints.reopen.done'));
+  });
+  return {
+    run: action.run,
+    busy: action.busy,
+    problem: action.failure && failureLine(action.failure),
+    field: {
+      ...measuredField(text, NOTE_LIMITS, false),
+      editable: !action.busy,
+      onChangeText: (typed: string) => saveNote(complaint, typed),
+    },
+  };
+}
+
+export function useCommenting(complaint: Complaint, onSent: () => void) {
+  const { id } = complaint;
+  const note = useUnsentNote(complaint);
+  const [tried, setTried] = useState(false);
+  const action = useAction(async () => {
+    setTried(true);
+    if (!note || textProblem(note.text, COMMENT_LIMITS)) return;
+    try {
+      keepComplaint(
+        await commentOnComplaint(id, {
+          requestId: note.requestId,
+          note: note.text,
+        }),
+      );
+    } catch (error) {
+      if (asFailure(error).code === 'ComplaintNotOpen')
+        showToast(t('complaints.comment.notOpen'), 'notice');
+      await catchUpAfter(error, id);
+      throw error;
+    }
+    forgetNote(id);
+    setTried(false);
+    showToast(t('complaints.comment.sent'));
+    onSent();
+  });
+  return {
+    run: action.run,
+    busy: action.busy,
+    problem:
+      action.failure &&
+      failureLine(action.failure, {
+        TooManyComments: t('complaints.comment.tooMany'),
+      }),
+    field: {
+      ...measuredField(note?.text ?? '', COMMENT_LIMITS, tried),
+      editable: !action.busy,
+      onChangeText(typed: string) {
+        action.clearFailure();
+        saveNote(complaint, typed);
+      },
+    },
+  };
+}

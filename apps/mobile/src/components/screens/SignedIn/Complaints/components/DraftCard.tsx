@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { ComplaintDraft } from 'src/types/complaints';
+import { categoryLook } from 'src/utils/complaintWords';
+import SummaryCard from './SummaryCard';
+
+interface DraftCardProps {
+  draft: ComplaintDraft;
+  onPress(): void;
+}
+
+const DraftCard = ({
+  draft: { category, description },
+  onPress,
+}: DraftCardProps) => {
+  const { t } = useTranslation();
+  return (
+    <SummaryCard
+      title={
+        category ? categoryLook(category).label : t('complaints.list.untitled')
+      }
+      icon="edit"
+      iconTone="caution"
+      subtitle={t('complaints.list.notSent')}
+      tag={{ label: t('complaints.list.draft'), tone: 'caution' }}
+      description={description.trim() || t('complaints.list.photosOnly')}
+      onPress={onPress}
+    />
+  );
+};
+
+export default DraftCard;

@@ -1,0 +1,95 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  Lines,
+  LinkLine,
+  NoticePanel,
+  ResourceList,
+  ScreenFrame,
+} from 'src/components/common';
+import { hasContent, settleDraft, useDrafts } from 'src/hooks/complaintDrafts';
+import { useComplaints } from 'src/hooks/useComplaints';
+import type { ScreenProps } from 'src/types/routes';
+import ComplaintCard from './components/ComplaintCard';
+import DraftCard from './components/DraftCard';
+
+const CARD_HEIGHTS = [140, 140, 140];
+
+const Complaints = ({ navigation }: ScreenProps<'Complaints'>) => {
+  const { t } = useTranslation();
+  const list = useComplaints();
+  const drafts = useDrafts().filter(hasContent);
+  const focused = useIsFocused();
+
+  // A draft that turns up in the list was sent just before the signal, or the app, went.
+  useEffect(() => {
+    if (!focused) return;
+    for (const draft of drafts) {
+      const arrived = list.data?.find(
+        ({ requestId }) => requestId === draft.requestId,
+      );
+      if (arrived) settleDraft(draft, arrived);
+    }
+  }, [focused, drafts, list.data]);
+
+  return (
+    <ScreenFrame
+      title={t('complaints.list.title')}
+      holdsList
+      footer={
+        <ActionButton
+          icon="plus"
+          label={t('complaints.list.new')}
+          onPress={() => navigation.navigate('NewComplaint')}
+        />
+      }>
+      <ResourceList
+        list={list}
+        heights={CARD_HEIGHTS}
+        header={
+          <>
+            <Lines>
+              <LinkLine
+                icon="call"
+                tone="problem"
+                label={t('complaints.leak.title')}
+                detail={t('complaints.list.leakDetail')}
+                onPress={() => navigation.navigate('LeakNotice')}
+              />
+            </Lines>
+            {drafts.map(draft => (
+              <DraftCard
+                key={draft.requestId}
+                draft={draft}
+                onPress={() =>
+                  navigation.navigate('NewComplaint', draft.openedWith)
+                }
+              />
+            ))}
+          </>
+        }
+        empty={
+          drafts.length === 0 && (
+            <NoticePanel
+              icon="message"
+              title={t('complaints.list.emptyTitle')}
+              message={t('complaints.list.emptyMessage')}
+            />
+          )
+        }
+        renderItem={row => (
+          <ComplaintCard
+            row={row}
+            onPress={() =>
+              navigation.navigate('ComplaintDetail', { complaintId: row.id })
+            }
+          />
+        )}
+      />
+    </ScreenFrame>
+  );
+};
+
+export default Complaints;

@@ -1,0 +1,47 @@
+import { PHOTO_LIMITS } from '@smart-gas-meter/domain/complaintInput';
+import { unsentNoteText } from 'src/hooks/complaintDrafts';
+import { t } from 'src/i18n';
+import type { CallFailure } from 'src/networking/failure';
+import type { ComplaintDraft, ComplaintSubject } from 'src/types/complaints';
+import { failureLine, waitText } from 'src/utils/failureWords';
+import { newRequestId } from 'src/utils/requestId';
+import { PHOTO_NOT_UPLOADED } from './sendDraft';
+
+/** A follow-up begins with any words that came too late for the earlier complaint. */
+function openingWords({ followUpOf, paymentReference }: ComplaintSubject) {
+  if (followUpOf) return unsentNoteText(followUpOf) ?? '';
+  return paymentReference
+    ? t('complaints.form.aboutPayment', { reference: paymentReference })
+    : '';
+}
+
+export const freshDraft = (subject: ComplaintSubject): ComplaintDraft => ({
+  ...subject,
+  openedWith: subject,
+  requestId: newRequestId(),
+  description: openingWords(subject),
+  photos: [],
+});
+
+export const sendingProblem = (failure: CallFailure) =>
+  failure.kind === 'refused'
+    ? failureLine(failure, {
+        ...t('complaints.form.refused', { returnObjects: true }),
+        [PHOTO_NOT_UPLOADED]: t('complaints.form.photoFailed'),
+      })
+    : t('complaints.form.unconfirmed');
+
+export function photoProblem(failure: CallFailure, number: number) {
+  const { megabytes, megapixels } = PHOTO_LIMITS;
+  const reasons: Partial<Record<string, string>> = {
+    ...t('complaints.photos.refused', {
+      returnObjects: true,
+      megabytes,
+      megapixels,
+    }),
+    TooManyTries: t('complaints.photos.tooMany', { wait: waitText(failure) }),
+  };
+  const reason =
+    reasons[failure.code ?? ''] ?? t('complaints.photos.notUploaded');
+  return t('complaints.photos.failed', { number, reason });
+}

@@ -1,0 +1,86 @@
+import {
+  type TextLimits,
+  textProblem,
+} from '@smart-gas-meter/domain/complaintInput';
+import { isOpen, isOverdue } from '@smart-gas-meter/domain/complaintStates';
+import { textLength } from '@smart-gas-meter/domain/typedText';
+import type {
+  Complaint,
+  ComplaintCategory,
+  ComplaintStatus,
+} from '@smart-gas-meter/domain/wire/complaints';
+import type { IconName } from 'src/assets/icons/outlines';
+import { t } from 'src/i18n';
+import type { Tone } from 'src/theme';
+import { dateTimeLabel } from './format';
+
+const CATEGORY_ICONS: Record<ComplaintCategory, IconName> = {
+  NoGas: 'flame',
+  Leak: 'warning',
+  MeterFault: 'meter',
+  Billing: 'receipt',
+  RechargeNotCredited: 'wallet',
+  Other: 'message',
+};
+
+const STATUS_TONES: Record<ComplaintStatus, Tone> = {
+  Open: 'notice',
+  InProgress: 'notice',
+  Resolved: 'good',
+  Closed: 'neutral',
+  Reopened: 'caution',
+};
+
+export const categoryLook = (category: ComplaintCategory) => ({
+  label: t(`complaints.category.${category}`),
+  icon: CATEGORY_ICONS[category],
+});
+
+export const complaintTag = (status: ComplaintStatus) => ({
+  label: t(`complaints.status.${status}`),
+  tone: STATUS_TONES[status],
+});
+
+/** The one date that matters in the complaint's present state. */
+export function standingLine(
+  complaint: Complaint,
+  now: Date,
+): { text: string; icon: IconName; overdue: boolean } {
+  const { status, answerBy, history } = complaint;
+  const overdue = isOverdue(complaint, now);
+  if (isOpen(status)) {
+    const text = t(`complaints.standing.${overdue ? 'overdue' : 'answerBy'}`, {
+      at: dateTimeLabel(answerBy),
+    });
+    return { text, icon: overdue ? 'alert' : 'clock', overdue };
+  }
+  // Nothing is added to an answered complaint but its next change of status.
+  const at = dateTimeLabel(history[history.length - 1]?.at ?? now);
+  return status === 'Resolved'
+    ? {
+        text: t('complaints.standing.resolved', { at }),
+        icon: 'checkCircle',
+        overdue,
+      }
+    : { text: t('complaints.standing.closed', { at }), icon: 'lock', overdue };
+}
+
+/** A field's counter and problem. Too long is said at once; too short only after a try at sending. */
+export function measuredField(
+  text: string,
+  limits: TextLimits,
+  tried: boolean,
+) {
+  const length = textLength(text);
+  const problem = textProblem(text, limits);
+  const words = {
+    TooShort: tried ? t('complaints.tooShort', { count: limits.least }) : null,
+    TooLong: t('complaints.tooLong', { count: length - limits.most }),
+  };
+  return {
+    multiline: true,
+    value: text,
+    counter: t('complaints.counter', { length, most: limits.most }),
+    problem: problem && words[problem],
+  };
+}
