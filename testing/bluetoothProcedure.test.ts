@@ -5,44 +5,14 @@ import {
   GATT,
 } from '@smart-gas-meter/domain/gattProfile';
 import { decodeCommand } from '@smart-gas-meter/domain/meterFrames';
-import { wholeMoney } from '@smart-gas-meter/domain/money';
-import { factoryState } from '@smart-gas-meter/sandbox/meters/meterState';
-import { SimulatedMeter } from '@smart-gas-meter/sandbox/meters/simulatedMeter';
 import { AirFault, Airwaves } from '@smart-gas-meter/sandbox/radio/airwaves';
-import { creditedFor, gasCreditToken } from '@smart-gas-meter/sts/creditToken';
-import { withLuhnDigit } from '@smart-gas-meter/sts/meterNumber';
 import { isSignedBy } from '@smart-gas-meter/sts/reportTag';
-import { tidAt } from '@smart-gas-meter/sts/tid';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { cutLink, syncOverAir } from './airRadio';
+import { CREDIT, makeMeter, NOW } from './radioMeter';
 
-const NOW = new Date('2027-01-06T06:30:00Z');
-const PAID = wholeMoney(500);
-const CREDIT = creditedFor(PAID);
 const SEEDED = { seed: 5, numRuns: 2_000 };
-
-function makeMeter(number, spec = {}) {
-  const decoderKey = Buffer.alloc(16, number);
-  const meter = new SimulatedMeter(
-    factoryState(
-      {
-        serial: withLuhnDigit(`040000000${number}`),
-        balance: 0,
-        tariff: { rate: 4950, fixedMonthly: 0, timeZone: 'UTC' },
-        decoderKey: decoderKey.toString('hex'),
-        ...spec,
-      },
-      NOW,
-    ),
-  );
-  const issue = minute => {
-    const tid = tidAt(NOW) + minute;
-    return { tid, token: gasCreditToken(decoderKey, tid, PAID) };
-  };
-  const onAir = { pan: meter.pan, answer: bytes => meter.answer(bytes, NOW) };
-  return { meter, issue, onAir };
-}
 
 function scene(spec) {
   const neighbour = makeMeter(1);

@@ -31,12 +31,15 @@ function linkBroke(error: unknown): never {
 
 /** Waits out Unknown and Resetting, which are normal for a moment. */
 const settledState = (manager: BleManager) =>
-  new Promise<State>(resolve => {
-    const watch = manager.onStateChange(state => {
+  new Promise<State>((resolve, reject) => {
+    function hear(state: State) {
       if (state === State.Unknown || state === State.Resetting) return;
       watch.remove();
       resolve(state);
-    }, true);
+    }
+    // The library can send the current state itself, but leaves that call's rejection unhandled.
+    const watch = manager.onStateChange(hear);
+    manager.state().then(hear, reject);
   });
 
 export function openRadio(): Radio {

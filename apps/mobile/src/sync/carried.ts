@@ -43,6 +43,18 @@ export const isOfErrand = (errand: Errand) => (item: Errand) =>
   item.meterId === errand.meterId &&
   item.guestPaymentId === errand.guestPaymentId;
 
+/** What one sync is about. A guest's covers only the receipts that are on this phone. */
+export interface SyncScope {
+  meterId: string;
+  guest: boolean;
+}
+
+export const heldIn = ({ tokens }: Carried, { meterId, guest }: SyncScope) =>
+  tokens.filter(
+    held =>
+      held.meterId === meterId && (held.guestPaymentId !== null) === guest,
+  );
+
 export const without = (
   { tokens, reports }: Carried,
   unwanted: (item: Errand) => boolean,
@@ -52,9 +64,8 @@ export const without = (
 });
 
 /** Every token that the server has not yet confirmed, oldest first. */
-export const issuedTokens = ({ tokens }: Carried, errand: Errand) =>
-  tokens
-    .filter(isOfErrand(errand))
+export const issuedTokens = (carried: Carried, scope: SyncScope) =>
+  heldIn(carried, scope)
     .map(held => held.creditToken)
     .filter(token => token.state === 'Issued')
     .sort((a, b) => a.tid - b.tid);
@@ -74,8 +85,8 @@ export const proofOfDelivery = (
   );
 
 /** The tokens that the meter has not told this phone it has. */
-export const undeliveredTokens = (carried: Carried, errand: Errand) =>
-  issuedTokens(carried, errand).filter(
+export const undeliveredTokens = (carried: Carried, scope: SyncScope) =>
+  issuedTokens(carried, scope).filter(
     token => !proofOfDelivery(carried, token),
   );
 

@@ -9,22 +9,25 @@ const saved = secretRecord<Carried>('carried', 1);
 
 export const carriedStore = createStore<Carried>(() => NOTHING_CARRIED);
 
-let restoring: Promise<boolean> | null = null;
+const restoring = createStore<Promise<boolean> | null>(() => null);
 
 /** False if the keychain could not be read; the next call tries again. */
 export function restoreCarried() {
-  restoring ??= saved.read().then(
-    carried => {
-      if (carried) carriedStore.setState(carried);
-      return true;
-    },
-    error => {
-      reportCrash(error);
-      restoring = null;
-      return false;
-    },
-  );
-  return restoring;
+  const restored =
+    restoring.getState() ??
+    saved.read().then(
+      carried => {
+        if (carried) carriedStore.setState(carried);
+        return true;
+      },
+      error => {
+        reportCrash(error);
+        restoring.setState(null, true);
+        return false;
+      },
+    );
+  restoring.setState(restored, true);
+  return restored;
 }
 
 /**

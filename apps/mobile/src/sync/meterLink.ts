@@ -19,6 +19,9 @@ export const SYNC_PROBLEMS = [
 ] as const;
 export type SyncProblem = (typeof SYNC_PROBLEMS)[number];
 
+export const isDenial = (problem: SyncProblem | null) =>
+  problem === 'BluetoothDenied' || problem === 'LocationDenied';
+
 export class SyncFailure extends Error {
   constructor(
     readonly problem: SyncProblem,

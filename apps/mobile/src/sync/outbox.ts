@@ -7,21 +7,37 @@ import { currentSession } from 'src/hooks/useSession';
 import { asFailure } from 'src/networking/failure';
 import { sendGuestReports, sendMeterReports } from 'src/networking/tokens';
 import { toBase64 } from 'src/utils/base64';
-import { isOfErrand, type Errand, type HeardReport } from './carried';
+import {
+  heldIn,
+  isOfErrand,
+  type Carried,
+  type Errand,
+  type HeardReport,
+  type SyncScope,
+} from './carried';
 import { carriedStore, changeCarried, restoreCarried } from './carriedStore';
 import type { MeterAnswer } from './meterLink';
 import { refreshWaitingTokens } from './waitingTokens';
 
-export const saveAnswer = (errand: Errand, answer: MeterAnswer) =>
+/** Undefined if a sign-out or a closed receipt has overtaken the meter's answer. */
+function keyToUpload(
+  carried: Carried,
+  scope: SyncScope,
+  digits: string | null,
+) {
+  if (!scope.guest) return currentSession() ? null : undefined;
+  return heldIn(carried, scope).find(
+    held => digits === null || held.creditToken.token === digits,
+  )?.guestPaymentId;
+}
+
+export const saveAnswer = (scope: SyncScope, answer: MeterAnswer) =>
   changeCarried(carried => {
-    // A sign-out or a closed receipt may have overtaken the meter's answer.
-    const stillWanted = errand.guestPaymentId
-      ? carried.tokens.some(isOfErrand(errand))
-      : currentSession() !== null;
-    if (!stillWanted) return carried;
+    const guestPaymentId = keyToUpload(carried, scope, answer.token);
+    if (guestPaymentId === undefined) return carried;
     const heard: HeardReport = {
-      meterId: errand.meterId,
-      guestPaymentId: errand.guestPaymentId,
+      meterId: scope.meterId,
+      guestPaymentId,
       token: answer.token,
       exchange: {
         command: toBase64(answer.commandBytes),

@@ -25,7 +25,7 @@ export function withLatestReport(
   }
   const { report, at, confirmed } = heard;
   const undelivered = totalCredit(
-    undeliveredTokens(carried, { meterId: meter.id, guestPaymentId: null }),
+    undeliveredTokens(carried, { meterId: meter.id, guest: false }),
   );
   return {
     ...meter,

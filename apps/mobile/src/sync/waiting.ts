@@ -26,12 +26,13 @@ export class Waiter {
     return this.race(ms, call, () => Promise.reject(new SyncFailure(late)));
   }
 
+  /** Goes on without the call if it is late. */
+  atMost(ms: number, call: () => Promise<void>) {
+    return this.race(ms, call, () => Promise.resolve());
+  }
+
   pause(ms: number) {
-    return this.race<void>(
-      ms,
-      () => new Promise(() => {}),
-      () => Promise.resolve(),
-    );
+    return this.atMost(ms, () => new Promise(() => {}));
   }
 
   private async race<Value>(

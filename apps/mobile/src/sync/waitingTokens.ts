@@ -48,7 +48,8 @@ export const keepToken = (token: CreditToken, guestPaymentId?: string) =>
       const tokens = carried.tokens.map(held => (isSame(held) ? fresh : held));
       return { ...carried, tokens };
     }
-    return token.state === 'Issued' && (guestPaymentId || currentSession())
+    // A guest's is kept even once delivered, as their key for uploading a reading.
+    return guestPaymentId || (token.state === 'Issued' && currentSession())
       ? { ...carried, tokens: [...carried.tokens, fresh] }
       : carried;
   });

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import {
+  ActionButton,
+  NoticePanel,
+  ResourceList,
+  ScreenFrame,
+} from 'src/components/common';
+import { useCarried } from 'src/hooks/useCarried';
+import { heldMeters } from 'src/hooks/useMeters';
+import { useMeterTokens } from 'src/hooks/useMeterTokens';
+import { issuedTokens, undeliveredTokens } from 'src/sync/carried';
+import type { ScreenProps } from 'src/types/routes';
+import { meterName } from 'src/utils/meters';
+import TokenCard from './components/TokenCard';
+import { tokenCard, withHeldTokens } from './tokenModel';
+
+const BLOCK_HEIGHTS = [128, 128, 128];
+
+const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
+  const { t } = useTranslation();
+  const { meterId } = route.params;
+  const list = useMeterTokens(meterId);
+  const carried = useCarried();
+  const meter = heldMeters().find(({ id }) => id === meterId);
+  const scope = { meterId, guest: false };
+  const [oldest] = undeliveredTokens(carried, scope);
+
+  return (
+    <ScreenFrame
+      holdsList
+      title={t('bluetooth.tokens.title')}
+      subtitle={meter && meterName(meter)}
+      footer={
+        oldest && (
+          <ActionButton
+            icon="bluetooth"
+            label={t('bluetooth.tokens.sync')}
+            onPress={() =>
+              navigation.navigate('BluetoothSync', {
+                meterId,
+                serial: oldest.serial,
+                bleId: oldest.bleId,
+              })
+            }
+          />
+        )
+      }>
+      <ResourceList
+        list={{
+          ...list,
+          data: withHeldTokens(list.data, issuedTokens(carried, scope)),
+        }}
+        heights={BLOCK_HEIGHTS}
+        empty={
+          <NoticePanel
+            icon="keypad"
+            {...t('bluetooth.tokens.empty', { returnObjects: true })}
+          />
+        }
+        renderItem={token => (
+          <TokenCard
+            card={tokenCard(token, carried)}
+            onComplain={() =>
+              navigation.navigate('NewComplaint', {
+                meterId,
+                category: 'RechargeNotCredited',
+                paymentReference: token.paymentReference,
+              })
+            }
+          />
+        )}
+      />
+    </ScreenFrame>
+  );
+};
+
+export default MeterTokens;

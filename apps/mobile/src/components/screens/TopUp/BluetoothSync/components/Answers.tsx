@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { Across, Down, IconDisc, Label, Lines } from 'src/components/common';
+import { gaps } from 'src/theme';
+import { fateLine } from '../syncModel';
+import { tokenFates, type SyncRun, type TokenFate } from '../syncRun';
+
+const Answer = ({ found }: { found: TokenFate }) => {
+  const { amount, words } = fateLine(found);
+  const refused = found.fate === 'refused';
+  return (
+    <Across accessible gap={gaps.medium} style={styles.line}>
+      <IconDisc
+        icon={refused ? 'close' : 'check'}
+        tone={refused ? 'problem' : 'good'}
+      />
+      <Down gap={0} grow>
+        <Label weight="medium">{amount}</Label>
+        <Label size="note" ink={refused ? 'problem' : 'soft'}>
+          {words}
+        </Label>
+      </Down>
+    </Across>
+  );
+};
+
+/** Each token that the meter gave a final answer to. */
+const Answers = ({ run }: { run: SyncRun }) => {
+  const answered = tokenFates(run).filter(({ fate }) => fate !== 'waiting');
+  if (answered.length === 0) return null;
+  return (
+    <Lines>
+      {answered.map(found => (
+        <Answer key={found.token.id} found={found} />
+      ))}
+    </Lines>
+  );
+};
+
+const styles = StyleSheet.create({ line: { paddingVertical: 10 } });
+
+export default Answers;

@@ -1,0 +1,44 @@
+import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import { useTranslation } from 'react-i18next';
+import { Banner, SpotlightPanel } from 'src/components/common';
+import { useOnline } from 'src/hooks/useConnection';
+import { creditLabel } from '../syncModel';
+import Headline from './Headline';
+import LinkPicture from './LinkPicture';
+
+/** Says why Bluetooth is needed before the system asks for it. */
+const Introduction = ({ waiting }: { waiting: CreditToken[] }) => {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const credit = creditLabel(waiting);
+  return (
+    <>
+      <SpotlightPanel>
+        <LinkPicture live={false} />
+        {credit ? (
+          <Headline
+            title={t('bluetooth.intro.carry.title', { credit })}
+            message={t('bluetooth.intro.carry.message')}
+          />
+        ) : (
+          <Headline {...t('bluetooth.intro.read', { returnObjects: true })} />
+        )}
+      </SpotlightPanel>
+      {credit && (
+        <Banner
+          tone="caution"
+          {...t('bluetooth.intro.appliances', { returnObjects: true })}
+        />
+      )}
+      {!credit && !online && (
+        <Banner
+          tone="notice"
+          icon="offline"
+          message={t('bluetooth.intro.offline')}
+        />
+      )}
+    </>
+  );
+};
+
+export default Introduction;

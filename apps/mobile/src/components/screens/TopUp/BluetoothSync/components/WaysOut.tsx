@@ -1,0 +1,52 @@
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from 'src/components/common';
+import { settingsLinkFor } from 'src/device/bluetoothSettings';
+import { useClock } from 'src/hooks/useClock';
+import type { SyncFailure } from 'src/sync/meterLink';
+import { showToast } from 'src/utils/toast';
+
+interface WaysOutProps {
+  failure: SyncFailure | null;
+  onRetry(): void;
+  onDone(): void;
+}
+
+/** The buttons under a sync that did not finish. */
+const WaysOut = ({ failure, onRetry, onDone }: WaysOutProps) => {
+  const { t } = useTranslation();
+  useClock(SECOND_MS);
+  const seconds = Math.ceil(((failure?.retryAt ?? 0) - Date.now()) / SECOND_MS);
+  const openSettings = failure && settingsLinkFor(failure.problem);
+
+  if (failure?.problem === 'NoBluetooth') {
+    return <ActionButton label={t('common.done')} onPress={onDone} />;
+  }
+  return (
+    <>
+      {openSettings && (
+        <ActionButton
+          icon="settings"
+          label={t('bluetooth.openSettings')}
+          onPress={() =>
+            openSettings().catch(() =>
+              showToast(t('bluetooth.settingsFailed'), 'notice'),
+            )
+          }
+        />
+      )}
+      <ActionButton
+        kind={openSettings ? 'link' : 'main'}
+        label={
+          seconds > 0
+            ? t('bluetooth.retryIn', { seconds })
+            : t('common.tryAgain')
+        }
+        disabled={seconds > 0}
+        onPress={onRetry}
+      />
+    </>
+  );
+};
+
+export default WaysOut;

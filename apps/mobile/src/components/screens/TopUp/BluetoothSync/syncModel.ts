@@ -1,0 +1,127 @@
+import type { Outcome } from '@smart-gas-meter/domain/meterFrames';
+import { moneyText } from '@smart-gas-meter/domain/money';
+import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import type { IconName } from 'src/assets/icons/outlines';
+import type { TimelineStep } from 'src/components/common';
+import { t } from 'src/i18n';
+import { totalCredit } from 'src/sync/carried';
+import type { SyncProblem, SyncStep } from 'src/sync/meterLink';
+import type { Tone } from 'src/theme';
+import { amountLabel, moneyLabel } from 'src/utils/format';
+import {
+  tokenFates,
+  tokensThatWere,
+  type SyncRun,
+  type TokenFate,
+} from './syncRun';
+
+/** `Unconfirmed`: the sync ran, but the server did not accept the meter's signature. */
+export type DeadEnd = SyncProblem | 'Unconfirmed';
+
+const DEAD_END_LOOKS: Record<DeadEnd, { icon: IconName; tone: Tone }> = {
+  BluetoothDenied: { icon: 'bluetooth', tone: 'caution' },
+  LocationDenied: { icon: 'location', tone: 'caution' },
+  RadioOff: { icon: 'bluetoothOff', tone: 'caution' },
+  LocationOff: { icon: 'location', tone: 'caution' },
+  NoBluetooth: { icon: 'bluetoothOff', tone: 'problem' },
+  RadioNotReady: { icon: 'bluetooth', tone: 'caution' },
+  ScanThrottled: { icon: 'clock', tone: 'caution' },
+  NotFound: { icon: 'search', tone: 'caution' },
+  OutOfRange: { icon: 'signal', tone: 'caution' },
+  Busy: { icon: 'mobile', tone: 'caution' },
+  NoAnswer: { icon: 'meter', tone: 'caution' },
+  UnsupportedMeter: { icon: 'meter', tone: 'problem' },
+  LockedOut: { icon: 'lock', tone: 'problem' },
+  Overflow: { icon: 'wallet', tone: 'caution' },
+  Cancelled: { icon: 'closeCircle', tone: 'neutral' },
+  Unconfirmed: { icon: 'shield', tone: 'problem' },
+};
+
+export const deadEndNotice = (deadEnd: DeadEnd, serial: string) => ({
+  ...DEAD_END_LOOKS[deadEnd],
+  title: t(`bluetooth.deadEnd.${deadEnd}.title`),
+  message: t(`bluetooth.deadEnd.${deadEnd}.message`, { serial }),
+});
+
+/** What these tokens add to the balance; null if there are none. */
+export const creditLabel = (tokens: CreditToken[]) =>
+  tokens[0]
+    ? moneyLabel(moneyText(totalCredit(tokens)), tokens[0].currency)
+    : null;
+
+export const stepTitle = (step: SyncStep) =>
+  step.name === 'Sending'
+    ? t('bluetooth.step.Sending', {
+        position: step.position,
+        total: step.count,
+      })
+    : t(`bluetooth.step.${step.name}`);
+
+const refusalKey = (outcome?: Outcome) =>
+  outcome === 'Old' || outcome === 'KeyExpired' || outcome === 'NotAuthentic'
+    ? outcome
+    : 'Unsupported';
+
+export function fateLine({ token, fate, answer }: TokenFate) {
+  const words =
+    fate === 'refused'
+      ? t(`bluetooth.refusal.${refusalKey(answer?.report.outcome)}`)
+      : t(`bluetooth.fate.${fate}`);
+  return { amount: amountLabel(token.amount, token.currency), words };
+}
+
+function tokenStep(found: TokenFate, step: SyncStep, sending: boolean) {
+  const { amount, words } = fateLine(found);
+  const title = stepTitle(step);
+  if (found.fate === 'waiting') {
+    const state = sending ? 'active' : 'ahead';
+    return { title, state, detail: amount } as const;
+  }
+  const state = found.fate === 'refused' ? 'failed' : 'done';
+  const detail = t('bluetooth.step.outcome', { amount, words });
+  return { title, state, detail } as const;
+}
+
+export function progressSteps(run: SyncRun): TimelineStep[] {
+  const { step } = run;
+  const found = step.name !== 'Preparing' && step.name !== 'Finding';
+  const stepNamed = (name: 'Connecting' | 'Reading', done: boolean) =>
+    ({
+      title: stepTitle({ name }),
+      state: step.name === name ? 'active' : done ? 'done' : 'ahead',
+    }) as const;
+  return [
+    { title: stepTitle({ name: 'Finding' }), state: found ? 'done' : 'active' },
+    stepNamed('Connecting', found),
+    ...tokenFates(run).map((fate, index, { length }) =>
+      tokenStep(
+        fate,
+        { name: 'Sending', position: index + 1, count: length },
+        step.name === 'Sending' && step.position === index + 1,
+      ),
+    ),
+    stepNamed('Reading', false),
+  ];
+}
+
+/** The headline of a sync that ran to its end. */
+export function resultWords(run: SyncRun) {
+  const added = creditLabel(tokensThatWere('added', run));
+  const refused = tokensThatWere('refused', run).length;
+  const sent = run.tokens?.length ?? 0;
+  if (refused > 0 && refused === sent) {
+    return {
+      alarm: true,
+      title: t('bluetooth.result.refusedTitle'),
+      message: t('bluetooth.result.nothingAdded'),
+    };
+  }
+  const nothingNew = sent > 0 ? 'alreadyThere' : 'onlyRead';
+  return {
+    alarm: false,
+    title: t('bluetooth.result.title'),
+    message: added
+      ? t('bluetooth.result.added', { added })
+      : t(`bluetooth.result.${nothingNew}`),
+  };
+}

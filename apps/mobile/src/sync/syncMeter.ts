@@ -1,0 +1,45 @@
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import { issuedTokens, type SyncScope } from './carried';
+import { carriedStore, restoreCarried } from './carriedStore';
+import type { MeterAnswer, SyncStep } from './meterLink';
+import { saveAnswer, uploadReports } from './outbox';
+import { meterLink } from './phoneLink';
+import { Waiter } from './waiting';
+import { refreshWaitingTokens } from './waitingTokens';
+
+/** A weak signal must not keep the customer standing at the meter. */
+const LAST_LOOK_MS = 3 * SECOND_MS;
+
+interface SyncWatcher {
+  signal: AbortSignal;
+  onTokens(tokens: CreditToken[]): void;
+  onStep(step: SyncStep): void;
+  onAnswer(answer: MeterAnswer): void;
+}
+
+/** Takes what the phone holds to the meter, and the meter's answers to the outbox. */
+export async function syncMeter(
+  scope: SyncScope,
+  bleId: string,
+  { signal, onTokens, onStep, onAnswer }: SyncWatcher,
+) {
+  await restoreCarried();
+  await new Waiter(signal).atMost(LAST_LOOK_MS, refreshWaitingTokens);
+  const tokens = issuedTokens(carriedStore.getState(), scope);
+  onTokens(tokens);
+  try {
+    await meterLink.sync({
+      bleId,
+      tokens,
+      signal,
+      onStep,
+      async onAnswer(answer) {
+        await saveAnswer(scope, answer);
+        onAnswer(answer);
+      },
+    });
+  } finally {
+    void uploadReports();
+  }
+}

@@ -1,0 +1,33 @@
+import { wholeMoney } from '@smart-gas-meter/domain/money';
+import { factoryState } from '@smart-gas-meter/sandbox/meters/meterState';
+import { SimulatedMeter } from '@smart-gas-meter/sandbox/meters/simulatedMeter';
+import { creditedFor, gasCreditToken } from '@smart-gas-meter/sts/creditToken';
+import { withLuhnDigit } from '@smart-gas-meter/sts/meterNumber';
+import { tidAt } from '@smart-gas-meter/sts/tid';
+
+export const NOW = new Date('2027-01-06T06:30:00Z');
+const PAID = wholeMoney(500);
+export const CREDIT = creditedFor(PAID);
+
+/** An empty meter that no server knows, and a way to issue it tokens of 500. */
+export function makeMeter(number, spec = {}) {
+  const decoderKey = Buffer.alloc(16, number);
+  const meter = new SimulatedMeter(
+    factoryState(
+      {
+        serial: withLuhnDigit(`040000000${number}`),
+        balance: 0,
+        tariff: { rate: 4950, fixedMonthly: 0, timeZone: 'UTC' },
+        decoderKey: decoderKey.toString('hex'),
+        ...spec,
+      },
+      NOW,
+    ),
+  );
+  const issue = minute => {
+    const tid = tidAt(NOW) + minute;
+    return { tid, token: gasCreditToken(decoderKey, tid, PAID) };
+  };
+  const onAir = { pan: meter.pan, answer: bytes => meter.answer(bytes, NOW) };
+  return { meter, issue, onAir };
+}
