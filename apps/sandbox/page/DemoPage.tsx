@@ -6,6 +6,7 @@ import { InboxCard } from './cards/InboxCard';
 import { MeterCard } from './cards/MeterCard';
 import { MeterList } from './cards/MeterList';
 import { PhoneCard } from './cards/PhoneCard';
+import { ComplaintsDesk } from './complaints/ComplaintsDesk';
 import flame from './flame.svg';
 import { Tag } from './parts/Tag';
 import { usePolled } from './sandboxApi';
@@ -27,6 +28,7 @@ function SandboxCards({ overview, onRestartApp }: SandboxCardsProps) {
           <MeterList meters={meters} chosen={chosen} onChoose={setSerial} />
         )}
         <InboxCard messages={messages} />
+        <ComplaintsDesk />
         <GatewayCard payments={payments} switches={gateway} />
       </div>
       <div className="column">
