@@ -1,0 +1,166 @@
+import { startPaymentServer } from '@smart-gas-meter/server/testing/testPayments';
+import fc from 'fast-check';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { cutLink } from './airRadio';
+import { addHousehold } from './bluetoothHousehold';
+
+/** Each run makes real payments, so the full 10,000 take minutes and are asked for by name. */
+const RUNS = Number(process.env.SYNC_RUNS ?? 200);
+const SEED = 62055;
+const HOUSEHOLDS_AT_ONCE = 8;
+const RUNS_IN_HOUSEHOLD = 25;
+
+/** A scan, a connection, the identity, then four commands of one write and three reads; each cut before and after. */
+const STEPS = 2 * (3 + 4 * 4);
+
+let server;
+beforeAll(async () => {
+  server = await startPaymentServer({
+    environment: { PAYMENTS_PER_MINUTE: '1000000', LOG_LEVEL: 'warn' },
+  });
+});
+afterAll(() => server.close());
+
+/** Does something to a sync at its numbered steps. */
+function troubled({ cuts = [], lostFrom, cancelAt, meanwhile }) {
+  const cancel = new AbortController();
+  let step = -1;
+  async function meddle() {
+    step++;
+    if (step === meanwhile?.at) await meanwhile.act();
+    if (step === cancelAt) cancel.abort();
+    if (cuts.includes(step) || step >= lostFrom || step === cancelAt) cutLink();
+  }
+  return { meddle, cancel, stepsTaken: () => step + 1 };
+}
+
+test.each([
+  ['cut once', step => ({ cuts: [step] })],
+  ['lost for good', step => ({ lostFrom: step })],
+  ['cancelled', step => ({ cancelAt: step })],
+])(
+  'a three-token sync whose link is %s at any step',
+  async (_how, troubleAt) => {
+    const home = await addHousehold(server);
+    for (let step = 0; step <= STEPS; step++) {
+      await home.pay([200, 500, 1000]);
+      const trouble = troubled(troubleAt(step));
+      const { problem } = await home.phones[0].sync(trouble);
+      if (step === STEPS) {
+        // One past the last step: the loop has covered them all.
+        expect([problem, trouble.stepsTaken()]).toEqual([null, STEPS]);
+      }
+      await home.syncCleanly();
+      await home.expectEachCreditedOnce();
+    }
+  },
+);
+
+const some = (kind, fields) =>
+  fc.record({ kind: fc.constant(kind), ...fields });
+const whichPhone = fc.nat(1);
+const whichToken = fc.nat(2);
+const anyStep = fc.nat(STEPS);
+const sometimes = value => fc.option(value, { nil: undefined, freq: 2 });
+
+const atTheMeter = fc.oneof(
+  some('network', {
+    token: whichToken,
+    reply: fc.constantFrom('heard', 'lost', 'late'),
+  }),
+  some('keypad', { token: whichToken }),
+  some('burn', { litres: fc.integer({ min: 1, max: 900 }) }),
+  some('sync', { phone: whichPhone }),
+);
+
+const syncWithTrouble = some('sync', {
+  phone: whichPhone,
+  cuts: fc.array(anyStep, { maxLength: 5 }),
+  lostFrom: sometimes(anyStep),
+  cancelAt: sometimes(anyStep),
+  meanwhile: sometimes(fc.record({ at: anyStep, event: atTheMeter })),
+});
+
+const story = fc.record({
+  amounts: fc.array(fc.integer({ min: 100, max: 10_000 }), {
+    minLength: 1,
+    maxLength: 3,
+  }),
+  events: fc.array(
+    fc.oneof(
+      { weight: 4, arbitrary: syncWithTrouble },
+      { weight: 4, arbitrary: atTheMeter },
+      some('upload', { phone: whichPhone, replyLost: fc.boolean() }),
+      some('refresh', { phone: whichPhone }),
+      some('loseOutbox', { phone: whichPhone }),
+    ),
+    { minLength: 2, maxLength: 8 },
+  ),
+});
+
+async function live(home, { amounts, events }) {
+  const { meter, phones } = home;
+  const tokens = await home.pay(amounts);
+  const digits = index => tokens[index % tokens.length];
+  const lateReports = [];
+  const acts = {
+    sync: ({ phone, meanwhile, ...trouble }) =>
+      phones[phone].sync(
+        troubled({
+          ...trouble,
+          meanwhile: meanwhile && {
+            at: meanwhile.at,
+            act: () => happen(meanwhile.event),
+          },
+        }),
+      ),
+    async network({ token, reply }) {
+      const exchange = server.exchangeWith(meter, digits(token));
+      if (reply === 'heard') await server.hear(meter, exchange);
+      if (reply === 'late') lateReports.push(exchange);
+    },
+    keypad: ({ token }) =>
+      meter.device.keyIn(digits(token), server.clock.now()),
+    burn: ({ litres }) => meter.device.burn(litres, server.clock.now()),
+    upload: ({ phone, replyLost }) => phones[phone].upload({ replyLost }),
+    refresh: ({ phone }) => phones[phone].refresh(),
+    loseOutbox: ({ phone }) => void (phones[phone].outbox = []),
+  };
+  const happen = event => acts[event.kind](event);
+
+  for (const event of events) await happen(event);
+  await home.syncCleanly();
+  await Promise.all([
+    phones[1].upload(),
+    ...lateReports.map(exchange => server.hear(meter, exchange)),
+  ]);
+  await home.expectEachCreditedOnce();
+}
+
+test(
+  `T4, T5, T6, T8: ${RUNS} random runs of Bluetooth, network, keypad and a second phone`,
+  async () => {
+    const stories = fc.sample(story, {
+      seed: SEED,
+      numRuns: RUNS,
+      unbiased: true,
+    });
+    let lived = 0;
+    async function liveStories() {
+      while (stories.length > 0) {
+        const batch = stories.splice(0, RUNS_IN_HOUSEHOLD);
+        const home = await addHousehold(server);
+        for (const next of batch) {
+          await live(home, next).catch(cause => {
+            throw new Error(`In the run ${JSON.stringify(next)}`, { cause });
+          });
+          lived++;
+        }
+      }
+    }
+    await Promise.all(Array.from({ length: HOUSEHOLDS_AT_ONCE }, liveStories));
+    expect(lived).toBe(RUNS);
+    expect(await server.faults()).toEqual([]);
+  },
+  60_000 + RUNS * 500,
+);
