@@ -2,7 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** Anything that could be a code, token, id, phone number, consumer number or address. */
-const IDENTIFYING = /[^\s@]{1,64}@[^\s@]{1,255}|[\w-]{20,}|\d{6,}/g;
+const IDENTIFYING = /[^\s@]{1,64}@[^\s@]{1,255}|[\w-]{20,}|\d(?: ?\d){5,}/g;
 
 function describeError(error: unknown): object {
   // Drizzle's own message lists the bound values, so only its cause is kept.
