@@ -204,7 +204,7 @@ test('P11: polls alone settle a payment, asking the gateway once in 5 seconds ho
   expect((await server.receipt(payment)).status).toBe('Success');
 });
 
-test('cancels and returns in a flood make two calls to cancel and one question', async () => {
+test('twenty cancels and returns in a flood cost the gateway three calls', async () => {
   await server.gatewaySays(payment, 'Pending', lost);
   for (let round = 0; round < 10; round++) {
     await server.cancel(payment);

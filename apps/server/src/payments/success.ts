@@ -5,7 +5,7 @@ import { perDatabase, type Queryable } from '../adapters/database';
 import { notifyLinkedUsers } from '../notices/record';
 import type { Services } from '../services';
 import { FIRST_RETRY_MS, sendToken, TEXT_AFTER_MS } from '../tokens/delivery';
-import { createStsIssuer, type IssuingMeter } from '../tokens/issuer';
+import type { IssuingMeter } from '../tokens/issuer';
 import { payments, type PaymentRow } from './tables';
 
 const value = sql.placeholder;
@@ -82,8 +82,7 @@ export async function recordSuccess(
   payment: PaymentRow,
   meter: IssuingMeter,
 ): Promise<void> {
-  const { db, clock, vault } = services;
-  const tokenIssuer = createStsIssuer(vault);
+  const { db, clock, tokenIssuer } = services;
   // Digits that lose the race are the winner's digits, so making them first gives nothing away.
   const token = await tokenIssuer.issue(meter, payment.tid, payment.amount);
   const now = clock.now();

@@ -1,0 +1,122 @@
+import { MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { sql } from 'drizzle-orm';
+import { afterEach, beforeEach, expect, test } from 'vitest';
+import { addMeter } from '../testing/testMeters';
+import { startPaymentServer } from '../testing/testPayments';
+import { addUser } from '../testing/testUsers';
+
+let server;
+let meter;
+let user;
+beforeEach(async () => {
+  server = await startPaymentServer();
+  meter = await addMeter(server);
+  user = await addUser(server, { meters: [meter] });
+});
+afterEach(() => server.close());
+
+/** Copies every table, and gives the way to put the copies back. The gateway and the meter go on regardless. */
+async function takeBackup() {
+  const run = text => server.db.execute(sql.raw(text));
+  const { rows } = await run(`
+    select table_name as name, string_agg(quote_ident(column_name), ',') as columns
+    from information_schema.columns
+    where table_schema = 'public' and is_generated = 'NEVER' group by table_name`);
+  const forEach = statement => rows.map(statement).join(';');
+  await run(`create schema backup;
+    ${forEach(({ name, columns }) => `create table backup.${name} as select ${columns} from ${name}`)}`);
+  return () =>
+    run(`set local session_replication_role = replica;
+      ${forEach(({ name }) => `delete from ${name}`)};
+      ${forEach(({ name, columns }) => `insert into ${name} (${columns}) overriding system value table backup.${name}`)}`);
+}
+
+async function payAndDeliver(fields) {
+  const payment = await server.pay(meter, fields);
+  await server.enter(meter, payment.creditToken.token);
+  return server.receipt(payment);
+}
+
+const faultKinds = async () => (await server.faults()).map(({ kind }) => kind);
+const acceptCredit = async () =>
+  (
+    await server.backOffice(
+      'POST',
+      `/backoffice/meters/${meter.serial}/accept-credit`,
+    )
+  ).body;
+
+test('a payment that was Pending in the backup gets the same digits again, and the meter is credited once', async () => {
+  const payment = await server.startPayment(meter);
+  const restore = await takeBackup();
+  await server.gatewaySays(payment, 'Success');
+  const [digits] = server.sentTo(meter);
+  await server.enter(meter, digits);
+
+  await restore();
+  await server.enter(meter, null);
+  expect((await acceptCredit()).message).toContain(payment.reference);
+  await server.sweepAfter(15 * MINUTE_MS);
+
+  expect(server.sentTo(meter)).toEqual([digits, digits]);
+  expect(await server.waitingOn(meter, user)).toBe('0.00');
+  await server.enter(meter, digits);
+  expect((await server.receipt(payment)).creditToken.state).toBe(
+    'DeliveredRemote',
+  );
+  expect(meter.device.state.creditTotal).toBe(500_02624);
+  expect(await server.faults()).toEqual([]);
+});
+
+test('credit from a payment that the backup never knew fails the audit until the back office accepts it', async () => {
+  const restore = await takeBackup();
+  await payAndDeliver();
+  await restore();
+  server.clock.advance(10 * MINUTE_MS);
+  await server.enter(meter, null);
+  expect(await faultKinds()).toEqual(['MoreCreditThanIssued']);
+
+  expect(await acceptCredit()).toEqual({ accepted: '500.02624' });
+  expect((await acceptCredit()).code).toBe('CannotAccept');
+
+  await server.pay(meter, { amount: 200 });
+  expect(await server.waitingOn(meter, user)).toBe('200.02624');
+  expect(await server.faults()).toEqual([]);
+});
+
+test.each([500, 200])(
+  'a forgotten TID reserved again for %d is not taken for a delivery, and its payer is refunded',
+  async amount => {
+    const restore = await takeBackup();
+    const forgotten = await payAndDeliver();
+    await restore();
+    await server.enter(meter, null);
+
+    const { creditToken, reference } = await payAndDeliver({ amount });
+
+    expect(creditToken).toMatchObject({
+      tid: forgotten.creditToken.tid,
+      state: 'Failed',
+    });
+    const { body } = await server.backOffice(
+      'POST',
+      `/backoffice/payments/${reference}/refund`,
+      { note: 'After the restore' },
+    );
+    expect(body).toMatchObject({ failure: 'TidTaken', status: 'Refunded' });
+    await acceptCredit();
+    expect(await server.faults()).toEqual([]);
+  },
+);
+
+test("a forgotten TID that a meter's report names is not reserved again", async () => {
+  const restore = await takeBackup();
+  const forgotten = await server.pay(meter);
+  await restore();
+  await server.enter(meter, forgotten.creditToken.token, 'bluetooth');
+
+  const { creditToken } = await payAndDeliver();
+
+  expect(creditToken.tid).toBeGreaterThan(forgotten.creditToken.tid);
+  expect(creditToken.state).toBe('DeliveredRemote');
+});
