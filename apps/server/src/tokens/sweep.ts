@@ -62,10 +62,8 @@ async function claimDueTexts({ db, clock }: Services): Promise<DueText[]> {
   return rows;
 }
 
-const inGroups = (token: string) => token.replace(/\d{4}(?!$)/g, '$& ');
-
 function textFor(supplierName: string, due: DueText): string {
-  const digits = inGroups(due.token);
+  const digits = due.token.replace(/\d{4}(?!$)/g, '$& ');
   return `${supplierName}: ${due.currency} ${moneyText(due.amount)} is paid but not yet on your meter ending ${due.serial.slice(-4)}. Key in ${digits} or sync by Bluetooth in the app. Ref ${due.reference}`;
 }
 
@@ -75,9 +73,7 @@ async function sendText(services: Services, due: DueText): Promise<void> {
     // With nothing waiting, the meter's lifetime total shows that it was keyed in.
     if (due.waiting > 0)
       await sms.send(due.mobile, textFor(settings.SUPPLIER_NAME, due));
-  } catch (cause) {
-    // A sender's error may quote the text.
-    const err = new Error(String(cause).replaceAll(inGroups(due.token), '…'));
+  } catch (err) {
     log.warn({ err }, "A token's text will be tried again");
     return;
   }
