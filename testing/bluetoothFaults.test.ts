@@ -16,7 +16,11 @@ const STEPS = 2 * (3 + 4 * 4);
 let server;
 beforeAll(async () => {
   server = await startPaymentServer({
-    environment: { PAYMENTS_PER_MINUTE: '1000000', LOG_LEVEL: 'warn' },
+    environment: {
+      REQUESTS_PER_MINUTE: '1000000',
+      PAYMENTS_PER_MINUTE: '1000000',
+      LOG_LEVEL: 'warn',
+    },
   });
 });
 afterAll(() => server.close());

@@ -63,11 +63,14 @@ test('iOS bundles and lists every font', () => {
   }
 });
 
-test('both projects may ask for the same payment apps', () => {
-  assert.deepEqual(
-    captures(manifest, /android:scheme="(\w+)"/g),
-    plistArray('LSApplicationQueriesSchemes'),
+test('both projects declare every payment app that the app may open', () => {
+  const [list] = captures(
+    readText('src/topUp/checkoutLinks.ts'),
+    /PAYMENT_APP_SCHEMES = \[(.*?)\]/gs,
   );
+  const schemes = [...captures(list, /'(\w+)'/g), 'tel'];
+  assert.deepEqual(captures(manifest, /android:scheme="(\w+)"/g), schemes);
+  assert.deepEqual(plistArray('LSApplicationQueriesSchemes'), schemes);
 });
 
 test('a release has no debug key, no backup and no cleartext', () => {

@@ -1,5 +1,6 @@
 import { Linking, Platform } from 'react-native';
 import { isDenial, type SyncProblem } from 'src/sync/meterLink';
+import { openAppSettings } from './appSettings';
 
 const ANDROID_PAGES: Partial<Record<SyncProblem, string>> = {
   RadioOff: 'android.settings.BLUETOOTH_SETTINGS',
@@ -8,7 +9,7 @@ const ANDROID_PAGES: Partial<Record<SyncProblem, string>> = {
 
 /** Opens the page of the phone's settings that mends a problem; null if there is none. */
 export function settingsLinkFor(problem: SyncProblem) {
-  if (isDenial(problem)) return () => Linking.openSettings();
+  if (isDenial(problem)) return openAppSettings;
   // iOS lets an app open no page but its own.
   const page = Platform.OS === 'android' && ANDROID_PAGES[problem];
   return page ? () => Linking.sendIntent(page) : null;

@@ -16,12 +16,12 @@ export const bluetooth = {
       message:
         'Bluetooth gets the balance straight from the meter, with no internet. Stand next to it, and allow Bluetooth if your phone asks.',
     },
-    appliances: {
-      title: 'Turn all gas appliances off first',
-      message: 'A closed valve can reopen the moment the credit arrives.',
-    },
     offline:
       'No connection. If someone has just paid, go online once so this phone can collect the credit.',
+  },
+  appliances: {
+    title: 'Turn all gas appliances off first',
+    message: 'A closed valve can reopen the moment the credit arrives.',
   },
   step: {
     Preparing: 'Starting Bluetooth',
@@ -29,6 +29,7 @@ export const bluetooth = {
     Connecting: 'Connecting',
     Sending: 'Sending token {{position}} of {{total}}',
     Reading: 'Reading the meter',
+    token: 'Token {{position}} of {{total}}',
     outcome: '{{amount}} · {{words}}',
     stayClose: 'Stay close, and keep this screen open.',
   },
@@ -137,7 +138,7 @@ export const bluetooth = {
     LockedOut: {
       title: 'The meter is locked for now',
       message:
-        'Too many wrong tokens were entered. It unlocks by itself within 22 minutes, often much sooner.',
+        'Too many wrong tokens were entered. It takes none, even by keypad, until it unlocks itself: 22 minutes at most.',
     },
     Overflow: {
       title: 'The meter is full',
@@ -173,7 +174,7 @@ export const bluetooth = {
     Unconfirmed: {
       tag: 'On the meter',
       story:
-        '{{credited}} added by Bluetooth on {{at}}. Your supplier has yet to confirm it.',
+        'The meter confirmed {{credited}} by Bluetooth on {{at}}. Your supplier hears of it when this phone is online.',
     },
     DeliveredRemote: {
       tag: 'Delivered',

@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ActionButton,
-  Banner,
-  NoticePanel,
-  ScreenFrame,
-} from 'src/components/common';
+import { ActionButton, Banner, ScreenFrame } from 'src/components/common';
 import { useCarried } from 'src/hooks/useCarried';
 import { undeliveredTokens } from 'src/sync/carried';
 import type { ScreenProps } from 'src/types/routes';
 import CreditHelp from '../PaymentResult/components/CreditHelp';
 import Answers from './components/Answers';
+import DeadEndNotice from './components/DeadEndNotice';
 import Introduction from './components/Introduction';
-import KeypadWay from './components/KeypadWay';
+import WaitingCredit from './components/WaitingCredit';
 import Progress from './components/Progress';
 import Result from './components/Result';
 import WaysOut from './components/WaysOut';
-import { deadEndNotice } from './syncModel';
 import { serverVerdict, tokensThatWere } from './syncRun';
 import { useSyncRun } from './useSyncRun';
 
@@ -67,7 +62,7 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
       body: (
         <>
           {deadEnd ? (
-            <NoticePanel {...deadEndNotice(deadEnd, serial)} />
+            <DeadEndNotice deadEnd={deadEnd} serial={serial} />
           ) : (
             register && <Result run={run} register={register} />
           )}
@@ -101,7 +96,7 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
       subtitle={t('bluetooth.meterSerial', { serial })}
       footer={views[run.stage].footer}>
       {views[run.stage].body}
-      {run.stage !== 'running' && <KeypadWay tokens={waiting} />}
+      {run.stage !== 'running' && <WaitingCredit tokens={waiting} />}
     </ScreenFrame>
   );
 };

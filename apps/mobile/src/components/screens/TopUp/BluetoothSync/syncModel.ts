@@ -70,9 +70,8 @@ export function fateLine({ token, fate, answer }: TokenFate) {
   return { amount: amountLabel(token.amount, token.currency), words };
 }
 
-function tokenStep(found: TokenFate, step: SyncStep, sending: boolean) {
+function tokenStep(found: TokenFate, title: string, sending: boolean) {
   const { amount, words } = fateLine(found);
-  const title = stepTitle(step);
   if (found.fate === 'waiting') {
     const state = sending ? 'active' : 'ahead';
     return { title, state, detail: amount } as const;
@@ -96,7 +95,7 @@ export function progressSteps(run: SyncRun): TimelineStep[] {
     ...tokenFates(run).map((fate, index, { length }) =>
       tokenStep(
         fate,
-        { name: 'Sending', position: index + 1, count: length },
+        t('bluetooth.step.token', { position: index + 1, total: length }),
         step.name === 'Sending' && step.position === index + 1,
       ),
     ),

@@ -55,5 +55,9 @@ export function useSyncRun(scope: SyncScope, bleId: string) {
     amend({ stage: 'ended', failure });
   }
 
-  return { run, start, cancel: () => underWay.current?.abort() };
+  return {
+    run,
+    start: () => void start(),
+    cancel: () => underWay.current?.abort(),
+  };
 }

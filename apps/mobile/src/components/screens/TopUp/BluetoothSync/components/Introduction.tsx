@@ -24,12 +24,6 @@ const Introduction = ({ waiting }: { waiting: CreditToken[] }) => {
           <Headline {...t('bluetooth.intro.read', { returnObjects: true })} />
         )}
       </SpotlightPanel>
-      {credit && (
-        <Banner
-          tone="caution"
-          {...t('bluetooth.intro.appliances', { returnObjects: true })}
-        />
-      )}
       {!credit && !online && (
         <Banner
           tone="notice"

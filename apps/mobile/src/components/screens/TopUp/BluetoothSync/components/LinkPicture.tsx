@@ -14,10 +14,10 @@ import { corners, usePalette } from 'src/theme';
 
 const DISC = 60;
 const CROSSING_MS = 1400;
-/** How far along the way from phone to meter each dot lies. */
-const DOTS = { near: [0.15, 0.27, 0.39], far: [0.61, 0.73, 0.85] };
+/** How far along the way from phone to meter each spark lies. */
+const SPARKS = { near: [0.15, 0.27, 0.39], far: [0.61, 0.73, 0.85] };
 
-const Dot = ({ at, pulse }: { at: number; pulse: SharedValue<number> }) => {
+const Spark = ({ at, pulse }: { at: number; pulse: SharedValue<number> }) => {
   const backgroundColor = usePalette().onSpotlight;
   const glow = useAnimatedStyle(() => {
     const nearness = Math.max(0, 1 - Math.abs(pulse.value - at) / 0.15);
@@ -26,7 +26,7 @@ const Dot = ({ at, pulse }: { at: number; pulse: SharedValue<number> }) => {
       transform: [{ scale: 1 + 0.6 * nearness }],
     };
   });
-  return <Animated.View style={[styles.dot, { backgroundColor }, glow]} />;
+  return <Animated.View style={[styles.spark, { backgroundColor }, glow]} />;
 };
 
 /** A phone and a meter. While `live`, a pulse travels from one to the other. */
@@ -41,21 +41,21 @@ const LinkPicture = ({ live }: { live: boolean }) => {
       pulse.value = 0;
     };
   }, [live, pulse]);
-  const dot = (at: number) => <Dot key={at} at={at} pulse={pulse} />;
+  const spark = (at: number) => <Spark key={at} at={at} pulse={pulse} />;
 
   return (
     <Across spread gap={0} aria-hidden>
       <IconDisc icon="mobile" size={DISC} />
-      {DOTS.near.map(dot)}
+      {SPARKS.near.map(spark)}
       <Icon name="bluetooth" size={24} />
-      {DOTS.far.map(dot)}
+      {SPARKS.far.map(spark)}
       <IconDisc icon="meter" size={DISC} />
     </Across>
   );
 };
 
 const styles = StyleSheet.create({
-  dot: { width: 5, height: 5, borderRadius: corners.capsule },
+  spark: { width: 5, height: 5, borderRadius: corners.capsule },
 });
 
 export default LinkPicture;
