@@ -14,6 +14,7 @@ import { refuse } from './refusals';
 import { complaintEntries, complaintPhotos, complaints } from './tables';
 
 export const PHOTOS_PATH = '/complaint-photos';
+export const BACK_OFFICE_PHOTOS_PATH = '/backoffice/complaints/photos';
 
 const earlier = alias(complaints, 'earlier');
 const followUp = alias(complaints, 'follow_up');
@@ -94,7 +95,7 @@ export const forBackOffice = (
   now: Date,
 ): QueuedComplaint => ({
   ...forAuthor(row),
-  photoUrls: row.photoIds.map(id => `/backoffice${PHOTOS_PATH}/${id}`),
+  photoUrls: row.photoIds.map(id => `${BACK_OFFICE_PHOTOS_PATH}/${id}`),
   consumerNumber: row.consumerNumber,
   customerName: row.customerName,
   contact: row.contact,

@@ -55,7 +55,7 @@ export const complaints = {
     emptyTitle: 'No complaints',
     emptyMessage:
       'If something is wrong with your gas, meter or bill, tell us and follow the answer here.',
-    leakDetail: 'What to do, and the emergency helpline',
+    leakDetail: 'What to do and who to call',
     unread: 'New update',
     draft: 'Draft',
     untitled: 'Your complaint',

@@ -210,19 +210,18 @@ test("a complaint's photos keep their order, and only its author and the back of
   const uploads = await Promise.all([1, 2, 3].map(() => asha.upload(file)));
   const photoIds = uploads.map(({ body }) => body.id);
   const paths = photoIds.map(id => `/complaint-photos/${id}`);
+  const atDesk = `/backoffice/complaints/photos/${photoIds[0]}`;
   const housemate = await addComplainant(server, asha.meter);
   expect(refusalOf(await housemate.raise({ photoIds }))).toEqual([
     404,
     'PhotoNotFound',
   ]);
-  expect(
-    (await server.backOffice('GET', `/backoffice${paths[0]}`)).status,
-  ).toBe(404);
+  expect((await server.backOffice('GET', atDesk)).status).toBe(404);
 
   expect((await asha.raise({ photoIds })).body.photoUrls).toEqual(paths);
   const readers = await Promise.all([
     asha.call('GET', paths[0]),
-    server.backOffice('GET', `/backoffice${paths[0]}`),
+    server.backOffice('GET', atDesk),
     housemate.call('GET', paths[0]),
     server.call('GET', paths[0]),
   ]);

@@ -7,7 +7,7 @@ import type { Api } from '../../http/api';
 import { countTry } from '../../limits/tries';
 import type { Services } from '../../services';
 import { anyId, uploadedPhotoSchema } from '../schemas';
-import { PHOTOS_PATH } from '../views';
+import { BACK_OFFICE_PHOTOS_PATH, PHOTOS_PATH } from '../views';
 import { createConverter } from './converter';
 import { receivePhoto } from './receive';
 import { keepPhoto, readPhoto } from './store';
@@ -64,7 +64,7 @@ export function photoRoutes(api: Api, services: Services): void {
   );
 
   api.get(
-    `/backoffice${PHOTOS_PATH}/:id`,
+    `${BACK_OFFICE_PHOTOS_PATH}/:id`,
     {
       config: { access: 'backOffice' },
       schema: { summary: "A complaint's photo", params, produces },

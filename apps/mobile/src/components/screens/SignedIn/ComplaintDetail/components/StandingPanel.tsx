@@ -26,8 +26,9 @@ const StandingPanel = ({
   now: Date;
 }) => {
   const { t } = useTranslation();
-  const { status, category, reference } = complaint;
+  const { status, category, reference, history } = complaint;
   const { text, icon, overdue } = standingLine(complaint, now);
+  const answer = status === 'Resolved' && history[history.length - 1]?.note;
   return (
     <SpotlightPanel alarm={overdue || (category === 'Leak' && isOpen(status))}>
       <Across spread align="flex-start">
@@ -43,12 +44,17 @@ const StandingPanel = ({
         )}
       </Across>
       <Rule />
-      <Across>
+      <Across align="flex-start">
         <Icon name={icon} size={18} ink="soft" />
         <Down grow>
           <Label size="small" weight="medium">
             {text}
           </Label>
+          {answer ? (
+            <Label size="small" ink="soft" numberOfLines={4}>
+              {answer}
+            </Label>
+          ) : null}
         </Down>
       </Across>
     </SpotlightPanel>
