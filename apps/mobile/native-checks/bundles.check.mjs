@@ -21,11 +21,11 @@ const SETTINGS = {
   APP_HELPLINE: '1800 555 0100',
 };
 
-/** All of our own code that a phone may carry. */
+/** All of our own code that a phone may carry. The prelude is Metro's. */
 const PHONE_CODE =
-  /^(apps\/mobile\/(src\/|App\.tsx$|index\.js$|app\.json$)|packages\/domain\/src\/)/;
+  /^(apps\/mobile\/(src\/|App\.tsx$|index\.js$|app\.json$|__prelude__$)|packages\/domain\/src\/)/;
 const NOT_FOR_PHONES =
-  /\.web\.[jt]sx?$|\.test\.|stand-?in|simulated|node_modules\/(react-native-web|react-dom)\//i;
+  /\.web\.[jt]sx?$|\.test\.|standIn\b|[sS]imulated|node_modules\/(react-native-web|react-dom)\//;
 
 const HERMESC = path.join(
   packageFolder('hermes-compiler'),

@@ -36,11 +36,11 @@ export function createRadioLink(
     new Waiter().within(patience.call, 'RadioNotReady', call);
 
   /** Uses take turns, since on Android a second connection drops the first. */
-  function withRadio(use: (radio: Radio) => Promise<void>) {
+  function withRadio(work: (radio: Radio) => Promise<void>) {
     const turn = radioFree.then(async () => {
       const radio = openRadio();
       try {
-        await use(radio);
+        await work(radio);
       } finally {
         await briefly(radio.release).catch(ignore);
       }
