@@ -44,7 +44,7 @@ export function composeStatement(
   facts: DueMonth & MonthFacts,
   { calendar, book, now }: { calendar: Calendar; book: RateBook; now: Date },
 ): typeof statements.$inferInsert {
-  const { meter, month, previous, days, lateLitres, lateCost } = facts;
+  const { meter, month, previous, days } = facts;
   const before = broughtForward(facts);
   const openedOn = calendar.dateOf(meter.openedAt);
   const lastDay = lastDayOf(month);
@@ -65,6 +65,10 @@ export function composeStatement(
       fixedBetween(lastDay, readOn),
   );
 
+  // What is neither stated yet nor from this month on has arrived late.
+  const lateLitres =
+    meter.gasLitresTotal - before.gasLitresTotal - facts.litresSince;
+  const lateCost = meter.gasCostTotal - before.gasCostTotal - facts.costSince;
   const earlierCredit = facts.atStart?.creditTotal ?? meter.openingCreditTotal;
   const litres = total(days, day => day.litres);
   const gasLines = gasLinesOf(days);

@@ -156,6 +156,15 @@ test('a debt is Due until credit clears it, the oldest month first', async () =>
   expect(await statuses()).toEqual(['Paid', 'Paid']);
 });
 
+test('a debt that a silent meter turns out not to have is not Due', async () => {
+  const tariff = { rate: 5_000, fixedMonthly: 0, timeZone: 'Asia/Kolkata' };
+  const meter = await addMeter(server, { balance: '10', firmware: { tariff } });
+  await sweepAt(server, FEBRUARY);
+  expect((await listed(meter)).body.items[0].status).toBe('Due');
+  await heard(meter, '2027-02-02T10:00', {});
+  expect((await listed(meter)).body.items[0].status).toBe('Paid');
+});
+
 test('a meter registered late gets a day for its readings, then every month, in pages', async () => {
   const meter = await addMeter(server, { openedAt: india('2026-10-15T10:00') });
   await server.runSweeps();

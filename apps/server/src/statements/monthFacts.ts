@@ -30,9 +30,9 @@ export interface MonthFacts {
   atEnd: Figures | null;
   /** Oldest first. */
   days: BilledDay[];
-  /** How much more the earlier months hold now than their statements said. */
-  lateCost: Money;
-  lateLitres: Litres;
+  /** The use of this month and of all days after it. */
+  litresSince: Litres;
+  costSince: Money;
 }
 
 // A reading at the stroke of midnight holds the use of the day before.
@@ -46,10 +46,7 @@ const lastReadingBy = (boundary: string) => sql`(
   order by at desc, rank desc limit 1
 )`;
 
-/**
- * One query for all the meters. Cost that is neither stated yet nor from this
- * month on must be late, and only then are a meter's earlier days read.
- */
+/** One query for all the meters. From before each month it reads a single reading. */
 export async function withMonthFacts(
   db: Queryable,
   calendar: Calendar,
@@ -65,25 +62,16 @@ export async function withMonthFacts(
       ({ month }) => calendar.startOf(firstDayOf(month)).getTime(),
     ],
     ends_at: ['bigint', ({ month }) => endOf(calendar, month).getTime()],
-    unstated_cost: [
-      'bigint',
-      ({ meter, previous }) =>
-        meter.gasCostTotal - (previous?.gasCostTotal ?? 0),
-    ],
-    stated_litres: ['bigint', ({ previous }) => previous?.gasLitresTotal ?? 0],
   });
   const { rows } = await db.execute<
     Pick<MonthFacts, keyof MonthFacts> & { id: string }
   >(sql`
-    select given.id, since.days, unstated_cost - since.cost as "lateCost",
+    select given.id, since.*,
       ${lastReadingBy('given.starts_at')} as "atStart",
-      ${lastReadingBy('given.ends_at')} as "atEnd",
-      case when unstated_cost = since.cost then 0 else (
-        select coalesce(sum(litres - history_litres), 0)::bigint - stated_litres
-        from daily_usage where meter_id = given.id and date < first_day
-      ) end as "lateLitres"
+      ${lastReadingBy('given.ends_at')} as "atEnd"
     from ${given}, lateral (
-      select coalesce(sum(cost - history_cost), 0)::bigint as cost,
+      select coalesce(sum(litres - history_litres), 0)::bigint as "litresSince",
+        coalesce(sum(cost - history_cost), 0)::bigint as "costSince",
         coalesce(json_agg(json_build_object(
           'date', date, 'litres', litres - history_litres, 'cost', cost - history_cost
         ) order by date) filter (where date <= last_day), '[]') as days

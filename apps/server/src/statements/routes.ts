@@ -24,7 +24,9 @@ export function statementRoutes(api: Api, services: Services): void {
         meter: {
           serial: meters.serial,
           consumerNumber: meters.consumerNumber,
+          balance: meters.balance,
           creditTotal: meters.creditTotal,
+          lastReadingAt: meters.lastReadingAt,
         },
       })
       .from(statements)

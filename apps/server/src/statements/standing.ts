@@ -15,14 +15,19 @@ export const consumptionOf = (statement: StatementRow): Litres =>
     statement.lateLitres,
   );
 
+export interface MeterNow {
+  balance: Money;
+  creditTotal: Money;
+  lastReadingAt: Date;
+}
+
 /**
  * What is left of a negative closing balance. Later credit clears the oldest
- * debt first, and later use is a later month's, so Paid never turns back to Due.
+ * debt first, and later use is a later month's. The meter has the last word:
+ * if it has since shown no debt, there is none.
  */
-export function stillDue(
-  statement: StatementRow,
-  meter: { creditTotal: Money },
-): Money {
+export function stillDue(statement: StatementRow, meter: MeterNow): Money {
+  if (meter.balance >= 0 && meter.lastReadingAt >= statement.issuedAt) return 0;
   const creditSince = meter.creditTotal - statement.creditTotal;
   return Math.max(0, roundMoney(-statement.closingBalance - creditSince));
 }

@@ -9,7 +9,13 @@ import type { StatementStatus } from '@smart-gas-meter/domain/wire/statements';
 import { DateTime } from 'luxon';
 import type { Settings } from '../../settings';
 import { daysOf, firstDayOf } from '../months';
-import { amountOf, consumptionOf, statusOf, stillDue } from '../standing';
+import {
+  amountOf,
+  consumptionOf,
+  statusOf,
+  stillDue,
+  type MeterNow,
+} from '../standing';
 import type { StatementRow } from '../tables';
 import { typefaceFor } from './fonts';
 
@@ -47,10 +53,9 @@ export interface Invoice {
   notes: string[];
 }
 
-interface InvoiceMeter {
+interface InvoiceMeter extends MeterNow {
   serial: string;
   consumerNumber: string;
-  creditTotal: Money;
 }
 
 function moneyWriter(currency: string) {
@@ -188,7 +193,8 @@ export function describeInvoice(
         hasLateGas || lateCredit !== 0,
         'Prior-period lines come from readings that reached us after an earlier statement was issued.',
       ),
-      `Last reading up to the month's end: ${timeText(statement.lastReadingAt, 'd LLLL yyyy, HH:mm')}. A dash is a day with no reading. SCM is standard cubic metres.`,
+      `Last reading up to the month's end: ${timeText(statement.lastReadingAt, 'd LLLL yyyy, HH:mm')}. The fixed charge runs to the month's last day.`,
+      'A dash is a day with no reading; its gas counts on the day of the next one. SCM is standard cubic metres.',
       `Questions, or a smell of gas? Call ${settings.HELPLINE}.`,
     ],
   };
