@@ -12,6 +12,8 @@ beforeEach(() => {
   standIn.moveClock(Date.parse('2027-01-06T06:30:00Z') - Date.now());
 });
 
+afterEach(() => Date.now.mockRestore?.());
+
 describe('Usage', () => {
   beforeEach(() => {
     billing.buckets.daily.push(
@@ -73,10 +75,8 @@ describe('Usage', () => {
     await open('Usage');
     await shown('₹29.70');
     await setOnline(false);
-    jest.useFakeTimers({
-      now: Date.now() + 2 * 86_400_000,
-      advanceTimers: true,
-    });
+    const twoDaysOn = Date.now() + 2 * 86_400_000;
+    jest.spyOn(Date, 'now').mockReturnValue(twoDaysOn);
     await relaunchApp();
     await goTo('Usage', METER);
     await shown(/No connection · Last updated 6 Jan 2027/);

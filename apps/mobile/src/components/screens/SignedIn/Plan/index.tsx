@@ -15,6 +15,7 @@ import {
   ScreenFrame,
   SpotlightPanel,
 } from 'src/components/common';
+import { useMeterName } from 'src/hooks/useMeterName';
 import { usePlan } from 'src/hooks/usePlan';
 import { gaps } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
@@ -75,9 +76,13 @@ const Terms = ({ plan }: { plan: PlanTerms }) => {
 
 const Plan = ({ route }: ScreenProps<'Plan'>) => {
   const { t } = useTranslation();
-  const plan = usePlan(route.params.meterId);
+  const { meterId } = route.params;
+  const plan = usePlan(meterId);
   return (
-    <ScreenFrame title={t('statements.plan.title')} pullToRefresh={plan}>
+    <ScreenFrame
+      title={t('statements.plan.title')}
+      subtitle={useMeterName(meterId)}
+      pullToRefresh={plan}>
       <ResourceView resource={plan} heights={LOADING_HEIGHTS}>
         {terms => <Terms plan={terms} />}
       </ResourceView>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame, SegmentBar } from 'src/components/common';
+import { useMeterName } from 'src/hooks/useMeterName';
 import type { ScreenProps } from 'src/types/routes';
 import PaymentHistory from './components/PaymentHistory';
 import StatementList from './components/StatementList';
@@ -14,6 +15,7 @@ const Statements = ({ route }: ScreenProps<'Statements'>) => {
   return (
     <ScreenFrame
       title={t('statements.title')}
+      subtitle={useMeterName(meterId)}
       holdsList
       pinned={
         <SegmentBar

@@ -80,7 +80,7 @@ export const paymentLine = (payment: PaymentRecord) => ({
   reference: t('statements.payments.reference', {
     reference: payment.reference,
   }),
-  status: t(`statements.payments.${payment.status}`),
+  status: t(`quickPay.result.status.${payment.status}`),
   tone: PAYMENT_TONES[payment.status],
   credit: creditLine(payment),
 });

@@ -11,6 +11,7 @@ import {
   ScreenFrame,
   SegmentBar,
 } from 'src/components/common';
+import { useMeterName } from 'src/hooks/useMeterName';
 import { useUsage, windowNow } from 'src/hooks/useUsage';
 import type { ScreenProps } from 'src/types/routes';
 import PeriodStepper from './components/PeriodStepper';
@@ -54,6 +55,7 @@ const Usage = ({ route }: ScreenProps<'Usage'>) => {
   return (
     <ScreenFrame
       title={t('statements.usage.title')}
+      subtitle={useMeterName(meterId)}
       pullToRefresh={usage}
       pinned={
         <SegmentBar

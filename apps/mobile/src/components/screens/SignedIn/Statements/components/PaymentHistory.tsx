@@ -20,7 +20,7 @@ const PaymentCard = ({ payment }: { payment: PaymentRecord }) => {
   const { amount, when, reference, status, tone, credit } =
     paymentLine(payment);
   return (
-    <Panel accessible>
+    <Panel accessible tabIndex={0}>
       <Down gap={gaps.hair}>
         <Across spread wrap>
           <Label size="title">{amount}</Label>

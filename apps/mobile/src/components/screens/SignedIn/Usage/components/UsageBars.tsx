@@ -18,6 +18,8 @@ const SHORTEST_BAR = 2;
 /** Axis labels have fixed room, so they grow less than other text. */
 const AXIS_FONT_SCALE = 1.15;
 
+const PINNED = { position: 'absolute' } as const;
+
 const AxisText = ({
   children,
   top,
@@ -30,7 +32,7 @@ const AxisText = ({
     ink="soft"
     numberOfLines={1}
     maxFontSizeMultiplier={AXIS_FONT_SCALE}
-    style={top !== undefined && { position: 'absolute', top }}>
+    style={top !== undefined && [PINNED, { top }]}>
     {children}
   </Label>
 );
