@@ -115,10 +115,16 @@ test('T1: a guest whose meter never answers syncs the token on the receipt', asy
 
   await button(page, 'Sync to meter now').click();
   await expect(shown(page, 'Turn all gas appliances off first')).toBeVisible();
+  const receiptCaughtUp = page.waitForResponse(
+    async reply =>
+      /\/payments\/[^/]+$/.test(reply.url()) &&
+      (await reply.text()).includes('DeliveredBle'),
+  );
   await button(page, 'Start sync').click();
   await expect(page.getByText('Your supplier has this update.')).toBeVisible();
   await expect(page.getByText('Valve open')).toBeVisible();
   await button(page, 'Done').click();
+  await receiptCaughtUp;
   await expect(page.getByText(/^Delivered by Bluetooth/)).toBeVisible();
   await button(page, 'Close receipt').click();
   await expect.poll(phone.stored).toEqual({});

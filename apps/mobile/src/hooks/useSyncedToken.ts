@@ -9,5 +9,10 @@ export function useSyncedToken(token: CreditToken | null) {
   const proof = token?.state === 'Issued' && proofOfDelivery(carried, token);
   if (!proof) return null;
   const { balance, valveOpen } = proof.report;
-  return { balance: moneyText(balance), valveOpen, at: proof.at };
+  return {
+    balance: moneyText(balance),
+    valveOpen,
+    at: proof.at,
+    reported: proof.confirmed,
+  };
 }

@@ -21,7 +21,7 @@ const TokenCard = ({ card, onComplain }: TokenCardProps) => {
   const { t } = useTranslation();
   return (
     <Panel>
-      <Across accessible gap={gaps.medium}>
+      <Across accessible tabIndex={0} gap={gaps.medium}>
         <IconDisc icon={card.icon} tone={card.tone} />
         <Down gap={0} grow>
           <Across spread wrap>
