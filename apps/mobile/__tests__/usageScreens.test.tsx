@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, screen } from '@testing-library/react-native';
 import { goTo, launchApp, relaunchApp, setOnline, tap } from './fixtures/app';
 import { billing, standIn } from './fixtures/standIn';
 
@@ -77,6 +77,7 @@ describe('Usage', () => {
     await setOnline(false);
     const twoDaysOn = Date.now() + 2 * 86_400_000;
     jest.spyOn(Date, 'now').mockReturnValue(twoDaysOn);
+    await cleanupAsync();
     await relaunchApp();
     await goTo('Usage', METER);
     await shown(/No connection · Last updated 6 Jan 2027/);
