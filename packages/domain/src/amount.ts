@@ -21,8 +21,8 @@ const CURRENCY_MARK =
 /** Commas must group thousands or lakhs: "100,50" may be a decimal, so it is not read. */
 const GROUPED_NUMBER = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;
 
-/** Reads a recharge amount as typed or pasted: "1,000", "₹500", "Rs. 500/-". */
-export function readAmount(typed: string): AmountReading {
+/** Reads a whole amount of any size as typed or pasted: "1,000", "₹500", "Rs. 500/-". */
+export function readWholeAmount(typed: string): AmountReading {
   const text = plainDigits(typed).replace(/\s/g, '').replace(CURRENCY_MARK, '');
   if (!text) return { ok: false, problem: 'Empty' };
   if (/^\d+,\d{1,2}$/.test(text)) return { ok: false, problem: 'NotWhole' };
@@ -33,8 +33,14 @@ export function readAmount(typed: string): AmountReading {
     Number(whole.replace(/,/g, '')),
     Number.MAX_SAFE_INTEGER,
   );
-  const problem = amountProblem(amount);
-  return problem ? { ok: false, problem } : { ok: true, amount };
+  return { ok: true, amount };
+}
+
+/** The same, held to a recharge's limits. */
+export function readAmount(typed: string): AmountReading {
+  const reading = readWholeAmount(typed);
+  const problem = reading.ok && amountProblem(reading.amount);
+  return problem ? { ok: false, problem } : reading;
 }
 
 /** The least allowed top-up that lifts a balance above zero; it may exceed one payment's limit. */

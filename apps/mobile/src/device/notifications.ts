@@ -6,7 +6,7 @@ import notifee, {
   type Event,
   type Notification,
 } from '@notifee/react-native';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { t } from 'src/i18n';
 import type {
   NotificationTarget,
@@ -57,8 +57,6 @@ export const notificationTray: NotificationTray = {
       !(await notifee.isChannelBlocked(CHANNEL_ID))
     );
   },
-
-  openSettings: () => Linking.openSettings(),
 
   async display({ id, title, body, target }) {
     await notifee.createChannel({

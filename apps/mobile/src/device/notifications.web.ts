@@ -23,7 +23,6 @@ const line = (tag: string, textContent: string) =>
 export const notificationTray: NotificationTray = {
   askPermission: async () => undefined,
   isAllowed: async () => true,
-  openSettings: async () => undefined,
 
   async display({ title, body, target }) {
     const banner = document.createElement('button');

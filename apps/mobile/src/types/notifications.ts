@@ -14,7 +14,6 @@ export interface NotificationTray {
   /** Shows the system's prompt, if it has not been answered yet. */
   askPermission(): Promise<void>;
   isAllowed(): Promise<boolean>;
-  openSettings(): Promise<void>;
   display(notification: PhoneNotification): Promise<void>;
   /** Also hears of the tap that started the app. Returns how to stop. */
   onTap(listener: (target: NotificationTarget) => void): () => void;

@@ -40,4 +40,5 @@ export const rechargeMeterOf = (meter: Meter): RechargeMeter => ({
   currency: meter.currency,
   ratePerScm: meter.ratePerScm,
   creditMayBeDelayed: meter.creditMayBeDelayed,
+  tampered: meter.status === 'Tamper',
 });

@@ -58,9 +58,6 @@ export const accounts = {
   addMeter: {
     heading: 'Find your meter',
     lead: 'To check that it is yours, we will send a code to the mobile number registered for it.',
-    numberHint: '10 to 12 digits, printed on your bill.',
-    numberInvalid: 'A consumer number has 10 to 12 digits.',
-    unknown: 'No meter has that number. Check it against your bill.',
     sentTo:
       'We sent it to this meter’s registered mobile, which ends in {{ending}}.',
     alreadyLinked: 'Already linked',
@@ -133,13 +130,19 @@ export const accounts = {
       'The meter is out of touch with our network. Your phone can carry the credit to it.',
     creditTravelling:
       'We are sending it now. If it does not arrive, your phone can carry it to the meter.',
-    remedy: { sync: 'Sync now', complain: 'Raise a complaint' },
+    creditElsewhere:
+      'Its token shows where it is, and what to do if the meter refused it.',
+    remedy: {
+      sync: 'Sync now',
+      complain: 'Raise a complaint',
+      tokens: 'See the token',
+    },
   },
   settings: {
     title: 'Settings',
     yourAccount: 'Your account',
     notifications: 'Notifications',
-    notificationsDetail: 'Low balance, credit and complaints',
+    notificationsDetail: 'Balance, credit, complaints',
     notSaved: 'Not saved',
     blocked:
       'This phone is blocking our notifications. Low-balance warnings still reach you by SMS or e-mail.',

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   CODE_DIGITS,
   CODE_LIFE_MINUTES,
 } from '@smart-gas-meter/domain/wire/account';
 import { useTranslation } from 'react-i18next';
+import { useBackPress } from 'src/hooks/useBackPress';
 import { gaps } from 'src/theme';
 import ActionButton from '../ActionButton';
 import Banner from '../Banner';
@@ -33,6 +35,7 @@ const CodeEntry = ({
   const { t } = useTranslation();
   const entry = useCodeEntry(calls);
   const { lockedFor, resendIn } = entry;
+  useBackPress(onBack, useIsFocused());
 
   return (
     <ScreenFrame

@@ -1,3 +1,4 @@
+import { CONSUMER_NUMBER_DIGITS } from '@smart-gas-meter/domain/consumerNumber';
 import { MOST_LINKED_METERS } from '@smart-gas-meter/domain/wire/meters';
 import { useTranslation } from 'react-i18next';
 import {
@@ -61,7 +62,7 @@ const AddMeter = ({ navigation }: ScreenProps<'AddMeter'>) => {
         onChangeText={claim.typeNumber}
         onSubmitEditing={send}
         problem={claim.numberProblem}
-        hint={t('accounts.addMeter.numberHint')}
+        hint={t('quickPay.lookup.hint', CONSUMER_NUMBER_DIGITS)}
         inputMode="numeric"
         autoComplete="off"
       />

@@ -1,4 +1,7 @@
-import { readConsumerNumber } from '@smart-gas-meter/domain/consumerNumber';
+import {
+  CONSUMER_NUMBER_DIGITS,
+  readConsumerNumber,
+} from '@smart-gas-meter/domain/consumerNumber';
 import {
   isNicknameTooLong,
   tidyNickname,
@@ -28,7 +31,9 @@ export function useMeterClaim(onLinked: () => void) {
   const sending = useAction(async () => {
     const reading = readConsumerNumber(number);
     if (!reading.ok)
-      return setNumberProblem(t('accounts.addMeter.numberInvalid'));
+      return setNumberProblem(
+        t(`quickPay.lookup.problem.${reading.problem}`, CONSUMER_NUMBER_DIGITS),
+      );
     const { consumerNumber } = reading;
     if (linked.some(meter => meter.consumerNumber === consumerNumber)) {
       return setNumberProblem(t('accounts.addMeter.alreadyLinked'));
@@ -50,7 +55,7 @@ export function useMeterClaim(onLinked: () => void) {
       setNumberProblem(null);
       sending.clearFailure();
     },
-    numberProblem: unknown ? t('accounts.addMeter.unknown') : numberProblem,
+    numberProblem: unknown ? t('quickPay.lookup.notFound') : numberProblem,
     nickname,
     setNickname,
     problem: failure && !unknown ? codeFailureLine(failure) : null,

@@ -17,7 +17,7 @@ export interface Advice {
   title: string;
   message: string;
   /** The way out, when it is not Recharge. */
-  remedy?: 'sync' | 'complain';
+  remedy?: 'sync' | 'complain' | 'tokens';
 }
 
 function closedValveAdvice(meter: Meter): Omit<Advice, 'tone'> {
@@ -60,6 +60,7 @@ function statusAdvice(meter: Meter): Omit<Advice, 'tone'> | null {
             remedy: 'sync',
           };
     case 'LowBalance':
+      // Someone who has just paid must not be told to pay again.
       return hasWaitingCredit(meter)
         ? null
         : {
@@ -73,24 +74,27 @@ function statusAdvice(meter: Meter): Omit<Advice, 'tone'> | null {
   }
 }
 
-const waitingAdvice = (meter: Meter): Advice => ({
-  tone: 'notice',
-  title: t('accounts.meter.waiting', {
-    amount: moneyLabel(meter.waitingCredit, meter.currency),
-  }),
-  message: t(
-    meter.creditMayBeDelayed
-      ? 'accounts.advice.creditDelayed'
-      : 'accounts.advice.creditTravelling',
-  ),
-  remedy: 'sync',
-});
+function waitingAdvice(meter: Meter, canCarry: boolean): Advice {
+  const amount = moneyLabel(meter.waitingCredit, meter.currency);
+  const onItsWay = meter.creditMayBeDelayed
+    ? 'creditDelayed'
+    : 'creditTravelling';
+  return {
+    tone: 'notice',
+    title: t('accounts.meter.waiting', { amount }),
+    message: t(`accounts.advice.${canCarry ? onItsWay : 'creditElsewhere'}`),
+    remedy: canCarry ? 'sync' : 'tokens',
+  };
+}
 
-/** What the customer should know and do next. Someone who has paid is never told to pay again for the same need. */
-export function adviceFor(meter: Meter): Advice[] {
+/**
+ * What the customer should know and do next. `canCarry` says that this phone
+ * holds a token for the meter; credit that the meter refused waits with none.
+ */
+export function adviceFor(meter: Meter, canCarry: boolean): Advice[] {
   const ofStatus = statusAdvice(meter);
   return [
     ...(ofStatus ? [{ ...ofStatus, tone: statusTag(meter).tone }] : []),
-    ...(hasWaitingCredit(meter) ? [waitingAdvice(meter)] : []),
+    ...(hasWaitingCredit(meter) ? [waitingAdvice(meter, canCarry)] : []),
   ];
 }

@@ -1,4 +1,4 @@
-import { plainDigits } from '@smart-gas-meter/domain/typedText';
+import { readWholeAmount } from '@smart-gas-meter/domain/amount';
 import {
   HIGHEST_THRESHOLD,
   type AccountSettings,
@@ -8,9 +8,9 @@ import { amountLabel } from 'src/utils/format';
 
 /** Null if it is not a whole amount within the limit. */
 export function readThreshold(typed: string): number | null {
-  const digits = plainDigits(typed).trim();
-  return /^\d+$/.test(digits) && Number(digits) <= HIGHEST_THRESHOLD
-    ? Number(digits)
+  const reading = readWholeAmount(typed);
+  return reading.ok && reading.amount <= HIGHEST_THRESHOLD
+    ? reading.amount
     : null;
 }
 

@@ -6,6 +6,7 @@ import {
   CodeEntry,
   Down,
   EntryField,
+  FlameMark,
   FormHeading,
   Lines,
   LinkLine,
@@ -61,6 +62,7 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
         />
       }>
       <Down gap={gaps.wide}>
+        <FlameMark size={48} />
         <FormHeading
           title={t('accounts.signIn.heading')}
           message={t('accounts.signIn.lead')}

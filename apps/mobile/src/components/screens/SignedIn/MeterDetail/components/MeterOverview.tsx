@@ -8,7 +8,9 @@ import {
   Lines,
   LinkLine,
 } from 'src/components/common';
+import { useCarried } from 'src/hooks/useCarried';
 import { useClock } from 'src/hooks/useClock';
+import { undeliveredTokens } from 'src/sync/carried';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
 import type { ScreenProps } from 'src/types/routes';
 import { ageLabel } from 'src/utils/format';
@@ -32,7 +34,9 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
   const { t } = useTranslation();
   const now = useClock();
   const { id: meterId, serial, bleId, valveOpen, lastSyncAt } = meter;
+  const carried = undeliveredTokens(useCarried(), { meterId, guest: false });
   const remedies = {
+    tokens: () => navigation.navigate('MeterTokens', { meterId }),
     sync: () =>
       navigation.navigate('BluetoothSync', { meterId, serial, bleId }),
     complain: () =>
@@ -42,7 +46,7 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
   return (
     <>
       <BalanceSpotlight meter={meter} stale={stale} />
-      {adviceFor(meter).map(({ remedy, ...advice }) => (
+      {adviceFor(meter, carried.length > 0).map(({ remedy, ...advice }) => (
         <Banner key={advice.tone} {...advice}>
           {remedy && (
             <ActionButton

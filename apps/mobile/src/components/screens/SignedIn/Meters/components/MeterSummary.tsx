@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import {
   Across,
   Down,
-  Figure,
   FigureTile,
   Icon,
   IconDisc,
@@ -36,29 +35,31 @@ const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
         <View style={[styles.ring, { borderColor }]}>
           <IconDisc icon="meter" tone={tone} />
         </View>
-        <Down gap={gaps.hair} grow>
-          <Across spread wrap style={styles.nameLine}>
-            <Label
-              size="large"
-              weight="semibold"
-              numberOfLines={2}
-              style={styles.shrinking}>
-              {summary.name}
-            </Label>
-            <StateTag {...summary.tag} />
-          </Across>
+        <Down gap={0} grow>
+          <Label size="large" weight="semibold" numberOfLines={2}>
+            {summary.name}
+          </Label>
           <Label size="note" ink="soft">
             {summary.reading}
           </Label>
         </Down>
+        <Icon name="chevronRight" ink="faint" />
       </Across>
       <TintedTile tone={tone}>
-        <Figure
+        <Across spread wrap>
+          <Label size="capitals" ink={tone}>
+            {t('accounts.meter.balance')}
+          </Label>
+          <StateTag {...summary.tag} />
+        </Across>
+        <Label
           size="giant"
-          ink={tone === 'neutral' ? undefined : tone}
-          label={t('accounts.meter.balance')}
-          value={summary.balance}
-        />
+          ink={tone === 'neutral' ? 'main' : tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.6}>
+          {summary.balance}
+        </Label>
         {summary.waiting && (
           <Across gap={6}>
             <Icon name="clock" size={16} ink="notice" />
@@ -82,7 +83,6 @@ const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
 
 const styles = StyleSheet.create({
   ring: { padding: gaps.hair, borderWidth: 2, borderRadius: corners.capsule },
-  nameLine: { rowGap: gaps.hair },
   shrinking: { flexShrink: 1 },
 });
 

@@ -39,7 +39,6 @@ const TintedTile = ({
 
 const styles = StyleSheet.create({
   tile: {
-    gap: gaps.tiny,
     padding: gaps.medium,
     borderRadius: corners.tile,
     borderWidth: 1,

@@ -8,6 +8,7 @@ import {
   LinkLine,
   SwitchLine,
 } from 'src/components/common';
+import { openAppSettings } from 'src/device/appSettings';
 import { reportCrash } from 'src/device/crashReports';
 import { notificationTray } from 'src/device/notifications';
 import { saveSettings } from 'src/hooks/useAccount';
@@ -82,7 +83,7 @@ const AlertChoices = ({
           <ActionButton
             kind="link"
             label={t('accounts.settings.openPhoneSettings')}
-            onPress={() => notificationTray.openSettings().catch(reportCrash)}
+            onPress={() => openAppSettings().catch(reportCrash)}
           />
         </Banner>
       )}

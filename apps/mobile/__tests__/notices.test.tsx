@@ -1,0 +1,116 @@
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import {
+  act,
+  cleanupAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { currentRoute, launchApp, relaunchApp, signIn } from './fixtures/app';
+import { phoneTray } from './fixtures/libraries/notifee';
+import { account, aMeter, meters, NOTICES, standIn } from './fixtures/standIn';
+
+const shown = () =>
+  notifee.displayNotification.mock.calls.map(([notification]) => notification);
+const press = notification => ({
+  type: EventType.PRESS,
+  detail: { notification },
+});
+const HOME = { name: 'MeterDetail', params: { meterId: 'meter-1' } };
+
+async function arrive(...notices) {
+  account.notices = notices;
+  await launchApp({ signedIn: true });
+  await waitFor(() =>
+    expect(standIn.calls('POST /notices/seen')).not.toEqual([]),
+  );
+}
+
+afterEach(() => {
+  phoneTray.status = AuthorizationStatus.AUTHORIZED;
+  Platform.OS = 'ios';
+});
+
+test.each([
+  ['LowBalance', /^Home is down to ₹120.00/, HOME],
+  ['CreditArrived', /^Home has been credited with ₹500.03/, HOME],
+  ['PaymentConfirmedLate', /₹500. There is no need to pay again/, HOME],
+  [
+    'ComplaintChanged',
+    /^Status: In progress$/,
+    { name: 'ComplaintDetail', params: { complaintId: 'complaint-1' } },
+  ],
+])(
+  '%s is shown, marked seen, and opens its screen on a tap',
+  async (kind, body, route) => {
+    await arrive(NOTICES[kind]);
+    expect(shown()).toMatchObject([
+      {
+        body: expect.stringMatching(body),
+        android: { smallIcon: 'ic_notification' },
+      },
+    ]);
+    expect(account.notices).toEqual([]);
+    await act(async () =>
+      phoneTray.foreground({ ...press(shown()[0]), type: EventType.DISMISSED }),
+    );
+    expect(currentRoute().name).toBe('Meters');
+    await act(async () => phoneTray.foreground(press(shown()[0])));
+    expect(currentRoute()).toMatchObject(route);
+  },
+);
+
+test('the tap that starts the app opens its screen once the app is ready', async () => {
+  await signIn();
+  await phoneTray.background(
+    press({ data: { opens: 'meter', id: 'meter-1' } }),
+  );
+  await launchApp();
+  expect(currentRoute()).toMatchObject(HOME);
+});
+
+test('a notice shows once, even if the server never hears that it was seen', async () => {
+  standIn.fail('POST /notices/seen', 'timeout', Infinity);
+  await arrive(NOTICES.LowBalance);
+  standIn.mend();
+  await cleanupAsync();
+  await relaunchApp();
+  await waitFor(() => expect(account.notices).toEqual([]));
+  expect(shown()).toHaveLength(1);
+});
+
+test('a kind from a later release is passed over', async () => {
+  await arrive({ id: 'notice-9', kind: 'PlanChanged' }, NOTICES.LowBalance);
+  expect(shown().map(({ title }) => title)).toEqual([
+    'Your gas balance is low',
+  ]);
+});
+
+test('where the phone blocks notifications, the app itself says it', async () => {
+  phoneTray.status = AuthorizationStatus.DENIED;
+  await arrive(NOTICES.LowBalance);
+  expect(await screen.findByText(/^Your gas balance is low/)).toBeOnTheScreen();
+  expect(shown()).toEqual([]);
+});
+
+test('a nickname stays text on Android, which reads notifications as HTML', async () => {
+  Platform.OS = 'android';
+  meters.list = [aMeter({ nickname: '<b>R&D</b>' })];
+  await arrive(NOTICES.LowBalance);
+  expect(shown()[0].body).toMatch(/^&lt;b>R&amp;D&lt;\/b> is down/);
+});
+
+test('permission is asked for only once there is a meter, and a guest collects nothing', async () => {
+  await launchApp();
+  expect(standIn.calls('GET /notices')).toEqual([]);
+  meters.list = [];
+  await act(signIn);
+  await screen.findByText('Add your first meter');
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+  meters.list = [aMeter()];
+  await cleanupAsync();
+  await relaunchApp();
+  await waitFor(() =>
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1),
+  );
+});
