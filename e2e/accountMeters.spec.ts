@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { inspectAtBothWidths } from './support/meterScreens';
 
 const RATE = 49.5;
 
@@ -78,7 +79,7 @@ test('acceptance 11: in airplane mode, after a cold start, the cached balance sh
   await expect(shown(page, '₹591.00')).toBeVisible();
   await expect(shown(page, '1.00 SCM')).toBeVisible();
   await expect(button(page, 'Recharge')).toBeEnabled();
-  await phone.inspect('detail');
+  await inspectAtBothWidths({ page, phone }, 'detail');
 });
 
 test('each state of a meter says what to do, and waiting credit stands apart from the balance', async ({
@@ -103,7 +104,7 @@ test('each state of a meter says what to do, and waiting credit stands apart fro
   await expect(card(page, 'Farm')).toContainText(
     '₹40.00₹500.03 paid, not yet on your meter',
   );
-  await phone.inspect('meters');
+  await inspectAtBothWidths({ page, phone }, 'meters');
 
   for (const [name, advice] of [
     ['Farm', 'Your phone can carry the credit'],
