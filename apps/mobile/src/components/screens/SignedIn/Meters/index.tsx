@@ -1,7 +1,7 @@
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Across,
   ActionButton,
@@ -21,12 +21,20 @@ import type { ScreenProps } from 'src/types/routes';
 import MeterSummary from './components/MeterSummary';
 
 const CARD_HEIGHTS = [250, 250];
+const SHORTCUTS = [
+  { route: 'Complaints', icon: 'message', label: 'accounts.meters.complaints' },
+  { route: 'LeakNotice', icon: 'warning', label: 'accounts.meters.leak' },
+] as const;
+/** On a narrower phone the shortcuts share one row only without their icons. */
+const ROOMY_WIDTH = 360;
+
 const idOf = (meter: Meter) => meter.id;
 
 const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
   const { t } = useTranslation();
   const meters = useMeters();
   const supplier = useSupplier();
+  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
   const count = meters.data?.length;
   const addMeter = () => navigation.navigate('AddMeter');
 
@@ -71,22 +79,16 @@ const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
       }
       footer={
         <Across wrap align="stretch">
-          <View style={styles.shortcut}>
-            <ActionButton
-              kind="outline"
-              icon="message"
-              label={t('accounts.meters.complaints')}
-              onPress={() => navigation.navigate('Complaints')}
-            />
-          </View>
-          <View style={styles.shortcut}>
-            <ActionButton
-              kind="outline"
-              icon="warning"
-              label={t('accounts.meters.leak')}
-              onPress={() => navigation.navigate('LeakNotice')}
-            />
-          </View>
+          {SHORTCUTS.map(({ route, icon, label }) => (
+            <View key={route} style={styles.shortcut}>
+              <ActionButton
+                kind="outline"
+                icon={roomy ? icon : undefined}
+                label={t(label)}
+                onPress={() => navigation.navigate(route)}
+              />
+            </View>
+          ))}
         </Across>
       }>
       <ResourceList
