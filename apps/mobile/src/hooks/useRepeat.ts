@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useInFront, useOnline } from './useConnection';
 
 /**
- * Runs `task` at once and then `everyMs` after each run ends, while the app is
- * in front and online; so it also runs on reconnecting, on coming back and when
- * `subject` changes. Null pauses it. The task must deal with its own failures.
+ * Runs `task` at once and then every `everyMs`, while the app is in front and
+ * online; so it also runs on reconnecting, on coming back and when `subject`
+ * changes. Null pauses it. The task must deal with its own failures.
  */
 export function useRepeat(
   task: () => unknown,
@@ -13,25 +13,26 @@ export function useRepeat(
 ) {
   const online = useOnline();
   const inFront = useInFront();
-  const runTask = useEffectEvent(task);
-  const latestPause = useEffectEvent(() => everyMs ?? 0);
   const running = online && inFront && everyMs !== null;
+  const unfinished = useRef(0);
+
+  const run = useEffectEvent(async () => {
+    unfinished.current++;
+    try {
+      await task();
+    } finally {
+      unfinished.current--;
+    }
+  });
+
+  useEffect(() => {
+    if (running) void run();
+  }, [running, subject]);
 
   useEffect(() => {
     if (!running) return;
-    let stopped = false;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    async function run() {
-      try {
-        await runTask();
-      } finally {
-        if (!stopped) timer = setTimeout(run, latestPause());
-      }
-    }
-    void run();
-    return () => {
-      stopped = true;
-      clearTimeout(timer);
-    };
-  }, [running, subject]);
+    // A slow network must not pile runs up.
+    const timer = setInterval(() => unfinished.current === 0 && run(), everyMs);
+    return () => clearInterval(timer);
+  }, [running, everyMs, subject]);
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Instant } from '@smart-gas-meter/domain/wire/common';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
@@ -8,6 +8,7 @@ import type { Resource } from './cachedResource';
 import { useOnline } from './useConnection';
 import { useRepeat } from './useRepeat';
 
+const RETRY_MS = 15 * SECOND_MS;
 const OFFLINE = new CallFailure('offline');
 
 export interface ResourceStatus {
@@ -38,7 +39,9 @@ export function useResource<Data>(
   );
   const online = useOnline();
   const [refreshing, setRefreshing] = useState(false);
-  useRepeat(resource.refresh, useIsFocused() ? everyMs : null, resource);
+  const mayPass = state.failure !== null && state.failure.kind !== 'refused';
+  const pauseMs = mayPass ? Math.min(everyMs, RETRY_MS) : everyMs;
+  useRepeat(resource.refresh, useIsFocused() ? pauseMs : null, resource);
 
   return {
     data: held?.data ?? null,

@@ -94,7 +94,7 @@ export const daylight: Palette = {
       notice: '#1D4ED8',
       neutral: '#4B5563',
     },
-    '1F',
+    '1A',
   ),
   spotlight: {
     normal: {

@@ -14,6 +14,8 @@ export interface Advice {
   message: string;
   /** An amount that would put the matter right. */
   betterAmount?: number;
+  /** The gist, for beside the Pay button, where the keyboard cannot hide it. */
+  reminder?: string;
 }
 
 const plain = (
@@ -45,6 +47,9 @@ export function debtAdvice(
       debt: moneyLabel(moneyText(-money), currency),
       least: amountLabel(least, currency),
     }),
+    reminder: t('quickPay.advice.stillOff', {
+      least: amountLabel(least, currency),
+    }),
     betterAmount: inOnePayment ? least : undefined,
   };
 }
@@ -55,7 +60,11 @@ export function valveAdvice({
   tampered,
 }: RechargeMeter): Advice | null {
   if (tampered) return plain('tampered', 'caution');
-  return moneyOf(balance) <= 0 ? plain('appliances', 'notice') : null;
+  if (moneyOf(balance) > 0) return null;
+  return {
+    ...plain('appliances', 'notice'),
+    reminder: t('quickPay.advice.appliancesFirst'),
+  };
 }
 
 /** What the customer should know before paying, the most pressing first. */

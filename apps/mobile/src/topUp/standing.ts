@@ -37,10 +37,10 @@ export interface Standing {
   stuck?: boolean;
 }
 
-/** `synced` is the meter's answer to this phone, where the server has not heard it yet. */
+/** `synced` is the meter's answer to this phone, where the server's last reply does not show it yet. */
 export function standingOf(
   payment: Payment,
-  synced: { at: Instant; balance: Decimal } | null,
+  synced: { at: Instant; balance: Decimal; reported: boolean } | null,
   now: Date,
 ): Standing {
   const stage = stageOf(payment);
@@ -65,7 +65,7 @@ export function standingOf(
   if (synced)
     return {
       phase: 'delivered',
-      delivery: { ...synced, channel: 'DeliveredBle', reported: false },
+      delivery: { ...synced, channel: 'DeliveredBle' },
     };
   const waitedMs = now.getTime() - Date.parse(paidAt ?? createdAt);
   const slow = payment.creditMayBeDelayed || waitedMs >= USUAL_DELIVERY_MS;

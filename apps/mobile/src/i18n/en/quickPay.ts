@@ -77,6 +77,8 @@ export const quickPay = {
       message:
         'It takes {{least}} to turn it back on, which is more than one payment can carry. Pay it in parts.',
     },
+    stillOff: 'Less than {{least}} leaves the gas off',
+    appliancesFirst: 'Appliances off before you pay',
     useAmount: 'Change to {{least}}',
     appliances: {
       title: 'Turn all gas appliances off',
@@ -187,6 +189,7 @@ export const quickPay = {
     rounding: 'Tokens round up. The extra {{extra}} is yours.',
     sync: 'Sync to meter now',
     reopen: 'Open the payment page',
+    reopenDetail: 'Only if you have not paid yet',
     cancel: 'Cancel payment',
     share: 'Share receipt',
     shareFailed: 'The receipt could not be shared',
@@ -195,8 +198,7 @@ export const quickPay = {
     complain: 'Raise a complaint',
     complainDetail: 'The payment’s details are filled in for you',
     call: 'Call {{helpline}}',
-    callDetail: 'Quote the reference below',
-    callFailed: 'Dial {{helpline}} from a phone',
+    callDetail: 'Quote the reference',
     offline: 'No connection. This updates when you are back online.',
     unreachable: 'We cannot check just now, and will keep trying.',
     lapsed:

@@ -19,7 +19,7 @@ interface BannerProps {
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  /** Sits under the message: usually a link button. */
+  /** Sits under the message: a link button. */
   children?: ReactNode;
 }
 
@@ -53,7 +53,7 @@ const Banner = ({
         <Label size="small" ink={title === undefined ? tone : 'main'}>
           {message}
         </Label>
-        {children}
+        {children ? <View style={styles.action}>{children}</View> : null}
       </Down>
     </View>
   );
@@ -66,6 +66,8 @@ const styles = StyleSheet.create({
     padding: gaps.medium,
     borderRadius: corners.banner,
   },
+  // Takes back a link's padding, so that its words line up with the message.
+  action: { marginLeft: -gaps.small, marginBottom: -gaps.small },
   words: { alignItems: 'flex-start' },
 });
 

@@ -47,6 +47,8 @@ const ScreenFrame = ({
           <View style={styles.list}>{children}</View>
         ) : (
           <ScrollView
+            // Lets a keyboard scroll a screen that has no controls in it.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="interactive"
             refreshControl={

@@ -87,7 +87,7 @@ const ShownSheet = ({
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={open}
       aria-label={title}
       aria-hidden={!open}
       style={[styles.layer, !open && styles.leaving]}>

@@ -15,7 +15,9 @@ import GatewaySheet from './components/GatewaySheet';
 import KeepSheet from './components/KeepSheet';
 import Outcome from './components/Outcome';
 import ReceiptDetails from './components/ReceiptDetails';
+import Reference from './components/Reference';
 import ResultActions from './components/ResultActions';
+import UnfinishedCheckout from './components/UnfinishedCheckout';
 import { useResultFlow } from './useResultFlow';
 
 type ResultProps = ScreenProps<'PaymentResult'>;
@@ -53,7 +55,6 @@ const LiveReceipt = ({
           !undecided && (
             <ResultActions
               phase={standing.phase}
-              checkout={flow.checkout}
               onTryAgain={flow.tryAgain}
               onSync={flow.sync}
               onDone={flow.close}
@@ -73,9 +74,13 @@ const LiveReceipt = ({
             tone="good"
             {...t('quickPay.result.checking', { returnObjects: true })}>
             <Spinner />
+            <Reference payment={receipt.payment} />
           </NoticePanel>
         ) : (
           <Outcome payment={receipt.payment} standing={standing} />
+        )}
+        {flow.checkout && !undecided && (
+          <UnfinishedCheckout {...flow.checkout} />
         )}
         <ReceiptDetails
           receipt={receipt}

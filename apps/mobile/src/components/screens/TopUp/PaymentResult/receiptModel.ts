@@ -58,6 +58,11 @@ export const stepsOf = (
 export const usableToken = ({ creditToken }: Payment, { phase }: Standing) =>
   phase === 'refused' || phase === 'refunded' ? null : creditToken;
 
+export const referenceOf = (payment: Payment) => ({
+  label: t('quickPay.result.facts.reference'),
+  value: payment.reference,
+});
+
 export function factsOf(
   { payment, meter }: AnsweredReceipt,
   standing: Standing,
@@ -77,7 +82,6 @@ export function factsOf(
       ]
     : [{ label: t('quickPay.result.facts.amount'), value: paid }];
   return [
-    { label: t('quickPay.result.facts.reference'), value: payment.reference },
     { label: t('quickPay.result.facts.name'), value: meter.name },
     { label: t('quickPay.result.facts.serial'), value: payment.serial },
     {
@@ -119,6 +123,7 @@ export function sharedReceipt(receipt: AnsweredReceipt, standing: Standing) {
   const token = usableToken(payment, standing);
   const lines = [
     { label: headline.status, value: headline.title },
+    referenceOf(payment),
     ...factsOf(receipt, standing),
     ...(token
       ? [

@@ -63,7 +63,7 @@ export function useResultFlow(
     checkoutOpen,
     checkoutBroke: layer === 'brokenCheckout' && payable,
     checkout: payable
-      ? { reopen: () => setLayer('checkout'), cancel: watch.cancel }
+      ? { onReopen: () => setLayer('checkout'), onCancel: watch.cancel }
       : undefined,
     leaveCheckout(exit: CheckoutExit) {
       setLayer(exit === 'broken' ? 'brokenCheckout' : null);

@@ -23,6 +23,7 @@ import {
   moneyLabel,
   scmLabel,
 } from 'src/utils/format';
+import AdviceBanner from './components/AdviceBanner';
 import PayeePanel from './components/PayeePanel';
 import { useRecharge } from './useRecharge';
 
@@ -35,7 +36,10 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
   const { typed, amount, problem, edit, pay, busy, trouble, twice } =
     useRecharge(screen);
   const inCurrency = (whole: number) => amountLabel(whole, meter.currency);
+  const choose = (whole: number) => edit(String(whole));
   const rate = rateOf(meter.ratePerScm);
+  const advice = adviceBeforePaying(meter, amount);
+  const reminder = amount !== null && trouble === null && advice[0]?.reminder;
 
   return (
     <>
@@ -50,6 +54,11 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
                 message={trouble}
               />
             )}
+            {online && reminder ? (
+              <Label size="small" weight="medium" ink="caution" centred>
+                {reminder}
+              </Label>
+            ) : null}
             <ActionButton
               icon="lock"
               label={
@@ -88,24 +97,17 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
             label: inCurrency(value),
           }))}
           value={amount}
-          onChange={preset => edit(String(preset))}
+          onChange={choose}
           grow
         />
-        {adviceBeforePaying(meter, amount).map(
-          ({ betterAmount, ...advice }) => (
-            <Banner key={advice.title} {...advice}>
-              {betterAmount !== undefined && (
-                <ActionButton
-                  kind="outline"
-                  label={t('quickPay.advice.useAmount', {
-                    least: inCurrency(betterAmount),
-                  })}
-                  onPress={() => edit(String(betterAmount))}
-                />
-              )}
-            </Banner>
-          ),
-        )}
+        {advice.map(item => (
+          <AdviceBanner
+            key={item.title}
+            advice={item}
+            currency={meter.currency}
+            onChoose={choose}
+          />
+        ))}
         <Across align="stretch">
           <FigureTile
             label={t('quickPay.amount.estimate')}

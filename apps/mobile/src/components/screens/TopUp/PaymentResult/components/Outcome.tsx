@@ -9,7 +9,6 @@ import {
   IconDisc,
   Label,
   Panel,
-  Rule,
   SpotlightPanel,
   StateTag,
 } from 'src/components/common';
@@ -17,6 +16,7 @@ import { gaps } from 'src/theme';
 import { PHASE_LOOKS, type Standing } from 'src/topUp/standing';
 import { moneyLabel } from 'src/utils/format';
 import { headlineOf } from '../receiptModel';
+import Reference from './Reference';
 
 interface OutcomeProps {
   payment: Payment;
@@ -47,15 +47,13 @@ const Outcome = ({ payment, standing }: OutcomeProps) => {
         <Label ink="soft">{message}</Label>
       </Down>
       {balance ? (
-        <>
-          <Rule />
-          <Figure
-            size="giant"
-            label={t('quickPay.result.newBalance')}
-            value={moneyLabel(balance, payment.currency)}
-          />
-        </>
+        <Figure
+          size="giant"
+          label={t('quickPay.result.newBalance')}
+          value={moneyLabel(balance, payment.currency)}
+        />
       ) : null}
+      <Reference payment={payment} />
     </>
   );
 

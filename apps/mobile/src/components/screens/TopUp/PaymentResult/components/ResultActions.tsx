@@ -4,8 +4,6 @@ import type { Phase } from 'src/topUp/standing';
 
 interface ResultActionsProps {
   phase: Phase;
-  /** Left out once the gateway's page can no longer be paid on. */
-  checkout?: { reopen(): void; cancel(): void };
   onTryAgain(): void;
   onSync(): void;
   onDone(): void;
@@ -14,7 +12,6 @@ interface ResultActionsProps {
 /** At most two buttons, with the next step as the main one. */
 const ResultActions = ({
   phase,
-  checkout,
   onTryAgain,
   onSync,
   onDone,
@@ -42,22 +39,6 @@ const ResultActions = ({
       <>
         <ActionButton {...done} />
         <ActionButton {...sync} kind="link" />
-      </>
-    );
-  }
-  if (phase === 'pending' && checkout) {
-    return (
-      <>
-        <ActionButton
-          kind="outline"
-          label={t('quickPay.result.reopen')}
-          onPress={checkout.reopen}
-        />
-        <ActionButton
-          kind="link"
-          label={t('quickPay.result.cancel')}
-          onPress={checkout.cancel}
-        />
       </>
     );
   }

@@ -1,0 +1,298 @@
+import { act, screen } from '@testing-library/react-native';
+import { getGenericPassword } from 'react-native-keychain';
+import Share from 'react-native-share';
+import { signOut } from '../src/hooks/useSession';
+import {
+  currentRoute,
+  relaunchApp,
+  setOnline,
+  signIn,
+  storedOnDevice,
+  tap,
+} from './fixtures/app';
+import { keychainEntries } from './fixtures/libraries/keychain';
+import {
+  lastPayment,
+  refusal,
+  settlePayment,
+  standIn,
+} from './fixtures/standIn';
+import {
+  androidBackButton,
+  hides,
+  pageOpens,
+  passTime,
+  pay500,
+  reachAmount,
+  reachGateway,
+  reachGatewaySignedIn,
+  serverSettles,
+  shows,
+  withMeter,
+} from './fixtures/topUp';
+
+const POLL = 'GET /payments/:id';
+const DIGITS = '0123 4567 8901 2345 6789';
+const WAITING = 'Paid, not yet on your meter';
+const returnFromGateway = () =>
+  pageOpens('http://localhost:3000/checkout/return');
+
+beforeEach(() => void jest.useFakeTimers());
+
+test('the receipt follows the money from paid to the meter, then stops asking', async () => {
+  await reachGateway();
+  await serverSettles('Success', 'Issued');
+  shows('Paid, on its way to your meter');
+  shows(DIGITS);
+  hides('New balance');
+
+  await serverSettles('Success');
+  for (const text of [
+    'Success',
+    'REF-1',
+    '₹750.03',
+    '₹500.00',
+    '₹500.03',
+    DIGITS,
+    'Sync to meter now',
+  ])
+    shows(text);
+  shows(/Delivered over the network/);
+  shows('Tokens round up. The extra ₹0.03 is yours.');
+  const polls = standIn.calls(POLL).length;
+  await passTime(60_000);
+  expect(standIn.calls(POLL)).toHaveLength(polls);
+});
+
+test('T1: a meter that never answers gets the digits, Bluetooth, and in time the helpline', async () => {
+  withMeter({ balance: '-20.00' });
+  await reachGateway();
+  await serverSettles('Success', 'Issued');
+  await passTime(20_000);
+  shows(WAITING);
+  shows(DIGITS);
+  shows('Turn all gas appliances off');
+  hides(/^Call/);
+  standIn.moveClock(2 * 60_000);
+  await passTime(2000);
+  shows('Call 0000 000 000');
+  hides('Raise a complaint');
+  await tap('Sync to meter now');
+  expect(currentRoute()).toMatchObject({
+    name: 'BluetoothSync',
+    params: { meterId: 'meter-1', serial: '42000000016', guestPayment: true },
+  });
+});
+
+test('credit that leaves a debt says that the gas is still off', async () => {
+  await reachGateway();
+  settlePayment('Success');
+  lastPayment().balanceAfterCredit = '-299.97376';
+  await passTime(2000);
+  shows('−₹299.97');
+  shows('Pay at least ₹300 to turn it back on.');
+});
+
+test('P2: Failed, then confirmed two days later, becomes Success', async () => {
+  await reachGateway();
+  await serverSettles('Failed');
+  shows('No money taken');
+  standIn.moveClock(48 * 60 * 60_000);
+  await serverSettles('Success');
+  shows('Success');
+  hides(/No money taken|Try again/);
+});
+
+test('P4, P5: a stale or repeated reply never undoes or doubles a success', async () => {
+  await reachGateway();
+  const releaseStalePoll = standIn.hold(POLL);
+  await passTime(1500);
+  settlePayment('Success', 'Issued');
+  await returnFromGateway();
+  await act(async () => releaseStalePoll());
+  shows('Success');
+  await passTime(5000);
+  expect(screen.getAllByText(DIGITS)).toHaveLength(1);
+});
+
+test.each(['timeout', 'fault'])(
+  'P7: a %s leaves it Pending with its reference, and polling goes on',
+  async trouble => {
+    await reachGateway();
+    standIn.fail(POLL, trouble, Infinity);
+    await returnFromGateway();
+    shows('Pending');
+    shows('REF-1');
+    shows(/cannot check just now/);
+    hides(/No money taken/);
+    standIn.mend();
+    await serverSettles('Success');
+    shows('Success');
+    hides(/cannot check just now/);
+  },
+);
+
+test('a receipt that the server no longer gives out stays readable', async () => {
+  await reachGateway();
+  await serverSettles('Success', 'Issued');
+  standIn.fail(POLL, refusal(404, 'PaymentNotFound'), Infinity);
+  await passTime(2000);
+  shows(/can no longer be updated/);
+  shows(DIGITS);
+});
+
+test('a refund shows no digits', async () => {
+  await reachGateway();
+  await serverSettles('Success', 'Failed');
+  await serverSettles('Refunded');
+  shows('Refunded');
+  hides(DIGITS);
+});
+
+test("Share gives the reference and digits, but not the payment's id or the balance", async () => {
+  await reachGateway();
+  await serverSettles('Success');
+  await tap('Share receipt');
+  const { message } = Share.open.mock.calls[0][0];
+  expect(message).toContain('Reference: REF-1');
+  expect(message).toContain(`Credit token: ${DIGITS}`);
+  expect(message).not.toMatch(/secret-payment-id|750/);
+});
+
+describe('after a restart', () => {
+  test.each([
+    ['a guest', reachGateway],
+    ['an account', reachGatewaySignedIn],
+  ])("P1, P8: the launch opens %s's result", async (_who, start) => {
+    await start();
+    settlePayment('Success');
+    await relaunchApp();
+    shows('Credit is on your meter');
+  });
+
+  test('P8: an unpaid one can be taken up again', async () => {
+    await reachGateway();
+    await relaunchApp();
+    shows('Pending');
+    await tap(/Open the payment page/);
+    expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+  });
+
+  test('P12: the digits are there with no connection', async () => {
+    await reachGateway();
+    await serverSettles('Success', 'Issued');
+    await setOnline(false);
+    await relaunchApp();
+    shows(DIGITS);
+    shows(/No connection/);
+  });
+
+  test('a receipt that the keychain could not give at launch survives a new payment', async () => {
+    await reachGateway();
+    await getGenericPassword.withImplementation(
+      () => Promise.reject(new Error('Locked')),
+      relaunchApp,
+    );
+    await reachAmount('1000000002');
+    await pay500();
+    await serverSettles('Success');
+    await tap('Done');
+    await relaunchApp();
+    shows('REF-1');
+  });
+});
+
+describe("closing a guest's receipt", () => {
+  test.each(['Success', 'Failed', 'Cancelled'])(
+    '%s leaves nothing on the device',
+    async status => {
+      await reachGateway();
+      await serverSettles(status);
+      await tap('Close receipt');
+      expect(currentRoute().name).toBe('Welcome');
+      expect(storedOnDevice()).toEqual([]);
+    },
+  );
+
+  test('waiting credit warns and offers Share first, and a late reply brings nothing back', async () => {
+    const pressBack = androidBackButton();
+    await reachGateway();
+    await serverSettles('Success', 'Issued');
+    const releasePoll = standIn.hold(POLL);
+    await passTime(1500);
+    await pressBack();
+    shows(/credit is not on the meter yet/);
+    await tap('Share receipt');
+    expect(Share.open).toHaveBeenCalledTimes(1);
+    await tap('Erase and close');
+    await act(async () => releasePoll());
+    expect(storedOnDevice()).toEqual([]);
+  });
+
+  test('a kept one goes on updating from Welcome, and outlives a sign-in', async () => {
+    await reachGateway();
+    await returnFromGateway();
+    await tap('Close receipt');
+    await tap('Keep for now');
+    await act(signIn);
+    await act(signOut);
+    await relaunchApp();
+    expect(currentRoute().name).toBe('Welcome');
+    settlePayment('Success');
+    await passTime(16_000);
+    await tap(/Credit is on your meter/);
+    await tap('Done');
+    expect(storedOnDevice()).toEqual([]);
+  });
+});
+
+describe('signed in', () => {
+  test('the payment carries the session, and Done goes back to the meter', async () => {
+    await reachGatewaySignedIn();
+    await serverSettles('Success');
+    expect(standIn.calls('POST /payments')).toMatchObject([
+      { signedIn: true, body: { guest: false } },
+    ]);
+    await tap('Done');
+    expect(currentRoute().name).toBe('MeterDetail');
+  });
+
+  test('T2: a refused token opens a filled-in complaint', async () => {
+    await reachGatewaySignedIn();
+    await serverSettles('Success', 'Failed');
+    shows('Paid, but the meter refused the token');
+    hides(DIGITS);
+    await tap(/Raise a complaint/);
+    expect(currentRoute()).toMatchObject({
+      name: 'NewComplaint',
+      params: {
+        meterId: 'meter-1',
+        category: 'RechargeNotCredited',
+        paymentReference: 'REF-1',
+      },
+    });
+  });
+
+  test('P6: a pending payment that was left warns before the next, until it settles', async () => {
+    await reachGatewaySignedIn();
+    await returnFromGateway();
+    await tap('Close receipt');
+    await tap('Recharge');
+    await pay500();
+    await tap('See that payment');
+    shows('REF-1');
+    await tap('Close receipt');
+    settlePayment('Failed');
+    await passTime(16_000);
+    await tap('Recharge');
+    await pay500();
+    expect(lastPayment().reference).toBe('REF-2');
+  });
+
+  test('sign-out erases the open payment', async () => {
+    await reachGatewaySignedIn();
+    await act(signOut);
+    expect(currentRoute().name).toBe('Welcome');
+    expect([...keychainEntries.keys()]).toEqual([]);
+  });
+});

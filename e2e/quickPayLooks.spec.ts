@@ -1,0 +1,145 @@
+import { expect, test } from './support/fixtures';
+import { layoutFaults, PHONES } from './support/layout';
+import { quickPayOn } from './support/quickPay';
+
+/** Has the server's replies about a payment say something that the sandbox cannot be made to. */
+const rewritePayments = (page, rewrite) =>
+  page.route(/\/payments\/[^/]+$/, async route => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: rewrite(await response.json()) });
+  });
+
+for (const viewport of PHONES) {
+  test.describe(`Quick Pay at ${viewport.width} wide`, () => {
+    test.use({ viewport });
+    test.slow();
+    let app;
+    let look;
+
+    test.beforeEach(async ({ page, phone }) => {
+      app = quickPayOn(page);
+      look = async (name, sign) => {
+        await expect(
+          page.getByText(sign).filter({ visible: true }).first(),
+        ).toBeVisible();
+        await phone.inspect(`quickpay-${viewport.width}-${name}`);
+        expect.soft(await layoutFaults(page), name).toEqual([]);
+      };
+      await phone.open();
+    });
+
+    test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
+
+    test('Welcome and the lookup', async ({ page, phone, sandbox }) => {
+      const meter = await sandbox.addMeter({
+        customerName: 'अनन्या Venkata Lakshmi Narasimha Subramaniam',
+      });
+      await look('welcome', 'Keep the flame on');
+      await app.lookUp({ consumerNumber: '12345' });
+      await look('lookup-short', 'Too short');
+      await app.field('Consumer number').fill('9999999999');
+      await app.button('Find meter').click();
+      await look('lookup-missing', 'No meter has this number');
+      for (let miss = 0; miss < 10; miss++)
+        await app.button('Find meter').click();
+      await look('lookup-limited', 'Too many tries');
+      await sandbox.advanceClock(11 * 60);
+      await phone.set({ airplane: true });
+      await look('lookup-offline', 'No connection');
+      await phone.set({ airplane: false });
+
+      const held = new Promise(hold => page.route('**/quickpay/lookup', hold));
+      await app.field('Consumer number').fill(meter.consumerNumber);
+      await app.button('Find meter').click();
+      await look('lookup-loading', 'Find meter');
+      await (await held).continue();
+      await look('lookup-found', 'Check the name');
+    });
+
+    test('the amount', async ({ phone, sandbox }) => {
+      await app.reachAmount(
+        await sandbox.addMeter({ balance: -180, online: false }),
+      );
+      await look('amount-off', 'The gas is off');
+      await app.field('Amount').fill('50');
+      await look('amount-low', 'Minimum 100');
+      await app.field('Amount').fill('100');
+      await look('amount-debt', 'Gas will stay off');
+      await sandbox.setGateway({ down: true });
+      await app.pay500();
+      await look('amount-trouble', 'The payment did not start');
+      await phone.set({ airplane: true });
+      await look('amount-offline', 'No connection');
+    });
+
+    test('payments that do not go through', async ({
+      page,
+      phone,
+      sandbox,
+    }) => {
+      const meter = await sandbox.addMeter();
+      await app.reachAmount(meter);
+      await page.getByRole('radio', { name: '₹500' }).click();
+      await look('amount', '10.10 SCM');
+      await app.pay500();
+      await app.gatewayShows();
+      await look('gateway', 'Secure payment');
+      await phone.pay('Failed');
+      await look('failed', 'No money taken');
+      await app.button('Try again').click();
+      await app.pay500();
+      await app.gatewayShows();
+      const held = new Promise(hold => page.route('**/cancel', hold));
+      await app.button('Close').click();
+      await look('checking', 'Checking your payment');
+      await (await held).continue();
+      await look('cancelled', 'Payment not completed');
+
+      await app.button('Try again').click();
+      await app.pay500();
+      await phone.pay('Pending');
+      await look('pending', 'Not confirmed yet');
+      await app.button('Close receipt').click();
+      await look('keep', 'Keep this receipt?');
+      await app.button('Keep for now').click();
+      await look('welcome-kept', 'Keep the flame on');
+      await app.reachAmount(meter);
+      await app.pay500();
+      await look('twice', 'A payment is still pending');
+    });
+
+    test('payments that do', async ({ page, phone, sandbox }) => {
+      const meter = await sandbox.addMeter({ balance: -20, online: false });
+      await app.reachGateway(meter);
+      await phone.pay('Success');
+      await look('waiting', 'Paid, not yet on your meter');
+      await sandbox.advanceClock(3 * 60);
+      await expect(page.getByRole('button', { name: /^Call/ })).toBeVisible();
+      await phone.set({ airplane: true });
+      await look('waiting-offline', 'No connection');
+      await phone.set({ airplane: false });
+
+      await rewritePayments(page, paid => ({
+        ...paid,
+        creditMayBeDelayed: false,
+        paidAt: '2099-01-01T00:00:00Z',
+      }));
+      await look('sending', 'on its way to your meter');
+      await rewritePayments(page, paid => ({
+        ...paid,
+        creditToken: { ...paid.creditToken, state: 'Failed' },
+      }));
+      await look('refused', 'the meter refused the token');
+      await rewritePayments(page, paid => ({ ...paid, status: 'Refunded' }));
+      await look('refunded', 'on its way back');
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await app.button('Done').click();
+
+      await app.reachGateway(await sandbox.addMeter());
+      await phone.pay('Success');
+      await look('delivered', 'Credit is on your meter');
+      await page.getByText('Tokens round up').scrollIntoViewIfNeeded();
+      await look('delivered-end', 'Tokens round up');
+    });
+  });
+}
