@@ -7,6 +7,12 @@ const PENDING = 'Not confirmed yet';
 
 let app;
 
+async function payAgainSuccessfully(phone) {
+  await app.button('Pay ₹500').click();
+  await phone.pay('Success');
+  await app.says(ON_METER);
+}
+
 test.beforeEach(async ({ page, phone }) => {
   app = quickPayOn(page);
   await phone.open();
@@ -65,9 +71,7 @@ for (const [way, cancel] of Object.entries({
     await expect(app.text('Cancelled')).toBeVisible();
     expect((await demo.lookUp(meter)).balance).toBe('250.00');
     await app.button('Try again').click();
-    await app.button('Pay ₹500').click();
-    await phone.pay('Success');
-    await app.says(ON_METER);
+    await payAgainSuccessfully(phone);
   });
 }
 
@@ -214,9 +218,7 @@ test('a gateway that is down says so, and Pay works once it is back', async ({
     'You have not been charged',
   );
   await sandbox.setGateway({ down: false });
-  await app.button('Pay ₹500').click();
-  await phone.pay('Success');
-  await app.says(ON_METER);
+  await payAgainSuccessfully(phone);
 });
 
 test('an account recharges through the same screens and comes back to its new balance', async ({

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { gaps } from 'src/theme';
 
 interface AcrossProps extends ViewProps {
@@ -21,12 +21,19 @@ const Across = ({
   <View
     {...view}
     style={[
-      { flexDirection: 'row', alignItems: align, gap },
-      spread && { justifyContent: 'space-between' },
-      wrap && { flexWrap: 'wrap' },
+      styles.across,
+      { alignItems: align, gap },
+      spread && styles.spread,
+      wrap && styles.wrap,
       style,
     ]}
   />
 );
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+});
 
 export default Across;

@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { gaps } from 'src/theme';
 
 interface DownProps extends ViewProps {
@@ -18,13 +18,13 @@ const Down = ({
 }: DownProps) => (
   <View
     {...view}
-    style={[
-      { gap },
-      grow && { flex: 1 },
-      centred && { alignItems: 'center' },
-      style,
-    ]}
+    style={[{ gap }, grow && styles.grow, centred && styles.centred, style]}
   />
 );
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  centred: { alignItems: 'center' },
+});
 
 export default Down;

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   fontFamilies,
   type Lettering,
@@ -31,10 +31,14 @@ const Label = ({
       lettering[size],
       { color: useInk(ink) },
       weight && { fontFamily: fontFamilies[weight] },
-      centred && { textAlign: 'center' },
+      centred && styles.centred,
       style,
     ]}
   />
 );
+
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+});
 
 export default Label;
