@@ -25,7 +25,7 @@ export function changePhotos(
   if (draft) saveDraft({ ...draft, photos: change(draft.photos) });
 }
 
-async function upload(
+async function runUpload(
   subject: ComplaintSubject,
   name: string,
   signal: AbortSignal,
@@ -60,7 +60,7 @@ export function startUpload(subject: ComplaintSubject, name: string) {
   const held = uploadOf(name);
   if (held?.state === 'running') return held.done;
   const control = new AbortController();
-  const done = upload(subject, name, control.signal);
+  const done = runUpload(subject, name, control.signal);
   setUpload(name, {
     state: 'running',
     share: 0,
