@@ -13,10 +13,10 @@ import { closeSeries, walk, type Rules } from './walk';
 
 const LONGEST_STRETCH = 5_000;
 
-/** Work left on a meter whose new readings are late, repeated or in doubt. */
+/** Work left on a meter whose new readings are late or in doubt. */
 export interface Revision extends StretchWanted {
   meter: LockedMeter;
-  /** New readings not yet placed, in series order. */
+  /** Readings not yet stored, in series order. */
   pending: Reading[];
 }
 
@@ -56,14 +56,13 @@ export function revise(
   stretch: Stretch = { last: null, readings: [] },
 ): Revision | undefined {
   const stored = new Map(stretch.readings.map(row => [keyOf(row), row]));
-  const unknown = pending.filter(reading => !stored.has(keyOf(reading)));
   // Beyond a stretch that was cut short, there may be readings that we have not seen.
   const cut = stretch.readings.filter(row => inSeriesOrder(row, from) >= 0)[
     after - 1
   ];
   const readings = [
     ...stretch.readings,
-    ...unknown.filter(reading => !cut || inSeriesOrder(reading, cut) < 0),
+    ...pending.filter(reading => !cut || inSeriesOrder(reading, cut) < 0),
   ].sort(inSeriesOrder);
   const count = cut ? readings.length - LOOK_AHEAD : readings.length;
   const walked = walk(rules, meter, stretch.last, readings, count);
@@ -82,7 +81,7 @@ export function revise(
     closeSeries(meter, walked);
     return undefined;
   }
-  const left = unknown.filter(reading => inSeriesOrder(reading, next) >= 0);
+  const left = pending.filter(reading => inSeriesOrder(reading, next) >= 0);
   if (isInStep) return revisionFor(meter, left, after);
   return {
     meterId: meter.id,

@@ -6,7 +6,7 @@ import type { LockedMeter } from './lockedMeters';
 import { inSeriesOrder, type Reading } from './reading';
 import { revise, revisionFor, type Revision } from './revision';
 import { SeriesChanges } from './seriesChanges';
-import { readStretches } from './stretches';
+import { readStretches, withoutStored } from './stretches';
 import { closeSeries, walk, type Rules } from './walk';
 
 /** Bounds memory, however much history a batch disturbs. */
@@ -67,9 +67,13 @@ export async function addToSeries(
     mostLitresPerHour: settings.MOST_SCM_PER_HOUR * 1_000,
   };
   const changes = new SeriesChanges(calendar);
-  const queue: Revision[] = [];
+  const others = new Map<LockedMeter, Reading[]>();
   for (const [meter, given] of arrivals) {
     const readings = given.length > 1 ? withoutRepeats(given) : given;
+    if (!append(rules, changes, meter, readings)) others.set(meter, readings);
+  }
+  const queue: Revision[] = [];
+  for (const [meter, readings] of await withoutStored(tx, others)) {
     if (append(rules, changes, meter, readings)) continue;
     const revision = revisionFor(meter, readings);
     if (revision) queue.push(revision);

@@ -1,7 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { givenRows, instantOf, millisecondsOf } from './bulk';
-import { inSeriesOrder, type JudgedReading, type Place } from './reading';
+import {
+  inSeriesOrder,
+  type JudgedReading,
+  type Place,
+  type Reading,
+} from './reading';
 import { isAccepted } from './tables';
 
 export interface StretchWanted {
@@ -64,4 +69,30 @@ export async function readStretches(
   }
   for (const { readings } of stretches.values()) readings.sort(inSeriesOrder);
   return stretches;
+}
+
+/** Drops what is stored already, so that a file run twice costs one probe a row and no stretch. */
+export async function withoutStored<Meter extends { id: string }>(
+  tx: Queryable,
+  arrivals: Map<Meter, Reading[]>,
+): Promise<[Meter, Reading[]][]> {
+  const all = [...arrivals].flatMap(([{ id }, readings]) =>
+    readings.map(reading => ({ id, reading })),
+  );
+  if (all.length === 0) return [];
+  const { rows } = await tx.execute<{ place: number }>(sql`
+    select place from ${givenRows([...all.entries()], {
+      place: ['integer', ([place]) => place],
+      meter_id: ['uuid', ([, { id }]) => id],
+      at: ['bigint', ([, { reading }]) => reading.at],
+      rank: ['bigint', ([, { reading }]) => reading.rank],
+    })}
+    where not exists (
+      select from readings where meter_id = given.meter_id
+        and at = ${instantOf('given.at')} and rank = given.rank)`);
+  const fresh = new Set(rows.map(({ place }) => all[place]?.reading));
+  return [...arrivals].map(([meter, readings]) => [
+    meter,
+    readings.filter(reading => fresh.has(reading)),
+  ]);
 }
