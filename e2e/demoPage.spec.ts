@@ -65,11 +65,16 @@ test('a meter, a payment, the clock and the keypad are worked from the page', as
   await page
     .getByRole('button', { name: `Confirm ${payment.reference}` })
     .click();
-  await demo.paymentWhen(payment, paid => paid.creditToken);
+  const { creditToken } = await demo.paymentWhen(
+    payment,
+    paid => paid.creditToken,
+  );
   await page.getByRole('button', { name: 'Skip 15 minutes' }).click();
   await card(page, 'Inbox')
-    .getByRole('button', { name: /^Copy (\d ?){20}$/ })
-    .first()
+    // Other tests' waiting tokens are texted to the same inbox.
+    .getByRole('button', {
+      name: `Copy ${creditToken.token.match(/\d{4}/g).join(' ')}`,
+    })
     .click();
 
   await expect(meter).toContainText('Valve closed');
