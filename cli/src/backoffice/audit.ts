@@ -12,10 +12,11 @@ async function audit({ json }: { json?: boolean }) {
   if (reply.faults.length > 0) process.exitCode = 1;
 }
 
-async function acceptCredit(serial: string) {
+async function acceptCredit(serial: string, body: { amount?: string }) {
   const { accepted } = await callBackOffice<{ accepted: string }>(
     'POST',
     `/backoffice/meters/${encodeURIComponent(serial)}/accept-credit`,
+    body,
   );
   console.log(`Accepted ${accepted} on meter ${serial}.`);
 }
@@ -33,5 +34,9 @@ export function addAuditCommands(program: Command): void {
       'accept credit on a meter whose payment a restored backup has lost',
     )
     .argument('<serial>')
+    .option(
+      '--amount <credit>',
+      'the credit lost, if a failed token might explain some of it',
+    )
     .action(acceptCredit);
 }

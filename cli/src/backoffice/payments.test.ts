@@ -51,6 +51,24 @@ test('a payment is followed from waiting, through a failed token, to its refund'
   );
 });
 
+test("a removed meter's tokens are closed or refunded by its lifetime total", async () => {
+  const keyedIn = await server.pay(meter);
+  const lost = await server.pay(meter, { amount: 1000 });
+  expect(
+    await payments('meter-removed', meter.serial, '500', 'Flooded'),
+  ).toMatch(new RegExp(`${lost.reference}.*allowed`));
+  expect(await payments('close', keyedIn.reference, 'Keyed in')).toContain(
+    '500.02624',
+  );
+  expect(await payments('show', keyedIn.reference)).toMatch(
+    /Flooded[^]*Keyed in/,
+  );
+  expect(await payments('refund', lost.reference, 'Meter dead')).toContain(
+    'Refunded',
+  );
+  expect((await desk.run('audit')).status).toBe(0);
+});
+
 test('audit exits 1 while there is a fault, and 0 once it is resolved', async () => {
   const payment = await server.startPayment(meter);
   await server.gatewaySays(payment, 'Success', { amountReceived: 100 });

@@ -29,6 +29,8 @@ function printPayment(payment: PaymentFile, { json }: Output) {
   const facts = {
     'Consumer': payment.consumerNumber,
     'Meter': `${payment.serial}, last heard ${payment.lastHeardAt ?? 'never'}`,
+    'Lifetime': `${payment.meterCreditTotal} credited to the meter`,
+    'Removed': payment.removalNote,
     'Payer': payment.guest ? 'a guest' : 'an account',
     'Gateway': payment.gatewayRef,
     'Started': payment.createdAt,
@@ -37,6 +39,7 @@ function printPayment(payment: PaymentFile, { json }: Output) {
     'Digits': payment.token,
     'Credit': payment.credited,
     'On meter': payment.creditedAt,
+    'Closed': payment.closingNote,
     'Refund': refund
       ? `${refund.state}: ${refund.note}`
       : payment.refundable && 'allowed',
@@ -45,6 +48,16 @@ function printPayment(payment: PaymentFile, { json }: Output) {
     if (value) console.log(name.padEnd(10) + printable(value));
 }
 
+const undeliveredRow = (payment: PaymentFile) => ({
+  'reference': payment.reference,
+  'amount': payment.amount,
+  'paid': payment.paidAt,
+  'meter': payment.serial,
+  'last heard': payment.lastHeardAt ?? 'never',
+  'token': tokenText(payment),
+  'refund': payment.refund?.state ?? (payment.refundable ? 'allowed' : ''),
+});
+
 async function printUndelivered({ json }: Output, state?: 'Failed') {
   const list = await listFromBackOffice<PaymentFile>(
     '/backoffice/undelivered-credit',
@@ -52,15 +65,7 @@ async function printUndelivered({ json }: Output, state?: 'Failed') {
   );
   if (json) return printJson(list);
   printTable(
-    list.map(payment => ({
-      'reference': payment.reference,
-      'amount': payment.amount,
-      'paid': payment.paidAt,
-      'meter': payment.serial,
-      'last heard': payment.lastHeardAt ?? 'never',
-      'token': tokenText(payment),
-      'refund': payment.refund?.state ?? (payment.refundable ? 'allowed' : ''),
-    })),
+    list.map(undeliveredRow),
     state ? 'No token has failed.' : 'All paid credit is on its meter.',
   );
 }
@@ -81,6 +86,29 @@ async function refundPayment(reference: string, note: string) {
       ? `Refunded ${amount} ${currency}.`
       : 'The refund is started. The server follows it up with the gateway.',
   );
+}
+
+async function closePayment(reference: string, note: string) {
+  const { credited } = await callBackOffice<PaymentFile>(
+    'POST',
+    `${pathOf(reference)}/close`,
+    { note },
+  );
+  console.log(`Closed: ${credited} is counted as on the meter.`);
+}
+
+async function recordRemoval(
+  serial: string,
+  creditTotal: string,
+  note: string,
+) {
+  const { undelivered } = await callBackOffice<{ undelivered: PaymentFile[] }>(
+    'POST',
+    `/backoffice/meters/${encodeURIComponent(serial)}/removal`,
+    { creditTotal, note },
+  );
+  console.log(`Meter ${serial} is out of service, and takes no new payments.`);
+  printTable(undelivered.map(undeliveredRow), 'It has no undelivered credit.');
 }
 
 async function printDiscrepancies({ json }: Output) {
@@ -136,10 +164,31 @@ export function addPaymentCommands(program: Command): void {
 
   payments
     .command('refund')
-    .description('refund a payment whose token failed and was never applied')
+    .description(
+      'refund a payment whose token cannot be delivered and was never applied',
+    )
     .argument('<reference>')
     .argument('<note>', 'why, for the record')
     .action(refundPayment);
+
+  payments
+    .command('close')
+    .description(
+      "count a token as delivered, since its meter's lifetime total holds it",
+    )
+    .argument('<reference>')
+    .argument('<note>', 'why, for the record')
+    .action(closePayment);
+
+  payments
+    .command('meter-removed')
+    .description(
+      'record that a dead meter is in your hands, so that its waiting credit can be refunded or closed',
+    )
+    .argument('<serial>')
+    .argument('<creditTotal>', 'the lifetime credit read off the meter')
+    .argument('<note>', 'who removed it and when')
+    .action(recordRemoval);
 
   printing(
     'discrepancies',

@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../adapters/database';
 import { isUnexplained } from '../payments/discrepancies';
+import { lifetimeTotal } from '../tokens/evidence';
 
 /** Enough to show the trouble, without a broken database making a reply of its own size. */
 export const MOST_FAULTS_LISTED = 1_000;
@@ -66,7 +67,7 @@ const paymentFaults = sql`
 const meterFaults = sql`
   select kind, null, meters.id, found, expected
   from meters
-  left join credit_accounts as account on account.meter_id = meters.id
+  left join credit_accounts on credit_accounts.meter_id = meters.id
   left join (
     select credit_tokens.meter_id,
       sum(credited) filter (where status <> 'Refunded') as issued,
@@ -75,10 +76,10 @@ const meterFaults = sql`
     group by credit_tokens.meter_id
   ) as tokens on tokens.meter_id = meters.id
   cross join lateral (select
-    credit_total - opening_credit_total - coalesce(unrecorded, 0) as taken,
+    ${lifetimeTotal} - opening_credit_total - coalesce(unrecorded, 0) as taken,
     coalesce(tokens.issued, 0)::bigint as issued,
     coalesce(tokens.delivered, 0)::bigint as delivered,
-    coalesce(account.issued, 0) as running) as totals
+    coalesce(credit_accounts.issued, 0) as running) as totals
   cross join lateral (values
     ('MoreCreditThanIssued', taken, totals.issued, taken > totals.issued),
     ('LessCreditThanDelivered', taken, totals.delivered, taken < totals.delivered),

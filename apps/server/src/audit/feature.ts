@@ -2,6 +2,7 @@ import { moneyText } from '@smart-gas-meter/domain/money';
 import { z } from 'zod';
 import type { Feature } from '../feature';
 import { decimal, storableText } from '../http/schemas';
+import { creditFigure } from '../payments/backOfficeSchemas';
 import { faultSchema, findFaults, MOST_FAULTS_LISTED } from './faults';
 import { acceptUnrecordedCredit } from './unrecordedCredit';
 
@@ -27,12 +28,13 @@ export const auditFeature: Feature = {
         schema: {
           summary: 'Accept credit on a meter that has no token in our records',
           params: z.object({ serial: storableText }),
+          body: z.object({ amount: creditFigure.optional() }).nullish(),
           response: { 200: z.object({ accepted: decimal }) },
         },
       },
-      async ({ params }) => ({
+      async ({ params, body }) => ({
         accepted: moneyText(
-          await acceptUnrecordedCredit(services, params.serial),
+          await acceptUnrecordedCredit(services, params.serial, body?.amount),
         ),
       }),
     );

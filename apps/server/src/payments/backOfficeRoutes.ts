@@ -2,12 +2,22 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { pageLimit, pageOf, storableText } from '../http/schemas';
 import type { Services } from '../services';
-import { discrepancySchema, paymentFileSchema } from './backOfficeSchemas';
+import {
+  creditFigure,
+  discrepancySchema,
+  paymentFileSchema,
+} from './backOfficeSchemas';
 import { listDiscrepancies, resolveDiscrepancy } from './discrepancies';
 import { askGateway, gatewayUnavailable } from './inquiry';
-import { fileView, findFile, listUndelivered } from './paymentFiles';
+import {
+  fileView,
+  findFile,
+  listUndelivered,
+  undeliveredFiles,
+} from './paymentFiles';
 import { readReference } from './references';
 import { refundPayment } from './refunds';
+import { closeAsApplied, recordRemoval } from './stranded';
 
 const config = { access: 'backOffice' } as const;
 const byReference = z.object({
@@ -59,7 +69,8 @@ export function backOfficeRoutes(api: Api, services: Services): void {
     {
       config,
       schema: {
-        summary: 'Refund a payment whose token failed and was never applied',
+        summary:
+          'Refund a payment whose token cannot be delivered and was never applied',
         body: withNote,
         ...aboutOnePayment,
       },
@@ -68,6 +79,45 @@ export function backOfficeRoutes(api: Api, services: Services): void {
       const { payment } = await findFile(db, reference);
       await refundPayment(services, payment, body.note);
       return fileOf(reference);
+    },
+  );
+
+  api.post(
+    '/backoffice/payments/:reference/close',
+    {
+      config,
+      schema: {
+        summary:
+          "Count a token as delivered, since its meter's lifetime total holds it",
+        body: withNote,
+        ...aboutOnePayment,
+      },
+    },
+    async ({ params: { reference }, body }) => {
+      const { payment } = await findFile(db, reference);
+      await closeAsApplied(services, payment, body.note);
+      return fileOf(reference);
+    },
+  );
+
+  api.post(
+    '/backoffice/meters/:serial/removal',
+    {
+      config,
+      schema: {
+        summary:
+          'Record that a dead meter is out of service; gives its undelivered credit',
+        params: z.object({ serial: storableText }),
+        body: withNote.extend({ creditTotal: creditFigure }),
+        response: {
+          200: z.object({ undelivered: z.array(paymentFileSchema) }),
+        },
+      },
+    },
+    async ({ params, body }) => {
+      const meterId = await recordRemoval(services, params.serial, body);
+      const files = await undeliveredFiles(db, meterId);
+      return { undelivered: files.map(fileView) };
     },
   );
 

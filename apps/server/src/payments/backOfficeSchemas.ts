@@ -1,8 +1,12 @@
+import { MONEY_PLACES } from '@smart-gas-meter/domain/money';
 import { z } from 'zod';
 import { decimal, instantText } from '../http/schemas';
+import { decimalField } from '../registry/supplierFields';
 import { TOKEN_FAILURES } from '../tokens/tables';
 import { paymentRecordSchema } from './schemas';
 import { DISCREPANCY_KINDS, REFUND_STATES } from './tables';
+
+export const creditFigure = decimalField(MONEY_PLACES, 0, 1_000_000_000);
 
 /** All that the back office sees of a payment. Its id stays the payer's. */
 export const paymentFileSchema = paymentRecordSchema.extend({
@@ -11,9 +15,12 @@ export const paymentFileSchema = paymentRecordSchema.extend({
   serial: z.string(),
   consumerNumber: z.string(),
   lastHeardAt: instantText.nullable(),
+  meterCreditTotal: decimal,
+  removalNote: z.string().nullable(),
   paidAt: instantText.nullable(),
   token: z.string().nullable(),
   failure: z.enum(TOKEN_FAILURES).nullable(),
+  closingNote: z.string().nullable(),
   refundable: z.boolean(),
   refund: z
     .object({

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
+import { settleRefund } from './refunds';
 
 let server;
 let meter;
@@ -100,6 +101,22 @@ test('a refund made at the gateway behind our back is listed', async () => {
   await expect
     .poll(listed, { timeout: 20_000 })
     .toMatchObject([{ kind: 'TakenBack', reference: payment.reference }]);
+});
+
+test('a refund that we hear of before the success is listed once the token is issued', async () => {
+  await server.gatewaySays(payment, 'Success', { webhooks: 0 });
+  await settleRefund(server.services, {
+    refundRef: 'ref_by_the_bank',
+    gatewayRef: payment.gatewayRef,
+    state: 'Succeeded',
+    amount: 500_00000,
+    currency: 'INR',
+  });
+  expect(await server.faults()).toEqual([]);
+  await server.sweepAfter(15 * MINUTE_MS);
+  expect(await listed()).toMatchObject([
+    { kind: 'TakenBack', reference: payment.reference },
+  ]);
 });
 
 test('resolving what is not a discrepancy is refused, and leaves the payment alone', async () => {

@@ -46,6 +46,26 @@ export async function noteDiscrepancy(
 }
 
 /**
+ * Money went back for a payment that we have not seen succeed. That is no
+ * fault unless word of the success comes later, so the entry waits unseen.
+ */
+export async function noteEarlyReturn(
+  db: Queryable,
+  now: Date,
+  { status, ...facts }: Omit<GatewayPayment, 'state'>,
+): Promise<void> {
+  await db
+    .insert(discrepancies)
+    .values({
+      ...facts,
+      kind: 'TakenBack',
+      gatewayStatus: status,
+      noticedAt: now,
+    })
+    .onConflictDoNothing();
+}
+
+/**
  * For a query on `discrepancies`. One ends by itself if the payment is
  * credited after all, or if money that was only held is let go.
  */
@@ -54,6 +74,7 @@ export const isUnexplained = sql`discrepancies.resolved_at is null and not exist
     and case discrepancies.kind
       when 'WrongAmount' then payments.paid_at is not null
       when 'Held' then payments.status <> 'Pending'
+      when 'TakenBack' then payments.paid_at is null
     end)`;
 
 const discrepancyView = (

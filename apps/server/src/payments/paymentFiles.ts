@@ -1,13 +1,24 @@
+import { moneyText } from '@smart-gas-meter/domain/money';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { toPage } from '../http/schemas';
 import { meters } from '../registry/tables';
-import { shownNeverApplied } from '../tokens/evidence';
-import { creditTokens } from '../tokens/tables';
+import {
+  isRemoved,
+  isStranded,
+  lifetimeTotal,
+  shownNeverApplied,
+} from '../tokens/evidence';
+import { creditAccounts, creditTokens } from '../tokens/tables';
 import type { PaymentFile } from './backOfficeSchemas';
 import { paymentRecord } from './history';
 import { paymentNotFound } from './receipt';
 import { payments, refunds } from './tables';
+
+const isUndelivered = and(
+  eq(payments.status, 'Success'),
+  isNull(creditTokens.deliveredAt),
+);
 
 const selectFiles = (db: Queryable) =>
   db
@@ -18,19 +29,23 @@ const selectFiles = (db: Queryable) =>
       serial: meters.serial,
       consumerNumber: meters.consumerNumber,
       lastHeardAt: meters.lastHeardAt,
-      refundable: sql<boolean>`case
-        when ${creditTokens.state} = 'Failed' and ${payments.status} = 'Success'
-        then ${shownNeverApplied} else false end`,
+      meterCreditTotal: lifetimeTotal,
+      removalNote: sql<
+        string | null
+      >`case when ${isRemoved} then ${creditAccounts.removalNote} end`,
+      stranded: sql<boolean>`coalesce(${isUndelivered} and ${isStranded}, false)`,
+      neverApplied: sql<boolean>`case when ${isUndelivered} then ${shownNeverApplied} else false end`,
     })
     .from(payments)
     .innerJoin(meters, eq(meters.id, payments.meterId))
     .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id))
+    .leftJoin(creditAccounts, eq(creditAccounts.meterId, payments.meterId))
     .leftJoin(refunds, eq(refunds.paymentId, payments.id));
 
 export type FileRow = Awaited<ReturnType<typeof selectFiles>>[number];
 
 export function fileView(row: FileRow): PaymentFile {
-  const { payment, token, refund, serial, consumerNumber, refundable } = row;
+  const { payment, token, refund, serial, consumerNumber } = row;
   return {
     ...paymentRecord(row),
     gatewayRef: payment.gatewayRef,
@@ -38,10 +53,13 @@ export function fileView(row: FileRow): PaymentFile {
     serial,
     consumerNumber,
     lastHeardAt: row.lastHeardAt?.toISOString() ?? null,
+    meterCreditTotal: moneyText(row.meterCreditTotal),
+    removalNote: row.removalNote,
     paidAt: payment.paidAt?.toISOString() ?? null,
     token: token?.token ?? null,
     failure: token?.failure ?? null,
-    refundable,
+    closingNote: token?.closingNote ?? null,
+    refundable: row.stranded && row.neverApplied,
     refund: refund && {
       state: refund.state,
       note: refund.note,
@@ -58,6 +76,11 @@ export async function findFile(
   if (!row) throw paymentNotFound();
   return row;
 }
+
+export const undeliveredFiles = (db: Queryable, meterId: string) =>
+  selectFiles(db)
+    .where(and(eq(creditTokens.meterId, meterId), isUndelivered))
+    .orderBy(creditTokens.tid);
 
 interface UndeliveredQuery {
   state?: 'Issued' | 'Failed';
@@ -76,8 +99,7 @@ export async function listUndelivered(
   const rows = await selectFiles(db)
     .where(
       and(
-        eq(payments.status, 'Success'),
-        isNull(creditTokens.deliveredAt),
+        isUndelivered,
         inArray(creditTokens.state, state ? [state] : ['Issued', 'Failed']),
         cursor ? afterCursor : undefined,
       ),

@@ -4,8 +4,9 @@ import type { GatewayRefund } from '../adapters/gateway/paymentGateway';
 import { Refusal } from '../http/refusal';
 import { meters } from '../registry/tables';
 import type { Services } from '../services';
-import { creditAccounts } from '../tokens/tables';
-import { noteDiscrepancy } from './discrepancies';
+import { isIssued } from '../tokens/delivery';
+import { creditAccounts, creditTokens } from '../tokens/tables';
+import { noteDiscrepancy, noteEarlyReturn } from './discrepancies';
 import { unlessGatewayFails } from './inquiry';
 import { findFile, type FileRow } from './paymentFiles';
 import { refundRefOf } from './references';
@@ -13,16 +14,15 @@ import { payments, refunds, type PaymentRow } from './tables';
 
 const notRefundable = (why: string) => new Refusal(409, 'NotRefundable', why);
 
-/** A token that anyone may have seen still works, so only one that its meter refused for good is refunded. */
-function checkRefundable({ token, refundable }: FileRow): void {
+/** A token that anyone may have seen still works, so only one whose meter refused it or is gone is refunded. */
+function checkRefundable({ token, stranded, neverApplied }: FileRow): void {
   if (!token) throw notRefundable('This payment has not been paid.');
-  if (token.state === 'Issued')
+  if (token.deliveredAt) throw notRefundable('Its credit is on the meter.');
+  if (!stranded)
     throw notRefundable('Its token is waiting, and still works at the meter.');
-  if (token.state !== 'Failed')
-    throw notRefundable('Its credit is on the meter.');
-  if (!refundable) {
+  if (!neverApplied) {
     throw notRefundable(
-      "The meter's lifetime total holds enough unexplained credit to include this token.",
+      "The meter's lifetime total holds enough unexplained credit to include this token. Close the payment that it belongs to.",
     );
   }
 }
@@ -42,6 +42,10 @@ const recordIntent = (
     const file = await findFile(tx, payment.reference);
     if (file.payment.status === 'Refunded') return;
     checkRefundable(file);
+    await tx
+      .update(creditTokens)
+      .set({ state: 'Failed', failure: 'MeterRemoved' })
+      .where(and(eq(creditTokens.paymentId, payment.id), isIssued));
     const startedAt = clock.now();
     const askAt = later(startedAt, MINUTE_MS);
     const intent = { state: 'Started', note, startedAt, askAt } as const;
@@ -94,17 +98,20 @@ export async function settleRefund(
 ): Promise<void> {
   const { db, clock } = services;
   const found = await findRefund(services, word.gatewayRef);
-  if (!found?.payment.paidAt) return;
+  if (!found) return;
   const { payment, refund } = found;
   const isOurs =
     refund && word.refundRef === refundRefOf(payment.reference, refund.attempt);
   if (word.state === 'Succeeded') {
     if (isOurs) return recordRefunded(services, payment);
-    await noteDiscrepancy(db, clock.now(), 'TakenBack', {
+    const returned = {
       ...word,
       reference: payment.reference,
       status: `refunded as ${word.refundRef}`,
-    });
+    };
+    if (payment.paidAt)
+      await noteDiscrepancy(db, clock.now(), 'TakenBack', returned);
+    else await noteEarlyReturn(db, clock.now(), returned);
   } else if (word.state === 'Failed' && isOurs) {
     await db
       .update(refunds)

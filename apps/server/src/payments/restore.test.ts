@@ -38,11 +38,12 @@ async function payAndDeliver(fields) {
 }
 
 const faultKinds = async () => (await server.faults()).map(({ kind }) => kind);
-const acceptCredit = async () =>
+const acceptCredit = async body =>
   (
     await server.backOffice(
       'POST',
       `/backoffice/meters/${meter.serial}/accept-credit`,
+      body,
     )
   ).body;
 
@@ -108,6 +109,34 @@ test.each([500, 200])(
     expect(await server.faults()).toEqual([]);
   },
 );
+
+test('forgotten credit that hides whether a failed token was applied is accepted by its amount', async () => {
+  meter = await addMeter(server, { firmware: { tidMemorySize: 1 } });
+  const lost = await server.pay(meter, { amount: 200 });
+  const restore = await takeBackup();
+  await payAndDeliver();
+  await restore();
+  await server.enter(meter, lost.creditToken.token);
+  const act = async verb =>
+    (
+      await server.backOffice(
+        'POST',
+        `/backoffice/payments/${lost.reference}/${verb}`,
+        { note: 'After the restore' },
+      )
+    ).body;
+  expect((await act('refund')).code).toBe('NotRefundable');
+  expect((await act('close')).code).toBe('NotClosable');
+  expect((await acceptCredit()).message).toContain(lost.reference);
+  expect((await acceptCredit({ amount: '450' })).code).toBe('CannotAccept');
+
+  expect(await acceptCredit({ amount: '500' })).toEqual({
+    accepted: '500.02624',
+  });
+
+  expect((await act('refund')).status).toBe('Refunded');
+  expect(await server.faults()).toEqual([]);
+});
 
 test("a forgotten TID that a meter's report names is not reserved again", async () => {
   const restore = await takeBackup();

@@ -6,11 +6,12 @@ import {
   type PaymentRequest,
 } from '@smart-gas-meter/domain/wire/payments';
 import { nextTid } from '@smart-gas-meter/sts/tid';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { meterNotFound, Refusal } from '../http/refusal';
 import { countTry } from '../limits/tries';
 import { meters } from '../registry/tables';
 import type { Services } from '../services';
+import { isRemoved } from '../tokens/evidence';
 import { CHECKOUT_LIFE_MS } from './deadlines';
 import {
   askForCustomer,
@@ -52,11 +53,17 @@ function record({ db, clock, settings }: Services, order: Order) {
   return db.transaction(async tx => {
     const thisMeter = eq(meters.id, order.meterId);
     const [meter] = await tx
-      .select({ lastTid: meters.lastTid, creditTotal: meters.creditTotal })
+      .select({
+        lastTid: meters.lastTid,
+        creditTotal: meters.creditTotal,
+        removed: sql<boolean>`exists (select from credit_accounts where meter_id = meters.id and ${isRemoved})`,
+      })
       .from(meters)
       .where(thisMeter)
       .for('no key update');
     if (!meter) throw meterNotFound();
+    if (meter.removed)
+      throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
     const now = clock.now();
     const tid = nextTid(meter.lastTid, now);
     const expiresAt = later(now, CHECKOUT_LIFE_MS);

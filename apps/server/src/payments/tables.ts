@@ -33,8 +33,8 @@ export const payments = pgTable(
     guest: boolean().notNull(),
     amount: bigCount().notNull(),
     currency: text().notNull(),
-    /** Reserved at the start, so that settling again always gives the same digits. */
-    tid: integer().notNull(),
+    /** Reserved at the start, so that settling again always gives the same digits. In a flood, only once it is paid. */
+    tid: integer(),
     /** The meter's lifetime credit as known at the start; none of it can be this payment's. */
     creditTotalBefore: bigCount().notNull(),
     status: paymentStatus().notNull(),
@@ -72,6 +72,10 @@ export const payments = pgTable(
     check(
       'payments_paid_stays_paid',
       sql`(${table.paidAt} is not null) = (${table.status} in ('Success', 'Refunded'))`,
+    ),
+    check(
+      'payments_paid_has_tid',
+      sql`${table.paidAt} is null or ${table.tid} is not null`,
     ),
     check(
       'payments_open_is_watched',

@@ -16,13 +16,17 @@ import { payments } from '../payments/tables';
 
 export const tokenState = pgEnum('token_state', TOKEN_STATES);
 
-/** Why a meter refused a token for good. `TidTaken`: it says "used", but its lifetime total has not risen. */
+/**
+ * Why a token will never be delivered. `TidTaken`: the meter says "used", but
+ * its lifetime total has not risen. `MeterRemoved`: withdrawn for its refund.
+ */
 export const TOKEN_FAILURES = [
   'Old',
   'KeyExpired',
   'NotAuthentic',
   'Unsupported',
   'TidTaken',
+  'MeterRemoved',
 ] as const;
 export type TokenFailure = (typeof TOKEN_FAILURES)[number];
 
@@ -46,6 +50,8 @@ export const creditTokens = pgTable(
     sendAt: instant().notNull(),
     /** When its digits are texted, if it is still Issued; null once that is done. */
     textAt: instant(),
+    /** Set if the back office counted it as delivered, by the meter's lifetime total. */
+    closingNote: text(),
   },
   table => [
     unique('credit_tokens_one_for_each_payment').on(table.paymentId),
@@ -81,4 +87,8 @@ export const creditAccounts = pgTable('credit_accounts', {
   issued: bigCount().notNull(),
   /** Credit on the meter that has no token here and that the back office has accepted, as after a restore. */
   unrecorded: bigCount().notNull().default(0),
+  /** When the back office took the meter out of service, the lifetime credit read off it, and why. */
+  removedAt: instant(),
+  finalCreditTotal: bigCount(),
+  removalNote: text(),
 });

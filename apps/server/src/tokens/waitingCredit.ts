@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { lifetimeTotal } from './evidence';
 
 /**
  * Credit that is paid for but not yet on a query's `meters` row, as a column
@@ -6,6 +7,6 @@ import { sql } from 'drizzle-orm';
  * tokens' states, so a token that was keyed in by hand never shows twice.
  */
 export const waitingCredit = sql<number>`greatest(0, (
-  select issued + unrecorded - (meters.credit_total - meters.opening_credit_total)
+  select issued + unrecorded - (${lifetimeTotal} - meters.opening_credit_total)
   from credit_accounts where credit_accounts.meter_id = meters.id
 ))`;

@@ -13,6 +13,7 @@ export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
 export type PaymentRefusalCode =
   | 'MeterNotFound'
+  | 'MeterRemoved'
   | 'PaymentNotFound'
   | 'AmountOutOfRange'
   | 'RequestIdReused'

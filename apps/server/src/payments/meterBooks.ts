@@ -1,0 +1,51 @@
+import { MONEY_PER_WHOLE, type Money } from '@smart-gas-meter/domain/money';
+import { eq, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import { meterNotFound } from '../http/refusal';
+import { meters } from '../registry/tables';
+import { lifetimeTotal, unexplainedCredit } from '../tokens/evidence';
+import { creditAccounts } from '../tokens/tables';
+import { undeliveredFiles, type FileRow } from './paymentFiles';
+
+/** A person reads a meter's display, which rounds; tokens differ by whole units. */
+const READING_SLACK = MONEY_PER_WHOLE / 2;
+
+/**
+ * Locks a meter, and gives its credit that nothing explains with the payments
+ * that could. The lock holds off new payments and reports, so these stay true.
+ */
+export async function lockMeterBooks(tx: Queryable, thisMeter: SQL) {
+  const [meter] = await tx
+    .select()
+    .from(meters)
+    .where(thisMeter)
+    .for('no key update');
+  if (!meter) throw meterNotFound();
+  const [totals] = await tx
+    .select({ total: lifetimeTotal, unexplained: unexplainedCredit })
+    .from(meters)
+    .leftJoin(creditAccounts, eq(creditAccounts.meterId, meters.id))
+    .where(thisMeter);
+  if (!totals) throw meterNotFound();
+  const undelivered = (await undeliveredFiles(tx, meter.id)).filter(
+    ({ refund }) => refund === null || refund.state === 'Failed',
+  );
+  return { meter, ...totals, undelivered };
+}
+
+/** The sum that some of these payments' tokens make, or none of them, which a person would read as `figure`. */
+export function creditMatching(
+  figure: Money,
+  files: FileRow[],
+): Money | undefined {
+  const sums = new Set([0]);
+  for (const { token } of files) {
+    for (const sum of [...sums]) {
+      if (token && sum < figure) sums.add(sum + token.credited);
+    }
+  }
+  const missOf = (sum: Money) => Math.abs(sum - figure);
+  return [...sums]
+    .filter(sum => missOf(sum) < READING_SLACK)
+    .sort((a, b) => missOf(a) - missOf(b))[0];
+}

@@ -1,0 +1,42 @@
+import { DAY_MS, later } from '@smart-gas-meter/domain/time';
+import { nextTid, tidAt } from '@smart-gas-meter/sts/tid';
+import { eq } from 'drizzle-orm';
+import { meterNotFound } from '../http/refusal';
+import { meters } from '../registry/tables';
+import type { Services } from '../services';
+import { payments, type PaymentRow } from './tables';
+
+/**
+ * The TID for a payment that is only starting. Anyone can start one, and a
+ * meter has a TID for each minute, so a flood would soon run past its key's
+ * expiry and then out of TIDs. Once they are a day ahead, only money takes more.
+ */
+export function tidForUnpaid(lastTid: number, now: Date): number | null {
+  const tid = nextTid(lastTid, now);
+  return tid <= tidAt(later(now, DAY_MS)) ? tid : null;
+}
+
+/** For a payment that started with no TID and is now paid. Calls that race all get the same one. */
+export const reserveTid = (
+  { db, clock }: Services,
+  { id, meterId }: Pick<PaymentRow, 'id' | 'meterId'>,
+): Promise<number> =>
+  db.transaction(async tx => {
+    const thisMeter = eq(meters.id, meterId);
+    const thisPayment = eq(payments.id, id);
+    const [meter] = await tx
+      .select({ lastTid: meters.lastTid })
+      .from(meters)
+      .where(thisMeter)
+      .for('no key update');
+    if (!meter) throw meterNotFound();
+    const [payment] = await tx
+      .select({ tid: payments.tid })
+      .from(payments)
+      .where(thisPayment);
+    if (payment?.tid) return payment.tid;
+    const tid = nextTid(meter.lastTid, clock.now());
+    await tx.update(meters).set({ lastTid: tid }).where(thisMeter);
+    await tx.update(payments).set({ tid }).where(thisPayment);
+    return tid;
+  });
