@@ -68,7 +68,10 @@ export const test = base.extend({
     { auto: true },
   ],
 
-  phone: ({ page }, use) => use(phoneOn(page)),
+  /** The phone's text size. FONT_SCALE=2 runs any journey with large text. */
+  fontScale: [Number(process.env.FONT_SCALE ?? 1), { option: true }],
+
+  phone: ({ page, fontScale }, use) => use(phoneOn(page, fontScale)),
 });
 
 export { expect };

@@ -1,37 +1,76 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const THEMES = ['light', 'dark'];
-const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-/** Long enough for a screen's entrance, whose half-faded text would fail a contrast check. */
-const ENTRANCE_MS = 700;
+const AXE = readFileSync(
+  createRequire(import.meta.url).resolve('axe-core/axe.min.js'),
+  'utf8',
+);
 
-async function accessibilityFaults(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(WCAG_AA)
-    .analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.map(
-      ({ html, failureSummary }) =>
-        `${id}: ${failureSummary} ${html.slice(0, 300)}`,
-    ),
+/** A theme changes colours only, so the second is held only to the rules about colour. */
+const RULES_BY_THEME = {
+  light: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  dark: ['color-contrast', 'link-in-text-block'],
+};
+
+/** Waits for fonts, and for text to stop moving and fading. What has no text may pulse for ever. */
+export const settle = page =>
+  page.evaluate(async () => {
+    const STILL_FRAMES = 4;
+    const MOST_FRAMES = 300;
+    const pose = () =>
+      [...document.body.querySelectorAll('*')]
+        .filter(element => element.textContent)
+        .map(element => {
+          const { x, y, width } = element.getBoundingClientRect();
+          const { opacity, color, backgroundColor } = getComputedStyle(element);
+          const place = [x, y, width].map(Math.round);
+          return [place, opacity, color, backgroundColor];
+        })
+        .join();
+    await document.fonts.ready;
+    let last;
+    for (let frame = 0, still = 0; frame < MOST_FRAMES; frame++) {
+      await new Promise(requestAnimationFrame);
+      const now = pose();
+      still = now === last ? still + 1 : 0;
+      if (still === STILL_FRAMES) return;
+      last = now;
+    }
+  });
+
+async function accessibilityFaults(page, runOnly) {
+  for (const frame of page.frames()) {
+    if (await frame.evaluate(() => 'axe' in window)) continue;
+    await frame.evaluate(
+      `${AXE}; axe.configure({ allowedOrigins: ['<unsafe_all_origins>'] })`,
+    );
+  }
+  return page.evaluate(
+    async options => {
+      const { violations } = await window.axe.run(options);
+      return violations.flatMap(({ id, nodes }) =>
+        nodes.map(
+          ({ html, failureSummary }) =>
+            `${id}: ${failureSummary} ${html.slice(0, 300)}`,
+        ),
+      );
+    },
+    { runOnly, resultTypes: ['violations'], preload: false },
   );
 }
 
 /** Holds the page to WCAG AA in both themes. With SCREENSHOT_DIR set, it also saves their pictures there. */
 export async function inspectLooks(page, name) {
-  await page.waitForTimeout(ENTRANCE_MS);
-  for (const theme of THEMES) {
+  for (const [theme, rules] of Object.entries(RULES_BY_THEME)) {
     await page.emulateMedia({ colorScheme: theme });
-    await page.evaluate(
-      'new Promise(done => requestAnimationFrame(() => requestAnimationFrame(done)))',
-    );
+    await settle(page);
     const folder = process.env.SCREENSHOT_DIR;
     if (folder)
       await page.screenshot({ path: join(folder, `${name}-${theme}.png`) });
     expect
-      .soft(await accessibilityFaults(page), `${name}, ${theme}`)
+      .soft(await accessibilityFaults(page, rules), `${name}, ${theme}`)
       .toEqual([]);
   }
 }

@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import { inspectLooks } from './looks';
+import { textFaults } from './textFaults';
 
 const SWITCHES = 'sandbox:phone';
 const APPEARANCE = 'mmkv.default\\appearance';
@@ -7,16 +9,16 @@ const SESSION = 'keychain.session';
 const record = value => JSON.stringify({ version: 1, value });
 
 /** The app's preview as a phone: its switches, its storage and its launches. */
-export function phoneOn(page) {
+export function phoneOn(page, fontScale = 1) {
   /** Storage belongs to the demo's origin, so a blank page must go there first. */
   async function reachStorage() {
     if (page.url() === 'about:blank') await page.goto('/health');
   }
 
-  return {
+  const phone = {
     /** Launches the app, or kills and relaunches it. A customer is one from `demo.addCustomer()`. */
     async open({ customer } = {}) {
-      await reachStorage();
+      await phone.set({ fontScale });
       const session =
         customer && record({ token: customer.token, user: customer.user });
       await page.evaluate(
@@ -30,7 +32,7 @@ export function phoneOn(page) {
       await page.goto('/app/');
     },
 
-    /** Any of airplane, radioOn, dropLinkAfterWrite, bluetoothPermission and cameraPermission. */
+    /** Any of airplane, radioOn, dropLinkAfterWrite, bluetoothPermission, cameraPermission and fontScale. */
     async set(switches) {
       await reachStorage();
       await page.evaluate(
@@ -60,6 +62,11 @@ export function phoneOn(page) {
         .getByRole('button', { name: outcome, exact: true })
         .click(),
 
-    inspect: name => inspectLooks(page, name),
+    async inspect(name) {
+      await inspectLooks(page, fontScale > 1 ? `${name}-large` : name);
+      if (fontScale > 1)
+        expect.soft(await textFaults(page), `${name}, text`).toEqual([]);
+    },
   };
+  return phone;
 }

@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { AppRegistry, TextInput } from 'react-native';
+import { AppRegistry } from 'react-native';
 import { http } from 'src/networking/client';
 import App from '../App';
 import { phoneSwitches } from './phoneSwitches';
@@ -9,11 +9,6 @@ http.interceptors.request.use(request => {
   if (phoneSwitches().airplane)
     throw new AxiosError('Airplane mode', AxiosError.ERR_NETWORK);
   return request;
-});
-
-// The bottom sheet's text input asks for this, and react-native-web lacks it.
-Object.assign(TextInput.State, {
-  currentlyFocusedInput: () => document.activeElement,
 });
 
 AppRegistry.registerComponent('preview', () => App);

@@ -7,6 +7,8 @@ interface PhoneSwitches {
   radioOn: boolean;
   dropLinkAfterWrite: boolean;
   cameraPermission: Permission;
+  /** The system's text size, as a multiple of the usual. */
+  fontScale: number;
 }
 
 const STORAGE_KEY = 'sandbox:phone';
@@ -17,6 +19,7 @@ const NORMAL: PhoneSwitches = {
   radioOn: true,
   dropLinkAfterWrite: false,
   cameraPermission: 'granted',
+  fontScale: 1,
 };
 
 export const phoneSwitches = (): PhoneSwitches => ({

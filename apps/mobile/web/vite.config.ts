@@ -49,7 +49,10 @@ export default defineConfig({
   resolve: {
     extensions: [...ENDINGS.map(ending => `.web${ending}`), ...ENDINGS],
     alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
+      {
+        find: /^react-native$/,
+        replacement: path.join(here, 'reactNative.tsx'),
+      },
       { find: /^src\//, replacement: `${path.join(here, '../src')}/` },
     ],
   },

@@ -5,12 +5,13 @@ import { Toggle } from '../parts/Toggle';
 /** The preview reads the phone's switches here; one that is missing is in its normal position. */
 const STORAGE_KEY = 'sandbox:phone';
 
-const MISHAPS: [label: string, name: string, value: boolean | string][] = [
+const SWITCHES: [label: string, name: string, value: unknown][] = [
   ['Airplane mode', 'airplane', true],
   ['Bluetooth switched off', 'radioOn', false],
   ['Bluetooth permission denied', 'bluetoothPermission', 'denied'],
   ['Link drops after a token is written', 'dropLinkAfterWrite', true],
   ['Camera permission denied', 'cameraPermission', 'denied'],
+  ['Large text', 'fontScale', 2],
 ];
 
 function watchStorage(listener: () => void) {
@@ -36,7 +37,7 @@ export function PhoneCard({ onRestart }: { onRestart(): void }) {
   return (
     <Card title="Phone">
       <div className="rows">
-        {MISHAPS.map(([label, name, value]) => (
+        {SWITCHES.map(([label, name, value]) => (
           <Toggle
             key={name}
             label={label}
