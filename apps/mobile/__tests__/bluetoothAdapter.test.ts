@@ -3,14 +3,17 @@ import { HOUR_MS } from '@smart-gas-meter/domain/time';
 import { Airwaves } from '@smart-gas-meter/sandbox/radio/airwaves';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { CREDIT, makeMeter } from '../../../testing/radioMeter';
-import { bluetoothAsked } from '../src/device/bluetoothPermission';
+import { restoreSession } from '../src/hooks/useSession';
 import { meterLink } from '../src/sync/phoneLink';
+import { signIn } from './fixtures/app';
 import {
   changeRadioState,
   dropLink,
   phone,
   resetPhone,
 } from './fixtures/libraries/bluetooth';
+import { mmkvEntries } from './fixtures/libraries/mmkv';
+import { forgetMemory } from './fixtures/libraries/zustand';
 
 const permission = name => `android.permission.${name}`;
 const never = () => new Promise(() => {});
@@ -64,7 +67,6 @@ describe.each([
     [neighbour, ours] = [makeMeter(1), makeMeter(2)];
     inRange = [neighbour.onAir, ours.onAir];
     resetPhone(new Airwaves(() => inRange));
-    bluetoothAsked.erase();
     granted = permissions.map(permission);
     PermissionsAndroid.requestMultiple = jest.fn(async () => ({}));
     PermissionsAndroid.check = async name => granted.includes(name);
@@ -103,7 +105,7 @@ describe.each([
     expect(PermissionsAndroid.requestMultiple).not.toHaveBeenCalled();
   });
 
-  test('names a refusal, remembers it, and works once it is lifted', async () => {
+  test("remembers a guest's refusal until it is lifted, and stores nothing", async () => {
     refuse();
     expect(await problemOfSync()).toBe(denial);
     expect(callsTo('startDeviceScan')).toEqual([]);
@@ -113,6 +115,16 @@ describe.each([
     phone.state = 'PoweredOn';
     await meterLink.checkPermission();
     expect(await problemOfSync()).toBeNull();
+    expect([...mmkvEntries.keys()]).toEqual([]);
+  });
+
+  test("remembers an account's refusal after a restart", async () => {
+    await signIn();
+    refuse();
+    await sync();
+    forgetMemory();
+    await restoreSession();
+    await expect(meterLink.checkPermission()).rejects.toThrow(denial);
   });
 
   onAndroid('does not wait for ever on a prompt that hangs', async () => {
@@ -237,7 +249,13 @@ describe.each([
   );
 
   test('stops when Bluetooth is switched off in mid-sync', async () => {
-    phone.faults.writeCharacteristicForDevice = [null, 102];
+    phone.faults.writeCharacteristicForDevice = [
+      null,
+      write => {
+        changeRadioState('PoweredOff');
+        return write();
+      },
+    ];
     expect(await sync([ours.issue(1), ours.issue(2)])).toMatchObject({
       problem: 'RadioOff',
       outcomes: ['Applied'],

@@ -7,7 +7,7 @@ export const REPORT_BODY_BYTES = 35;
 export const REPORT_BYTES = 51;
 export const TOKEN_DIGITS = 20;
 
-export const Op = { ReadRegister: 1, EnterToken: 2 } as const;
+const Op = { ReadRegister: 1, EnterToken: 2 } as const;
 
 export interface Command {
   /** 1 to 255. */

@@ -1,14 +1,27 @@
 import { PermissionsAndroid, Platform } from 'react-native';
+import { createStore } from 'zustand';
+import { currentSession, eraseAtSignOut } from 'src/hooks/useSession';
 import { SyncFailure } from 'src/sync/meterLink';
 import { storedRecord } from 'src/utils/records';
 
 const ANDROID_12 = 31;
 
+const askedBefore = storedRecord<true>('bluetoothAsked', 1);
+const askedSinceLaunch = createStore(() => false);
+eraseAtSignOut(askedBefore.erase);
+
 /** Neither system tells "refused" from "never asked" without raising its prompt. */
-export const bluetoothAsked = storedRecord<true>('bluetoothAsked', 1);
+export const wasPermissionAsked = () =>
+  askedSinceLaunch.getState() || askedBefore.read() !== null;
+
+/** A guest leaves nothing on the phone, so theirs lasts only for this launch. */
+export function notePermissionAsked() {
+  askedSinceLaunch.setState(true, true);
+  if (currentSession()) askedBefore.write(true);
+}
 
 /** Up to Android 11, a scan counts as locating the phone. */
-export const scanNeedsLocation = () =>
+const scanNeedsLocation = () =>
   Platform.OS === 'android' && Platform.Version < ANDROID_12;
 
 export const permissionRefusal = () =>

@@ -12,9 +12,10 @@ import {
 } from './bluetoothFailures';
 import {
   askAndroidPermissions,
-  bluetoothAsked,
   checkAndroidPermissions,
+  notePermissionAsked,
   permissionRefusal,
+  wasPermissionAsked,
 } from './bluetoothPermission';
 
 /** iOS sets no limit of its own. */
@@ -62,14 +63,14 @@ export function openRadio(): Radio {
 
   return {
     async checkPermission() {
-      if (!bluetoothAsked.read()) return;
+      if (!wasPermissionAsked()) return;
       if (Platform.OS === 'android') return checkAndroidPermissions();
       const state = await settledState(manager());
       if (state === State.Unauthorized) throw permissionRefusal();
     },
 
     async askPermission() {
-      bluetoothAsked.write(true);
+      notePermissionAsked();
       if (Platform.OS === 'android') await askAndroidPermissions();
     },
 

@@ -78,6 +78,8 @@ export class MeterVisit {
         this.job.onStep({ name: 'Connecting' });
         await this.call(this.radio.disconnect);
         await this.wait.pause(pause);
+        // Android reports Bluetooth being switched off as one more broken link.
+        await this.call(this.radio.poweredOn);
       }
     }
   }
