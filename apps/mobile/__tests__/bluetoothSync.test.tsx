@@ -64,7 +64,7 @@ test('a repeated token is not shown as new credit', async () => {
   fakeMeter.outcomes = { 1: 'Used' };
   await openSyncWith(1);
   await tap('Start sync');
-  shows('No new credit: the meter had it already.');
+  shows('Your credit is on the meter. It had arrived already.');
   shows('Already on the meter');
 });
 
@@ -73,7 +73,7 @@ test('T2: of used, invalid and accepted, the second offers a filled-in complaint
   await openSyncWith(3);
   await tap('Start sync');
   for (const text of [
-    '₹500.03 was added.',
+    '₹500.03 was added. The meter refused 1 token.',
     'Already on the meter',
     'Refused as not valid for this meter',
     'Added to the meter',
@@ -119,6 +119,7 @@ test('shows its steps, and Cancel or leaving ends it', async () => {
   await openSyncWith(2);
   await tap('Start sync');
   screen.getByRole('heading', { name: 'Sending token 1 of 2' });
+  await passTime(1000);
   await tap('Cancel');
   shows('Sync cancelled');
 
@@ -195,7 +196,7 @@ test.each([
 });
 
 test('T7: an answer that the server rejects is withdrawn, and the token is kept', async () => {
-  tokens.verdict = 'Rejected';
+  tokens.verdicts = ['Rejected', 'Rejected'];
   await openSyncWith(1);
   await tap('Start sync');
   shows('We could not confirm this sync');

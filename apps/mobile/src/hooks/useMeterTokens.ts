@@ -22,5 +22,13 @@ async function loadTokens(cursor: string | undefined, meterId: string) {
 
 const meterTokens = pagedResource('tokens', loadTokens, token => token.id);
 
+/** A list that was cached before a sync must not go on calling its tokens waiting. */
+export function refreshCachedTokens(meterIds: string[]) {
+  for (const meterId of meterIds) {
+    const { firstPage } = meterTokens(meterId);
+    if (firstPage.peek()) void firstPage.refresh();
+  }
+}
+
 export const useMeterTokens = (meterId: string) =>
   usePagedResource(meterTokens(meterId), REFRESH_MS);

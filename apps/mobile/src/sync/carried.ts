@@ -1,4 +1,5 @@
 import {
+  asksToRetry,
   provesDelivery,
   type Report,
 } from '@smart-gas-meter/domain/meterFrames';
@@ -73,21 +74,27 @@ export const issuedTokens = (carried: Carried, scope: SyncScope) =>
 export const latestReport = ({ reports }: Carried, meterId: string) =>
   reports.filter(heard => heard.meterId === meterId).pop();
 
-export const proofOfDelivery = (
+/** What the meter told this phone of a token, leaving out any "try later". */
+export const finalAnswers = (
   { reports }: Carried,
   { meterId, token }: CreditToken,
 ) =>
-  reports.find(
+  reports.filter(
     heard =>
       heard.meterId === meterId &&
       heard.token === token &&
-      provesDelivery(heard.report.outcome),
+      !asksToRetry(heard.report.outcome),
   );
 
-/** The tokens that the meter has not told this phone it has. */
+export const proofOfDelivery = (carried: Carried, token: CreditToken) =>
+  finalAnswers(carried, token).find(({ report }) =>
+    provesDelivery(report.outcome),
+  );
+
+/** The tokens to offer: as far as this phone knows, the meter has neither taken nor refused them. */
 export const undeliveredTokens = (carried: Carried, scope: SyncScope) =>
   issuedTokens(carried, scope).filter(
-    token => !proofOfDelivery(carried, token),
+    token => finalAnswers(carried, token).length === 0,
   );
 
 /** A confirmed report stays only while it may be newer than what the screens hold. */

@@ -16,6 +16,7 @@ export const SYNC_PROBLEMS = [
   'LockedOut',
   'Overflow',
   'Cancelled',
+  'Interrupted',
 ] as const;
 export type SyncProblem = (typeof SYNC_PROBLEMS)[number];
 

@@ -2,6 +2,7 @@ import {
   MOST_REPORTS_IN_UPLOAD,
   type ReportVerdict,
 } from '@smart-gas-meter/domain/wire/tokens';
+import { createStore } from 'zustand';
 import { serverNow } from 'src/hooks/useClock';
 import { currentSession } from 'src/hooks/useSession';
 import { asFailure } from 'src/networking/failure';
@@ -26,13 +27,15 @@ function keyToUpload(
   digits: string | null,
 ) {
   if (!scope.guest) return currentSession() ? null : undefined;
-  return heldIn(carried, scope).find(
-    held => digits === null || held.creditToken.token === digits,
-  )?.guestPaymentId;
+  // A reading goes under the newest receipt, since an old one may have lapsed.
+  return heldIn(carried, scope)
+    .filter(held => digits === null || held.creditToken.token === digits)
+    .pop()?.guestPaymentId;
 }
 
-export const saveAnswer = (scope: SyncScope, answer: MeterAnswer) =>
-  changeCarried(carried => {
+export function saveAnswer(scope: SyncScope, answer: MeterAnswer) {
+  const at = serverNow().toISOString();
+  return changeCarried(carried => {
     const guestPaymentId = keyToUpload(carried, scope, answer.token);
     if (guestPaymentId === undefined) return carried;
     const heard: HeardReport = {
@@ -44,16 +47,22 @@ export const saveAnswer = (scope: SyncScope, answer: MeterAnswer) =>
         report: toBase64(answer.reportBytes),
       },
       report: answer.report,
-      at: serverNow().toISOString(),
+      at,
       confirmed: false,
     };
     return { ...carried, reports: [...carried.reports, heard] };
   });
+}
 
-const listeners = new Set<() => void>();
+/** By a report's base64: what the server has made of it since this launch. */
+export type Verdicts = Partial<Record<string, ReportVerdict>>;
+export const verdictStore = createStore<Verdicts>(() => ({}));
+
+type UploadListener = (meterIds: string[]) => void;
+const listeners = new Set<UploadListener>();
 
 /** Tells when the server has newer balances than the screens. Returns how to stop. */
-export function onReportsUploaded(listener: () => void) {
+export function onReportsUploaded(listener: UploadListener) {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
@@ -76,32 +85,39 @@ async function verdictsOn(
   }
 }
 
-const settle = (batch: HeardReport[], verdicts: ReportVerdict[]) =>
-  changeCarried(carried => ({
+function settle(batch: HeardReport[], inOrder: ReportVerdict[]) {
+  const verdicts: Verdicts = Object.fromEntries(
+    batch.map(({ exchange }, index) => [exchange.report, inOrder[index]]),
+  );
+  verdictStore.setState(verdicts);
+  return changeCarried(carried => ({
     ...carried,
     reports: carried.reports.flatMap(heard => {
-      const verdict = verdicts[batch.indexOf(heard)];
+      const verdict = verdicts[heard.exchange.report];
       if (!verdict) return [heard];
       return verdict === 'Rejected' ? [] : [{ ...heard, confirmed: true }];
     }),
   }));
+}
 
 async function uploadAll() {
   await restoreCarried();
   let unsent = carriedStore.getState().reports.filter(h => !h.confirmed);
-  let anySettled = false;
+  const settledMeters = new Set<string>();
   for (let next = unsent[0]; next; next = unsent[0]) {
     const ofErrand = unsent.filter(isOfErrand(next));
     const batch = ofErrand.slice(0, MOST_REPORTS_IN_UPLOAD);
     const verdicts = await verdictsOn(next, batch);
-    if (verdicts) await settle(batch, verdicts);
-    anySettled ||= verdicts !== null;
+    if (verdicts) {
+      await settle(batch, verdicts);
+      settledMeters.add(next.meterId);
+    }
     // One meter's trouble does not hold back another's reports.
     const done = verdicts ? batch : ofErrand;
     unsent = unsent.filter(heard => !done.includes(heard));
   }
-  if (!anySettled) return;
-  listeners.forEach(listener => listener());
+  if (settledMeters.size === 0) return;
+  listeners.forEach(listener => listener([...settledMeters]));
   await refreshWaitingTokens();
 }
 

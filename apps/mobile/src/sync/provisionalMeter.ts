@@ -2,9 +2,10 @@ import { meterStatus } from '@smart-gas-meter/domain/meterStatus';
 import { moneyOf, moneyText } from '@smart-gas-meter/domain/money';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import {
+  issuedTokens,
   latestReport,
+  proofOfDelivery,
   totalCredit,
-  undeliveredTokens,
   type Carried,
 } from './carried';
 
@@ -24,8 +25,10 @@ export function withLatestReport(
     return { ...meter, provisional: false };
   }
   const { report, at, confirmed } = heard;
-  const undelivered = totalCredit(
-    undeliveredTokens(carried, { meterId: meter.id, guest: false }),
+  const notOnMeter = totalCredit(
+    issuedTokens(carried, { meterId: meter.id, guest: false }).filter(
+      token => !proofOfDelivery(carried, token),
+    ),
   );
   return {
     ...meter,
@@ -37,7 +40,7 @@ export function withLatestReport(
       now,
     ),
     waitingCredit: moneyText(
-      Math.min(undelivered, moneyOf(meter.waitingCredit)),
+      Math.min(notOnMeter, moneyOf(meter.waitingCredit)),
     ),
     lastReadingAt: at,
     lastSyncAt: at,

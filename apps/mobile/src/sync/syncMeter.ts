@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
-import { issuedTokens, type SyncScope } from './carried';
+import { issuedTokens, proofOfDelivery, type SyncScope } from './carried';
 import { carriedStore, restoreCarried } from './carriedStore';
 import type { MeterAnswer, SyncStep } from './meterLink';
 import { saveAnswer, uploadReports } from './outbox';
@@ -26,7 +26,13 @@ export async function syncMeter(
 ) {
   await restoreCarried();
   await new Waiter(signal).atMost(LAST_LOOK_MS, refreshWaitingTokens);
-  const tokens = issuedTokens(carriedStore.getState(), scope);
+  const carried = carriedStore.getState();
+  // Even a token that the phone saw arrive goes again: only the server can tell a true answer.
+  const tokens = issuedTokens(carried, scope);
+  const seenToArrive = (digits: string | null) =>
+    tokens.some(
+      sent => sent.token === digits && proofOfDelivery(carried, sent),
+    );
   onTokens(tokens);
   try {
     await meterLink.sync({
@@ -36,7 +42,8 @@ export async function syncMeter(
       onStep,
       async onAnswer(answer) {
         await saveAnswer(scope, answer);
-        onAnswer(answer);
+        const resent = answer.resent && !seenToArrive(answer.token);
+        onAnswer({ ...answer, resent });
       },
     });
   } finally {

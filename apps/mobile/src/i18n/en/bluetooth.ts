@@ -47,7 +47,9 @@ export const bluetooth = {
   result: {
     title: 'Meter updated',
     added: '{{added}} was added.',
-    alreadyThere: 'No new credit: the meter had it already.',
+    refused_one: 'The meter refused 1 token.',
+    refused_other: 'The meter refused {{count}} tokens.',
+    alreadyThere: 'Your credit is on the meter. It had arrived already.',
     onlyRead: 'No credit was waiting on this phone.',
     refusedTitle: 'The meter refused the credit',
     nothingAdded: 'Your money is safe, and your supplier can put it right.',
@@ -70,6 +72,7 @@ export const bluetooth = {
   },
   keypad: {
     title: 'Or use the meter’s keypad',
+    later: 'For the keypad, later',
     how_one:
       'Key in these 20 digits. A token counts once, however often you try it.',
     how_other:
@@ -108,12 +111,13 @@ export const bluetooth = {
     },
     ScanThrottled: {
       title: 'Your phone needs a short pause',
-      message: 'It allows only a few Bluetooth searches in half a minute.',
+      message:
+        'It allows only a few Bluetooth searches in half a minute. If this comes back, turn Bluetooth off and on.',
     },
     NotFound: {
       title: 'Meter not found',
       message:
-        'Stand within two metres of meter {{serial}}, and open its cabinet if it has one.',
+        'Stand within two metres of meter {{serial}}, and open its cabinet if it has one. It stays hidden while another phone is syncing.',
     },
     OutOfRange: {
       title: 'The meter went out of range',
@@ -150,6 +154,11 @@ export const bluetooth = {
       message:
         'Start again whenever you like. No credit is lost, and none is added twice.',
     },
+    Interrupted: {
+      title: 'The sync stopped when you left',
+      message:
+        'Try again, and keep the app open until it ends. No credit is lost, and none is added twice.',
+    },
     Unconfirmed: {
       title: 'We could not confirm this sync',
       message:
@@ -161,6 +170,7 @@ export const bluetooth = {
     sync: 'Sync to meter now',
     complain: 'Raise a complaint',
     reference: 'Reference {{reference}}',
+    onlyHeld: 'Only the tokens that this phone carries are shown.',
     empty: {
       title: 'No tokens yet',
       message:
@@ -175,6 +185,11 @@ export const bluetooth = {
       tag: 'On the meter',
       story:
         'The meter confirmed {{credited}} by Bluetooth on {{at}}. Your supplier hears of it when this phone is online.',
+    },
+    RefusedHere: {
+      tag: 'Refused',
+      story:
+        'The meter refused this token. Your money is safe, and your supplier hears of it when this phone is online.',
     },
     DeliveredRemote: {
       tag: 'Delivered',
@@ -191,7 +206,8 @@ export const bluetooth = {
     },
     Refunded: {
       tag: 'Refunded',
-      story: 'The meter refused this token, so the payment was returned.',
+      story:
+        'This credit could not reach the meter, so the payment was returned.',
     },
   },
 } as const;

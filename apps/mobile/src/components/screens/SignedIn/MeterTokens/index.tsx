@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
+  Banner,
   NoticePanel,
   ResourceList,
   ScreenFrame,
@@ -10,7 +11,9 @@ import { heldMeters } from 'src/hooks/useMeters';
 import { useMeterTokens } from 'src/hooks/useMeterTokens';
 import { issuedTokens, undeliveredTokens } from 'src/sync/carried';
 import type { ScreenProps } from 'src/types/routes';
+import { failureWords } from 'src/utils/failureWords';
 import { meterName } from 'src/utils/meters';
+import ApplianceWarning from '../../TopUp/BluetoothSync/components/ApplianceWarning';
 import TokenCard from './components/TokenCard';
 import { tokenCard, withHeldTokens } from './tokenModel';
 
@@ -24,6 +27,8 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
   const meter = heldMeters().find(({ id }) => id === meterId);
   const scope = { meterId, guest: false };
   const [oldest] = undeliveredTokens(carried, scope);
+  const tokens = withHeldTokens(list.data, issuedTokens(carried, scope));
+  const whyOnlyHeld = tokens && !list.data && list.failure;
 
   return (
     <ScreenFrame
@@ -46,10 +51,21 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
         )
       }>
       <ResourceList
-        list={{
-          ...list,
-          data: withHeldTokens(list.data, issuedTokens(carried, scope)),
-        }}
+        list={{ ...list, data: tokens }}
+        header={
+          (whyOnlyHeld || oldest) && (
+            <>
+              {whyOnlyHeld && (
+                <Banner
+                  tone="neutral"
+                  title={failureWords(whyOnlyHeld).title}
+                  message={t('bluetooth.tokens.onlyHeld')}
+                />
+              )}
+              {oldest && <ApplianceWarning />}
+            </>
+          )
+        }
         heights={BLOCK_HEIGHTS}
         empty={
           <NoticePanel

@@ -1,13 +1,14 @@
 import type { IconName } from 'src/assets/icons/outlines';
 import type { ListedToken } from 'src/hooks/useMeterTokens';
 import { t } from 'src/i18n';
-import { proofOfDelivery, type Carried } from 'src/sync/carried';
+import { finalAnswers, proofOfDelivery, type Carried } from 'src/sync/carried';
 import type { Tone } from 'src/theme';
 import { amountLabel, dateTimeLabel, moneyLabel } from 'src/utils/format';
 
 const LOOKS = {
   Issued: { icon: 'clock', tone: 'caution' },
   Unconfirmed: { icon: 'bluetooth', tone: 'notice' },
+  RefusedHere: { icon: 'alert', tone: 'problem' },
   DeliveredRemote: { icon: 'signal', tone: 'good' },
   DeliveredBle: { icon: 'bluetooth', tone: 'good' },
   Failed: { icon: 'alert', tone: 'problem' },
@@ -22,11 +23,13 @@ export function tokenCard(token: ListedToken, carried: Carried) {
       : undefined;
   const proof = held && proofOfDelivery(carried, held.creditToken);
   const serverSays = token.refunded ? 'Refunded' : token.state;
-  const standing = proof ? 'Unconfirmed' : serverSays;
+  const answered = held && finalAnswers(carried, held.creditToken).length > 0;
+  const meterSays = proof ? 'Unconfirmed' : 'RefusedHere';
+  const standing = answered ? meterSays : serverSays;
   const deliveredAt = proof?.at ?? token.deliveredAt;
   return {
     ...LOOKS[standing],
-    standing,
+    refused: standing === 'Failed' || standing === 'RefusedHere',
     amount: amountLabel(token.amount, token.currency),
     paid: dateTimeLabel(token.issuedAt),
     tag: t(`bluetooth.tokens.${standing}.tag`),

@@ -1,17 +1,20 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { ActionButton, Banner, ScreenFrame } from 'src/components/common';
 import { useCarried } from 'src/hooks/useCarried';
 import { undeliveredTokens } from 'src/sync/carried';
+import { verdictStore } from 'src/sync/outbox';
 import type { ScreenProps } from 'src/types/routes';
 import CreditHelp from '../PaymentResult/components/CreditHelp';
 import Answers from './components/Answers';
+import ApplianceWarning from './components/ApplianceWarning';
 import DeadEndNotice from './components/DeadEndNotice';
 import Introduction from './components/Introduction';
-import WaitingCredit from './components/WaitingCredit';
+import KeypadTokens from './components/KeypadTokens';
 import Progress from './components/Progress';
 import Result from './components/Result';
 import WaysOut from './components/WaysOut';
-import { serverVerdict, tokensThatWere } from './syncRun';
+import { judgedRun, problemOf, tokensThatWere } from './syncRun';
 import { useSyncRun } from './useSyncRun';
 
 const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
@@ -19,16 +22,13 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
   const { meterId, serial, bleId, guestPayment = false } = route.params;
   const carried = useCarried();
   const scope = { meterId, guest: guestPayment };
-  const { run, start, cancel } = useSyncRun(scope, bleId);
+  const { run: asHeard, start, cancel } = useSyncRun(scope, bleId);
 
-  const verdict = serverVerdict(run, carried);
-  const believed = verdict !== 'rejected';
-  const deadEnd = believed ? run.failure?.problem : 'Unconfirmed';
-  const register = run.answers.find(({ token }) => token === null)?.report;
-  const refused = believed ? tokensThatWere('refused', run) : [];
-  const waiting = undeliveredTokens(carried, scope).filter(
-    token => !refused.some(({ id }) => id === token.id),
-  );
+  const { run, verdict } = judgedRun(asHeard, useStore(verdictStore));
+  const deadEnd = verdict === 'rejected' ? 'Unconfirmed' : problemOf(run);
+  const register = run.answers[run.answers.length - 1]?.report;
+  const refused = tokensThatWere('refused', run);
+  const waiting = undeliveredTokens(carried, scope);
 
   const complain = () =>
     navigation.navigate('NewComplaint', {
@@ -39,7 +39,13 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
 
   const views = {
     ready: {
-      body: <Introduction waiting={waiting} />,
+      body: (
+        <>
+          <Introduction waiting={waiting} />
+          {waiting.length > 0 && <ApplianceWarning />}
+          <KeypadTokens tokens={waiting} />
+        </>
+      ),
       footer: (
         <ActionButton
           icon="bluetooth"
@@ -66,16 +72,21 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
           ) : (
             register && <Result run={run} register={register} />
           )}
-          {believed && <Answers run={run} />}
+          <Answers run={run} />
           {refused.length > 0 && (
             <CreditHelp onComplain={guestPayment ? undefined : complain} />
           )}
-          {!deadEnd && believed && verdict && (
+          {!deadEnd && verdict !== 'rejected' && (
             <Banner
               tone={verdict === 'confirmed' ? 'good' : 'notice'}
               message={t(`bluetooth.result.${verdict}`)}
             />
           )}
+          <KeypadTokens
+            tokens={waiting}
+            forLater={deadEnd === 'LockedOut' || deadEnd === 'Overflow'}>
+            <ApplianceWarning />
+          </KeypadTokens>
         </>
       ),
       footer: deadEnd ? (
@@ -92,11 +103,12 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
 
   return (
     <ScreenFrame
+      // Each stage starts at its top, wherever the last was scrolled to.
+      key={run.stage}
       title={t('bluetooth.title')}
       subtitle={t('bluetooth.meterSerial', { serial })}
       footer={views[run.stage].footer}>
       {views[run.stage].body}
-      {run.stage !== 'running' && <WaitingCredit tokens={waiting} />}
     </ScreenFrame>
   );
 };

@@ -34,6 +34,7 @@ const DEAD_END_LOOKS: Record<DeadEnd, { icon: IconName; tone: Tone }> = {
   LockedOut: { icon: 'lock', tone: 'problem' },
   Overflow: { icon: 'wallet', tone: 'caution' },
   Cancelled: { icon: 'closeCircle', tone: 'neutral' },
+  Interrupted: { icon: 'mobile', tone: 'neutral' },
   Unconfirmed: { icon: 'shield', tone: 'problem' },
 };
 
@@ -116,11 +117,13 @@ export function resultWords(run: SyncRun) {
     };
   }
   const nothingNew = sent > 0 ? 'alreadyThere' : 'onlyRead';
+  const gained = added && t('bluetooth.result.added', { added });
+  const lost = refused > 0 && t('bluetooth.result.refused', { count: refused });
   return {
     alarm: false,
     title: t('bluetooth.result.title'),
-    message: added
-      ? t('bluetooth.result.added', { added })
-      : t(`bluetooth.result.${nothingNew}`),
+    message:
+      [gained, lost].filter(Boolean).join(' ') ||
+      t(`bluetooth.result.${nothingNew}`),
   };
 }

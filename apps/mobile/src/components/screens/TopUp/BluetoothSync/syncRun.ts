@@ -3,8 +3,8 @@ import {
   provesDelivery,
 } from '@smart-gas-meter/domain/meterFrames';
 import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
-import type { Carried } from 'src/sync/carried';
 import type { MeterAnswer, SyncFailure, SyncStep } from 'src/sync/meterLink';
+import type { Verdicts } from 'src/sync/outbox';
 import { toBase64 } from 'src/utils/base64';
 
 /** One press of Start, from before it to its end. */
@@ -52,12 +52,18 @@ export const tokensThatWere = (fate: Fate, run: SyncRun) =>
     .filter(found => found.fate === fate)
     .map(found => found.token);
 
-/** What the server made of the meter's last answer. The outbox drops one that it rejects. */
-export function serverVerdict({ answers }: SyncRun, { reports }: Carried) {
-  const last = answers[answers.length - 1];
-  if (!last) return null;
-  const report = toBase64(last.reportBytes);
-  const heard = reports.find(({ exchange }) => exchange.report === report);
-  if (!heard) return 'rejected';
-  return heard.confirmed ? 'confirmed' : 'unsent';
+/** The run without the answers that the server rejected, and the server's word on the whole. */
+export function judgedRun(run: SyncRun, verdicts: Verdicts) {
+  const verdictOn = (answer: MeterAnswer) =>
+    verdicts[toBase64(answer.reportBytes)];
+  const answers = run.answers.filter(heard => verdictOn(heard) !== 'Rejected');
+  const uploaded = answers.every(verdictOn) ? 'confirmed' : 'unsent';
+  const verdict = answers.length < run.answers.length ? 'rejected' : uploaded;
+  return { run: { ...run, answers }, verdict } as const;
 }
+
+/** Every answer carries the register, so a failure after the last token's spoils nothing. */
+export const problemOf = (run: SyncRun) =>
+  run.answers.length > 0 && tokensThatWere('waiting', run).length === 0
+    ? undefined
+    : run.failure?.problem;

@@ -7,6 +7,15 @@ import { meterLink } from 'src/sync/phoneLink';
 import { syncMeter } from 'src/sync/syncMeter';
 import { NOT_STARTED, type SyncRun } from './syncRun';
 
+/** Cancel takes the place of Start, so the second half of a double tap would land on it. */
+const DOUBLE_TAP_MS = 400;
+
+interface UnderWay {
+  startedAt: number;
+  stop: AbortController;
+  appWasLeft: boolean;
+}
+
 function failureOf(error: unknown) {
   if (error instanceof SyncFailure) return error;
   reportCrash(error);
@@ -15,10 +24,19 @@ function failureOf(error: unknown) {
 
 export function useSyncRun(scope: SyncScope, bleId: string) {
   const [run, setRun] = useState(NOT_STARTED);
-  const underWay = useRef<AbortController | null>(null);
+  const underWay = useRef<UnderWay | null>(null);
   const inFront = useInFront();
 
-  useEffect(() => () => underWay.current?.abort(), []);
+  useEffect(() => () => underWay.current?.stop.abort(), []);
+
+  // Both systems stop a hidden app's timers, which would leave the scan or the
+  // link open. Android's permission prompt hides the app too, but comes before either.
+  const usingRadio = run.stage === 'running' && run.step.name !== 'Preparing';
+  useEffect(() => {
+    if (inFront || !usingRadio || !underWay.current) return;
+    underWay.current.appWasLeft = true;
+    underWay.current.stop.abort();
+  }, [inFront, usingRadio]);
 
   // On opening, and again on the way back from the phone's settings.
   useEffect(() => {
@@ -40,24 +58,30 @@ export function useSyncRun(scope: SyncScope, bleId: string) {
 
   async function start() {
     if (underWay.current) return;
-    underWay.current = new AbortController();
+    const stop = new AbortController();
+    underWay.current = { startedAt: Date.now(), stop, appWasLeft: false };
     const amend = (change: Partial<SyncRun>) =>
       setRun(now => ({ ...now, ...change }));
     setRun({ ...NOT_STARTED, stage: 'running' });
     const failure = await syncMeter(scope, bleId, {
-      signal: underWay.current.signal,
+      signal: stop.signal,
       onTokens: tokens => amend({ tokens }),
       onStep: step => amend({ step }),
       onAnswer: answer =>
         setRun(now => ({ ...now, answers: [...now.answers, answer] })),
     }).then(() => null, failureOf);
+    const interrupted = failure && underWay.current.appWasLeft;
     underWay.current = null;
-    amend({ stage: 'ended', failure });
+    amend({
+      stage: 'ended',
+      failure: interrupted ? new SyncFailure('Interrupted') : failure,
+    });
   }
 
-  return {
-    run,
-    start: () => void start(),
-    cancel: () => underWay.current?.abort(),
-  };
+  function cancel() {
+    const sync = underWay.current;
+    if (sync && Date.now() - sync.startedAt >= DOUBLE_TAP_MS) sync.stop.abort();
+  }
+
+  return { run, start: () => void start(), cancel };
 }

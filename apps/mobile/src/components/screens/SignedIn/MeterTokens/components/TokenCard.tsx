@@ -40,7 +40,7 @@ const TokenCard = ({ card, onComplain }: TokenCardProps) => {
         </Label>
       </Down>
       {card.digits && <TokenDigits token={card.digits} />}
-      {card.standing === 'Failed' && (
+      {card.refused && (
         <ActionButton
           kind="outline"
           icon="message"

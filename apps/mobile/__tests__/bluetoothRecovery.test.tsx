@@ -1,0 +1,200 @@
+import { act, cleanupAsync } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { navigationHandle } from '../src/routes/navigationHandle';
+import { SyncFailure } from '../src/sync/meterLink';
+import { keepToken, refreshWaitingTokens } from '../src/sync/waitingTokens';
+import {
+  goTo,
+  launchApp,
+  relaunchApp,
+  setAppState,
+  setOnline,
+  tap,
+} from './fixtures/app';
+import { digitsOf, openSyncWith, SYNC, tokensWait } from './fixtures/bluetooth';
+import { fakeMeter } from './fixtures/fakeMeterLink';
+import { aToken, standIn, tokens } from './fixtures/standIn';
+import { hides, passTime, shows } from './fixtures/topUp';
+
+jest.mock('../src/sync/phoneLink', () => require('./fixtures/fakeMeterLink'));
+
+beforeEach(() => void jest.useFakeTimers());
+
+describe('a sync that is broken off', () => {
+  test('ends when the app is left, and the next counts its token once', async () => {
+    fakeMeter.outcomes = { 1: 'hang' };
+    await openSyncWith(1);
+    await tap('Start sync');
+    await setAppState('background');
+    await setAppState('active');
+    shows('The sync stopped when you left');
+    await tap('Try again');
+    shows('Already on the meter');
+  });
+
+  test("goes on behind Android's permission prompt, which covers the app", async () => {
+    let allow;
+    fakeMeter.prompt = new Promise(resolve => (allow = resolve));
+    await openSyncWith(1);
+    await tap('Start sync');
+    await setAppState('background');
+    await setAppState('active');
+    await act(async () => allow());
+    shows('₹500.03 was added.');
+  });
+
+  test('is not cancelled by a double tap on Start', async () => {
+    fakeMeter.outcomes = { 1: 'hang' };
+    await openSyncWith(1);
+    await tap('Start sync');
+    await passTime(150);
+    await tap('Cancel');
+    hides('Sync cancelled');
+  });
+
+  test('is a success once every token is in, even with no last reading', async () => {
+    fakeMeter.readingFailure = new SyncFailure('OutOfRange');
+    await openSyncWith(2);
+    await tap('Start sync');
+    shows('Meter updated');
+    shows('₹1,640.55');
+    shows('Your supplier has this update.');
+  });
+});
+
+describe("the server's verdict", () => {
+  test('T7: one rejected answer is withdrawn, though the last is accepted', async () => {
+    tokens.verdicts = ['Accepted', 'Rejected'];
+    await openSyncWith(2);
+    await tap('Start sync');
+    shows('We could not confirm this sync');
+    shows('Added to the meter');
+    hides(digitsOf(1));
+    shows(digitsOf(2));
+  });
+
+  test('stands after a later sync', async () => {
+    await openSyncWith(0);
+    await tap('Start sync');
+    await act(async () =>
+      navigationHandle.dispatch(StackActions.push('BluetoothSync', SYNC)),
+    );
+    await tap('Start sync');
+    await tap('Done');
+    shows('Your supplier has this update.');
+  });
+
+  test("is not spoiled by a guest's older receipt, which has lapsed", async () => {
+    await launchApp();
+    await act(async () => {
+      await keepToken(aToken(1, { state: 'DeliveredRemote' }), 'lapsed');
+      await keepToken(aToken(2), 'fresh');
+    });
+    await goTo('BluetoothSync', { ...SYNC, guestPayment: true });
+    await tap('Start sync');
+    expect(standIn.calls('POST /payments/:id/reports')).toMatchObject([
+      { params: { id: 'fresh' } },
+    ]);
+  });
+
+  test('reaches a list that was cached before the sync', async () => {
+    tokensWait(1);
+    await launchApp({ signedIn: true, route: 'MeterTokens', params: SYNC });
+    await tap('Back');
+    await goTo('BluetoothSync', SYNC);
+    const release = standIn.hold('POST /meters/:id/reports');
+    await tap('Start sync');
+    const deliveredAt = standIn.now().toISOString();
+    tokens.list = [aToken(1, { state: 'DeliveredBle', deliveredAt })];
+    await act(async () => release());
+    await setOnline(false);
+    await goTo('MeterTokens', SYNC);
+    shows('Delivered');
+  });
+});
+
+describe('a token refused with no connection', () => {
+  beforeEach(async () => {
+    fakeMeter.outcomes = { 1: 'KeyExpired' };
+    await openSyncWith(2);
+    await setOnline(false);
+    await tap('Start sync');
+  });
+
+  test('is named in the headline', () => {
+    shows('₹500.03 was added. The meter refused 1 token.');
+  });
+
+  test('is not offered again', async () => {
+    await tap('Done');
+    await goTo('MeterTokens', SYNC);
+    shows('Refused');
+    hides(digitsOf(1));
+    hides('Sync to meter now');
+    await goTo('BluetoothSync', SYNC);
+    shows('Read your meter');
+  });
+
+  test('waits again if the server rejects the refusal', async () => {
+    tokens.verdicts = ['Rejected'];
+    await setOnline(true);
+    shows(digitsOf(1));
+  });
+});
+
+test('credit that the phone saw arrive is not announced again after a broken link', async () => {
+  await openSyncWith(1);
+  await setOnline(false);
+  await tap('Start sync');
+  await tap('Done');
+  Object.assign(fakeMeter, { outcomes: { 1: 'Used' }, resent: true });
+  await goTo('BluetoothSync', SYNC);
+  await tap('Start sync');
+  shows('Your credit is on the meter. It had arrived already.');
+});
+
+test('the list warns before the keypad, and says when it is only what the phone holds', async () => {
+  tokensWait(1);
+  await launchApp({ signedIn: true });
+  await setOnline(false);
+  await goTo('MeterTokens', SYNC);
+  shows('Turn all gas appliances off first');
+  shows('No connection');
+  shows('Only the tokens that this phone carries are shown.');
+});
+
+describe('a keychain that fails for a moment', () => {
+  async function coldStartOffline() {
+    await setOnline(false);
+    await cleanupAsync();
+    await relaunchApp();
+  }
+
+  test('gets a waiting token at the next refresh', async () => {
+    await openSyncWith(0);
+    tokens.list = [aToken(1)];
+    setGenericPassword.mockRejectedValueOnce(new Error('Keystore is busy'));
+    await act(refreshWaitingTokens);
+    await act(refreshWaitingTokens);
+    await coldStartOffline();
+    await goTo('BluetoothSync', SYNC);
+    shows(digitsOf(1));
+  });
+
+  test('keeps both what it held and what arrived while it was locked', async () => {
+    await openSyncWith(1);
+    const read = getGenericPassword.getMockImplementation();
+    getGenericPassword.mockImplementation(entry =>
+      entry.service.endsWith('carried')
+        ? Promise.reject(new Error('Locked'))
+        : read(entry),
+    );
+    await coldStartOffline();
+    await act(() => keepToken(aToken(2)));
+    getGenericPassword.mockImplementation(read);
+    await goTo('BluetoothSync', SYNC);
+    await tap('Start sync');
+    expect(fakeMeter.sent).toEqual([aToken(1).token, aToken(2).token]);
+  });
+});

@@ -1,0 +1,45 @@
+import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Down, Label, Panel, TokenDigits } from 'src/components/common';
+import { gaps } from 'src/theme';
+import { amountLabel } from 'src/utils/format';
+
+interface KeypadTokensProps {
+  tokens: CreditToken[];
+  /** The keypad would refuse them too, for now. */
+  forLater?: boolean;
+  /** Goes before the digits. */
+  children?: ReactNode;
+}
+
+/** The way that needs neither Bluetooth nor a network. */
+const KeypadTokens = ({ tokens, forLater, children }: KeypadTokensProps) => {
+  const { t } = useTranslation();
+  const count = tokens.length;
+  if (count === 0) return null;
+  return (
+    <Panel title={t(`bluetooth.keypad.${forLater ? 'later' : 'title'}`)}>
+      {children}
+      <Label size="small" ink="soft">
+        {t('bluetooth.keypad.how', { count })}
+      </Label>
+      {tokens.map(({ id, token, amount, currency }, index) => (
+        <Down key={id} gap={gaps.tiny}>
+          {count > 1 && (
+            <Label size="note" weight="medium">
+              {t('bluetooth.keypad.which', {
+                position: index + 1,
+                total: count,
+                amount: amountLabel(amount, currency),
+              })}
+            </Label>
+          )}
+          <TokenDigits token={token} />
+        </Down>
+      ))}
+    </Panel>
+  );
+};
+
+export default KeypadTokens;
