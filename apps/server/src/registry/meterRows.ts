@@ -67,7 +67,7 @@ function fixedThingChanged(meter: MeterRow, given: Registration) {
   if (meter.consumerNumber !== given.consumerNumber)
     return `Meter ${meter.serial} belongs to consumer number ${meter.consumerNumber}; a pairing cannot be changed`;
   if (meter.planId !== given.planId)
-    return `Meter ${meter.serial} is on plan ${meter.planId}; a meter's plan cannot be changed`;
+    return `Meter ${meter.serial} is on plan ${meter.planId}, which prices all its past use, so it cannot move to another; give ${meter.planId} to update its other details`;
   const opening = [
     [given.openedAt?.getTime(), meter.openedAt.getTime()],
     [given.openingBalance, meter.openingBalance],

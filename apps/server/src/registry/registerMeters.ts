@@ -11,6 +11,16 @@ import { meters } from './tables';
 
 type Outcome = 'registered' | 'updated' | 'unchanged' | RowProblem;
 
+const MOST_PLANS_NAMED = 10;
+
+/** A plan's code may be in another case, unless two plans differ only by that. */
+function planMeant(planIds: string[], given: string) {
+  const [only, other] = planIds.filter(
+    id => id.toLowerCase() === given.toLowerCase(),
+  );
+  return only && !other ? only : given;
+}
+
 function readRows(services: Services, rows: unknown[]) {
   const schema = registrationSchema(services);
   return rows.map(row => {
@@ -68,6 +78,7 @@ async function register(
   );
   const bySerial = new Map(known.map(meter => [meter.serial, meter]));
   const byConsumer = new Map(known.map(row => [row.consumerNumber, row]));
+  const taken = new Set<string>();
   const added: MeterRow[] = [];
   const edits: { id: string; changes: Partial<MeterRow> }[] = [];
 
@@ -75,6 +86,12 @@ async function register(
     const changes = changesTo(services, meter, given);
     if (changes instanceof RowProblem) return changes;
     if (Object.keys(changes).length === 0) return 'unchanged';
+    // Otherwise the two rows would undo each other at every run.
+    if (taken.has(meter.serial)) {
+      return new RowProblem(
+        `An earlier row gives meter ${meter.serial} another name, mobile or key; keep only the right one`,
+      );
+    }
     Object.assign(meter, changes);
     edits.push({ id: meter.id, changes });
     return 'updated';
@@ -87,8 +104,12 @@ async function register(
         `Consumer number ${given.consumerNumber} belongs to meter ${holder.serial}; a pairing cannot be changed`,
       );
     }
-    if (!planIds.includes(given.planId))
-      return new RowProblem(`There is no plan ${quoted(given.planId)}`);
+    if (!planIds.includes(given.planId)) {
+      const choice = planIds.slice(0, MOST_PLANS_NAMED).join(', ');
+      return new RowProblem(
+        `There is no plan ${quoted(given.planId)}; ${choice ? `give one such as ${choice}, or make it` : 'make it first'}`,
+      );
+    }
     const meter = newMeterRow(services, given);
     bySerial.set(meter.serial, meter);
     byConsumer.set(meter.consumerNumber, meter);
@@ -98,8 +119,11 @@ async function register(
 
   const outcomes = rows.map(row => {
     if (row instanceof RowProblem) return row;
-    const meter = bySerial.get(row.serial);
-    return meter ? edit(meter, row) : add(row);
+    const given = { ...row, planId: planMeant(planIds, row.planId) };
+    const meter = bySerial.get(given.serial);
+    const outcome = meter ? edit(meter, given) : add(given);
+    if (!(outcome instanceof RowProblem)) taken.add(given.serial);
+    return outcome;
   });
   await insertMeters(tx, added);
   for (const { id, changes } of edits)

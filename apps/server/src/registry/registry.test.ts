@@ -66,6 +66,20 @@ test('a changed pairing, plan or opening is refused with the reason, even within
   );
 });
 
+test('of two rows that disagree about a meter, the second is refused at every run', async () => {
+  const first = newRegistration();
+  const rows = [first, { ...first, mobile: '9876500000' }];
+  const rejected = refusing('An earlier row');
+  expect(await register(...rows)).toMatchObject({ registered: 1, rejected });
+  expect(await register(...rows)).toMatchObject({ updated: 0, rejected });
+});
+
+test("a plan's code may be in another case", async () => {
+  const given = newRegistration({ planId: 'HOME' });
+  expect(await register(given, given)).toMatchObject({ unchanged: 1 });
+  expect((await figuresOf(server, given)).planId).toBe('home');
+});
+
 test('two imports at once cannot give one consumer number two meters', async () => {
   const first = newRegistration();
   const second = newRegistration({ consumerNumber: first.consumerNumber });
@@ -85,7 +99,7 @@ test('each bad row is named, without its keys, and the good one is taken', async
     [{ customerName: 'a\0b' }, 'cannot be stored'],
     [{ mobile: undefined }, 'mobile is missing'],
     [{ mobile: '12345' }, 'not a mobile number'],
-    [{ planId: 'gold' }, 'no plan "gold"'],
+    [{ planId: 'gold' }, 'no plan "gold"; give one such as home'],
     [{ receiptKey: 'abc123' }, '^receiptKey must be 64 hex digits$'],
     [{ openedAt: '2030-01-01' }, 'in the future'],
     [{ balance: '500' }, 'balance'],

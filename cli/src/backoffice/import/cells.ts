@@ -28,25 +28,45 @@ const mangled = new CellProblem(
   'is a number that a spreadsheet has cut down to scientific notation, losing digits; format the column as text and export it again from its source',
 );
 
-export const readText: CellReader = cell =>
-  cell.includes('\ufffd')
-    ? new CellProblem('is not UTF-8 text; save the file as "CSV UTF-8"')
-    : cell;
+/** What a spreadsheet's plain "CSV" leaves of a name in an Indian script, and of an accent. */
+const LOST_LETTERS = /\?\?|\ufffd/;
+const FAILED_FORMULA = /^#(?:N\/A|[A-Z/0]+[!?])$/;
 
-/** Digits that name something, of which none may be lost. */
-export const readIdentifier: CellReader = cell =>
-  EXPONENT.test(cell) ? mangled : ungroupedDigits(cell).replace(/[.,]0+$/, '');
+export const readText: CellReader = cell => {
+  if (LOST_LETTERS.test(cell))
+    return new CellProblem('has lost letters; save the file as "CSV UTF-8"');
+  return FAILED_FORMULA.test(cell)
+    ? new CellProblem("is a spreadsheet's error; mend its formula")
+    : cell;
+};
+
+const IN_THOUSANDS = /^\d{1,3}([.,])(?:\d{2,3}\1)+\d{3}(?:(?!\1)[.,]0+)?$/;
+
+/** Digits that name something, of which none may be lost, though a spreadsheet took them for a number. */
+export const readIdentifier: CellReader = cell => {
+  const [isExponent, fraction = '', power] = EXPONENT.exec(cell) ?? [];
+  if (isExponent) {
+    return fraction.length === Number(power)
+      ? cell.replace(/e.*|\D/gi, '')
+      : mangled;
+  }
+  const [, grouping] = IN_THOUSANDS.exec(cell) ?? [];
+  const digits = grouping ? cell.replaceAll(grouping, '') : cell;
+  return ungroupedDigits(digits).replace(/[.,]0+$/, '');
+};
 
 const NUMBER_BY_MARK = {
   '.': /^-?(?:\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.\d+)?$/,
   ',': /^-?(?:\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,\d+)?$/,
 };
 
+/** Accounts write a debt as (20.25) or 20.25-, and whole rupees as Rs 500/-. */
 const tidied = (cell: string) =>
   plainDigits(cell)
-    .replace(/^(-?)(?:₹|rs\.?)\s*/i, '$1')
+    .replace(/^([-(]?)(?:₹|rs\.?|inr)\s*|\/-$/gi, '$1')
     .replace(/(?<=\d)[\s'’](?=\d{3})/g, '')
-    .replace('\u2212', '-');
+    .replace('\u2212', '-')
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
 
 /** The decimal marks under which a cell is a number. */
 const marksFitting = (number: string) =>
@@ -59,13 +79,19 @@ export function noteDecimalMark(cell: string, { marksShown }: Conventions) {
   if (mark && !other) marksShown.add(mark);
 }
 
-/** In 1.234 and 1,234 the sign could also group thousands, so the rest of the file must not say that it does. */
+/**
+ * In 1.234 and 1,234 the sign could also group thousands. The file's other
+ * numbers settle it, or else its delimiter: semicolons go with decimal commas.
+ */
 function markOfDoubtful(sign: string, conventions: Conventions) {
   const { decimalMark, marksShown, delimiter } = conventions;
   if (decimalMark) return decimalMark;
-  if (marksShown.has(sign === '.' ? ',' : '.')) return undefined;
-  const isUsual = sign === '.' || delimiter === ';';
-  return isUsual || marksShown.has(sign) ? sign : undefined;
+  const usual = delimiter === ';' ? ',' : '.';
+  const [mark = usual, other] = marksShown;
+  if (other) return undefined;
+  // A stray 12.345 among decimal commas is as likely a slip as a thousand.
+  const isGrouping = usual === '.' && marksShown.has('.');
+  return mark === sign || isGrouping ? mark : undefined;
 }
 
 export const readDecimal: CellReader = (cell, conventions) => {

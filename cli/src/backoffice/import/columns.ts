@@ -8,7 +8,12 @@ import {
 import type { Column } from './header';
 import { readTime } from './times';
 
-const SERIAL_NAMES = ['serial number', 'meter serial', 'meter number'];
+const SERIAL_NAMES = [
+  'serial number',
+  'meter serial',
+  'meter number',
+  'meter no',
+];
 
 /** A spreadsheet drops a leading zero. The length and check digit show when, and the meter must exist. */
 const readKnownSerial: CellReader = (cell, conventions) => {
@@ -32,18 +37,26 @@ export const READING_COLUMNS: Column[] = [
   { name: 'serial', otherNames: SERIAL_NAMES, read: readKnownSerial },
   {
     name: 'at',
-    otherNames: ['time', 'timestamp', 'date time'],
+    otherNames: ['time', 'timestamp', 'date time', 'date', 'reading date'],
     read: readTime,
   },
-  { name: 'cumulativeScm', otherNames: ['register'], read: readDecimal },
+  {
+    name: 'cumulativeScm',
+    otherNames: ['register', 'reading', 'meter reading'],
+    read: readDecimal,
+  },
 ];
 
 export const METER_COLUMNS: Column[] = [
   { name: 'consumerNumber', otherNames: ['consumer no'], read: readIdentifier },
-  { name: 'customerName', otherNames: ['name'], read: readText },
+  {
+    name: 'customerName',
+    otherNames: ['name', 'consumer name'],
+    read: readText,
+  },
   {
     name: 'mobile',
-    otherNames: ['mobile number', 'phone'],
+    otherNames: ['mobile number', 'mobile no', 'phone'],
     read: readIdentifier,
   },
   { name: 'serial', otherNames: SERIAL_NAMES, read: readIdentifier },
@@ -52,6 +65,12 @@ export const METER_COLUMNS: Column[] = [
   optional('receiptKey', readKey),
   optional('openedAt', readTime, 'opening time', 'opening date'),
   optional('openingBalance', readDecimal, 'balance'),
-  optional('openingScm', readDecimal, 'opening register', 'register'),
-  optional('openingCreditTotal', readDecimal),
+  optional(
+    'openingScm',
+    readDecimal,
+    'opening register',
+    'opening reading',
+    'register',
+  ),
+  optional('openingCreditTotal', readDecimal, 'credit total'),
 ];

@@ -23,7 +23,9 @@ function report(
 
 /** Opening figures cannot be changed later, so one under a mistyped heading must not be passed over. */
 function ignoreForMeters(headings: string[]) {
-  const doubtful = headings.find(name => /^open|balance|key/i.test(name));
+  const doubtful = headings.find(name =>
+    /^open|^initial|balance|key/i.test(name),
+  );
   if (doubtful) {
     const known = METER_COLUMNS.map(column => column.name).join(', ');
     throw new CommandError(

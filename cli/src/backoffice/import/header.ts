@@ -1,4 +1,5 @@
 import { CommandError } from '../../commandError';
+import { printable } from '../client';
 import type { CellReader } from './cells';
 import { cellsOf } from './records';
 
@@ -42,9 +43,15 @@ function place(headings: string[], columns: Column[], line: number) {
   const places = new Map<Column, number>();
   for (const column of columns) {
     const [first, second] = placesOf(column, headings);
-    if (second !== undefined)
-      throw new CommandError(`line ${line}: two columns give ${column.name}.`);
-    if (first !== undefined) places.set(column, first);
+    if (first === undefined) continue;
+    if (second !== undefined) {
+      throw new CommandError(
+        printable(
+          `line ${line}: two columns give ${column.name}, "${headings[first]}" and "${headings[second]}". Join them, or remove one.`,
+        ),
+      );
+    }
+    places.set(column, first);
   }
   return places;
 }

@@ -23,6 +23,8 @@ export interface Import {
 }
 
 const LONGEST_CELL = 200;
+/** Keeps memory flat when rows carry long notes, or thousands of empty cells. */
+const MOST_CHARACTERS_IN_BATCH = 1_000_000;
 const PROGRESS_EVERY_MS = 2_000;
 
 /** A row in the API's form, or what is wrong with it. */
@@ -94,14 +96,19 @@ async function* batchesOf(
   size: number,
 ) {
   let batch: CsvRecord[] = [];
+  let characters = 0;
   for await (const record of records) {
     // Joined exports repeat their header.
     const holdsNothing = record.cells?.every(
       (cell, place) => !cell || cell === headings[place],
     );
-    if (holdsNothing || batch.push(record) < size) continue;
+    if (holdsNothing) continue;
+    batch.push(record);
+    for (const cell of record.cells ?? []) characters += cell.length + 1;
+    if (batch.length < size && characters < MOST_CHARACTERS_IN_BATCH) continue;
     yield batch;
     batch = [];
+    characters = 0;
   }
   if (batch.length > 0) yield batch;
 }
@@ -123,6 +130,7 @@ export async function importFile(
   const totals = { rows: 0, bad: 0 };
   let shownAt = Date.now();
   let failure: unknown;
+  const noteFailure = (error: unknown) => void (failure ??= error);
   let sending = Promise.resolve();
   async function send(batch: ReturnType<typeof readBatch>) {
     totals.bad += await sendBatch(job, batch);
@@ -133,12 +141,16 @@ export async function importFile(
     console.error(`${totals.rows} rows so far`);
   }
 
-  for await (const read of batchesOf(records, header, job.batchSize)) {
-    const batch = readBatch(read, header, conventions);
-    await sending;
-    if (failure) break;
-    sending = send(batch).catch((error: unknown) => void (failure = error));
+  async function sendAll() {
+    for await (const read of batchesOf(records, header, job.batchSize)) {
+      const batch = readBatch(read, header, conventions);
+      await sending;
+      if (failure) return;
+      sending = send(batch).catch(noteFailure);
+    }
   }
+
+  await sendAll().catch(noteFailure);
   await sending;
   if (failure instanceof CommandError && totals.rows > 0)
     failure.message += ` The first ${totals.rows} rows are done; it is safe to run the whole file again.`;

@@ -47,6 +47,10 @@ test.each([
     '\ufeff"Serial", "At", "Cumulative SCM"\r"0#", "12/13/2026 9:00 AM", "2,301.5"\r"0#", "Dec 14, 2026 6:00 PM", "2,304.00"',
   ],
   [
+    "a utility's own headings and clock",
+    'Meter No.,Reading Date,Meter Reading\n0#,13-DEC-26 09.00.00.000000 AM,2301.5\n0#,14-12-2026 12.30 GMT,"2,304"\n',
+  ],
+  [
     'tabs, a lost leading zero and a note of two lines',
     'serial\tat\tcumulativeScm\tnote\n#\t13-Dec-26 09:00\t२३०१.५\t"gate\nlocked"\n="0#"\t2026/12/14 18:00\t2304\t\n',
   ],
@@ -130,8 +134,9 @@ test.each([
   [HEADER, 'a header but no rows'],
   ['serial,at\n1,2\n', 'line 1: the header has no column cumulativeScm'],
   ['serial,at,at,cumulativeScm\n', 'two columns give at'],
+  ['serial,Date,Time,register\n', '"Date" and "Time". Join them'],
   ['PK\u0003\u0004 a workbook', 'CSV UTF-8'],
-  ['x'.repeat(300_000), 'not a table'],
+  [`${HEADER}\n${'x'.repeat(300_000)}`, 'line 3: it is over 100000'],
 ])('refuses a file that is no table of readings: %#', async (text, cause) => {
   expect(await desk.importText('readings', text)).toEqual({
     status: 1,
@@ -149,6 +154,15 @@ test('a long file goes in batches, with progress and true line numbers', async (
   expect(out).toContain('10499 stored');
   expect(err).toMatch(/^5000 rows so far\n[^]*line 10102: No meter/);
   expect(await usageOf(desk, meter)).toMatchObject([{ scm: '10.499' }]);
+});
+
+test('wide rows go in smaller batches, and a line too long says how far the import got', async () => {
+  const row = `0#,2026-12-02,2301${','.repeat(16_000)}\n`;
+  const { status, err } = await importFor(
+    HEADER + row.repeat(70) + 'x'.repeat(300_000),
+  );
+  expect(status).toBe(1);
+  expect(err).toMatch(/line 72: .* The first 63 rows are done/);
 });
 
 test('what was set aside can be listed', async () => {

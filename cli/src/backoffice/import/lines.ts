@@ -24,13 +24,15 @@ async function* chunksOf(file: string): AsyncGenerator<string> {
 /** A file's lines, read only as fast as they are taken. */
 export async function* linesOf(file: string): AsyncGenerator<string> {
   let unfinished = '';
+  let linesRead = 0;
   for await (const chunk of chunksOf(file)) {
     const lines = (unfinished + chunk).split(LINE_END);
     unfinished = lines.pop() ?? '';
     yield* lines;
+    linesRead += lines.length;
     if (unfinished.length > LONGEST_LINE) {
       throw new CommandError(
-        `${file} has a line of over ${LONGEST_LINE} characters, so it is not a table.`,
+        `line ${linesRead + 1}: it is over ${LONGEST_LINE} characters long, so this is not a table.`,
       );
     }
   }

@@ -4,7 +4,7 @@ import { CellProblem, type CellReader, type Conventions } from './cells';
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 const CLOCK =
-  /(?:t|,?\s+)(\d\d?):(\d\d(?::\d\d(?:\.\d{1,9})?)?)\s*(?:([ap])\.?m\.?)?\s*(z|utc|[+-]\d\d(?::?\d\d)?)?$/;
+  /(?:t|,?\s+)(\d\d?)[:.](\d\d(?:[:.]\d\d(?:\.\d{1,9})?)?)\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt|[+-]\d\d(?::?\d\d)?)?$/;
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/;
 const YEAR_LAST = /^(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(\d\d?)[-/ ]([a-z]{3})[a-z]*[-/, ]+(\d{4}|\d\d)$/;
@@ -32,11 +32,17 @@ function readDate(text: string, { dateOrder }: Conventions) {
     const evident =
       year.length === 4 && orderOf(Number(first), Number(second), separator);
     const order = dateOrder ?? evident;
-    if (order === 'dmy') return isoDate(year, second, first);
-    if (order === 'mdy') return isoDate(year, first, second);
-    return new CellProblem(
-      'is ambiguous: it could be read two ways, day first or month first; say which with --date-order dmy or mdy, or write it as 2027-01-31',
-    );
+    if (!order) {
+      return new CellProblem(
+        'is ambiguous: it could be read two ways, day first or month first; say which with --date-order dmy or mdy, or write it as 2027-01-31',
+      );
+    }
+    const [day, month] = order === 'dmy' ? [first, second] : [second, first];
+    return Number(month) > 12
+      ? new CellProblem(
+          `would be in month ${month} if read as ${order}; check the date and --date-order`,
+        )
+      : isoDate(year, month, day);
   }
 
   const dayFirst = text.replace(NAME_THEN_DAY, '$2 $1 $3');
@@ -57,10 +63,10 @@ export const readTime: CellReader = (cell, conventions) => {
   const clock = CLOCK.exec(text);
   const date = readDate(text.slice(0, clock?.index), conventions);
   if (!clock || date instanceof CellProblem) return date;
-  const [, hour = '', rest, half, zone = ''] = clock;
+  const [, hour = '', rest = '', half, zone = ''] = clock;
   const hours =
     half && Number(hour) <= 12
       ? (Number(hour) % 12) + (half === 'p' ? 12 : 0)
       : hour;
-  return `${date}T${two(hours)}:${rest}${zone.replace(/z|utc/, 'Z')}`;
+  return `${date}T${two(hours)}:${rest.replace(/[:.]/, ':')}${zone.replace(/z|utc|gmt/, 'Z')}`;
 };
