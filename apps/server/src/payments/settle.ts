@@ -4,7 +4,7 @@ import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
 import { meters } from '../registry/tables';
 import type { Services } from '../services';
 import { nextAsk } from './deadlines';
-import { noteDiscrepancy } from './discrepancies';
+import { noteDiscrepancy, noteEarlyReturn } from './discrepancies';
 import { recordSuccess } from './success';
 import {
   isStillOpen,
@@ -105,8 +105,10 @@ export async function settle(
       return recordHeldMoney(services, payment, 'Held', ours);
     case 'Failed':
       return recordEnd(services, payment, 'Failed');
-    case 'Cancelled':
     case 'Voided':
+      await noteEarlyReturn(db, clock.now(), ours);
+      return recordEnd(services, payment, 'Cancelled');
+    case 'Cancelled':
       return recordEnd(services, payment, 'Cancelled');
     case 'Unpaid':
     case 'InFlight':

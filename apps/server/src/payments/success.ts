@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { FIRST_RETRY_MS, sendToken, TEXT_AFTER_MS } from '../tokens/delivery';
 import type { IssuingMeter } from '../tokens/issuer';
 import { payments, type PaymentRow } from './tables';
+import { reserveTid } from './tids';
 
 const value = sql.placeholder;
 
@@ -83,8 +84,9 @@ export async function recordSuccess(
   meter: IssuingMeter,
 ): Promise<void> {
   const { db, clock, tokenIssuer } = services;
+  const tid = payment.tid ?? (await reserveTid(services, payment));
   // Digits that lose the race are the winner's digits, so making them first gives nothing away.
-  const token = await tokenIssuer.issue(meter, payment.tid, payment.amount);
+  const token = await tokenIssuer.issue(meter, tid, payment.amount);
   const now = clock.now();
   const values = {
     ...token,
