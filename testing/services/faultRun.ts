@@ -42,16 +42,20 @@ const FAULTS = {
 };
 
 /** As the app does: the same request, on whichever instance is up, until it gets an answer. */
-const insist = (supplier, path, body) =>
-  eventually(async () => {
-    const reply = await supplier
+function insist(supplier, path, body) {
+  let reply;
+  return eventually(async () => {
+    reply = await supplier
       .anyInstance()
       .call('POST', path, { body })
-      .catch(() => ({ status: 503 }));
+      .catch(error => ({ status: 503, body: error.cause?.code }));
     if (reply.status >= 400 && reply.status < 500)
-      throw new Error(`${path} was refused: ${reply.body.message}`);
+      throw new Error(`${path} was refused`);
     return reply.status < 300 && reply.body;
-  }, `an answer to ${path}`);
+  }, `an answer to ${path}`).catch(error => {
+    throw new Error(`${error.message}: ${JSON.stringify(reply.body)}`);
+  });
+}
 
 /** The customer walks away at the end and never polls, so the server alone has to finish. */
 async function topUp(supplier, meter, plan) {

@@ -22,17 +22,30 @@ export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   return pool;
 }
 
-export const openDatabase = (settings: Settings, log: Logger) =>
-  drizzle({
-    client: openPool(
-      {
-        connectionString: settings.DATABASE_URL,
-        max: settings.DATABASE_CONNECTIONS,
-      },
-      log,
-    ),
-    casing: 'snake_case',
-  });
+const drizzleOn = <Client extends pg.Pool | pg.PoolClient>(client: Client) =>
+  drizzle({ client, casing: 'snake_case' });
+
+export function openDatabase(settings: Settings, log: Logger) {
+  const pool = openPool(
+    {
+      connectionString: settings.DATABASE_URL,
+      max: settings.DATABASE_CONNECTIONS,
+    },
+    log,
+  );
+  const db = drizzleOn(pool);
+  // Drizzle's own never returns a connection on which `begin` fails, so each
+  // restart of the database would shrink the pool for good.
+  db.transaction = async (work, config) => {
+    const connection = await pool.connect();
+    try {
+      return await drizzleOn(connection).transaction(work, config);
+    } finally {
+      connection.release();
+    }
+  };
+  return db;
+}
 
 export type Database = ReturnType<typeof openDatabase>;
 
