@@ -188,6 +188,20 @@ describe('a comment', () => {
     expect(second.body).toEqual(first.body);
   });
 
+  test('that arrived unheard closes its sheet, and starts no later follow-up', async () => {
+    await open(aComplaint());
+    await writeComment('I am home after five.');
+    standIn.fail(COMMENT, 'lostReply');
+    await tap('Send comment');
+    await setOnline(false);
+    await setOnline(true);
+    await sheetsSettle();
+    expect(button('Send comment')).toBeNull();
+    expect(timeline()).toEqual(['Complaint received', 'Your comment']);
+    await goTo('NewComplaint', { followUpOf: 'complaint-1' });
+    expect(description()).toHaveDisplayValue('');
+  });
+
   test('overtaken by Resolved becomes the note for reopening', async () => {
     await open(aComplaint());
     await writeComment('It is still off.');

@@ -15,8 +15,9 @@ import {
 import {
   description,
   fillForm,
+  openSource,
+  pickPhotos,
   WORDS,
-  sheetsSettle,
 } from './fixtures/complaintForm';
 import {
   camera,
@@ -35,21 +36,6 @@ const uploaded = () =>
     .calls(UPLOAD)
     .map(({ body }) => filesOnPhone.get(body.uri.replace('file://', '')));
 const send = () => tap('Send complaint');
-
-async function openSource(source) {
-  await tap('Add a photo');
-  await tap(source);
-  await sheetsSettle();
-}
-
-function pick(contents, folder = '/cache') {
-  const assets = contents.map((content, index) => {
-    filesOnPhone.set(`${folder}/picked-${index}.jpg`, content);
-    return { uri: `file://${folder}/picked-${index}.jpg` };
-  });
-  launchImageLibrary.mockResolvedValueOnce({ assets });
-  return openSource('Choose from gallery');
-}
 
 beforeEach(async () => {
   resetCamera();
@@ -123,8 +109,8 @@ test.each(['Take a photo', 'Choose from gallery'])(
 
 describe('the gallery', () => {
   test('is asked to shrink photos, and gives no more than there is room for', async () => {
-    await pick(['first']);
-    await pick(['second', 'third', 'fourth']);
+    await pickPhotos(['first']);
+    await pickPhotos(['second', 'third', 'fourth']);
     expect(launchImageLibrary).toHaveBeenLastCalledWith(
       expect.objectContaining({
         selectionLimit: 2,
@@ -143,7 +129,7 @@ describe('the gallery', () => {
   });
 
   test("never removes the customer's original, and signing out leaves nothing else", async () => {
-    await pick(['original'], '/storage/DCIM');
+    await pickPhotos(['original'], '/storage/DCIM');
     await act(signOut);
     expect(kept()).toEqual(['/storage/DCIM/picked-0.jpg']);
     expect(storedOnDevice()).toEqual([]);
@@ -164,7 +150,7 @@ describe('an upload', () => {
     const adapter = jest.fn(http.defaults.adapter);
     http.defaults.adapter = adapter;
     const release = standIn.hold(UPLOAD);
-    await pick(['slow']);
+    await pickPhotos(['slow']);
     const [request] = adapter.mock.calls.find(
       ([{ url }]) => url === '/complaint-photos',
     );
@@ -187,7 +173,7 @@ describe('an upload', () => {
 
   test('that fails is tried again with a tap', async () => {
     standIn.fail(UPLOAD, 'timeout');
-    await pick(['photo']);
+    await pickPhotos(['photo']);
     expect(screen.getByText(/^Photo 1: It did not upload/)).toBeVisible();
     await tap('Upload photo 1 again');
     expect(screen.getByRole('button', { name: 'View photo 1' })).toBeVisible();
@@ -195,7 +181,7 @@ describe('an upload', () => {
 
   test('C1: of a photo that cannot be read costs no text, and the photo is dropped only on request', async () => {
     standIn.fail(UPLOAD, refusal(422, 'PhotoUnreadable'));
-    await pick(['damaged', 'whole']);
+    await pickPhotos(['damaged', 'whole']);
     await send();
     expect(screen.getByText(/^Photo 1: It is damaged/)).toBeVisible();
     expect(description()).toHaveDisplayValue(WORDS);
@@ -207,14 +193,14 @@ describe('an upload', () => {
   });
 
   test('is not begun for a file over the limit', async () => {
-    await pick([{ length: MOST_PHOTO_BYTES + 1 }]);
+    await pickPhotos([{ length: MOST_PHOTO_BYTES + 1 }]);
     expect(screen.getByText(/^Photo 1: It is over 15 MB/)).toBeVisible();
     expect(uploaded()).toEqual([]);
   });
 
   test('C5: waits through a kill for the signal, and is made again if the server has dropped it', async () => {
     await setOnline(false);
-    await pick(['photo']);
+    await pickPhotos(['photo']);
     await relaunchApp();
     await goTo('NewComplaint');
     await setOnline(true);

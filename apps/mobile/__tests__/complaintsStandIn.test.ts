@@ -19,6 +19,7 @@ const request = {
 test.each([
   ['the list', () => api.fetchComplaints(), pageOf(complaintSchema)],
   ['a new complaint', () => api.raiseComplaint(request), complaintSchema],
+  ['a revision', () => api.reviseComplaint(id, request), complaintSchema],
   ['a reopening', () => api.reopenComplaint(id, ''), complaintSchema],
   [
     'a comment',

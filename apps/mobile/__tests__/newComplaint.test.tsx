@@ -176,34 +176,6 @@ describe('a draft', () => {
     },
   );
 
-  async function sendUnheard() {
-    await fillForm();
-    standIn.fail(RAISE, 'lostReply');
-    await send();
-    standIn.fail(RAISE, refusal(409, 'RequestIdReused'));
-  }
-
-  test('C5: reworded after it arrived, makes no second complaint and loses no words', async () => {
-    await sendUnheard();
-    await typeInto('Description', 'No gas, and the meter beeps.');
-    await send();
-    expect(complaints.list).toHaveLength(1);
-    await tap('Finish your comment');
-    expect(
-      screen.getByDisplayValue('No gas, and the meter beeps.'),
-    ).toBeVisible();
-  });
-
-  test('turned to another matter after it arrived, is raised in its own right', async () => {
-    await sendUnheard();
-    await tap('Billing', 'radio');
-    await send();
-    expect(complaints.list.map(({ category }) => category)).toEqual([
-      'Billing',
-      'NoGas',
-    ]);
-  });
-
   test.each([
     [
       refusal(429, 'TooManyTries', { retryAfterSeconds: 600 }),

@@ -87,7 +87,7 @@ function printComplaint(complaint: QueuedComplaint) {
   }
   console.log(`\n${quoted(complaint.description)}\n`);
   for (const { at, kind, status, by, note } of complaint.history) {
-    console.log(`${at}  ${kind === 'Comment' ? kind : status} (${by})`);
+    console.log(`${at}  ${kind === 'Change' ? status : kind} (${by})`);
     if (note) console.log(quoted(note));
   }
 }

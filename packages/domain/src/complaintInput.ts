@@ -1,4 +1,5 @@
 import { textLength } from './typedText';
+import type { Complaint } from './wire/complaints';
 
 export interface TextLimits {
   least: number;
@@ -32,3 +33,13 @@ export function textProblem(
   if (length < least) return 'TooShort';
   return length > most ? 'TooLong' : null;
 }
+
+/** The description as its author last wrote it. */
+export const latestWords = ({
+  description,
+  history,
+}: Pick<Complaint, 'description' | 'history'>) =>
+  history.reduce(
+    (words, { kind, note }) => (kind === 'Revision' && note) || words,
+    description,
+  );

@@ -8,6 +8,7 @@ import type {
   UnsentNote,
 } from 'src/types/complaints';
 import { newRequestId } from 'src/utils/requestId';
+import { isSentAs } from 'src/utils/sentDraft';
 import { accountRecord } from './accountRecord';
 import { eraseAtSignOut } from './useSession';
 
@@ -72,21 +73,14 @@ export function discardDraft(subject: ComplaintSubject) {
   for (const { name } of photos) erasePhotoFile(name).catch(reportCrash);
 }
 
+export const useUnsentNote = (complaintId: string) =>
+  useUnsent().notes[complaintId];
+
 /** A note that the timeline already shows was sent, though its reply never came. */
-export function useUnsentNote({
-  id,
-  history,
-}: Complaint): UnsentNote | undefined {
-  const note = useUnsent().notes[id];
-  const arrived =
-    note &&
-    history
-      .slice(note.entries)
-      .some(
-        entry => entry.by === 'Customer' && entry.note === note.text.trim(),
-      );
-  return arrived ? undefined : note;
-}
+export const hasArrived = (note: UnsentNote, { history }: Complaint) =>
+  history
+    .slice(note.entries)
+    .some(entry => entry.by === 'Customer' && entry.note === note.text.trim());
 
 export const unsentNoteText = (complaintId: string) =>
   current().notes[complaintId]?.text;
@@ -100,25 +94,10 @@ export function saveNote({ id, history }: Complaint, text: string) {
 export const forgetNote = (complaintId: string) =>
   change({ notes: { ...current().notes, [complaintId]: undefined } });
 
-/**
- * The draft's request reached the server as `complaint`, perhaps before the
- * draft was changed. Later words become an unsent comment; a draft that has
- * since turned to another matter lives on as a new request.
- */
-export function settleDraft(
-  draft: ComplaintDraft,
-  complaint: Complaint,
-): 'same' | 'reworded' | 'anotherMatter' {
-  if (
-    draft.meterId !== complaint.meterId ||
-    draft.category !== complaint.category
-  ) {
-    saveDraft({ ...draft, requestId: newRequestId() });
-    return 'anotherMatter';
-  }
-  const reworded = draft.description.trim() !== complaint.description;
-  if (reworded) saveNote(complaint, draft.description);
+/** Drops the draft that this complaint was raised from, unless it holds something more. */
+export function settleDraft(complaint: Complaint) {
+  const draft = current().drafts.find(held => isSentAs(held, complaint));
+  if (!draft) return;
   if (draft.followUpOf) forgetNote(draft.followUpOf);
   discardDraft(draft.openedWith);
-  return reworded ? 'reworded' : 'same';
 }

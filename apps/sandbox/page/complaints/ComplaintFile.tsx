@@ -85,9 +85,10 @@ export function ComplaintFile({ complaint }: { complaint: QueuedComplaint }) {
         {complaint.history.map((entry, position) => (
           <li key={position}>
             <b>
-              {entry.kind === 'Comment'
-                ? entry.by
-                : STATUS_LOOKS[entry.status].words}
+              {entry.kind === 'Change'
+                ? STATUS_LOOKS[entry.status].words
+                : entry.by}
+              {entry.kind === 'Revision' && ' changed the details'}
             </b>{' '}
             <span className="soft">{shownTime(entry.at)}</span>
             {entry.note && <p className="written">{entry.note}</p>}

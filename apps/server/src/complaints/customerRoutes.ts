@@ -4,12 +4,14 @@ import type { Api } from '../http/api';
 import { pageLimit, pageOf, toPage } from '../http/schemas';
 import type { Services } from '../services';
 import { raiseComplaint } from './raising';
+import { reviseComplaint } from './revising';
 import {
   anyId,
   commentRequestSchema,
   complaintRequestSchema,
   complaintSchema,
   optionalNote,
+  revisionRequestSchema,
 } from './schemas';
 import { complaints } from './tables';
 import { addComment, markSeen, moveComplaint } from './timeline';
@@ -136,6 +138,21 @@ export function customerRoutes(api: Api, services: Services): void {
           by: 'Customer',
         }),
       ),
+  );
+
+  api.post(
+    '/complaints/:id/revisions',
+    {
+      config,
+      schema: {
+        summary: 'Give an open complaint later words, photos or a payment',
+        params,
+        body: revisionRequestSchema,
+        response,
+      },
+    },
+    async ({ userId, params: { id }, body }) =>
+      forAuthor(await reviseComplaint(services, { userId, id }, body)),
   );
 
   api.post(

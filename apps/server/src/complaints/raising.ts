@@ -41,6 +41,19 @@ async function takeAuthorsTurn(tx: Queryable, userId: string) {
   if (!author) throw notSignedIn();
 }
 
+export async function checkPayment(
+  tx: Queryable,
+  meterId: string,
+  reference?: string | null,
+) {
+  if (!reference) return;
+  const payment = and(
+    eq(payments.reference, reference),
+    eq(payments.meterId, meterId),
+  );
+  if (!(await tx.$count(payments, payment))) throw refuse('PaymentNotFound');
+}
+
 /** A follow-up needs no link: the author may have removed the meter since. */
 async function checkSubject(
   tx: Queryable,
@@ -63,13 +76,7 @@ async function checkSubject(
     );
     if (!(await tx.$count(meterLinks, link))) throw meterNotFound();
   }
-  if (paymentReference) {
-    const payment = and(
-      eq(payments.reference, paymentReference),
-      eq(payments.meterId, meterId),
-    );
-    if (!(await tx.$count(payments, payment))) throw refuse('PaymentNotFound');
-  }
+  await checkPayment(tx, meterId, paymentReference);
 }
 
 /** Leaks are counted apart, so that other complaints never use up the turn of one. */

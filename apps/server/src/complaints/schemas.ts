@@ -15,6 +15,7 @@ import {
   type Complaint,
   type ComplaintRequest,
   type QueuedComplaint,
+  type RevisionRequest,
   type UploadedPhoto,
 } from '@smart-gas-meter/domain/wire/complaints';
 import { z } from 'zod';
@@ -39,19 +40,28 @@ const textWithin = (limits: TextLimits) =>
 
 export const optionalNote = textWithin(NOTE_LIMITS).nullish();
 
+const description = textWithin(DESCRIPTION_LIMITS);
+const photoIds = z
+  .array(anyId)
+  .max(PHOTO_LIMITS.count, `must have at most ${PHOTO_LIMITS.count} photos`)
+  .refine(ids => new Set(ids).size === ids.length, 'names a photo twice');
+const paymentReference = storableText.trim().toUpperCase().min(1).max(40);
+
 export const complaintRequestSchema = z.object({
   requestId: anyId,
   meterId: anyId,
   category,
-  description: textWithin(DESCRIPTION_LIMITS),
-  photoIds: z
-    .array(anyId)
-    .max(PHOTO_LIMITS.count, `must have at most ${PHOTO_LIMITS.count} photos`)
-    .refine(ids => new Set(ids).size === ids.length, 'names a photo twice')
-    .optional(),
-  paymentReference: storableText.trim().toUpperCase().min(1).max(40).optional(),
+  description,
+  photoIds: photoIds.optional(),
+  paymentReference: paymentReference.optional(),
   followUpOf: anyId.optional(),
 }) satisfies z.ZodType<ComplaintRequest>;
+
+export const revisionRequestSchema = z.object({
+  description: description.optional(),
+  photoIds: photoIds.optional(),
+  paymentReference: paymentReference.nullish(),
+}) satisfies z.ZodType<RevisionRequest>;
 
 export const commentRequestSchema = z.object({
   requestId: anyId,

@@ -29,7 +29,7 @@ type NewEntry = Omit<
  * Every change is made under the complaint's lock, by a clock read after the
  * lock is held, so of two that race the second sees what the first did.
  */
-function changeComplaint(
+export function changeComplaint(
   { db, clock }: Services,
   which: SQL,
   change: (tx: Queryable, complaint: ComplaintRow, now: Date) => Promise<void>,
@@ -56,7 +56,7 @@ function changeComplaint(
   });
 }
 
-async function addEntry(
+export async function addEntry(
   tx: Queryable,
   complaint: ComplaintRow,
   entry: NewEntry,
@@ -134,6 +134,12 @@ export const moveComplaint = (
     );
   });
 
+/** Refuses one more entry of a kind, given those that the complaint has. */
+export function checkRoomFor({ status }: ComplaintRow, earlier: unknown[]) {
+  if (!isOpen(status)) throw refuse('ComplaintNotOpen');
+  if (earlier.length >= MOST_COMMENTS) throw refuse('TooManyComments');
+}
+
 interface Comment {
   by: ComplaintActor;
   note: string;
@@ -161,8 +167,7 @@ export const addComment = (services: Services, which: SQL, comment: Comment) =>
     );
     if (repeated?.note === comment.note) return;
     if (repeated) throw refuse('RequestIdReused');
-    if (!isOpen(complaint.status)) throw refuse('ComplaintNotOpen');
-    if (earlier.length >= MOST_COMMENTS) throw refuse('TooManyComments');
+    checkRoomFor(complaint, earlier);
     await addEntry(tx, complaint, {
       ...comment,
       kind: 'Comment',

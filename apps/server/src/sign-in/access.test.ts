@@ -76,6 +76,7 @@ const RULES = {
   'GET /complaints/:id': author,
   'POST /complaints/:id/seen': { ...author, body: () => ({ entries: 1 }) },
   'POST /complaints/:id/reopen': author,
+  'POST /complaints/:id/revisions': author,
   'POST /complaints/:id/comments': {
     ...author,
     body: () => ({ requestId: randomUUID(), note: 'Still no gas.' }),

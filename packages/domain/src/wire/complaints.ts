@@ -23,7 +23,7 @@ export type ComplaintStatus = (typeof COMPLAINT_STATUSES)[number];
 export const COMPLAINT_ACTORS = ['Customer', 'Supplier', 'System'] as const;
 export type ComplaintActor = (typeof COMPLAINT_ACTORS)[number];
 
-export const ENTRY_KINDS = ['Change', 'Comment'] as const;
+export const ENTRY_KINDS = ['Change', 'Comment', 'Revision'] as const;
 
 export type PhotoRefusalCode =
   'PhotoTooLarge' | 'PhotoTooManyPixels' | 'NotAPhoto' | 'PhotoUnreadable';
@@ -42,7 +42,7 @@ export type ComplaintRefusalCode =
   | 'TooManyComments'
   | 'FollowUpNotAllowed';
 
-/** A line of the timeline. A comment carries the status that it was made in. */
+/** A line of the timeline. A comment or a revision carries the status that it was made in. */
 export interface ComplaintEntry {
   kind: (typeof ENTRY_KINDS)[number];
   status: ComplaintStatus;
@@ -95,6 +95,14 @@ export interface ComplaintRequest {
   paymentReference?: string;
   /** The id of a complaint of the author's that can no longer be reopened. */
   followUpOf?: string;
+}
+
+/** POST /complaints/{id}/revisions. What is left out stays as it is. */
+export interface RevisionRequest {
+  description?: string;
+  /** All that the complaint should have, those that it has already included. */
+  photoIds?: string[];
+  paymentReference?: string | null;
 }
 
 /** POST /complaints/{id}/comments */

@@ -60,6 +60,7 @@ export const complaints = {
     draft: 'Draft',
     untitled: 'Your complaint',
     notSent: 'Not sent yet',
+    changesNotSent: 'Changes to {{reference}} not sent yet',
     photosOnly: 'Photos, with no description yet',
   },
   standing: {
@@ -89,6 +90,7 @@ export const complaints = {
     description: 'Description',
     descriptionExample: 'What happened, and when did it start?',
     descriptionHint: 'At least {{least}} characters.',
+    aboutLeak: 'I can smell gas.',
     aboutPayment:
       'I paid for recharge {{reference}}, but the credit has not reached my meter.',
     alreadyOpenTitle: 'You already have one open',
@@ -98,8 +100,9 @@ export const complaints = {
     send: 'Send complaint',
     sent: 'Complaint {{reference}} sent',
     alreadySent: '{{reference}} had already reached us',
-    alreadySentChanged:
-      '{{reference}} had already reached us. Your later words are kept as an unsent comment.',
+    revised: 'Your changes were added to {{reference}}',
+    arrived:
+      '{{reference}} has reached us. Send again to add your changes to it.',
     unconfirmed:
       'We could not confirm that it arrived. Send it again: it will not be raised twice.',
     photoFailed: 'Not sent yet: not every photo has uploaded.',
@@ -174,6 +177,9 @@ export const complaints = {
     lateTitle: 'We are late',
     late: 'We should have answered by now, and we are sorry. You can take it further, quoting {{reference}}.',
     escalate: 'Escalation contact',
+    photosFollow: 'We have your complaint. Its photos are still uploading.',
+    unsent: 'We have your complaint, but not all that you added to it.',
+    finish: 'Finish sending',
     timeline: 'Timeline',
     yours: 'What you told us',
     meter: 'Meter',
@@ -185,6 +191,7 @@ export const complaints = {
       Resolved: 'Marked as resolved',
       Closed: 'Closed automatically',
       Reopened: 'You reopened it',
+      revised: 'You changed the details',
       yourComment: 'Your comment',
       ourReply: 'Our reply',
     },

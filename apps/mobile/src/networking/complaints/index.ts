@@ -4,6 +4,7 @@ import type {
   CommentRequest,
   Complaint,
   ComplaintRequest,
+  RevisionRequest,
   UploadedPhoto,
 } from '@smart-gas-meter/domain/wire/complaints';
 import { toBase64 } from 'src/utils/base64';
@@ -30,6 +31,9 @@ export async function findComplaintOf(requestId: string) {
 
 export const raiseComplaint = (request: ComplaintRequest) =>
   accountApi.post<Complaint>('/complaints', request);
+
+export const reviseComplaint = (id: string, revision: RevisionRequest) =>
+  accountApi.post<Complaint>(`${pathOf(id)}/revisions`, revision);
 
 export const reopenComplaint = (id: string, note: string) =>
   accountApi.post<Complaint>(`${pathOf(id)}/reopen`, { note });

@@ -1,6 +1,6 @@
 import { DAY_MS, later } from '@smart-gas-meter/domain/time';
 import type { UploadedPhoto } from '@smart-gas-meter/domain/wire/complaints';
-import { and, eq, gt, lte, or } from 'drizzle-orm';
+import { and, eq, gt, lte, notInArray, or } from 'drizzle-orm';
 import type { Queryable } from '../../adapters/database';
 import type { Services } from '../../services';
 import { refuse } from '../refusals';
@@ -43,6 +43,28 @@ export async function attachPhotos(
       );
     if (!rowCount) throw refuse('PhotoNotFound');
   }
+}
+
+/** Those that stay go back to their uploader for a moment, and are attached again in their new order. */
+export async function replacePhotos(
+  tx: Queryable,
+  attachment: Attachment,
+  now: Date,
+): Promise<void> {
+  const { userId, complaintId, photoIds } = attachment;
+  const attached = eq(complaintPhotos.complaintId, complaintId);
+  await tx
+    .delete(complaintPhotos)
+    .where(and(attached, notInArray(complaintPhotos.id, photoIds)));
+  await tx
+    .update(complaintPhotos)
+    .set({
+      complaintId: null,
+      uploadedBy: userId,
+      expiresAt: later(now, UNUSED_LIFE_MS),
+    })
+    .where(attached);
+  await attachPhotos(tx, attachment, now);
 }
 
 /** The back office sees a photo once it is part of a complaint, and not before. */

@@ -39,6 +39,10 @@ export function timelineStep({
       tone: complaintTag(status).tone,
     };
   }
+  if (kind === 'Revision') {
+    const title = t('complaints.detail.entry.revised');
+    return { ...step, title, icon: 'edit', tone: 'neutral' };
+  }
   return by === 'Customer'
     ? {
         ...step,

@@ -6,8 +6,13 @@ import {
 } from '@smart-gas-meter/domain/complaintInput';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
-import { useState } from 'react';
-import { forgetNote, saveNote, useUnsentNote } from 'src/hooks/complaintDrafts';
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  forgetNote,
+  hasArrived,
+  saveNote,
+  useUnsentNote,
+} from 'src/hooks/complaintDrafts';
 import { useAction } from 'src/hooks/useAction';
 import {
   complaintResource,
@@ -45,7 +50,7 @@ async function catchUpAfter(error: unknown, id: string) {
 
 export function useReopening(complaint: Complaint) {
   const { id } = complaint;
-  const text = useUnsentNote(complaint)?.text ?? '';
+  const text = useUnsentNote(id)?.text ?? '';
   const action = useAction(async () => {
     if (textProblem(text, NOTE_LIMITS)) return;
     try {
@@ -72,7 +77,7 @@ export function useReopening(complaint: Complaint) {
 
 export function useCommenting(complaint: Complaint, onSent: () => void) {
   const { id } = complaint;
-  const note = useUnsentNote(complaint);
+  const note = useUnsentNote(id);
   const [tried, setTried] = useState(false);
   const action = useAction(async () => {
     setTried(true);
@@ -90,11 +95,22 @@ export function useCommenting(complaint: Complaint, onSent: () => void) {
       await catchUpAfter(error, id);
       throw error;
     }
+    showToast(t('complaints.comment.sent'));
+    finish();
+  });
+
+  function finish() {
     forgetNote(id);
     setTried(false);
-    showToast(t('complaints.comment.sent'));
+    action.clearFailure();
     onSent();
-  });
+  }
+  const arrivedUnheard = !action.busy && !!note && hasArrived(note, complaint);
+  const finishUnheard = useEffectEvent(finish);
+  useEffect(() => {
+    if (arrivedUnheard) finishUnheard();
+  }, [arrivedUnheard]);
+
   return {
     run: action.run,
     busy: action.busy,

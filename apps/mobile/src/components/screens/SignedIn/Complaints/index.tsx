@@ -12,6 +12,7 @@ import {
 import { hasContent, settleDraft, useDrafts } from 'src/hooks/complaintDrafts';
 import { useComplaints } from 'src/hooks/useComplaints';
 import type { ScreenProps } from 'src/types/routes';
+import { revises } from 'src/utils/sentDraft';
 import ComplaintCard from './components/ComplaintCard';
 import DraftCard from './components/DraftCard';
 
@@ -25,14 +26,8 @@ const Complaints = ({ navigation }: ScreenProps<'Complaints'>) => {
 
   // A draft that turns up in the list was sent just before the signal, or the app, went.
   useEffect(() => {
-    if (!focused) return;
-    for (const draft of drafts) {
-      const arrived = list.data?.find(
-        ({ requestId }) => requestId === draft.requestId,
-      );
-      if (arrived) settleDraft(draft, arrived);
-    }
-  }, [focused, drafts, list.data]);
+    if (focused) list.data?.forEach(settleDraft);
+  }, [focused, list.data]);
 
   return (
     <ScreenFrame
@@ -63,6 +58,7 @@ const Complaints = ({ navigation }: ScreenProps<'Complaints'>) => {
               <DraftCard
                 key={draft.requestId}
                 draft={draft}
+                sentAs={list.data?.find(row => revises(draft, row))?.reference}
                 onPress={() =>
                   navigation.navigate('NewComplaint', draft.openedWith)
                 }

@@ -12,6 +12,7 @@ import {
   type ShownPhoto,
 } from 'src/components/common';
 import LeakAdvice from 'src/components/screens/SignedOut/LeakNotice/components/LeakAdvice';
+import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
 import { discardDraft } from 'src/hooks/complaintDrafts';
 import { useMeters } from 'src/hooks/useMeters';
 import type { ScreenProps } from 'src/types/routes';
@@ -59,6 +60,7 @@ const Composer = ({ navigation, route }: ScreenProps<'NewComplaint'>) => {
   if (meters.length === 0 && !draft.followUpOf) {
     return (
       <ScreenFrame title={title}>
+        {draft.category === 'Leak' && <LeakReminder />}
         <ResourceView resource={linked}>
           {() => (
             <NoticePanel

@@ -8,8 +8,13 @@ import { newRequestId } from 'src/utils/requestId';
 import { PHOTO_NOT_UPLOADED } from './sendDraft';
 
 /** A follow-up begins with any words that came too late for the earlier complaint. */
-function openingWords({ followUpOf, paymentReference }: ComplaintSubject) {
+function openingWords({
+  category,
+  followUpOf,
+  paymentReference,
+}: ComplaintSubject) {
   if (followUpOf) return unsentNoteText(followUpOf) ?? '';
+  if (category === 'Leak') return t('complaints.form.aboutLeak');
   return paymentReference
     ? t('complaints.form.aboutPayment', { reference: paymentReference })
     : '';

@@ -1,10 +1,15 @@
 import { MOST_PHOTO_BYTES } from '@smart-gas-meter/domain/complaintInput';
 import { create } from 'zustand';
-import { photoUpload } from 'src/device/photoFiles';
+import { reportCrash } from 'src/device/crashReports';
+import { erasePhotoFile, photoUpload } from 'src/device/photoFiles';
 import { draftAbout, saveDraft } from 'src/hooks/complaintDrafts';
 import { uploadPhoto } from 'src/networking/complaints';
 import { asFailure, CallFailure } from 'src/networking/failure';
-import type { ComplaintSubject, DraftPhoto } from 'src/types/complaints';
+import type {
+  ComplaintDraft,
+  ComplaintSubject,
+  DraftPhoto,
+} from 'src/types/complaints';
 
 export type Upload =
   | { state: 'running'; share: number; done: Promise<void>; stop(): void }
@@ -70,9 +75,11 @@ export function startUpload(subject: ComplaintSubject, name: string) {
   return done;
 }
 
-export function stopUpload(name: string) {
+export function removePhoto(subject: ComplaintSubject, name: string) {
+  changePhotos(subject, photos => photos.filter(photo => photo.name !== name));
   const held = uploadOf(name);
   if (held?.state === 'running') held.stop();
+  erasePhotoFile(name).catch(reportCrash);
 }
 
 /** The file itself was refused, so sending it again is no use. */
@@ -80,6 +87,15 @@ export const isUnusable = (held?: Upload) =>
   held?.state === 'failed' &&
   held.failure.kind === 'refused' &&
   held.failure.code !== 'TooManyTries';
+
+export function dropUnusable(subject: ComplaintSubject) {
+  for (const { name } of draftAbout(subject)?.photos ?? []) {
+    if (isUnusable(uploadOf(name))) removePhoto(subject, name);
+  }
+}
+
+export const uploadedIds = ({ photos }: ComplaintDraft) =>
+  photos.flatMap(({ id }) => id ?? []);
 
 export async function uploadMissing(subject: ComplaintSubject) {
   const missing = (draftAbout(subject)?.photos ?? []).filter(

@@ -1,9 +1,22 @@
+import { isOpen } from '@smart-gas-meter/domain/complaintStates';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { draftAbout, saveDraft, settleDraft } from 'src/hooks/complaintDrafts';
-import { findComplaintOf, raiseComplaint } from 'src/networking/complaints';
+import {
+  findComplaintOf,
+  raiseComplaint,
+  reviseComplaint,
+} from 'src/networking/complaints';
 import { asFailure, CallFailure } from 'src/networking/failure';
-import type { ComplaintSubject } from 'src/types/complaints';
-import { changePhotos, uploadMissing } from './photoUploads';
+import type { ComplaintDraft, ComplaintSubject } from 'src/types/complaints';
+import { newRequestId } from 'src/utils/requestId';
+import { isSentAs, paymentOf, revises } from 'src/utils/sentDraft';
+import { sendPhotosAfter } from './latePhotos';
+import {
+  changePhotos,
+  dropUnusable,
+  uploadedIds,
+  uploadMissing,
+} from './photoUploads';
 
 export const PHOTO_NOT_UPLOADED = 'PhotoNotUploaded';
 
@@ -12,59 +25,96 @@ const MOST_MENDS = 2;
 
 export interface Sent {
   complaint: Complaint;
-  outcome: 'sent' | 'alreadySent' | 'alreadySentChanged';
+  outcome: 'sent' | 'alreadySent' | 'revised';
 }
 
-/** Turns a saved draft into exactly one complaint, whatever became of earlier tries. */
-export async function sendDraft(
-  subject: ComplaintSubject,
-  mendsLeft = MOST_MENDS,
-): Promise<Sent> {
-  await uploadMissing(subject);
-  const draft = draftAbout(subject);
-  if (!draft?.meterId || !draft.category) throw new CallFailure('refused');
-  const { requestId, meterId, category, description, followUpOf } = draft;
-  const photoIds = draft.photos.flatMap(({ id }) => id ?? []);
-  if (photoIds.length < draft.photos.length)
-    throw new CallFailure('refused', PHOTO_NOT_UPLOADED);
-  const paymentReference =
-    category === 'RechargeNotCredited' ? draft.paymentReference : undefined;
+/** An earlier try arrived, and the draft has changed since. Null if it is now another complaint. */
+async function reviseEarlier(draft: ComplaintDraft): Promise<Sent | null> {
+  const earlier = await findComplaintOf(draft.requestId);
+  if (earlier && isSentAs(draft, earlier))
+    return { complaint: earlier, outcome: 'alreadySent' };
+  if (!earlier || !revises(draft, earlier)) return null;
+  const complaint = await reviseComplaint(earlier.id, {
+    description: draft.description,
+    photoIds: uploadedIds(draft),
+    paymentReference: paymentOf(draft) ?? null,
+  });
+  return { complaint, outcome: 'revised' };
+}
 
+async function raiseOrRevise(draft: ComplaintDraft): Promise<Sent> {
+  const { requestId, meterId, category, description, followUpOf } = draft;
+  if (!meterId || !category) throw new CallFailure('refused');
   try {
     const complaint = await raiseComplaint({
       requestId,
       meterId,
       category,
       description,
-      photoIds,
-      paymentReference,
+      photoIds: uploadedIds(draft),
+      paymentReference: paymentOf(draft),
       followUpOf,
     });
-    settleDraft(draft, complaint);
-    return { complaint, outcome: 'sent' };
+    const outcome = isOpen(complaint.status) ? 'sent' : 'alreadySent';
+    return { complaint, outcome };
   } catch (error) {
-    const { code } = asFailure(error);
-    if (code === 'PaymentNotFound')
-      saveDraft({ ...draft, paymentReference: undefined });
-    if (code === 'FollowUpNotAllowed')
-      saveDraft({ ...draft, followUpOf: undefined });
-    if (mendsLeft === 0) throw error;
+    const sent =
+      asFailure(error).code === 'RequestIdReused' &&
+      (await reviseEarlier(draft));
+    if (!sent) throw error;
+    return sent;
+  }
+}
 
-    if (code === 'PhotoNotFound') {
+/** Puts right what the server refused. True if the draft can go again without a word to the customer. */
+function mend(subject: ComplaintSubject, code?: string) {
+  const change = (changes: Partial<ComplaintDraft>) => {
+    const draft = draftAbout(subject);
+    if (draft) saveDraft({ ...draft, ...changes });
+  };
+  switch (code) {
+    case 'PaymentNotFound':
+      change({ paymentReference: undefined });
+      return false;
+    case 'FollowUpNotAllowed':
+      change({ followUpOf: undefined });
+      return false;
+    case 'RequestIdReused':
+    case 'ComplaintNotOpen':
+      change({ requestId: newRequestId() });
+      return true;
+    case 'PhotoNotFound':
       // The server drops unused uploads after a day, but the files are still here.
       changePhotos(subject, photos =>
         photos.map(({ name }) => ({ name, id: null })),
       );
-      return sendDraft(subject, mendsLeft - 1);
-    }
-    const complaint =
-      code === 'RequestIdReused' && (await findComplaintOf(requestId));
-    if (!complaint) throw error;
-    const settled = settleDraft(draft, complaint);
-    if (settled === 'anotherMatter') return sendDraft(subject, mendsLeft - 1);
-    return {
-      complaint,
-      outcome: settled === 'same' ? 'alreadySent' : 'alreadySentChanged',
-    };
+      return true;
+    default:
+      return false;
+  }
+}
+
+/** Turns a saved draft into exactly one complaint, whatever became of earlier tries. A leak never waits for its photos. */
+export async function sendDraft(
+  subject: ComplaintSubject,
+  mendsLeft = MOST_MENDS,
+): Promise<Sent> {
+  const leak = draftAbout(subject)?.category === 'Leak';
+  if (leak) dropUnusable(subject);
+  else await uploadMissing(subject);
+  const draft = draftAbout(subject);
+  if (!draft) throw new CallFailure('refused');
+  const photosMissing = draft.photos.some(({ id }) => id === null);
+  if (photosMissing && !leak)
+    throw new CallFailure('refused', PHOTO_NOT_UPLOADED);
+
+  try {
+    const sent = await raiseOrRevise(draft);
+    if (photosMissing) void sendPhotosAfter(subject, sent.complaint);
+    else settleDraft(sent.complaint);
+    return sent;
+  } catch (error) {
+    if (!mend(subject, asFailure(error).code) || mendsLeft === 0) throw error;
+    return sendDraft(subject, mendsLeft - 1);
   }
 }

@@ -3,16 +3,11 @@ import { useEffect, useState } from 'react';
 import { askForCamera } from 'src/device/camera';
 import { reportCrash } from 'src/device/crashReports';
 import { chooseFromGallery } from 'src/device/gallery';
-import { erasePhotoFile, keepPhotoFile } from 'src/device/photoFiles';
+import { keepPhotoFile } from 'src/device/photoFiles';
 import { draftAbout } from 'src/hooks/complaintDrafts';
 import { useOnline } from 'src/hooks/useConnection';
 import { newRequestId } from 'src/utils/requestId';
-import {
-  changePhotos,
-  startUpload,
-  stopUpload,
-  uploadMissing,
-} from './photoUploads';
+import { removePhoto, startUpload, uploadMissing } from './photoUploads';
 import type { ComplaintForm } from './useComplaintForm';
 
 type Trouble = 'cameraDenied' | 'galleryDenied' | 'cameraFailed' | 'notAdded';
@@ -75,11 +70,7 @@ export function useDraftPhotos({ subject, edit, sending }: ComplaintForm) {
       }),
     remove(name: string) {
       sending.clearFailure();
-      changePhotos(subject, photos =>
-        photos.filter(photo => photo.name !== name),
-      );
-      stopUpload(name);
-      erasePhotoFile(name).catch(reportCrash);
+      removePhoto(subject, name);
     },
   };
 }

@@ -23,6 +23,7 @@ import CommentSheet from './CommentSheet';
 import ComplaintRecord from './ComplaintRecord';
 import NextStep from './NextStep';
 import StandingPanel from './StandingPanel';
+import UnsentChanges from './UnsentChanges';
 
 interface LoadedComplaintProps extends Pick<
   ScreenProps<'ComplaintDetail'>,
@@ -105,6 +106,15 @@ const LoadedComplaint = ({
         <StaleNotice status={status} />
         <StandingPanel complaint={complaint} now={now} />
         {open && category === 'Leak' && <LeakReminder />}
+        <UnsentChanges
+          complaint={complaint}
+          onFinish={subject =>
+            navigation.replace('NewComplaint', {
+              ...subject,
+              leakAdviceSeen: true,
+            })
+          }
+        />
         <NextStep complaint={complaint} now={now} noteField={reopening.field} />
         <ComplaintRecord
           complaint={complaint}

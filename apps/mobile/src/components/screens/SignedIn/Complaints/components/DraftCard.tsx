@@ -5,11 +5,14 @@ import SummaryCard from './SummaryCard';
 
 interface DraftCardProps {
   draft: ComplaintDraft;
+  /** The reference that an earlier state of it was given. */
+  sentAs?: string;
   onPress(): void;
 }
 
 const DraftCard = ({
   draft: { category, description },
+  sentAs,
   onPress,
 }: DraftCardProps) => {
   const { t } = useTranslation();
@@ -20,7 +23,11 @@ const DraftCard = ({
       }
       icon="edit"
       iconTone="caution"
-      subtitle={t('complaints.list.notSent')}
+      subtitle={
+        sentAs
+          ? t('complaints.list.changesNotSent', { reference: sentAs })
+          : t('complaints.list.notSent')
+      }
       tag={{ label: t('complaints.list.draft'), tone: 'caution' }}
       description={description.trim() || t('complaints.list.photosOnly')}
       onPress={onPress}

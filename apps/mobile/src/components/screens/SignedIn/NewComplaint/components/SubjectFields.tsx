@@ -7,6 +7,7 @@ import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components
 import { heldComplaint, useComplaints } from 'src/hooks/useComplaints';
 import { categoryLook } from 'src/utils/complaintWords';
 import { meterName } from 'src/utils/meters';
+import { revises } from 'src/utils/sentDraft';
 import type { ComplaintForm } from '../useComplaintForm';
 import PaymentChoice from './PaymentChoice';
 import Question from './Question';
@@ -24,7 +25,9 @@ const SubjectFields = ({ form, meters, onOpen }: SubjectFieldsProps) => {
   const { category, followUpOf, paymentReference } = draft;
   const meter = meters.find(({ id }) => id === meterId);
   const earlier = followUpOf && heldComplaint(followUpOf);
-  const alike = useComplaints().data?.find(
+  const listed = useComplaints().data;
+  const arrived = listed?.find(other => revises(draft, other));
+  const alike = listed?.find(
     other =>
       isOpen(other.status) &&
       other.meterId === meterId &&
@@ -34,6 +37,14 @@ const SubjectFields = ({ form, meters, onOpen }: SubjectFieldsProps) => {
 
   return (
     <>
+      {arrived && (
+        <Banner
+          tone="notice"
+          message={t('complaints.form.arrived', {
+            reference: arrived.reference,
+          })}
+        />
+      )}
       {earlier && (
         <Banner
           tone="notice"

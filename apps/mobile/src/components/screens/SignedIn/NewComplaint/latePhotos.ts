@@ -1,0 +1,32 @@
+import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
+import { create } from 'zustand';
+import { draftAbout, settleDraft } from 'src/hooks/complaintDrafts';
+import { keepComplaint } from 'src/hooks/useComplaints';
+import { reviseComplaint } from 'src/networking/complaints';
+import type { ComplaintSubject } from 'src/types/complaints';
+import { uploadedIds, uploadMissing } from './photoUploads';
+
+/** By the complaint's id: whether its photos are on their way. */
+export const useLatePhotos = create<Partial<Record<string, boolean>>>(
+  () => ({}),
+);
+
+/** For a complaint that went ahead of its photos. What fails stays in the draft, which its screen then offers. */
+export async function sendPhotosAfter(
+  subject: ComplaintSubject,
+  { id, requestId }: Complaint,
+) {
+  useLatePhotos.setState({ [id]: true });
+  await uploadMissing(subject);
+  const draft = draftAbout(subject);
+  const revised =
+    draft?.requestId === requestId &&
+    (await reviseComplaint(id, { photoIds: uploadedIds(draft) }).catch(
+      () => null,
+    ));
+  if (revised) {
+    keepComplaint(revised);
+    settleDraft(revised);
+  }
+  useLatePhotos.setState({ [id]: false });
+}
