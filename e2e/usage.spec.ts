@@ -29,7 +29,7 @@ test('gas that the meter burns shows in each period, and stays for offline use',
   await phone.set({ airplane: true });
   await phone.open();
   await followFromMeters(page, 'Usage');
-  await expect(page.getByText('₹74.25')).toBeVisible();
+  await expect(page.getByText('₹74.25', { exact: true })).toBeVisible();
   await expect(
     page.getByText(/No connection · Last updated/).last(),
   ).toBeVisible();

@@ -15,7 +15,7 @@ const RULES_BY_THEME = {
 };
 
 /** Waits for fonts, and for text to stop moving and fading. What has no text may pulse for ever. */
-export const settle = page =>
+const settle = page =>
   page.evaluate(async () => {
     const STILL_FRAMES = 4;
     const MOST_FRAMES = 300;

@@ -64,8 +64,7 @@ export function phoneOn(page, fontScale = 1) {
 
     async inspect(name) {
       await inspectLooks(page, fontScale > 1 ? `${name}-large` : name);
-      if (fontScale > 1)
-        expect.soft(await textFaults(page), `${name}, text`).toEqual([]);
+      expect.soft(await textFaults(page), `${name}, text`).toEqual([]);
     },
   };
   return phone;

@@ -40,6 +40,18 @@ describe('Usage', () => {
     expect(screen.getByText('No readings')).toBeTruthy();
   });
 
+  test('starts on the latest day with readings, and arrows choose its neighbours', async () => {
+    billing.buckets.daily.pop();
+    await open('Usage');
+    await shown('Tuesday 5 January');
+    await tap('Next day');
+    expect(screen.getByText('Wednesday 6 January')).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+    for (let day = 0; day < 6; day++) await tap('Previous day');
+    expect(screen.getByText('Thursday 31 December')).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+  });
+
   test('steps earlier and later, but not into the future', async () => {
     await open('Usage');
     expect(screen.getByRole('button', { name: 'Later' })).toBeDisabled();

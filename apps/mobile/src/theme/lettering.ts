@@ -38,3 +38,5 @@ export type Lettering = keyof typeof lettering;
 
 /** How far the system's text size may enlarge ours. */
 export const MOST_FONT_SCALE = 1.6;
+/** Titles and tabs stay on screen, so they grow less and leave room for the rest. */
+export const MOST_BAR_FONT_SCALE = 1.3;

@@ -4,7 +4,7 @@ import moment from 'moment';
 
 const CALENDAR_DATE = 'YYYY-MM-DD';
 
-/** Few enough bars that each is wide enough for a thumb. */
+/** Few enough bars that each has room for its name. */
 const WINDOWS = {
   daily: { unit: 'day', startOf: 'day', bars: 7 },
   weekly: { unit: 'week', startOf: 'isoWeek', bars: 6 },

@@ -33,6 +33,7 @@ export { default as Rule } from './Rule';
 export { default as ScreenFrame } from './ScreenFrame';
 export { default as SegmentBar } from './SegmentBar';
 export { default as Sheet } from './Sheet';
+export { default as SideBySide } from './SideBySide';
 export { default as Spinner } from './Spinner';
 export { default as SpotlightPanel } from './SpotlightPanel';
 export { default as StaleNotice } from './StaleNotice';

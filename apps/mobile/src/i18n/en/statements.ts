@@ -26,7 +26,12 @@ export const statements = {
     figures: '{{scm}} · {{cost}}',
     barSpoken: '{{title}}: {{figures}}',
     noReadings: 'No readings',
-    hint: 'Tap a bar for its figures',
+    barBefore: {
+      daily: 'Previous day',
+      weekly: 'Previous week',
+      monthly: 'Previous month',
+    },
+    barAfter: { daily: 'Next day', weekly: 'Next week', monthly: 'Next month' },
     note: 'SCM is standard cubic metres.\nCosts leave out the fixed charge.',
     emptyTitle: 'No readings yet',
     emptyMessage: 'Your gas use shows here once the meter reports it.',

@@ -1,7 +1,14 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import type { IconName } from 'src/assets/icons/outlines';
-import { corners, gaps, type Tone, usePalette } from 'src/theme';
+import {
+  corners,
+  gaps,
+  lettering,
+  type Tone,
+  usePalette,
+  useTextScale,
+} from 'src/theme';
 import Down from '../Down';
 import Icon from '../Icon';
 import Label from '../Label';
@@ -32,6 +39,7 @@ const Banner = ({
   children,
 }: BannerProps) => {
   const backgroundColor = usePalette().tones[tone].wash;
+  const firstLine = { height: lettering.small.lineHeight * useTextScale() };
   const urgent = tone === 'problem';
   useEffect(() => {
     // iOS has no live regions.
@@ -43,7 +51,9 @@ const Banner = ({
       role={urgent ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, { backgroundColor }]}>
-      <Icon name={icon} ink={tone} size={18} />
+      <View style={[styles.icon, firstLine]}>
+        <Icon name={icon} ink={tone} size={18} />
+      </View>
       <Down gap={gaps.hair} grow style={styles.words}>
         {title !== undefined && (
           <Label size="small" weight="semibold" ink={tone}>
@@ -66,6 +76,7 @@ const styles = StyleSheet.create({
     padding: gaps.medium,
     borderRadius: corners.banner,
   },
+  icon: { justifyContent: 'center' },
   // Takes back a link's padding, so that its words line up with the message.
   action: { marginLeft: -gaps.small, marginBottom: -gaps.small },
   words: { alignItems: 'flex-start' },

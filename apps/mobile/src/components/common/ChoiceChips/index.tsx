@@ -55,6 +55,7 @@ const useStyles = paletteStyles(palette => ({
     gap: 6,
     maxWidth: '100%',
     paddingHorizontal: gaps.gutter,
+    paddingVertical: gaps.tiny,
     borderRadius: corners.capsule,
     borderWidth: 1,
     borderColor: palette.outline,

@@ -9,6 +9,7 @@ import {
   MOST_FONT_SCALE,
   paletteStyles,
   sizes,
+  useCramped,
   usePalette,
 } from 'src/theme';
 import Across from '../Across';
@@ -44,11 +45,12 @@ const EntryField = ({
 }: EntryFieldProps) => {
   const styles = useStyles();
   const palette = usePalette();
+  const cramped = useCramped();
   const [focused, setFocused] = useState(false);
   const Input = useContext(InsideSheet) ? BottomSheetTextInput : TextInput;
   return (
     <Down gap={6}>
-      <Across spread>
+      <Across spread wrap style={styles.naming}>
         <Label size="small" weight="medium" ink="soft" aria-hidden>
           {label}
         </Label>
@@ -65,7 +67,7 @@ const EntryField = ({
           focused && styles.focused,
           !!problem && styles.wrong,
         ]}>
-        {icon && <Icon name={icon} ink="soft" />}
+        {icon && !cramped && <Icon name={icon} ink="soft" />}
         {prefix !== undefined && (
           <Label size={prominent ? 'heading' : 'large'} ink="soft" aria-hidden>
             {prefix}
@@ -101,6 +103,7 @@ const EntryField = ({
 };
 
 const useStyles = paletteStyles(palette => ({
+  naming: { rowGap: 0 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ interface FigureTileProps {
   ink?: Ink;
 }
 
-/** A small fact. Tiles share an `Across` equally; give that `align="stretch"`. */
+/** A small fact. Tiles go in a `SideBySide`. */
 const FigureTile = ({ label, value, ink }: FigureTileProps) => (
   <View style={useStyles().tile} accessible>
     <Label size="tiny" ink="faint">

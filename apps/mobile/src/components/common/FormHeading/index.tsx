@@ -1,16 +1,20 @@
 import Down from '../Down';
 import Label from '../Label';
 
-/** Opens a form: what is asked, and why. */
+interface FormHeadingProps {
+  title: string;
+  message: string;
+  size?: 'headline' | 'heading';
+}
+
+/** Opens a form or a result: what is asked or what happened, and why. */
 const FormHeading = ({
   title,
   message,
-}: {
-  title: string;
-  message: string;
-}) => (
+  size = 'headline',
+}: FormHeadingProps) => (
   <Down gap={6}>
-    <Label size="headline" role="heading">
+    <Label size={size} role="heading">
       {title}
     </Label>
     <Label ink="soft">{message}</Label>

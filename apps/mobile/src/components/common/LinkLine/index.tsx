@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from 'src/assets/icons/outlines';
-import { gaps, type Tone } from 'src/theme';
+import { gaps, type Tone, useCramped } from 'src/theme';
 import Down from '../Down';
 import Icon from '../Icon';
 import IconDisc from '../IconDisc';
@@ -27,22 +27,25 @@ const LinkLine = ({
   tone = 'neutral',
   trailing = <Icon name="chevronRight" ink="faint" />,
   ...tappable
-}: LinkLineProps) => (
-  <Tappable pressedScale={0.98} {...tappable} style={styles.line}>
-    {icon && <IconDisc icon={icon} tone={tone} />}
-    <Down gap={0} grow>
-      <Label weight="medium" ink={tappable.disabled ? 'faint' : 'main'}>
-        {label}
-      </Label>
-      {detail !== undefined && (
-        <Label size="note" ink="soft">
-          {detail}
+}: LinkLineProps) => {
+  const cramped = useCramped();
+  return (
+    <Tappable pressedScale={0.98} {...tappable} style={styles.line}>
+      {icon && !cramped && <IconDisc icon={icon} tone={tone} />}
+      <Down gap={0} grow>
+        <Label weight="medium" ink={tappable.disabled ? 'faint' : 'main'}>
+          {label}
         </Label>
-      )}
-    </Down>
-    {trailing}
-  </Tappable>
-);
+        {detail !== undefined && (
+          <Label size="note" ink="soft">
+            {detail}
+          </Label>
+        )}
+      </Down>
+      {trailing}
+    </Tappable>
+  );
+};
 
 const styles = StyleSheet.create({
   line: {

@@ -44,7 +44,7 @@ const NoticePanel = ({
 );
 
 const styles = StyleSheet.create({
-  panel: { gap: gaps.gutter, padding: gaps.wide },
+  panel: { gap: gaps.gutter, paddingVertical: gaps.wide },
   title: { marginTop: gaps.tiny },
 });
 

@@ -1,5 +1,11 @@
 import { View } from 'react-native';
-import { corners, gaps, paletteStyles } from 'src/theme';
+import {
+  corners,
+  gaps,
+  MOST_BAR_FONT_SCALE,
+  paletteStyles,
+  useCramped,
+} from 'src/theme';
 import type { ChoiceProps } from '../ChoiceChips';
 import Label from '../Label';
 import Tappable from '../Tappable';
@@ -12,6 +18,7 @@ const SegmentBar = <Value extends string>({
   onChange,
 }: ChoiceProps<Value>) => {
   const styles = useStyles();
+  const cramped = useCramped();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map(option => {
@@ -23,11 +30,16 @@ const SegmentBar = <Value extends string>({
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
             pressedScale={0.94}
-            style={[styles.tab, chosen && styles.chosen]}>
+            style={[
+              styles.tab,
+              cramped ? styles.asWords : styles.equal,
+              chosen && styles.chosen,
+            ]}>
             <Label
               size="small"
               weight="semibold"
               ink={chosen ? 'onAccent' : 'soft'}
+              maxFontSizeMultiplier={MOST_BAR_FONT_SCALE}
               centred>
               {option.label}
             </Label>
@@ -47,11 +59,12 @@ const useStyles = paletteStyles(palette => ({
     backgroundColor: palette.well,
   },
   tab: {
-    flex: 1,
     justifyContent: 'center',
     paddingHorizontal: gaps.small,
     borderRadius: corners.capsule,
   },
+  equal: { flex: 1 },
+  asWords: { flexGrow: 1, flexShrink: 1, paddingHorizontal: gaps.tiny },
   chosen: { backgroundColor: palette.accent },
 }));
 

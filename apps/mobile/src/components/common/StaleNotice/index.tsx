@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ResourceStatus } from 'src/hooks/useResource';
-import { corners, gaps, paletteStyles, sizes } from 'src/theme';
+import { corners, gaps, paletteStyles, sizes, useCramped } from 'src/theme';
 import Across from '../Across';
 import ActionButton from '../ActionButton';
 import Down from '../Down';
@@ -11,8 +11,17 @@ import ReadingAge from '../ReadingAge';
 const StaleNotice = ({ status }: { status: ResourceStatus }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const cramped = useCramped();
   if (!status.failure || !status.updatedAt) return null;
   const offline = status.failure.kind === 'offline';
+  const retry = !offline && (
+    <ActionButton
+      kind="link"
+      label={t('common.tryAgain')}
+      busy={status.refreshing}
+      onPress={status.refresh}
+    />
+  );
   return (
     <Across style={styles.notice} aria-live="polite">
       <Icon
@@ -20,22 +29,16 @@ const StaleNotice = ({ status }: { status: ResourceStatus }) => {
         ink={offline ? 'caution' : 'problem'}
         size={18}
       />
-      <Down grow>
+      <Down gap={0} grow style={styles.words}>
         <ReadingAge
           at={status.updatedAt}
           wording={age =>
             t(offline ? 'common.offlineSince' : 'common.staleSince', { age })
           }
         />
+        {cramped && retry}
       </Down>
-      {!offline && (
-        <ActionButton
-          kind="link"
-          label={t('common.tryAgain')}
-          busy={status.refreshing}
-          onPress={status.refresh}
-        />
-      )}
+      {!cramped && retry}
     </Across>
   );
 };
@@ -47,6 +50,7 @@ const useStyles = paletteStyles(palette => ({
     borderRadius: corners.banner,
     backgroundColor: palette.well,
   },
+  words: { paddingVertical: gaps.small },
 }));
 
 export default StaleNotice;

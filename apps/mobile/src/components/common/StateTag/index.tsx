@@ -17,7 +17,7 @@ const StateTag = ({ label, tone }: { label: string; tone: Tone }) => {
           { backgroundColor: frosted ? palette.onSpotlight : fill },
         ]}
       />
-      <Label size="note" weight="semibold" ink={tone}>
+      <Label size="note" weight="semibold" ink={tone} style={styles.label}>
         {label}
       </Label>
     </View>
@@ -29,10 +29,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: gaps.tiny,
     borderRadius: corners.capsule,
   },
+  label: { flexShrink: 1 },
   dot: { width: 6, height: 6, borderRadius: corners.capsule },
 });
 

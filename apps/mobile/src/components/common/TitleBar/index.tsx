@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { gaps, sizes } from 'src/theme';
+import { gaps, MOST_BAR_FONT_SCALE, sizes } from 'src/theme';
 import Across from '../Across';
 import Down from '../Down';
 import Label from '../Label';
@@ -15,6 +15,11 @@ export interface TitleBarProps {
   leading?: ReactNode;
   trailing?: ReactNode;
 }
+
+const BAR_TEXT = {
+  numberOfLines: 2,
+  maxFontSizeMultiplier: MOST_BAR_FONT_SCALE,
+};
 
 const BackButton = () => {
   const { t } = useTranslation();
@@ -38,12 +43,12 @@ const TitleBar = ({
     {leading}
     <Down gap={0} grow style={leading === null && styles.unled}>
       {title !== undefined && (
-        <Label size="title" role="heading" numberOfLines={1}>
+        <Label size="title" role="heading" {...BAR_TEXT}>
           {title}
         </Label>
       )}
       {typeof subtitle === 'string' ? (
-        <Label size="note" ink="soft" numberOfLines={1}>
+        <Label size="note" ink="soft" {...BAR_TEXT}>
           {subtitle}
         </Label>
       ) : (
@@ -55,7 +60,7 @@ const TitleBar = ({
 );
 
 const styles = StyleSheet.create({
-  bar: { minHeight: sizes.control + gaps.tiny, paddingHorizontal: gaps.tiny },
+  bar: { minHeight: sizes.control + gaps.tiny, padding: gaps.tiny },
   unled: { paddingLeft: gaps.medium },
 });
 

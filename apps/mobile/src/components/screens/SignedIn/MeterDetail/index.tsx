@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Across,
   ActionButton,
   Label,
   ReadingAge,
@@ -10,6 +9,7 @@ import {
   RoundButton,
   ScreenFrame,
   Sheet,
+  SideBySide,
 } from 'src/components/common';
 import { useMeter } from 'src/hooks/useMeters';
 import { useSyncedMeter } from 'src/hooks/useSyncedMeter';
@@ -86,7 +86,7 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
                   stale={resource.failure !== null}
                   navigation={navigation}
                 />
-                <Across align="stretch">
+                <SideBySide>
                   <ActionButton
                     grow
                     kind="outline"
@@ -101,7 +101,7 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
                     label={t('accounts.detail.remove')}
                     onPress={() => setSheet('remove')}
                   />
-                </Across>
+                </SideBySide>
               </>
             )}
           </ResourceView>

@@ -1,7 +1,7 @@
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Across,
   ActionButton,
@@ -16,7 +16,7 @@ import {
 import { useJustSignedIn } from 'src/hooks/useAccount';
 import { useMeters } from 'src/hooks/useMeters';
 import { useSupplier } from 'src/hooks/useSupplier';
-import { gaps } from 'src/theme';
+import { gaps, useTextRoom } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
 import MeterSummary from './components/MeterSummary';
 
@@ -25,7 +25,7 @@ const SHORTCUTS = [
   { route: 'Complaints', icon: 'message', label: 'accounts.meters.complaints' },
   { route: 'LeakNotice', icon: 'warning', label: 'accounts.meters.leak' },
 ] as const;
-/** On a narrower phone the shortcuts share one row only without their icons. */
+/** With less room the shortcuts share one row only without their icons. */
 const ROOMY_WIDTH = 360;
 
 const idOf = (meter: Meter) => meter.id;
@@ -34,7 +34,7 @@ const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
   const { t } = useTranslation();
   const meters = useMeters();
   const supplier = useSupplier();
-  const roomy = useWindowDimensions().width >= ROOMY_WIDTH;
+  const roomy = useTextRoom() >= ROOMY_WIDTH;
   const count = meters.data?.length;
   const addMeter = () => navigation.navigate('AddMeter');
 
@@ -45,8 +45,8 @@ const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
   }, [count, navigation]);
 
   const heading = count ? (
-    <Across spread>
-      <Down gap={0} grow>
+    <Across spread wrap gap={0}>
+      <Down gap={0}>
         <Label size="capitals" ink="soft" role="heading">
           {t('accounts.meters.heading')}
         </Label>

@@ -20,7 +20,7 @@ import { barSpans, type Span } from 'src/utils/usageWindow';
 export const MEASURES = ['scm', 'cost'] as const;
 export type Measure = (typeof MEASURES)[number];
 
-export interface Bar {
+interface Bar {
   start: CalendarDate;
   /** The two lines under the bar. */
   axis: [string, string];
@@ -31,6 +31,7 @@ export interface Bar {
 }
 
 export interface UsageChart {
+  period: UsagePeriod;
   unit: string;
   bars: Bar[];
   /** The grid's values, rising from zero to at least the tallest bar. */
@@ -112,11 +113,16 @@ export function usageChart(usage: Usage, measure: Measure): UsageChart {
   });
   const values = bars.map(bar => bar.value ?? 0);
   return {
+    period: usage.period,
     unit: measure === 'scm' ? t('common.scm') : currencySign(usage.currency),
     bars,
     ticks: ticksUpTo(Math.max(LEAST_PEAK[measure], ...values)),
   };
 }
+
+/** The place of the bar that is chosen at first: the latest that has readings. */
+export const latestRead = (bars: Bar[]) =>
+  Math.max(0, bars.map(bar => bar.value !== null).lastIndexOf(true));
 
 export function usageTotals({ buckets, currency }: Usage) {
   const litres = buckets.reduce((sum, { scm }) => sum + litresOf(scm), 0);

@@ -38,9 +38,12 @@ const BalanceSpotlight = ({ meter, stale }: BalanceSpotlightProps) => {
   return (
     <SpotlightPanel alarm={tag.tone === 'problem'}>
       <Across spread wrap>
-        <Across>
+        <Across style={styles.source}>
           <View style={[styles.dot, live && styles.lit]} />
-          <Label size="capitals" ink={live ? 'main' : 'soft'}>
+          <Label
+            size="capitals"
+            ink={live ? 'main' : 'soft'}
+            style={styles.source}>
             {t(`accounts.detail.source.${live ? 'live' : otherwise}`)}
           </Label>
         </Across>
@@ -73,6 +76,7 @@ const useStyles = paletteStyles(palette => ({
     borderWidth: 1.5,
     borderColor: palette.onSpotlight,
   },
+  source: { flexShrink: 1 },
   lit: { backgroundColor: palette.onSpotlight },
 }));
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import {
-  Across,
   ActionButton,
   Banner,
   FactLine,
   FigureTile,
   Lines,
   LinkLine,
+  SideBySide,
 } from 'src/components/common';
 import { useCarried } from 'src/hooks/useCarried';
 import { useClock } from 'src/hooks/useClock';
@@ -57,7 +57,7 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
           )}
         </Banner>
       ))}
-      <Across align="stretch">
+      <SideBySide>
         <FigureTile
           label={t('accounts.detail.valve')}
           value={t(
@@ -73,7 +73,7 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
               : t('accounts.detail.neverSynced')
           }
         />
-      </Across>
+      </SideBySide>
       <Lines>
         <LinkLine
           icon="bluetooth"

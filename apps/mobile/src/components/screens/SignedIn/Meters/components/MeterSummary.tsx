@@ -9,11 +9,12 @@ import {
   IconDisc,
   Label,
   Panel,
+  SideBySide,
   StateTag,
 } from 'src/components/common';
 import { useClock } from 'src/hooks/useClock';
 import { useSyncedMeter } from 'src/hooks/useSyncedMeter';
-import { corners, gaps, usePalette } from 'src/theme';
+import { corners, gaps, useCramped, usePalette } from 'src/theme';
 import { summaryOf } from '../summaryModel';
 import TintedTile from './TintedTile';
 
@@ -28,15 +29,18 @@ const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
   const summary = summaryOf(useSyncedMeter(meter), useClock());
   const { tone } = summary.tag;
   const borderColor = usePalette().tones[tone].fill;
+  const cramped = useCramped();
 
   return (
     <Panel onPress={onPress} aria-label={summary.spoken}>
       <Across gap={gaps.medium}>
-        <View style={[styles.ring, { borderColor }]}>
-          <IconDisc icon="meter" tone={tone} />
-        </View>
+        {!cramped && (
+          <View style={[styles.ring, { borderColor }]}>
+            <IconDisc icon="meter" tone={tone} />
+          </View>
+        )}
         <Down gap={0} grow>
-          <Label size="large" weight="semibold" numberOfLines={2}>
+          <Label size="large" weight="semibold">
             {summary.name}
           </Label>
           <Label size="note" ink="soft">
@@ -73,10 +77,10 @@ const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
           </Across>
         )}
       </TintedTile>
-      <Across align="stretch">
+      <SideBySide>
         <FigureTile label={t('accounts.meter.today')} value={summary.today} />
         <FigureTile label={t('accounts.meter.serial')} value={meter.serial} />
-      </Across>
+      </SideBySide>
     </Panel>
   );
 };

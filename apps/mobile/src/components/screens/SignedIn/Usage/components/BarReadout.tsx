@@ -1,60 +1,69 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Label } from 'src/components/common';
-import { corners, gaps, paletteStyles, sizes } from 'src/theme';
-import type { Bar } from '../usageModel';
+import { Across, Down, Label } from 'src/components/common';
+import { corners, gaps, paletteStyles, useCramped } from 'src/theme';
+import type { UsageChart } from '../usageModel';
+import StepArrow from './StepArrow';
 
 interface BarReadoutProps {
-  bars: Bar[];
-  chosen: number | null;
+  chart: UsageChart;
+  chosen: number;
+  onChoose(place: number): void;
 }
 
-/** The tapped bar's figures, above the chart where neither bars nor the finger hide them. */
-const BarReadout = ({ bars, chosen }: BarReadoutProps) => {
+/**
+ * The chosen bar's figures, above the chart where the finger does not hide them.
+ * A bar can be narrower than a thumb, so full-size arrows choose one too.
+ */
+const BarReadout = ({
+  chart: { bars, period },
+  chosen,
+  onChoose,
+}: BarReadoutProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const bar = chosen !== null && bars[chosen];
-  if (!bar) {
-    return (
-      <View aria-hidden style={styles.strip}>
-        <Label size="note" ink="faint">
-          {t('statements.usage.hint')}
-        </Label>
-      </View>
-    );
-  }
+  const cramped = useCramped();
+  const bar = bars[chosen];
   return (
-    <View style={styles.strip}>
-      <View style={{ flex: chosen }} />
-      <View style={styles.tip}>
-        <Label size="tiny" ink="soft">
-          {bar.title}
+    <Across gap={0} style={[styles.strip, cramped && styles.stacked]}>
+      <Down
+        gap={0}
+        grow={!cramped}
+        accessible
+        aria-live="polite"
+        style={styles.words}>
+        <Label size="note" ink="soft">
+          {bar?.title}
         </Label>
         <Label size="small" weight="semibold">
-          {bar.figures}
+          {bar?.figures}
         </Label>
-      </View>
-      <View style={{ flex: bars.length - 1 - chosen }} />
-    </View>
+      </Down>
+      <Across gap={0} spread>
+        <StepArrow
+          way="earlier"
+          label={t(`statements.usage.barBefore.${period}`)}
+          disabled={chosen === 0}
+          onPress={() => onChoose(chosen - 1)}
+        />
+        <StepArrow
+          way="later"
+          label={t(`statements.usage.barAfter.${period}`)}
+          disabled={chosen === bars.length - 1}
+          onPress={() => onChoose(chosen + 1)}
+        />
+      </Across>
+    </Across>
   );
 };
 
 const useStyles = paletteStyles(palette => ({
-  strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: sizes.control,
+  strip: { borderRadius: corners.tile, backgroundColor: palette.well },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    paddingTop: gaps.tiny,
   },
-  tip: {
-    flexShrink: 1,
-    paddingHorizontal: gaps.medium,
-    paddingVertical: 6,
-    borderRadius: corners.banner,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.lifted,
-  },
+  words: { paddingLeft: gaps.medium, paddingVertical: gaps.small },
 }));
 
 export default BarReadout;

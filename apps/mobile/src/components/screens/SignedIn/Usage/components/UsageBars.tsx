@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { Label } from 'src/components/common';
+import { Down, Label } from 'src/components/common';
 import { corners, gaps, lettering, paletteStyles, usePalette } from 'src/theme';
-import type { UsageChart } from '../usageModel';
+import { latestRead, type UsageChart } from '../usageModel';
 import BarReadout from './BarReadout';
 
 const PLOT_HEIGHT = 190;
@@ -37,17 +37,18 @@ const AxisText = ({
   </Label>
 );
 
-const UsageBars = ({ chart: { bars, ticks, unit } }: { chart: UsageChart }) => {
+const UsageBars = ({ chart }: { chart: UsageChart }) => {
+  const { bars, ticks, unit } = chart;
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const [chosen, setChosen] = useState<number | null>(null);
+  const [chosen, setChosen] = useState(latestRead(bars));
   const heightOf = (value: number) =>
     (value / Math.max(...ticks)) * PLOT_HEIGHT;
 
   return (
-    <View>
-      <BarReadout bars={bars} chosen={chosen} />
+    <Down>
+      <BarReadout chart={chart} chosen={chosen} onChoose={setChosen} />
       <View style={styles.chart}>
         <View aria-hidden style={styles.scale}>
           <AxisText top={0}>{unit}</AxisText>
@@ -93,7 +94,7 @@ const UsageBars = ({ chart: { bars, ticks, unit } }: { chart: UsageChart }) => {
                   title: bar.title,
                   figures: bar.figures,
                 })}
-                onPress={() => setChosen(index === chosen ? null : index)}
+                onPress={() => setChosen(index)}
                 style={({ pressed }) => [
                   styles.column,
                   (pressed || index === chosen) && styles.shaded,
@@ -115,7 +116,7 @@ const UsageBars = ({ chart: { bars, ticks, unit } }: { chart: UsageChart }) => {
           })}
         </View>
       </View>
-    </View>
+    </Down>
   );
 };
 
