@@ -8,10 +8,9 @@ import { refuse } from '../refusals';
 import type { PhotoFormat } from './receive';
 import { CONVERTER_EXIT } from './verdicts';
 
-const MOST_AT_ONCE = 2;
-const MOST_WAITING = 32;
+const MOST_IN_LINE = 32;
 const BUSY_WAIT_MS = 10 * SECOND_MS;
-const TIME_LIMIT_MS = 60 * SECOND_MS;
+const TIME_LIMIT_MS = 30 * SECOND_MS;
 
 /** The worker stands beside this file in the source, and beside the bundle once built. */
 function workerArguments(): string[] {
@@ -45,20 +44,20 @@ const runWorker = (format: PhotoFormat, from: string, to: string) =>
     );
   });
 
-/** Gives a function that writes a photo as an upright, resized JPEG, a few at a time. */
+/**
+ * Gives a function that writes a photo as an upright, resized JPEG. Photos take
+ * turns, since one 64-megapixel HEIC needs about 800 MB while it is decoded.
+ */
 export function createConverter(): typeof runWorker {
-  let running = 0;
-  const waiting: (() => void)[] = [];
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  let inLine = 0;
   return async (format, from, to) => {
-    if (waiting.length >= MOST_WAITING) throw tooManyTries(BUSY_WAIT_MS);
-    if (running < MOST_AT_ONCE) running += 1;
-    else await new Promise<void>(start => waiting.push(start));
-    try {
-      await runWorker(format, from, to);
-    } finally {
-      const next = waiting.shift();
-      if (next) next();
-      else running -= 1;
-    }
+    if (inLine >= MOST_IN_LINE) throw tooManyTries(BUSY_WAIT_MS);
+    inLine += 1;
+    const turn = lastTurn
+      .then(() => runWorker(format, from, to))
+      .finally(() => (inLine -= 1));
+    lastTurn = turn.catch(() => {});
+    return turn;
   };
 }
