@@ -132,13 +132,65 @@ test.each(['timeout', 'fault'])(
   },
 );
 
-test('a receipt that the server no longer gives out stays readable', async () => {
+test('P7: "No money taken" is withdrawn when the gateway turns out to hold the money', async () => {
   await reachGateway();
-  await serverSettles('Success', 'Issued');
-  standIn.fail(POLL, refusal(404, 'PaymentNotFound'), Infinity);
-  await passTime(2000);
-  shows(/can no longer be updated/);
-  shows(DIGITS);
+  await serverSettles('Failed');
+  await serverSettles('Pending');
+  shows('Not confirmed yet');
+  hides(/No money taken|Try again/);
+});
+
+test('a stale Pending does not undo a refusal', async () => {
+  await reachGateway();
+  const releaseStalePoll = standIn.hold(POLL);
+  await passTime(1500);
+  settlePayment('Failed');
+  await returnFromGateway();
+  await act(async () => releaseStalePoll());
+  shows('No money taken');
+});
+
+test('P7: a payment still Pending after a quarter of an hour offers the helpline', async () => {
+  await reachGateway();
+  await returnFromGateway();
+  hides(/^Call/);
+  standIn.moveClock(15 * 60_000);
+  await passTime(6000);
+  shows('Call 0000 000 000');
+});
+
+describe('a receipt that the server no longer gives out', () => {
+  async function lapse() {
+    standIn.fail(POLL, refusal(404, 'PaymentNotFound'), Infinity);
+    await passTime(16_000);
+  }
+
+  test('keeps its digits, no longer says that credit is waiting, and closes with no warning', async () => {
+    await reachGateway();
+    await serverSettles('Success', 'Issued');
+    await lapse();
+    shows('This receipt has expired');
+    shows(DIGITS);
+    hides(/not yet on your meter|not answered|To be credited/);
+    await tap('Done');
+    expect(storedOnDevice()).toEqual([]);
+  });
+
+  test('is not asked about again, and does not warn against the next payment', async () => {
+    await reachGateway();
+    await returnFromGateway();
+    await tap('Close receipt');
+    await tap('Keep for now');
+    await lapse();
+    const polls = standIn.calls(POLL).length;
+    await relaunchApp();
+    await passTime(60_000);
+    shows('This receipt has expired');
+    expect(standIn.calls(POLL)).toHaveLength(polls);
+    await reachAmount();
+    await pay500();
+    expect(lastPayment().reference).toBe('REF-2');
+  });
 });
 
 test('a refund shows no digits', async () => {

@@ -10,7 +10,13 @@ import {
   typeInto,
 } from './fixtures/app';
 import { keychainEntries } from './fixtures/libraries/keychain';
-import { meters, quickPay, refusal, standIn } from './fixtures/standIn';
+import {
+  meters,
+  quickPay,
+  refusal,
+  settlePayment,
+  standIn,
+} from './fixtures/standIn';
 import {
   hides,
   pageOpens,
@@ -142,6 +148,23 @@ describe('one payment for one intent', () => {
     expect(requestIds()).toHaveLength(3);
     expect(quickPay.payments.size).toBe(1);
     expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+  });
+
+  test('P6: a request that lapsed before Pay was tapped again gives way to a new one', async () => {
+    await openAmount();
+    standIn.fail(PAY, 'lostReply');
+    await pay500();
+    settlePayment('Cancelled');
+    await tap('Pay ₹500');
+    expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+    expect(quickPay.payments.size).toBe(2);
+  });
+
+  test('a meter that is out of service is named as the cause', async () => {
+    await openAmount();
+    standIn.fail(PAY, refusal(409, 'MeterRemoved'));
+    await pay500();
+    shows(/out of service/);
   });
 
   test('P6: another amount after a lost reply gets another request id', async () => {

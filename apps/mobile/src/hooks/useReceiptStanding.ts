@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import type { AnsweredReceipt } from 'src/topUp/receipt';
 import { standingOf } from 'src/topUp/standing';
 import { useClock } from './useClock';
 import { useSyncedToken } from './useSyncedToken';
 
-export const useReceiptStanding = (payment: Payment) =>
+export const useReceiptStanding = (receipt: AnsweredReceipt) =>
   standingOf(
-    payment,
-    useSyncedToken(payment.creditToken),
+    receipt,
+    useSyncedToken(receipt.payment.creditToken),
     useClock(5 * SECOND_MS),
   );

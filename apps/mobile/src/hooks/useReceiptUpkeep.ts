@@ -2,7 +2,7 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { useEffect } from 'react';
 import { navigationHandle } from 'src/routes/navigationHandle';
 import { checkPayment } from 'src/topUp/paying';
-import { canStillChange, isAnswered, stageOf } from 'src/topUp/receipt';
+import { canStillChange, isAnswered, isPending } from 'src/topUp/receipt';
 import {
   eraseReceipt,
   heldReceipts,
@@ -41,13 +41,13 @@ const setAsideReceipts = () =>
 async function followSetAside() {
   await Promise.allSettled(
     setAsideReceipts()
-      .filter(({ payment }) => canStillChange(payment))
+      .filter(canStillChange)
       .map(({ request }) => checkPayment(request.requestId)),
   );
   // An account finds a settled payment in its history. A guest's stays until they close it.
   await Promise.all(
     setAsideReceipts()
-      .filter(({ payment }) => !payment.guest && stageOf(payment) !== 'pending')
+      .filter(receipt => !receipt.payment.guest && !isPending(receipt))
       .map(({ request }) => eraseReceipt(request.requestId)),
   );
 }

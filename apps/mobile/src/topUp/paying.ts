@@ -1,4 +1,5 @@
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import { asFailure } from 'src/networking/failure';
 import {
   cancelPayment,
   createPayment,
@@ -7,7 +8,7 @@ import {
 import { keepToken } from 'src/sync/waitingTokens';
 import type { RechargeMeter } from 'src/types/routes';
 import { newRequestId } from 'src/utils/requestId';
-import { furtherOf, type Receipt, stageOf } from './receipt';
+import { isPending, latestOf, type Receipt } from './receipt';
 import {
   amendReceipt,
   eraseReceipt,
@@ -17,13 +18,13 @@ import {
 } from './receiptStore';
 
 async function takeReply(
-  requestId: string,
+  { request: { requestId }, payment: heldWhenAsked }: Receipt,
   reply: Payment,
   fields: Partial<Receipt> = {},
 ) {
   const receipt = receiptIn(heldReceipts(), requestId);
   if (!receipt) return;
-  const payment = furtherOf(receipt.payment, reply);
+  const payment = latestOf(receipt.payment, reply, heldWhenAsked);
   const { creditToken, guest, id } = payment;
   await Promise.all([
     amendReceipt(requestId, { ...fields, payment }),
@@ -46,26 +47,31 @@ export async function startPayment(
   guest: boolean,
 ): Promise<string> {
   const { meterId } = meter;
-  let request = unanswered()
-    .map(receipt => receipt.request)
-    .find(
-      sent =>
-        sent.meterId === meterId &&
-        sent.amount === amount &&
-        sent.guest === guest,
-    );
-  if (!request) {
-    await dropUnanswered();
-    request = { requestId: newRequestId(), meterId, amount, guest };
-    await putReceipt({
-      request,
-      meter,
-      payment: null,
-      cancelUnsent: false,
-      setAside: false,
-    });
+  const earlier = unanswered().find(
+    ({ request }) =>
+      request.meterId === meterId &&
+      request.amount === amount &&
+      request.guest === guest,
+  );
+  if (earlier) {
+    const reply = await createPayment(earlier.request);
+    // Cancelled means that it ran out unseen, and the customer still wants to pay.
+    if (reply.status !== 'Cancelled') {
+      await takeReply(earlier, reply);
+      return earlier.request.requestId;
+    }
   }
-  await takeReply(request.requestId, await createPayment(request));
+  await dropUnanswered();
+  const request = { requestId: newRequestId(), meterId, amount, guest };
+  const receipt = {
+    request,
+    meter,
+    payment: null,
+    cancelUnsent: false,
+    setAside: false,
+  };
+  await putReceipt(receipt);
+  await takeReply(receipt, await createPayment(request));
   return request.requestId;
 }
 
@@ -74,12 +80,17 @@ export async function checkPayment(requestId: string, returned = false) {
   const receipt = receiptIn(heldReceipts(), requestId);
   if (!receipt?.payment) return;
   const { payment, cancelUnsent } = receipt;
-  if (cancelUnsent) {
-    await takeReply(requestId, await cancelPayment(payment), {
-      cancelUnsent: false,
-    });
-  } else {
-    await takeReply(requestId, await fetchPayment(payment, returned));
+  try {
+    if (cancelUnsent) {
+      await takeReply(receipt, await cancelPayment(payment), {
+        cancelUnsent: false,
+      });
+    } else {
+      await takeReply(receipt, await fetchPayment(payment, returned));
+    }
+  } catch (error) {
+    if (asFailure(error).code !== 'PaymentNotFound') throw error;
+    await amendReceipt(requestId, { lapsed: true });
   }
 }
 
@@ -92,6 +103,5 @@ export async function askToCancel(requestId: string) {
 /** An earlier payment for this meter whose outcome is still unknown. */
 export const pendingFor = (meterId: string) =>
   heldReceipts().find(
-    ({ payment }) =>
-      payment?.meterId === meterId && stageOf(payment) === 'pending',
+    receipt => receipt.request.meterId === meterId && isPending(receipt),
   );

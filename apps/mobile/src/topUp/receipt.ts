@@ -14,6 +14,8 @@ export interface Receipt {
   cancelUnsent: boolean;
   /** Left for later on purpose, so a launch does not open it. */
   setAside: boolean;
+  /** The server no longer gives it out, so `payment` is only the last that this phone heard. */
+  lapsed?: boolean;
 }
 
 export type AnsweredReceipt = Receipt & { payment: Payment };
@@ -21,7 +23,7 @@ export type AnsweredReceipt = Receipt & { payment: Payment };
 export const isAnswered = (receipt: Receipt): receipt is AnsweredReceipt =>
   receipt.payment !== null;
 
-/** Where a payment stands, in the only order that it can move. */
+/** Where a payment stands, in the order that it moves. */
 const STAGES = [
   'pending',
   'cancelled',
@@ -50,12 +52,27 @@ export function stageOf({ status, creditToken }: Payment): Stage {
   }
 }
 
-/** Replies can cross, and a late one must not take a receipt backwards. */
-export const furtherOf = (held: Payment | null, fresh: Payment): Payment =>
-  held && STAGES.indexOf(stageOf(held)) > STAGES.indexOf(stageOf(fresh))
+/**
+ * Replies can cross, and a late one must not take a receipt backwards. But a
+ * payment that ended unpaid is Pending again if the gateway turns out to hold
+ * money, so the reply to a question asked since that end always stands.
+ */
+export function latestOf(
+  held: Payment | null,
+  reply: Payment,
+  heldWhenAsked: Payment | null,
+): Payment {
+  if (!held) return reply;
+  if (!held.creditToken && held.status === heldWhenAsked?.status) return reply;
+  return STAGES.indexOf(stageOf(held)) > STAGES.indexOf(stageOf(reply))
     ? held
-    : fresh;
+    : reply;
+}
 
 /** Even Failed and Cancelled can change, since gateways confirm late. */
-export const canStillChange = (payment: Payment) =>
-  !['delivered', 'refunded'].includes(stageOf(payment));
+export const canStillChange = ({ payment, lapsed }: AnsweredReceipt) =>
+  !lapsed && !['delivered', 'refunded'].includes(stageOf(payment));
+
+/** Nobody knows yet whether money was taken. */
+export const isPending = ({ payment, lapsed }: Receipt) =>
+  !lapsed && payment !== null && stageOf(payment) === 'pending';

@@ -1,17 +1,18 @@
 import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Decimal, Instant } from '@smart-gas-meter/domain/wire/common';
-import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import type { IconName } from 'src/assets/icons/outlines';
 import type { Tone } from 'src/theme';
-import { type Stage, stageOf } from './receipt';
+import { type AnsweredReceipt, type Stage, stageOf } from './receipt';
 
 /** A meter that is listening answers well within this. */
 const USUAL_DELIVERY_MS = 15 * SECOND_MS;
 /** Past this, delivery is late enough to complain about. */
 const PROMISED_DELIVERY_MS = 2 * MINUTE_MS;
+/** By now the gateway's page has closed, and the bank should have answered. */
+const USUAL_ANSWER_MS = 15 * MINUTE_MS;
 
 /** A stage as the customer is told it. An issued token is `sending` at first, then `waiting`. */
-export type Phase = Exclude<Stage, 'issued'> | 'sending' | 'waiting';
+export type Phase = Exclude<Stage, 'issued'> | 'sending' | 'waiting' | 'lapsed';
 
 export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
   pending: { icon: 'clock', tone: 'caution' },
@@ -22,6 +23,7 @@ export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
   refused: { icon: 'alert', tone: 'problem' },
   delivered: { icon: 'check', tone: 'good' },
   refunded: { icon: 'reopen', tone: 'notice' },
+  lapsed: { icon: 'receipt', tone: 'neutral' },
 };
 
 export interface Standing {
@@ -33,13 +35,13 @@ export interface Standing {
     /** False while only this phone has heard the meter say so. */
     reported: boolean;
   };
-  /** Paid, and not going to reach the meter soon without help. */
+  /** Money may have been paid, and waiting alone may not put it on the meter. */
   stuck?: boolean;
 }
 
 /** `synced` is the meter's answer to this phone, where the server's last reply does not show it yet. */
 export function standingOf(
-  payment: Payment,
+  { payment, lapsed }: AnsweredReceipt,
   synced: { at: Instant; balance: Decimal; reported: boolean } | null,
   now: Date,
 ): Standing {
@@ -61,13 +63,16 @@ export function standingOf(
       },
     };
   }
-  if (stage !== 'issued') return { phase: stage, stuck: stage === 'refused' };
-  if (synced)
+  if (stage === 'issued' && synced)
     return {
       phase: 'delivered',
       delivery: { ...synced, channel: 'DeliveredBle' },
     };
+  if (lapsed) return { phase: 'lapsed', stuck: true };
   const waitedMs = now.getTime() - Date.parse(paidAt ?? createdAt);
+  if (stage === 'pending')
+    return { phase: stage, stuck: waitedMs >= USUAL_ANSWER_MS };
+  if (stage !== 'issued') return { phase: stage, stuck: stage === 'refused' };
   const slow = payment.creditMayBeDelayed || waitedMs >= USUAL_DELIVERY_MS;
   return {
     phase: slow ? 'waiting' : 'sending',

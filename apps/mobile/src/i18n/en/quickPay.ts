@@ -52,6 +52,8 @@ export const quickPay = {
       GatewayUnavailable:
         'The payment service is not answering. Try again in a minute.',
       MeterNotFound: 'This meter can no longer be recharged from here.',
+      MeterRemoved:
+        'This meter is out of service. Ask your supplier about a new one.',
       AmountOutOfRange: 'This amount was not accepted. Choose another.',
     },
     twice: {
@@ -113,6 +115,7 @@ export const quickPay = {
       Failed: 'Failed',
       Cancelled: 'Cancelled',
       Refunded: 'Refunded',
+      lapsed: 'Expired',
     },
     checking: {
       title: 'Checking your payment',
@@ -156,6 +159,11 @@ export const quickPay = {
       message:
         'It goes to the account that paid. Your bank may take a few days to show it.',
     },
+    lapsed: {
+      title: 'This receipt has expired',
+      message:
+        'A payment can be followed for a week after it ends. Look the meter up to see its balance now.',
+    },
     gone: {
       title: 'This payment has ended',
       message: 'You can find it in the meter’s payment history.',
@@ -174,6 +182,8 @@ export const quickPay = {
       title: 'Credit token',
       keyIn:
         'Key these 20 digits in at the meter. They work once, and on this meter only.',
+      unknown:
+        'If this credit never reached the meter, key these digits in. They cannot add it twice.',
       spent: 'Already on the meter: there is no need to key it in.',
     },
     facts: {
@@ -201,8 +211,6 @@ export const quickPay = {
     callDetail: 'Quote the reference',
     offline: 'No connection. This updates when you are back online.',
     unreachable: 'We cannot check just now, and will keep trying.',
-    lapsed:
-      'This receipt can no longer be updated. Quote its reference if you need help.',
     unsaved:
       'This phone could not save the receipt. Share it or note its reference before you leave the app.',
     keep: {

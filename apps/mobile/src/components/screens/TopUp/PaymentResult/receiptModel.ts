@@ -17,7 +17,9 @@ const creditedLabel = ({ creditToken, amount, currency }: Payment) =>
   moneyLabel(creditToken?.credited ?? amount, currency);
 
 export const headlineOf = (payment: Payment, { phase }: Standing) => ({
-  status: t(`quickPay.result.status.${payment.status}`),
+  status: t(
+    `quickPay.result.status.${phase === 'lapsed' ? phase : payment.status}`,
+  ),
   title: t(`quickPay.result.${phase}.title`),
   message: t(`quickPay.result.${phase}.message`, {
     credited: creditedLabel(payment),
@@ -55,8 +57,21 @@ export const stepsOf = (
 ];
 
 /** Digits that the meter refused, or that were refunded, are not offered for keying in. */
-export const usableToken = ({ creditToken }: Payment, { phase }: Standing) =>
-  phase === 'refused' || phase === 'refunded' ? null : creditToken;
+export const usableToken = ({ creditToken }: Payment) =>
+  creditToken?.state === 'Failed' ? null : creditToken;
+
+/** The token whose credit is on the meter or on its way. */
+const followedToken = (payment: Payment, { phase }: Standing) =>
+  phase === 'lapsed' ? null : usableToken(payment);
+
+/** Whether the receipt can show how far paid money has got. */
+export const isFollowed = ({ status }: Payment, { phase }: Standing) =>
+  status === 'Success' && phase !== 'lapsed';
+
+export function tokenNote({ phase, delivery }: Standing) {
+  if (phase === 'lapsed') return t('quickPay.result.token.unknown');
+  return t(`quickPay.result.token.${delivery ? 'spent' : 'keyIn'}`);
+}
 
 export const referenceOf = (payment: Payment) => ({
   label: t('quickPay.result.facts.reference'),
@@ -68,7 +83,7 @@ export function factsOf(
   standing: Standing,
 ) {
   const paid = moneyLabel(payment.amount, payment.currency);
-  const amounts = usableToken(payment, standing)
+  const amounts = followedToken(payment, standing)
     ? [
         { label: t('quickPay.result.facts.paid'), value: paid },
         {
@@ -93,7 +108,7 @@ export function factsOf(
 }
 
 export function roundingNote(payment: Payment, standing: Standing) {
-  const token = usableToken(payment, standing);
+  const token = followedToken(payment, standing);
   const extra = token
     ? roundMoney(moneyOf(token.credited) - moneyOf(payment.amount))
     : 0;
@@ -120,7 +135,7 @@ export function adviceOf(
 export function sharedReceipt(receipt: AnsweredReceipt, standing: Standing) {
   const { payment } = receipt;
   const headline = headlineOf(payment, standing);
-  const token = usableToken(payment, standing);
+  const token = usableToken(payment);
   const lines = [
     { label: headline.status, value: headline.title },
     referenceOf(payment),

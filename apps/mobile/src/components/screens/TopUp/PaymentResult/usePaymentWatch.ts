@@ -10,6 +10,7 @@ import { askToCancel, checkPayment } from 'src/topUp/paying';
 import {
   type AnsweredReceipt,
   canStillChange,
+  isPending,
   stageOf,
 } from 'src/topUp/receipt';
 
@@ -23,15 +24,12 @@ function pauseMs(payment: Payment) {
 }
 
 /** Keeps a receipt in step with the server for as long as its payment can change. */
-export function usePaymentWatch({
-  payment,
-  request: { requestId },
-}: AnsweredReceipt) {
+export function usePaymentWatch(receipt: AnsweredReceipt) {
+  const { requestId } = receipt.request;
   const online = useOnline();
   const [failure, setFailure] = useState<CallFailure | null>(null);
   const [checking, setChecking] = useState(false);
-  const lapsed = failure?.code === 'PaymentNotFound';
-  const watching = canStillChange(payment) && !lapsed;
+  const watching = canStillChange(receipt);
 
   const noting = (call: Promise<void>) =>
     call.then(
@@ -47,11 +45,10 @@ export function usePaymentWatch({
 
   useRepeat(
     () => noting(checkPayment(requestId)),
-    watching ? pauseMs(payment) : null,
+    watching ? pauseMs(receipt.payment) : null,
   );
 
   function staleness() {
-    if (lapsed) return t('quickPay.result.lapsed');
     if (!watching) return null;
     if (!online || failure?.kind === 'offline')
       return t('quickPay.result.offline');
@@ -60,7 +57,7 @@ export function usePaymentWatch({
 
   return {
     /** An answer that the customer has just asked for is on its way. */
-    checking: checking && stageOf(payment) === 'pending',
+    checking: checking && isPending(receipt),
     /** Why what is shown may be out of date. */
     staleness: staleness(),
     askAfterReturn: () => whileWaiting(checkPayment(requestId, true)),

@@ -21,7 +21,7 @@ export function useResultFlow(
 ) {
   const { payment, meter, cancelUnsent } = receipt;
   const { requestId, guest, amount } = receipt.request;
-  const standing = useReceiptStanding(payment);
+  const standing = useReceiptStanding(receipt);
   const watch = usePaymentWatch(receipt);
   const pending = standing.phase === 'pending';
   const payable = pending && payment.checkoutUrl !== null && !cancelUnsent;
@@ -29,9 +29,11 @@ export function useResultFlow(
     route.params.checkout && payable ? 'checkout' : null,
   );
   const keepReason = guest ? reasonToKeep(standing) : null;
-  // Polling closes either sheet, by taking away its reason to be open.
-  const checkoutOpen = layer === 'checkout' && pending;
-  const keepOpen = layer === 'keep' && keepReason !== null;
+  // Polling closes either sheet for good, by taking away its reason to be open.
+  const checkoutOpen = layer === 'checkout';
+  const keepOpen = layer === 'keep';
+  if ((checkoutOpen && !pending) || (keepOpen && keepReason === null))
+    setLayer(null);
 
   useEffect(
     () => void amendReceipt(requestId, { setAside: false }),

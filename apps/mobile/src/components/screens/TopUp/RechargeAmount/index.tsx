@@ -3,7 +3,6 @@ import { rateOf } from '@smart-gas-meter/domain/money';
 import { estimatedScm } from '@smart-gas-meter/domain/tariff';
 import { useTranslation } from 'react-i18next';
 import {
-  Across,
   ActionButton,
   Banner,
   ChoiceChips,
@@ -13,6 +12,7 @@ import {
   OfflineBanner,
   ScreenFrame,
   Sheet,
+  SideBySide,
 } from 'src/components/common';
 import { useOnline } from 'src/hooks/useConnection';
 import { adviceBeforePaying } from 'src/topUp/advice';
@@ -108,7 +108,7 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
             onChoose={choose}
           />
         ))}
-        <Across align="stretch">
+        <SideBySide>
           <FigureTile
             label={t('quickPay.amount.estimate')}
             value={
@@ -121,7 +121,7 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
             label={t('quickPay.amount.rate')}
             value={moneyLabel(meter.ratePerScm, meter.currency)}
           />
-        </Across>
+        </SideBySide>
       </ScreenFrame>
       {twice && amount !== null && (
         <Sheet

@@ -10,12 +10,10 @@ interface KeptReceiptProps {
   onOpen(): void;
 }
 
-const KeptReceipt = ({
-  receipt: { payment, meter },
-  onOpen,
-}: KeptReceiptProps) => {
+const KeptReceipt = ({ receipt, onOpen }: KeptReceiptProps) => {
   const { t } = useTranslation();
-  const { phase } = useReceiptStanding(payment);
+  const { payment, meter } = receipt;
+  const { phase } = useReceiptStanding(receipt);
   const amount = amountLabel(payment.amount, payment.currency);
   return (
     <LinkLine

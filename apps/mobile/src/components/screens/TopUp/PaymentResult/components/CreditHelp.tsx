@@ -3,7 +3,7 @@ import { Lines, LinkLine } from 'src/components/common';
 import { useHelpline } from 'src/hooks/useSupplier';
 import { openContact } from 'src/utils/contact';
 
-/** For credit that is stuck. Complaints need an account, so a guest gets the helpline. */
+/** For money that is stuck. Complaints need an account, so a guest gets the helpline. */
 const CreditHelp = ({ onComplain }: { onComplain?(): void }) => {
   const { t } = useTranslation();
   const helpline = useHelpline();

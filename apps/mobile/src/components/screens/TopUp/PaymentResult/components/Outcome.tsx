@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
   Across,
-  Down,
   Figure,
+  FormHeading,
   IconDisc,
-  Label,
   Panel,
   SpotlightPanel,
   StateTag,
@@ -15,7 +14,7 @@ import {
 import { gaps } from 'src/theme';
 import { PHASE_LOOKS, type Standing } from 'src/topUp/standing';
 import { moneyLabel } from 'src/utils/format';
-import { headlineOf } from '../receiptModel';
+import { headlineOf, isFollowed } from '../receiptModel';
 import Reference from './Reference';
 
 interface OutcomeProps {
@@ -40,12 +39,7 @@ const Outcome = ({ payment, standing }: OutcomeProps) => {
         <IconDisc icon={icon} tone={tone} size={48} />
         <StateTag label={status} tone={tone} />
       </Across>
-      <Down gap={gaps.tiny}>
-        <Label size="heading" role="heading">
-          {title}
-        </Label>
-        <Label ink="soft">{message}</Label>
-      </Down>
+      <FormHeading size="heading" title={title} message={message} />
       {balance ? (
         <Figure
           size="giant"
@@ -57,7 +51,7 @@ const Outcome = ({ payment, standing }: OutcomeProps) => {
     </>
   );
 
-  return payment.status === 'Success' ? (
+  return isFollowed(payment, standing) ? (
     <SpotlightPanel alarm={standing.phase === 'refused'}>
       {content}
     </SpotlightPanel>

@@ -14,8 +14,10 @@ import type { Standing } from 'src/topUp/standing';
 import {
   adviceOf,
   factsOf,
+  isFollowed,
   roundingNote,
   stepsOf,
+  tokenNote,
   usableToken,
 } from '../receiptModel';
 
@@ -30,17 +32,13 @@ const ReceiptDetails = ({ receipt, standing, help }: ReceiptDetailsProps) => {
   const { t } = useTranslation();
   const { payment } = receipt;
   const advice = adviceOf(receipt, standing);
-  const token = usableToken(payment, standing);
+  const token = usableToken(payment);
   const rounding = roundingNote(payment, standing);
   const digits = token && (
     <Panel title={t('quickPay.result.token.title')}>
       <TokenDigits token={token.token} />
       <Label size="note" ink="soft">
-        {t(
-          standing.delivery
-            ? 'quickPay.result.token.spent'
-            : 'quickPay.result.token.keyIn',
-        )}
+        {tokenNote(standing)}
       </Label>
     </Panel>
   );
@@ -57,7 +55,7 @@ const ReceiptDetails = ({ receipt, standing, help }: ReceiptDetailsProps) => {
       )}
       {digitsFirst && digits}
       {help}
-      {payment.status === 'Success' && (
+      {isFollowed(payment, standing) && (
         <Panel>
           <StepTimeline steps={stepsOf(payment, standing)} />
         </Panel>
