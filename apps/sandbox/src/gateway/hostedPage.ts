@@ -50,6 +50,7 @@ export const choicePage = (payment: GatewayPayment) =>
 <p>No real money moves. Choose how this payment ends.</p>
 <button class="main" name="outcome" value="Success">Success</button>
 <div class="others">${OTHER_OUTCOMES.map(otherOutcome).join('')}</div>
+<a class="aside" href="upi://pay">Try the hand-off to a UPI app</a>
 </form>`);
 
 export const resultPage = (payment: GatewayPayment, returnUrl: string) =>

@@ -39,6 +39,7 @@ button:active, a:active { opacity: 0.7; }
   justify-content: center; min-height: 52px; border-radius: 12px;
   background: var(--main); color: var(--on-main); font-size: 16px;
 }
+.aside { justify-content: center; min-height: 44px; color: var(--main); }
 .others button + button { border-top: 1px solid var(--rule); }
 .others button::before { content: ''; flex: none; width: 10px; height: 10px; border-radius: 50%; background: #6b7280; }
 .others [value='Failed']::before { background: #ef4444; }
