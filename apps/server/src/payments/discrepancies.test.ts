@@ -94,6 +94,15 @@ test('a success that the gateway voids stays a Success, and is listed', async ()
   expect(await listed()).toMatchObject([{ kind: 'TakenBack' }]);
 });
 
+test('a void that overtakes its own success is listed once the token is issued', async () => {
+  await server.gatewaySays(payment, 'Cancelled', {
+    status: 'cancelled_post_capture',
+  });
+  expect(await server.faults()).toEqual([]);
+  await server.gatewaySays(payment, 'Success');
+  expect(await listed()).toMatchObject([{ kind: 'TakenBack' }]);
+});
+
 test('a refund made at the gateway behind our back is listed', async () => {
   await server.gatewaySays(payment, 'Success');
   await server.simulated.setSwitches({ loseWebhooks: false });

@@ -5,22 +5,15 @@ import { meterNotFound } from '../http/refusal';
 import { meters } from '../registry/tables';
 import { lifetimeTotal, unexplainedCredit } from '../tokens/evidence';
 import { creditAccounts } from '../tokens/tables';
+import { lockMeter } from './lockMeter';
 import { undeliveredFiles, type FileRow } from './paymentFiles';
 
 /** A person reads a meter's display, which rounds; tokens differ by whole units. */
 const READING_SLACK = MONEY_PER_WHOLE / 2;
 
-/**
- * Locks a meter, and gives its credit that nothing explains with the payments
- * that could. The lock holds off new payments and reports, so these stay true.
- */
+/** Locks a meter, and gives its credit that nothing explains with the payments that could. */
 export async function lockMeterBooks(tx: Queryable, thisMeter: SQL) {
-  const [meter] = await tx
-    .select()
-    .from(meters)
-    .where(thisMeter)
-    .for('no key update');
-  if (!meter) throw meterNotFound();
+  const meter = await lockMeter(tx, thisMeter);
   const [totals] = await tx
     .select({ total: lifetimeTotal, unexplained: unexplainedCredit })
     .from(meters)

@@ -149,6 +149,20 @@ test('a gateway that is down gives a clear refusal, and the same request works o
   expect(await countOf(payments)).toBe(1);
 });
 
+test('a request that gets through after a long outage has its whole time in which to pay', async () => {
+  const requestId = randomUUID();
+  await server.simulated.setSwitches({ down: true });
+  await server.requestPayment(meter, { requestId });
+  await server.sweepAfter(14 * MINUTE_MS);
+  await server.simulated.setSwitches({ down: false });
+  const payment = await server.startPayment(meter, { requestId });
+
+  await server.sweepAfter(14 * MINUTE_MS);
+  expect((await server.receipt(payment)).checkoutUrl).not.toBeNull();
+  await server.sweepAfter(MINUTE_MS);
+  expect((await server.receipt(payment)).status).toBe('Cancelled');
+});
+
 test('a gateway that opens the payment but answers too late is not asked to open a second', async () => {
   const requestId = randomUUID();
   const before = server.simulated.all().length;

@@ -8,6 +8,7 @@ import { isIssued } from '../tokens/delivery';
 import { creditAccounts, creditTokens } from '../tokens/tables';
 import { noteDiscrepancy, noteEarlyReturn } from './discrepancies';
 import { unlessGatewayFails } from './inquiry';
+import { lockMeter } from './lockMeter';
 import { findFile, type FileRow } from './paymentFiles';
 import { refundRefOf } from './references';
 import { payments, refunds, type PaymentRow } from './tables';
@@ -34,11 +35,7 @@ const recordIntent = (
   note: string,
 ) =>
   db.transaction(async tx => {
-    await tx
-      .select({ id: meters.id })
-      .from(meters)
-      .where(eq(meters.id, payment.meterId))
-      .for('no key update');
+    await lockMeter(tx, eq(meters.id, payment.meterId));
     const file = await findFile(tx, payment.reference);
     if (file.payment.status === 'Refunded') return;
     checkRefundable(file);

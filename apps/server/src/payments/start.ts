@@ -5,7 +5,6 @@ import {
   CHECKOUT_RETURN_PATH,
   type PaymentRequest,
 } from '@smart-gas-meter/domain/wire/payments';
-import { nextTid } from '@smart-gas-meter/sts/tid';
 import { and, eq, sql } from 'drizzle-orm';
 import { meterNotFound, Refusal } from '../http/refusal';
 import { countTry } from '../limits/tries';
@@ -20,6 +19,7 @@ import {
 } from './inquiry';
 import { newGatewayRef, newReference } from './references';
 import { payments, type PaymentRow } from './tables';
+import { tidForUnpaid } from './tids';
 
 export interface Order extends PaymentRequest {
   /** Null for a guest, even one who has a session. */
@@ -65,7 +65,7 @@ function record({ db, clock, settings }: Services, order: Order) {
     if (meter.removed)
       throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
     const now = clock.now();
-    const tid = nextTid(meter.lastTid, now);
+    const tid = tidForUnpaid(meter.lastTid, now);
     const expiresAt = later(now, CHECKOUT_LIFE_MS);
     const [payment] = await tx
       .insert(payments)
@@ -87,7 +87,8 @@ function record({ db, clock, settings }: Services, order: Order) {
       })
       .onConflictDoNothing({ target: payments.requestId })
       .returning();
-    if (payment) await tx.update(meters).set({ lastTid: tid }).where(thisMeter);
+    if (payment && tid !== null)
+      await tx.update(meters).set({ lastTid: tid }).where(thisMeter);
     return payment;
   });
 }
@@ -101,6 +102,8 @@ const isFor = (payment: PaymentRow, order: Order) =>
 /** The row exists before the gateway hears of it, so the sweep can finish whatever is cut short here. */
 async function openCheckout(services: Services, payment: PaymentRow) {
   const { db, clock, gateway, settings } = services;
+  // A request sent again after an outage gets the whole time in which to pay.
+  const expiresAt = later(clock.now(), CHECKOUT_LIFE_MS);
   const opened = await unlessGatewayFails(services, async () => {
     const checkoutUrl = await gateway.open({
       gatewayRef: payment.gatewayRef,
@@ -108,11 +111,11 @@ async function openCheckout(services: Services, payment: PaymentRow) {
       amount: payment.amount,
       currency: payment.currency,
       returnUrl: settings.PUBLIC_URL + CHECKOUT_RETURN_PATH,
-      lifeMs: payment.expiresAt.getTime() - clock.now().getTime(),
+      lifeMs: CHECKOUT_LIFE_MS,
     });
     await db
       .update(payments)
-      .set({ status: 'Pending', checkoutUrl })
+      .set({ status: 'Pending', checkoutUrl, expiresAt, askAt: expiresAt })
       .where(and(eq(payments.id, payment.id), eq(payments.status, 'Created')));
   });
   if (!opened)

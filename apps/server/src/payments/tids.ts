@@ -1,9 +1,9 @@
 import { DAY_MS, later } from '@smart-gas-meter/domain/time';
 import { nextTid, tidAt } from '@smart-gas-meter/sts/tid';
 import { eq } from 'drizzle-orm';
-import { meterNotFound } from '../http/refusal';
 import { meters } from '../registry/tables';
 import type { Services } from '../services';
+import { lockMeter } from './lockMeter';
 import { payments, type PaymentRow } from './tables';
 
 /**
@@ -24,12 +24,7 @@ export const reserveTid = (
   db.transaction(async tx => {
     const thisMeter = eq(meters.id, meterId);
     const thisPayment = eq(payments.id, id);
-    const [meter] = await tx
-      .select({ lastTid: meters.lastTid })
-      .from(meters)
-      .where(thisMeter)
-      .for('no key update');
-    if (!meter) throw meterNotFound();
+    const meter = await lockMeter(tx, thisMeter);
     const [payment] = await tx
       .select({ tid: payments.tid })
       .from(payments)
