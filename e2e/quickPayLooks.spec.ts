@@ -9,6 +9,25 @@ const rewritePayments = (page, rewrite) =>
     await route.fulfill({ response, json: rewrite(await response.json()) });
   });
 
+const answer = (status, code) => route =>
+  route.fulfill({ status, json: { code } });
+
+const SLOW_ERROR_PAGE = {
+  status: 502,
+  contentType: 'text/html',
+  body: '<html lang="en"><title>Bad gateway</title><img src="slow.png" alt="">',
+};
+
+/** The keychain's twin in the preview is the browser's storage. */
+const breakKeychain = page =>
+  page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    Storage.prototype.setItem = function (key, value) {
+      if (key.startsWith('keychain.')) throw new Error('Keychain is locked');
+      setItem.call(this, key, value);
+    };
+  });
+
 for (const viewport of PHONES) {
   test.describe(`Quick Pay at ${viewport.width} wide`, () => {
     test.use({ viewport });
@@ -35,9 +54,15 @@ for (const viewport of PHONES) {
         customerName: 'अनन्या Venkata Lakshmi Narasimha Subramaniam',
       });
       await look('welcome', 'Keep the flame on');
-      await app.lookUp({ consumerNumber: '12345' });
+      await app.button('Quick Pay').click();
+      await look('lookup-empty', 'Which meter?');
+      await app.field('Consumer number').fill('12345');
+      await app.button('Find meter').click();
       await look('lookup-short', 'Too short');
       await app.field('Consumer number').fill('9999999999');
+      await page.route('**/quickpay/lookup', answer(500), { times: 1 });
+      await app.button('Find meter').click();
+      await look('lookup-fault', /Try again/);
       await app.button('Find meter').click();
       await look('lookup-missing', 'No meter has this number');
       for (let miss = 0; miss < 10; miss++)
@@ -56,7 +81,7 @@ for (const viewport of PHONES) {
       await look('lookup-found', 'Check the name');
     });
 
-    test('the amount', async ({ phone, sandbox }) => {
+    test('the amount', async ({ page, phone, sandbox, demo }) => {
       await app.reachAmount(
         await sandbox.addMeter({ balance: -180, online: false }),
       );
@@ -70,6 +95,26 @@ for (const viewport of PHONES) {
       await look('amount-trouble', 'The payment did not start');
       await phone.set({ airplane: true });
       await look('amount-offline', 'No connection');
+      await phone.set({ airplane: false });
+
+      await app.button('Back').click();
+      await app
+        .field('Consumer number')
+        .fill((await sandbox.addMeter({ balance: -12_500 })).consumerNumber);
+      await app.button('Find meter').click();
+      await look('lookup-debt', 'Check the name');
+      await app.button('Continue').click();
+      await app.field('Amount').fill('₹10,000');
+      await look('amount-parts', 'Pay it in parts');
+
+      const tampered = await sandbox.addMeter();
+      const customer = await demo.addCustomer();
+      await customer.link(tampered, 'Kitchen');
+      await sandbox.setMeter(tampered, { tamper: true });
+      await phone.open({ customer });
+      await page.getByRole('button', { name: /^Kitchen.*Tamper/ }).click();
+      await app.button('Recharge').click();
+      await look('amount-tamper', 'Credit will not reopen this valve');
     });
 
     test('payments that do not go through', async ({
@@ -81,9 +126,26 @@ for (const viewport of PHONES) {
       await app.reachAmount(meter);
       await page.getByRole('radio', { name: '₹500' }).click();
       await look('amount', '10.10 SCM');
+      await page.route(
+        '**/payment_link/**',
+        route => route.fulfill(SLOW_ERROR_PAGE),
+        { times: 1 },
+      );
+      const heldPicture = new Promise(hold => page.route('**/slow.png', hold));
       await app.pay500();
+      await look('gateway-loading', 'Opening the payment page');
+      await (await heldPicture).abort();
+      await look('gateway-broken', 'The payment page stopped working');
+      await page
+        .getByRole('button', { name: /^Open the payment page/ })
+        .click();
       await app.gatewayShows();
       await look('gateway', 'Secure payment');
+      await page
+        .frameLocator('iframe')
+        .getByRole('link', { name: 'UPI' })
+        .click();
+      await look('gateway-no-app', 'not on this phone');
       await phone.pay('Failed');
       await look('failed', 'No money taken');
       await app.button('Try again').click();
@@ -106,9 +168,20 @@ for (const viewport of PHONES) {
       await app.reachAmount(meter);
       await app.pay500();
       await look('twice', 'A payment is still pending');
+      await app.button('See that payment').click();
+      await page.route(/\/payments\/[^/]+$/, answer(404, 'PaymentNotFound'));
+      await look('lapsed', 'This receipt has expired');
+
+      await page.goto('/checkout/return');
+      await look('return-page', 'Go back to the app');
     });
 
-    test('payments that do', async ({ page, phone, sandbox }) => {
+    test('payments that do', async ({
+      page,
+      phone,
+      sandbox,
+      expectedErrors,
+    }) => {
       const meter = await sandbox.addMeter({ balance: -20, online: false });
       await app.reachGateway(meter);
       await phone.pay('Success');
@@ -140,6 +213,14 @@ for (const viewport of PHONES) {
       await look('delivered', 'Credit is on your meter');
       await page.getByText('Tokens round up').scrollIntoViewIfNeeded();
       await look('delivered-end', 'Tokens round up');
+      await app.button('Done').click();
+
+      expectedErrors.push(/Keychain is locked/);
+      await breakKeychain(page);
+      await app.reachGateway(await sandbox.addMeter({ balance: -800 }));
+      await phone.pay('Success');
+      await app.says('Credit is on your meter');
+      await look('unsaved', 'could not save the receipt');
     });
   });
 }

@@ -2,25 +2,27 @@ import { moneyOf } from '@smart-gas-meter/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Across, Down, Label, Panel } from 'src/components/common';
-import { gaps } from 'src/theme';
+import { gaps, useCramped } from 'src/theme';
 import type { RechargeMeter } from 'src/types/routes';
 import { moneyLabel } from 'src/utils/format';
 
 /** Names the meter that the money will go to. */
 const PayeePanel = ({ meter }: { meter: RechargeMeter }) => {
   const { t } = useTranslation();
+  const stacked = useCramped();
+  const Layout = stacked ? Down : Across;
   return (
     <Panel accessible>
-      <Across gap={gaps.medium}>
-        <Down gap={gaps.hair} grow>
-          <Label size="large" weight="semibold" numberOfLines={2}>
+      <Layout gap={gaps.medium}>
+        <Down gap={gaps.hair} grow={!stacked}>
+          <Label size="large" weight="semibold">
             {meter.name}
           </Label>
           <Label size="note" ink="soft">
             {t('quickPay.meterSerial', { serial: meter.serial })}
           </Label>
         </Down>
-        <Down gap={gaps.hair} style={styles.balance}>
+        <Down gap={gaps.hair} style={!stacked && styles.balance}>
           <Label
             size="large"
             weight="semibold"
@@ -31,7 +33,7 @@ const PayeePanel = ({ meter }: { meter: RechargeMeter }) => {
             {t('quickPay.balance')}
           </Label>
         </Down>
-      </Across>
+      </Layout>
     </Panel>
   );
 };
