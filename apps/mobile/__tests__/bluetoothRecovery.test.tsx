@@ -1,3 +1,4 @@
+import { DAY_MS } from '@smart-gas-meter/domain/time';
 import { act, cleanupAsync } from '@testing-library/react-native';
 import { StackActions } from '@react-navigation/native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
@@ -10,12 +11,19 @@ import {
   relaunchApp,
   setAppState,
   setOnline,
+  storedOnDevice,
   tap,
 } from './fixtures/app';
 import { digitsOf, openSyncWith, SYNC, tokensWait } from './fixtures/bluetooth';
 import { fakeMeter } from './fixtures/fakeMeterLink';
-import { aToken, standIn, tokens } from './fixtures/standIn';
-import { hides, passTime, shows } from './fixtures/topUp';
+import { aToken, lastPayment, standIn, tokens } from './fixtures/standIn';
+import {
+  hides,
+  passTime,
+  reachGatewaySignedIn,
+  serverSettles,
+  shows,
+} from './fixtures/topUp';
 
 jest.mock('../src/sync/phoneLink', () => require('./fixtures/fakeMeterLink'));
 
@@ -98,6 +106,31 @@ describe("the server's verdict", () => {
     ]);
   });
 
+  test('does not send a receipt that has yet to hear of it back to waiting', async () => {
+    await reachGatewaySignedIn();
+    await serverSettles('Success', 'Issued');
+    tokens.list = [lastPayment().creditToken];
+    await passTime(20_000);
+    await tap('Sync to meter now');
+    standIn.hold('GET /payments/:id');
+    const release = standIn.hold('POST /meters/:id/reports');
+    await tap('Start sync');
+    tokens.list = [];
+    await act(async () => release());
+    await tap('Done');
+    hides('Paid, not yet on your meter');
+    shows(/^Delivered by Bluetooth/);
+  });
+
+  test('lets the phone forget a report a day later', async () => {
+    await openSyncWith(0);
+    await tap('Start sync');
+    expect(storedOnDevice()).toContain('smart-gas-meter.carried');
+    standIn.moveClock(DAY_MS + 5000);
+    await act(refreshWaitingTokens);
+    expect(storedOnDevice()).not.toContain('smart-gas-meter.carried');
+  });
+
   test('reaches a list that was cached before the sync', async () => {
     tokensWait(1);
     await launchApp({ signedIn: true, route: 'MeterTokens', params: SYNC });
@@ -141,6 +174,15 @@ describe('a token refused with no connection', () => {
     await setOnline(true);
     shows(digitsOf(1));
   });
+});
+
+test('someone whose credit was refused gets its reference, and is not told to pay again', async () => {
+  fakeMeter.register.balance = -100_00000;
+  fakeMeter.outcomes = { 1: 'Old' };
+  await openSyncWith(1);
+  await tap('Start sync');
+  shows('Reference REF-1');
+  shows(/before you pay again/);
 });
 
 test('credit that the phone saw arrive is not announced again after a broken link', async () => {

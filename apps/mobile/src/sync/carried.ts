@@ -4,6 +4,7 @@ import {
   type Report,
 } from '@smart-gas-meter/domain/meterFrames';
 import { moneyOf } from '@smart-gas-meter/domain/money';
+import { DAY_MS } from '@smart-gas-meter/domain/time';
 import type { Instant } from '@smart-gas-meter/domain/wire/common';
 import type {
   CreditToken,
@@ -97,11 +98,11 @@ export const undeliveredTokens = (carried: Carried, scope: SyncScope) =>
     token => finalAnswers(carried, token).length === 0,
   );
 
-/** A confirmed report stays only while it may be newer than what the screens hold. */
-export function tidied(carried: Carried): Carried {
+/** A confirmed report stays for a day, since a cached balance or receipt may be behind it. */
+export function tidied(carried: Carried, now: Date): Carried {
   const stillTells = (heard: HeardReport) =>
     !heard.confirmed ||
-    heard === latestReport(carried, heard.meterId) ||
+    now.getTime() - Date.parse(heard.at) < DAY_MS ||
     carried.tokens.some(held => held.creditToken.token === heard.token);
   return { ...carried, reports: carried.reports.filter(stillTells) };
 }

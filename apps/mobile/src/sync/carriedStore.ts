@@ -1,5 +1,6 @@
 import { createStore } from 'zustand';
 import { reportCrash } from 'src/device/crashReports';
+import { serverNow } from 'src/hooks/useClock';
 import { eraseAtSignOut } from 'src/hooks/useSession';
 import { secretRecord } from 'src/utils/records';
 import { NOTHING_CARRIED, tidied, without, type Carried } from './carried';
@@ -53,7 +54,7 @@ export function restoreCarried() {
 export async function changeCarried(change: Change) {
   const restored = await restoreCarried();
   const before = carriedStore.getState();
-  const after = tidied(change(before));
+  const after = tidied(change(before), serverNow());
   const text = JSON.stringify(after);
   if (text !== JSON.stringify(before)) carriedStore.setState(after);
   const { missed, holds } = keychain.getState();

@@ -67,6 +67,8 @@ export const bluetooth = {
       'The valve closed after a tamper alert, and your supplier must check it. Your credit stays on the meter.',
     noCredit:
       'The valve reopens once the balance is above zero. Recharge to bring it up.',
+    refused:
+      'The valve reopens once the balance is above zero. Ask your supplier about the refused credit before you pay again.',
     inCredit:
       'The meter has credit, but its valve has not opened. Contact your supplier.',
   },
@@ -117,7 +119,7 @@ export const bluetooth = {
     NotFound: {
       title: 'Meter not found',
       message:
-        'Stand within two metres of meter {{serial}}, and open its cabinet if it has one. It stays hidden while another phone is syncing.',
+        'Stand within two metres of meter {{serial}}, and open its cabinet if it has one. It may not show while another phone is syncing.',
     },
     OutOfRange: {
       title: 'The meter went out of range',

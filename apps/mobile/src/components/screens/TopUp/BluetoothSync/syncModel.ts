@@ -35,7 +35,7 @@ const DEAD_END_LOOKS: Record<DeadEnd, { icon: IconName; tone: Tone }> = {
   Overflow: { icon: 'wallet', tone: 'caution' },
   Cancelled: { icon: 'closeCircle', tone: 'neutral' },
   Interrupted: { icon: 'mobile', tone: 'neutral' },
-  Unconfirmed: { icon: 'shield', tone: 'problem' },
+  Unconfirmed: { icon: 'alert', tone: 'problem' },
 };
 
 export const deadEndNotice = (deadEnd: DeadEnd, serial: string) => ({

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Across, Down, IconDisc, Label, Lines } from 'src/components/common';
 import { gaps } from 'src/theme';
@@ -5,6 +6,7 @@ import { fateLine } from '../syncModel';
 import { tokenFates, type SyncRun, type TokenFate } from '../syncRun';
 
 const Answer = ({ found }: { found: TokenFate }) => {
+  const { t } = useTranslation();
   const { amount, words } = fateLine(found);
   const refused = found.fate === 'refused';
   return (
@@ -18,6 +20,13 @@ const Answer = ({ found }: { found: TokenFate }) => {
         <Label size="note" ink={refused ? 'problem' : 'soft'}>
           {words}
         </Label>
+        {refused && (
+          <Label size="note" ink="soft" selectable>
+            {t('bluetooth.tokens.reference', {
+              reference: found.token.paymentReference,
+            })}
+          </Label>
+        )}
       </Down>
     </Across>
   );

@@ -13,12 +13,13 @@ import {
 import { useSupplier } from 'src/hooks/useSupplier';
 import { moneyLabel } from 'src/utils/format';
 import { resultWords } from '../syncModel';
-import type { SyncRun } from '../syncRun';
+import { tokensThatWere, type SyncRun } from '../syncRun';
 import Headline from './Headline';
 
-function whyClosed({ tamper, balance }: Report) {
+function whyClosed({ tamper, balance }: Report, run: SyncRun) {
   if (tamper) return 'tamper';
-  return balance > 0 ? 'inCredit' : 'noCredit';
+  if (balance > 0) return 'inCredit';
+  return tokensThatWere('refused', run).length > 0 ? 'refused' : 'noCredit';
 }
 
 /** What the meter itself said at the end of the sync. */
@@ -48,7 +49,7 @@ const Result = ({ run, register }: { run: SyncRun; register: Report }) => {
       {!register.valveOpen && (
         <Banner
           title={t('bluetooth.closed.title')}
-          message={t(`bluetooth.closed.${whyClosed(register)}`)}
+          message={t(`bluetooth.closed.${whyClosed(register, run)}`)}
         />
       )}
       {register.lowBattery && (
