@@ -6,7 +6,7 @@ import {
   paidWhileOffline,
 } from './support/bluetooth';
 import { expect, test } from './support/fixtures';
-import { PHONES } from './support/layout';
+import { layoutFaults, PHONES } from './support/layout';
 
 /** What only a phone's own radio can raise, and the heading that each gets. */
 const RADIO_PROBLEMS = {
@@ -41,13 +41,18 @@ for (const { width, height } of PHONES) {
     test.use({ viewport: { width, height } });
     test.slow();
 
+    const looker = (page, phone) => async name => {
+      await phone.inspect(`sync-${name}-${width}`);
+      expect.soft(await layoutFaults(page), name).toEqual([]);
+    };
+
     test('a sync from start to finish', async ({
       page,
       phone,
       demo,
       sandbox,
     }) => {
-      const look = name => phone.inspect(`sync-${name}-${width}`);
+      const look = looker(page, phone);
       const { meter, customer, payments } = await paidWhileOffline(
         demo,
         [200, 500, 10_000],
@@ -56,11 +61,13 @@ for (const { width, height } of PHONES) {
       await phone.open({ customer });
       await openSync(page);
       await look('ready');
+      await page.getByText('Token 3 of 3').scrollIntoViewIfNeeded();
 
       const second = heldCommand(page, 2);
       await phone.set({ airplane: true });
       await button(page, 'Start sync').click();
       const route = await second;
+      await expect(heading(page, 'Sending token 2 of 3')).toBeInViewport();
       await look('sending');
       await route.abort();
       await expect(heading(page, 'Meter updated')).toBeVisible();
@@ -75,13 +82,13 @@ for (const { width, height } of PHONES) {
       await look('tokens-unconfirmed');
     });
 
-    test('the token list, and a valve that stays closed', async ({
+    test('the token list, a valve that stays closed, and a refund', async ({
       page,
       phone,
       demo,
       sandbox,
     }) => {
-      const look = name => phone.inspect(`sync-${name}-${width}`);
+      const look = looker(page, phone);
       const { meter, customer } = await paidWhileOffline(demo, [], {
         online: true,
       });
@@ -94,6 +101,8 @@ for (const { width, height } of PHONES) {
       await demo.topUp(meter, 1000, customer);
       await sandbox.setMeter(meter, { online: false, tamper: true });
       const { creditToken } = await demo.topUp(meter, 500, customer);
+      await button(page, 'Back').click();
+      await button(page, /^Credit tokens/).click();
       await expect(page.getByText(grouped(creditToken.token))).toBeVisible();
       await look('tokens');
 
@@ -101,6 +110,29 @@ for (const { width, height } of PHONES) {
       await button(page, 'Start sync').click();
       await expect(page.getByText('The gas is still off')).toBeVisible();
       await look('valve-closed');
+
+      await button(page, 'Done').click();
+      await sandbox.setMeter(meter, { tamper: false, keyExpired: true });
+      const { reference } = await demo.topUp(meter, 200, customer);
+      await demo.topUp(meter, 300, customer);
+      await button(page, 'Back').click();
+      await button(page, /^Sync via Bluetooth/).click();
+      await button(page, 'Start sync').click();
+      await expect(heading(page, 'The meter refused the credit')).toBeVisible();
+      await page.getByText('Your supplier has this update.').waitFor();
+      await look('all-refused');
+
+      await demo.backOffice(
+        'POST',
+        `/backoffice/payments/${reference}/refund`,
+        {
+          note: 'The key has expired',
+        },
+      );
+      await button(page, 'Done').click();
+      await button(page, /^Credit tokens/).click();
+      await expect(page.getByText('Refunded', { exact: true })).toBeVisible();
+      await look('tokens-refused');
     });
 
     test('T2: a token that the meter refuses', async ({
@@ -109,25 +141,25 @@ for (const { width, height } of PHONES) {
       demo,
       sandbox,
     }) => {
-      const look = name => phone.inspect(`sync-${name}-${width}`);
-      const { meter, customer, payments } = await paidWhileOffline(
+      const look = looker(page, phone);
+      const { meter, customer, payments, tokenStates } = await paidWhileOffline(
         demo,
         [200, 500, 1000],
       );
       await sandbox.keyIn(meter, payments[0].creditToken.token);
       await phone.open({ customer });
       await openSync(page);
-      const second = heldCommand(page, 2);
+      let writes = 0;
+      await page.route(LINK_CALLS, async route => {
+        if (route.request().method() === 'PUT')
+          await sandbox.setMeter(meter, { keyExpired: ++writes === 2 });
+        await route.fallback();
+      });
       await button(page, 'Start sync').click();
-      const route = await second;
-      // One changed bit makes it a token that is not this meter's.
-      const value = Buffer.from(route.request().postDataJSON().value, 'base64');
-      value[18] ^= 1;
-      await route.fallback({ postData: { value: value.toString('base64') } });
-      await expect(
-        page.getByText('Refused as not valid for this meter'),
-      ).toBeVisible();
-      await button(page, /^Raise a complaint/).scrollIntoViewIfNeeded();
+      await expect(page.getByText(/The meter refused 1 token/)).toBeVisible();
+      await expect
+        .poll(tokenStates)
+        .toEqual(['DeliveredBle', 'Failed', 'DeliveredBle']);
       await look('refused');
       await button(page, /^Raise a complaint/).click();
       await expect(page.getByRole('textbox')).toHaveValue(
@@ -147,7 +179,7 @@ for (const { width, height } of PHONES) {
         await expect(
           page.getByText(grouped(payments[0].creditToken.token)),
         ).toBeVisible();
-        await phone.inspect(`sync-${name}-${width}`);
+        await looker(page, phone)(name);
       }
       await phone.set({ bluetoothPermission: 'denied' });
       await phone.open({ customer });
@@ -159,7 +191,22 @@ for (const { width, height } of PHONES) {
       await meet('RadioOff', 'Bluetooth is off');
 
       await phone.set({ radioOn: true });
-      for (const digit of '123') await sandbox.keyIn(meter, digit.repeat(20));
+      const first = heldCommand(page, 1);
+      await button(page, 'Try again').click();
+      await first;
+      await button(page, 'Cancel').click();
+      await meet('Cancelled', 'Sync cancelled');
+
+      // The meter signs the command that it heard, so one changed on the way fails the server's check.
+      const next = heldCommand(page, 1);
+      await button(page, 'Try again').click();
+      const route = await next;
+      const value = Buffer.from(route.request().postDataJSON().value, 'base64');
+      value[18] ^= 1;
+      await route.fallback({ postData: { value: value.toString('base64') } });
+      await meet('Unconfirmed', 'We could not confirm this sync');
+
+      for (const digit of '12') await sandbox.keyIn(meter, digit.repeat(20));
       await button(page, 'Try again').click();
       await meet('LockedOut', 'The meter is locked for now');
 

@@ -16,12 +16,15 @@ export interface MeterView {
   online: boolean;
   inRange: boolean;
   tamper: boolean;
+  keyExpired: boolean;
 }
 
 export interface MeterSwitches {
   online?: boolean;
   inRange?: boolean;
   tamper?: boolean;
+  /** The meter refuses every token for good. */
+  keyExpired?: boolean;
 }
 
 /** The gateway's own record of a payment. */

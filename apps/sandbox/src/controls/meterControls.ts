@@ -27,6 +27,7 @@ const switches = z
     online: z.boolean(),
     inRange: z.boolean(),
     tamper: z.boolean(),
+    keyExpired: z.boolean(),
   })
   .partial();
 

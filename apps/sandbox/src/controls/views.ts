@@ -4,6 +4,7 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { PLAN } from '../demoTerms';
 import { moneyTaken, type GatewayPayment } from '../gateway/records';
 import type { FleetMeter } from '../meters/fleetMeter';
+import { KEY_EXPIRY } from '../meters/meterState';
 import type { MovableClock } from '../movableClock';
 import type { ClockView, GatewayPaymentView, MeterView } from '../wire';
 
@@ -12,7 +13,8 @@ export const MINOR_UNIT_PLACES = 2;
 export function meterView(meter: FleetMeter, now: Date): MeterView {
   const { consumerNumber, customerName, mobile, online, inRange } =
     meter.premises;
-  const { balance, creditTotal, litres, valveOpen, tamper } = meter.display;
+  const { balance, creditTotal, litres, valveOpen, tamper, keyExpiryNumber } =
+    meter.display;
   // The meter knows at once that it has no network; the server finds out by its silence.
   const lastReadingAt = online ? now : new Date(0);
   return {
@@ -32,6 +34,7 @@ export function meterView(meter: FleetMeter, now: Date): MeterView {
     online,
     inRange,
     tamper,
+    keyExpired: keyExpiryNumber === KEY_EXPIRY.past,
   };
 }
 

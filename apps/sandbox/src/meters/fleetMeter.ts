@@ -88,13 +88,14 @@ export class FleetMeter {
     return outcome;
   }
 
-  async set({ online, inRange, tamper }: MeterSwitches) {
+  async set({ online, inRange, tamper, keyExpired }: MeterSwitches) {
     this.#premises = {
       ...this.#premises,
       online: online ?? this.#premises.online,
       inRange: inRange ?? this.#premises.inRange,
     };
     if (tamper !== undefined) this.#firmware.setTamper(tamper);
+    if (keyExpired !== undefined) this.#firmware.setKeyExpired(keyExpired);
     await this.report();
   }
 

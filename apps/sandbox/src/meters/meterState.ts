@@ -59,7 +59,7 @@ export interface MeterSpec
 }
 
 const RECEIPT_KEY_BYTES = 32;
-const KEY_NEVER_EXPIRES = 255;
+export const KEY_EXPIRY = { never: 255, past: 0 };
 
 const randomKey = (bytes: number) => randomBytes(bytes).toString('hex');
 
@@ -69,7 +69,7 @@ export function factoryState(spec: MeterSpec, madeAt: Date): MeterState {
     serial: spec.serial,
     decoderKey: spec.decoderKey ?? randomKey(KEY_BYTES),
     receiptKey: spec.receiptKey ?? randomKey(RECEIPT_KEY_BYTES),
-    keyExpiryNumber: spec.keyExpiryNumber ?? KEY_NEVER_EXPIRES,
+    keyExpiryNumber: spec.keyExpiryNumber ?? KEY_EXPIRY.never,
     mostBalance: spec.mostBalance ?? wholeMoney(9_999_999),
     tariff: spec.tariff,
     chargedThrough: dateIn(spec.tariff.timeZone, madeAt),

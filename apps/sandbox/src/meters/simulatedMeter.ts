@@ -15,7 +15,7 @@ import {
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { signReport } from '@smart-gas-meter/sts/reportTag';
 import { dateIn, dayAfter } from './calendar';
-import type { MeterState } from './meterState';
+import { KEY_EXPIRY, type MeterState } from './meterState';
 
 export interface Exchange {
   command: Uint8Array;
@@ -53,6 +53,10 @@ export class SimulatedMeter {
 
   setTamper(tamper: boolean) {
     this.#state.tamper = tamper;
+  }
+
+  setKeyExpired(expired: boolean) {
+    this.#state.keyExpiryNumber = KEY_EXPIRY[expired ? 'past' : 'never'];
   }
 
   /** Takes the fixed charge of each day that has begun since the last one charged. */
