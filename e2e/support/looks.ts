@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 
 const AXE = readFileSync(
   createRequire(import.meta.url).resolve('axe-core/axe.min.js'),
   'utf8',
 );
+const FRAME_WAIT_MS = 2_000;
 
 /** A theme changes colours only, so the second is held only to the rules about colour. */
 const RULES_BY_THEME = {
@@ -40,13 +42,21 @@ const settle = page =>
     }
   });
 
+async function addAxe(frame) {
+  if (await frame.evaluate(() => 'axe' in window)) return;
+  await frame.evaluate(
+    `${AXE}; axe.configure({ allowedOrigins: ['<unsafe_all_origins>'] })`,
+  );
+}
+
+/** A frame whose page is held back never answers, and one that is closing refuses. */
+const addAxeIfShown = frame =>
+  Promise.race([addAxe(frame).catch(() => {}), sleep(FRAME_WAIT_MS)]);
+
 async function accessibilityFaults(page, runOnly) {
-  for (const frame of page.frames()) {
-    if (await frame.evaluate(() => 'axe' in window)) continue;
-    await frame.evaluate(
-      `${AXE}; axe.configure({ allowedOrigins: ['<unsafe_all_origins>'] })`,
-    );
-  }
+  const main = page.mainFrame();
+  const inner = page.frames().filter(frame => frame !== main && frame.url());
+  await Promise.all([addAxe(main), ...inner.map(addAxeIfShown)]);
   return page.evaluate(
     async options => {
       const { violations } = await window.axe.run(options);
