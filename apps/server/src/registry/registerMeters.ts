@@ -2,8 +2,8 @@ import type { RegistrationResult } from '@smart-gas-meter/domain/wire/supplierDa
 import { eq, inArray, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { plans } from '../plans/tables';
-import { OPENING_RANK } from '../readings/reading';
 import type { Services } from '../services';
+import { insertMeters } from './insertMeters';
 import { changesTo, newMeterRow, type MeterRow } from './meterRows';
 import { registrationSchema, type Registration } from './registration';
 import { quoted, RowProblem } from './supplierFields';
@@ -51,16 +51,6 @@ const lockKnownMeters = (tx: Queryable, given: Registration[]) =>
     )
     .orderBy(meters.id)
     .for('no key update');
-
-async function insertMeters(tx: Queryable, added: MeterRow[]) {
-  if (added.length === 0) return;
-  await tx.insert(meters).values(added);
-  await tx.execute(sql`
-    insert into readings (meter_id, at, rank, litres, balance, credit_total, verdict)
-    select id, opened_at, ${OPENING_RANK}, litres, balance, credit_total, 'First'
-    from meters
-    where id = any(${sql.param(added.map(meter => meter.id))}::uuid[]) and litres is not null`);
-}
 
 async function register(
   services: Services,

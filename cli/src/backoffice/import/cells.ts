@@ -14,6 +14,8 @@ export interface Conventions {
   dateOrder?: 'dmy' | 'mdy';
   decimalMark?: string;
   marksShown: Set<string>;
+  /** A column that is passed over, yet may hold the time of day. */
+  clockHeading?: string;
 }
 
 /** Turns a cell that is not empty into the form that the API takes. */

@@ -68,7 +68,7 @@ export async function findHeader(
     if (next.done && line === 1) throw new CommandError('The file is empty.');
     if (next.done) break;
     for (const delimiter of DELIMITERS) {
-      const headings = cellsOf(next.value, delimiter) ?? [];
+      const headings = cellsOf(next.value, delimiter);
       const missing = missingFrom(headings, columns);
       if (missing.length === 0) {
         const places = place(headings, columns, line);

@@ -33,7 +33,8 @@ function readRow(
   { headings, places }: Header,
   conventions: Conventions,
 ): Row | string {
-  if (!cells) return 'a quote is opened and never closed';
+  if (!cells)
+    return 'a quote is opened and never closed; within quotes, write one as ""';
   const width = headings.findLastIndex(Boolean) + 1;
   const endsInOurColumn = [...places.values()].includes(width - 1);
   if (
@@ -123,8 +124,16 @@ export async function importFile(
   const header = await findHeader(lines, job.columns);
   const { delimiter, headings, places } = header;
   const used = [...places.values()];
-  job.ignore?.(headings.filter((name, place) => name && !used.includes(place)));
-  const conventions = { ...options, delimiter, marksShown: new Set<string>() };
+  const unused = headings.filter(
+    (name, place) => name && !used.includes(place),
+  );
+  job.ignore?.(unused);
+  const conventions: Conventions = {
+    ...options,
+    delimiter,
+    marksShown: new Set(),
+    clockHeading: unused.find(name => /time|hour/i.test(name)),
+  };
   const records = recordsOf(lines, header.line + 1, delimiter);
 
   const totals = { rows: 0, bad: 0 };

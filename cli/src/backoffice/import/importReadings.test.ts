@@ -129,6 +129,13 @@ test('does not take 2.301 for a decimal in a file that has decimal commas', asyn
   expect(err).toMatch(/^line 2: .* two ways.*\n$/);
 });
 
+test('does not take a date for midnight when its time is in another column', async () => {
+  const { err } = await importFor(
+    'serial,Date,Time (IST),register\n0#,2026-12-02,18:00,2301\n',
+  );
+  expect(err).toMatch(/^line 2: .*"Time \(IST\)" is not read/);
+});
+
 test.each([
   ['', 'The file is empty.'],
   [HEADER, 'a header but no rows'],

@@ -13,16 +13,23 @@ export interface CsvRecord {
 const bare = (cell: string) =>
   cell.trim().replace(/^'(?=[\d+])|^="(.*)"$/, '$1');
 
-export function cellsOf(text: string, delimiter: string): string[] | null {
+/** A record's cells or, if its quotes do not pair up, whether more lines could yet close them. */
+function parse(text: string, delimiter: string): string[] | 'open' | 'broken' {
   if (!text.includes('"')) return text.split(delimiter).map(bare);
   const spaceBeforeQuote = new RegExp(`(^|${delimiter}) +"`, 'g');
   const { data, errors } = Papa.parse<string[]>(
     text.trimEnd().replace(spaceBeforeQuote, '$1"'),
     { delimiter, newline: '\n' },
   );
-  return errors.length === 0 && data.length === 1 && data[0]
-    ? data[0].map(bare)
-    : null;
+  const [cells, second] = data;
+  if (!cells || second) return 'broken';
+  if (errors.length === 0) return cells.map(bare);
+  return errors[0]?.code === 'MissingQuotes' ? 'open' : 'broken';
+}
+
+export function cellsOf(line: string, delimiter: string): string[] {
+  const parsed = parse(line, delimiter);
+  return Array.isArray(parsed) ? parsed : [];
 }
 
 /** Joins lines into records, so that a stray quote spoils its own line and no other. */
@@ -36,11 +43,12 @@ export async function* recordsOf(
 
   function* release(isLast: boolean): Generator<CsvRecord> {
     while (held.length > 0) {
-      let cells = null;
+      let parsed: ReturnType<typeof parse> = 'open';
       let length = 0;
-      while (!cells && length < held.length)
-        cells = cellsOf(held.slice(0, ++length).join('\n'), delimiter);
-      if (!cells && !isLast && length < MOST_LINES_IN_RECORD) return;
+      while (parsed === 'open' && length < held.length)
+        parsed = parse(held.slice(0, ++length).join('\n'), delimiter);
+      if (parsed === 'open' && !isLast && length < MOST_LINES_IN_RECORD) return;
+      const cells = Array.isArray(parsed) ? parsed : null;
       yield { line, cells };
       line += held.splice(0, cells ? length : 1).length;
     }

@@ -62,7 +62,14 @@ export const readTime: CellReader = (cell, conventions) => {
   const text = plainDigits(cell).toLowerCase();
   const clock = CLOCK.exec(text);
   const date = readDate(text.slice(0, clock?.index), conventions);
-  if (!clock || date instanceof CellProblem) return date;
+  if (date instanceof CellProblem) return date;
+  if (!clock) {
+    return conventions.clockHeading
+      ? new CellProblem(
+          `has no time of day, and the column "${conventions.clockHeading}" is not read; join the two, or remove that one`,
+        )
+      : date;
+  }
   const [, hour = '', rest = '', half, zone = ''] = clock;
   const hours =
     half && Number(hour) <= 12
