@@ -5,9 +5,13 @@ import { features } from './features';
 import type { Services } from './services';
 
 /** One feature's failure must not keep the others' deadlines from being met. */
-async function sweep(feature: Feature, services: Services): Promise<void> {
+async function sweep(
+  feature: Feature,
+  services: Services,
+  stopping?: AbortSignal,
+): Promise<void> {
   try {
-    await feature.sweep?.(services);
+    await feature.sweep?.(services, stopping);
   } catch (err) {
     services.log.error({ err, feature: feature.name }, 'A sweep failed');
   }
@@ -23,13 +27,16 @@ export async function runSweeps(services: Services): Promise<void> {
  * never hold up a payment, and never overlaps itself on one instance.
  */
 function startSweeps(services: Services): () => Promise<void> {
+  const stopping = new AbortController();
   const running = new Map<string, Promise<void>>();
   const sweepIdleFeatures = () => {
     for (const feature of features) {
       if (!feature.sweep || running.has(feature.name)) continue;
       running.set(
         feature.name,
-        sweep(feature, services).finally(() => running.delete(feature.name)),
+        sweep(feature, services, stopping.signal).finally(() =>
+          running.delete(feature.name),
+        ),
       );
     }
   };
@@ -40,6 +47,7 @@ function startSweeps(services: Services): () => Promise<void> {
   sweepIdleFeatures();
   return async () => {
     clearInterval(timer);
+    stopping.abort();
     await Promise.all(running.values());
   };
 }

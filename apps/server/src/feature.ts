@@ -11,8 +11,8 @@ export interface Feature {
   name: string;
   routes?(api: Api, services: Services): void;
   jobs?: Job[];
-  /** Does all that has fallen due. Runs each minute, and must be safe beside itself. */
-  sweep?(services: Services): Promise<void>;
+  /** Does all that has fallen due. Runs each minute, and must be safe beside itself. A long one ends early at `stopping`. */
+  sweep?(services: Services, stopping?: AbortSignal): Promise<void>;
   /** Starts standing work, and gives the way to finish it. */
   start?(services: Services): Promise<() => Promise<void>>;
 }

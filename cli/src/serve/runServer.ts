@@ -2,7 +2,7 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { createServer, type Server } from '@smart-gas-meter/server/server';
 import type { Settings } from '@smart-gas-meter/server/settings';
 import { CommandError } from '../commandError';
-import { stopSignal, whyNotListening } from '../running';
+import { keepHeapLean, stopSignal, whyNotListening } from '../running';
 import { productionSettings } from './productionSettings';
 
 /** Inside the 30 s that most supervisors allow. Whatever is cut short, a sweep finishes. */
@@ -20,6 +20,7 @@ function openServer(settings: Settings): Promise<Server> {
 
 export async function runServer(environment: NodeJS.ProcessEnv): Promise<void> {
   const settings = productionSettings(environment);
+  keepHeapLean();
   const stopAsked = stopSignal();
   const server = await openServer(settings);
   const { log } = server.services;

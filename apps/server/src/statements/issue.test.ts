@@ -225,3 +225,12 @@ test('instances that sweep at once issue each statement once', async () => {
   );
   expect(countsOnFinishing).toEqual([900, 900, 900]);
 });
+
+test('an instance that is stopping leaves due statements for the next sweep', async () => {
+  const meter = await addMeter(server);
+  server.clock.set(FEBRUARY);
+  await issueStatements(server.services, AbortSignal.abort());
+  expect(await statementsOf(server, meter)).toEqual([]);
+  await issueStatements(server.services);
+  expect(await statementsOf(server, meter)).toHaveLength(1);
+});

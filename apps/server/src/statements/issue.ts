@@ -34,9 +34,12 @@ async function issuePage(tx: Queryable, calendar: Calendar, now: Date) {
 }
 
 /** Issues every statement that is due, a page of meters and one month of each at a time. */
-export async function issueStatements({ db, calendar, clock }: Services) {
+export async function issueStatements(
+  { db, calendar, clock }: Services,
+  stopping?: AbortSignal,
+) {
   const now = clock.now();
-  while (await anyDue(db, now)) {
+  while (!stopping?.aborted && (await anyDue(db, now))) {
     await db.transaction(tx => issuePage(tx, calendar, now));
   }
 }
