@@ -5,7 +5,10 @@ import globals from 'globals';
 import typescript from 'typescript-eslint';
 
 const tests = ['**/*.{test,spec}.*', '**/{__tests__,testing,e2e}/**'];
-const typedSource = ['{apps,packages}/*/src/**/*.{ts,tsx}', 'cli/src/**/*.ts'];
+const typedSource = [
+  '{apps,packages}/*/src/**/*.{ts,tsx}',
+  '{cli/src,bench}/**/*.ts',
+];
 const runsOnHermes = [
   'apps/mobile/{App.tsx,index.js}',
   '{apps/mobile,packages/domain}/src/**',
