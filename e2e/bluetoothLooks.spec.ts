@@ -61,6 +61,7 @@ for (const { width, height } of PHONES) {
       await phone.open({ customer });
       await openSync(page);
       await look('ready');
+      await expect(page.getByText(/^Turn all gas appliances/)).toBeInViewport();
       await page.getByText('Token 3 of 3').scrollIntoViewIfNeeded();
 
       const second = heldCommand(page, 2);

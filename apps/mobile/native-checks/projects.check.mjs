@@ -79,3 +79,10 @@ test('a release has no debug key, no backup and no cleartext', () => {
   assert.match(manifest, /usesCleartextTraffic="\$\{usesCleartextTraffic\}"/);
   assert.doesNotMatch(plist, /<key>NSAllows\w+<\/key>\s*<true\/>/);
 });
+
+test('no permission hides the app from a phone that lacks its hardware', () => {
+  assert.deepEqual(
+    captures(manifest, /"android\.hardware\.(\w+)" android:required="false"/g),
+    ['bluetooth', 'bluetooth_le', 'location', 'camera'],
+  );
+});

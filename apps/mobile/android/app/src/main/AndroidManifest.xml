@@ -24,8 +24,11 @@
     <!-- The file library asks for this; invoices stay in the app's own cache. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
-    <!-- A phone with neither can still pay, and key a token in at the meter. -->
+    <!-- The permissions above would make the Play Store require these. A phone
+         with none of them can still pay, and key a token in at the meter. -->
+    <uses-feature android:name="android.hardware.bluetooth" android:required="false" />
     <uses-feature android:name="android.hardware.bluetooth_le" android:required="false" />
+    <uses-feature android:name="android.hardware.location" android:required="false" />
     <uses-feature android:name="android.hardware.camera" android:required="false" />
 
     <!-- The payment apps that the gateway's page may open, and the dialler for the helpline. -->

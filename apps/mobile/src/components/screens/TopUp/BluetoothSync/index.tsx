@@ -42,7 +42,6 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
       body: (
         <>
           <Introduction waiting={waiting} />
-          {waiting.length > 0 && <ApplianceWarning />}
           <KeypadTokens tokens={waiting} />
         </>
       ),

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { NoticePanel } from 'src/components/common';
 import { deadEndNotice, type DeadEnd } from '../syncModel';
 
@@ -11,11 +11,11 @@ const DeadEndNotice = ({
   serial: string;
 }) => {
   const notice = deadEndNotice(deadEnd, serial);
-  useEffect(() => {
-    // Elsewhere the panel's live region reads it out.
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(notice.title);
-  }, [notice.title]);
+  // The panel's live region arrives with its words, so it has no change to read out.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(notice.title),
+    [notice.title],
+  );
   return <NoticePanel {...notice} />;
 };
 

@@ -2,7 +2,9 @@ import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
 import { useTranslation } from 'react-i18next';
 import { Banner, SpotlightPanel } from 'src/components/common';
 import { useOnline } from 'src/hooks/useConnection';
+import { useCramped } from 'src/theme';
 import { creditLabel } from '../syncModel';
+import ApplianceWarning from './ApplianceWarning';
 import Headline from './Headline';
 import LinkPicture from './LinkPicture';
 
@@ -11,8 +13,11 @@ const Introduction = ({ waiting }: { waiting: CreditToken[] }) => {
   const { t } = useTranslation();
   const online = useOnline();
   const credit = creditLabel(waiting);
+  // Large text would push the warning out of sight, with Start still in reach.
+  const warnFirst = useCramped();
   return (
     <>
+      {credit && warnFirst && <ApplianceWarning />}
       <SpotlightPanel>
         <LinkPicture live={false} />
         {credit ? (
@@ -24,6 +29,7 @@ const Introduction = ({ waiting }: { waiting: CreditToken[] }) => {
           <Headline {...t('bluetooth.intro.read', { returnObjects: true })} />
         )}
       </SpotlightPanel>
+      {credit && !warnFirst && <ApplianceWarning />}
       {!credit && !online && (
         <Banner
           tone="notice"
