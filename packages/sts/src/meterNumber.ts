@@ -6,12 +6,11 @@ const ISSUER_BY_SERIAL_LENGTH: Partial<Record<number, string>> = {
 
 export function withLuhnDigit(digits: string): string {
   let sum = 0;
-  Array.from(digits, Number)
-    .reverse()
-    .forEach((digit, place) => {
-      const weighted = place % 2 ? digit : digit * 2;
-      sum += weighted > 9 ? weighted - 9 : weighted;
-    });
+  for (let place = 1; place <= digits.length; place++) {
+    const digit = Number(digits[digits.length - place]);
+    const weighted = place % 2 ? digit * 2 : digit;
+    sum += weighted > 9 ? weighted - 9 : weighted;
+  }
   return `${digits}${(10 - (sum % 10)) % 10}`;
 }
 

@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { SERVER_TIME_HEADER } from '@smart-gas-meter/domain/wire/common';
@@ -9,16 +8,15 @@ import Fastify, {
 } from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type { Feature } from '../feature';
 import type { Services } from '../services';
 import { guardRoutes } from './access';
 import type { Api } from './api';
-import { addressOf } from './caller';
 import { answerError, answerUnknownPath } from './errors';
-import { tooManyTries } from './refusal';
+import { guardAgainstFloods } from './floodGuard';
+import { replySerializer } from './replies';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
@@ -54,7 +52,7 @@ async function serveApi(
   features: Feature[],
 ): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  api.setSerializerCompiler(replySerializer);
   acceptEmptyJson(api);
   api.addHook('onRequest', (_request, reply, done) => {
     reply
@@ -71,14 +69,7 @@ async function serveApi(
     },
     transform: jsonSchemaTransform,
   });
-  // A coarse guard against floods. The limits that protect customers are in the database.
-  await api.register(rateLimit, {
-    max: services.settings.REQUESTS_PER_MINUTE,
-    timeWindow: MINUTE_MS,
-    keyGenerator: addressOf,
-    allowList: request => request.routeOptions.config.access === 'backOffice',
-    errorResponseBuilder: (_request, { ttl }) => tooManyTries(ttl),
-  });
+  await guardAgainstFloods(api, services.settings.REQUESTS_PER_MINUTE);
   guardRoutes(api, services);
   api.get(
     '/openapi.json',

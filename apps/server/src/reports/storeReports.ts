@@ -55,7 +55,6 @@ function noteReport(
   report: Report,
   at: number,
 ) {
-  meter.news ??= {};
   meter.news[channel === 'network' ? 'heardAt' : 'syncAt'] = at;
   if (report.counter < meter.reportCounter) return;
   meter.reportCounter = report.counter;
