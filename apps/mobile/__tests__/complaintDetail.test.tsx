@@ -60,9 +60,11 @@ test.each([
   ).toBe(words);
 });
 
-test('a complaint that is not there says so', async () => {
+test('a complaint that is not there says so, and leads to the list', async () => {
   await open();
-  expect(await screen.findByText('We could not find that')).toBeVisible();
+  expect(await screen.findByText('Complaint not found')).toBeVisible();
+  await tap('See your complaints');
+  expect(currentRoute().name).toBe('Complaints');
 });
 
 test('an overdue complaint says so and gives the escalation contact', async () => {
@@ -109,6 +111,14 @@ describe('reopening', () => {
     expect(screen.getByText(/went wrong on our side/)).toBeVisible();
     await tap('Reopen');
     expect(complaints.list[0].history.at(-1).note).toBe('It went off again.');
+  });
+
+  test('with too long a note says so beside the button', async () => {
+    await open(resolved());
+    await typeInto('Note (optional)', 'x'.repeat(1001));
+    await tap('Reopen');
+    expect(screen.getByText('Shorten your note, then reopen.')).toBeVisible();
+    expect(standIn.calls(REOPEN)).toEqual([]);
   });
 
   test('whose reply was lost ends as reopened, with its note sent once', async () => {

@@ -54,7 +54,7 @@ describe('C5: a draft whose send arrived unheard', () => {
     await pickPhotos(['second']);
     await relaunchApp();
     await goTo('Complaints');
-    await tap(/Changes to C-100001 not sent yet/);
+    await tap(/Changes not sent yet/);
     expect(screen.getByText(/^C-100001 has reached us/)).toBeVisible();
     await sendChanged();
     expect(complaints.list).toMatchObject([

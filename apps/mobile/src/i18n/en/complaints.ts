@@ -60,7 +60,7 @@ export const complaints = {
     draft: 'Draft',
     untitled: 'Your complaint',
     notSent: 'Not sent yet',
-    changesNotSent: 'Changes to {{reference}} not sent yet',
+    changesNotSent: 'Changes not sent yet',
     photosOnly: 'Photos, with no description yet',
   },
   standing: {
@@ -100,7 +100,7 @@ export const complaints = {
     send: 'Send complaint',
     sent: 'Complaint {{reference}} sent',
     alreadySent: '{{reference}} had already reached us',
-    revised: 'Your changes were added to {{reference}}',
+    revised: '{{reference}} now has your changes',
     arrived:
       '{{reference}} has reached us. Send again to add your changes to it.',
     unconfirmed:
@@ -172,6 +172,9 @@ export const complaints = {
   },
   detail: {
     title: 'Complaint',
+    goneTitle: 'Complaint not found',
+    gone: 'It may have been raised from another account.',
+    seeAll: 'See your complaints',
     reference: 'Reference',
     overdue: 'Overdue',
     lateTitle: 'We are late',
@@ -206,7 +209,7 @@ export const complaints = {
     notOpen:
       'This complaint was just resolved, so your comment was not sent. Your words are kept.',
     tooMany:
-      'This complaint has as many comments as it can take. Call the helpline to add more.',
+      'This complaint has as many comments as it can take. Raise a new one to say more.',
   },
   reopen: {
     title: 'Still not fixed?',
@@ -220,6 +223,7 @@ export const complaints = {
     lastMinute: 'Under a minute left',
     note: 'Note (optional)',
     noteExample: 'What is still wrong?',
+    noteTooLong: 'Shorten your note, then reopen.',
     action: 'Reopen',
     done: 'Complaint reopened',
     used: 'A complaint can be reopened only once, and this one has been.',

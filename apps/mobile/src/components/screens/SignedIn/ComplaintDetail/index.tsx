@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ResourceView, ScreenFrame } from 'src/components/common';
+import { NoticePanel, ResourceView, ScreenFrame } from 'src/components/common';
 import { useComplaint } from 'src/hooks/useComplaints';
 import type { ScreenProps } from 'src/types/routes';
 import LoadedComplaint from './components/LoadedComplaint';
@@ -22,9 +22,21 @@ const ComplaintDetail = ({
     />
   ) : (
     <ScreenFrame title={t('complaints.detail.title')}>
-      <ResourceView resource={complaint} heights={PANEL_HEIGHTS}>
-        {() => null}
-      </ResourceView>
+      {complaint.failure?.code === 'ComplaintNotFound' ? (
+        <NoticePanel
+          icon="message"
+          title={t('complaints.detail.goneTitle')}
+          message={t('complaints.detail.gone')}
+          action={{
+            label: t('complaints.detail.seeAll'),
+            onPress: () => navigation.popTo('Complaints'),
+          }}
+        />
+      ) : (
+        <ResourceView resource={complaint} heights={PANEL_HEIGHTS}>
+          {() => null}
+        </ResourceView>
+      )}
     </ScreenFrame>
   );
 };

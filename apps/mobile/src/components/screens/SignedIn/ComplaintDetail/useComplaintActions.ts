@@ -51,8 +51,9 @@ async function catchUpAfter(error: unknown, id: string) {
 export function useReopening(complaint: Complaint) {
   const { id } = complaint;
   const text = useUnsentNote(id)?.text ?? '';
+  const tooLong = textProblem(text, NOTE_LIMITS) !== null;
   const action = useAction(async () => {
-    if (textProblem(text, NOTE_LIMITS)) return;
+    if (tooLong) return;
     try {
       keepComplaint(await reopenComplaint(id, text));
       forgetNote(id);
@@ -66,7 +67,10 @@ export function useReopening(complaint: Complaint) {
   return {
     run: action.run,
     busy: action.busy,
-    problem: action.failure && failureLine(action.failure),
+    // The note's own message may be scrolled out of sight of the button.
+    problem: tooLong
+      ? t('complaints.reopen.noteTooLong')
+      : action.failure && failureLine(action.failure),
     field: {
       ...measuredField(text, NOTE_LIMITS, false),
       editable: !action.busy,

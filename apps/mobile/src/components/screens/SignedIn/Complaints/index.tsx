@@ -58,7 +58,7 @@ const Complaints = ({ navigation }: ScreenProps<'Complaints'>) => {
               <DraftCard
                 key={draft.requestId}
                 draft={draft}
-                sentAs={list.data?.find(row => revises(draft, row))?.reference}
+                arrived={!!list.data?.some(row => revises(draft, row))}
                 onPress={() =>
                   navigation.navigate('NewComplaint', draft.openedWith)
                 }

@@ -5,14 +5,14 @@ import SummaryCard from './SummaryCard';
 
 interface DraftCardProps {
   draft: ComplaintDraft;
-  /** The reference that an earlier state of it was given. */
-  sentAs?: string;
+  /** An earlier state of it has reached the supplier. */
+  arrived: boolean;
   onPress(): void;
 }
 
 const DraftCard = ({
   draft: { category, description },
-  sentAs,
+  arrived,
   onPress,
 }: DraftCardProps) => {
   const { t } = useTranslation();
@@ -23,11 +23,7 @@ const DraftCard = ({
       }
       icon="edit"
       iconTone="caution"
-      subtitle={
-        sentAs
-          ? t('complaints.list.changesNotSent', { reference: sentAs })
-          : t('complaints.list.notSent')
-      }
+      subtitle={t(`complaints.list.${arrived ? 'changesNotSent' : 'notSent'}`)}
       tag={{ label: t('complaints.list.draft'), tone: 'caution' }}
       description={description.trim() || t('complaints.list.photosOnly')}
       onPress={onPress}
