@@ -136,9 +136,7 @@ for (const viewport of PHONES) {
       await look('gateway-loading', 'Opening the payment page');
       await (await heldPicture).abort();
       await look('gateway-broken', 'The payment page stopped working');
-      await page
-        .getByRole('button', { name: /^Open the payment page/ })
-        .click();
+      await app.button('Open it again').click();
       await app.gatewayShows();
       await look('gateway', 'Secure payment');
       await page

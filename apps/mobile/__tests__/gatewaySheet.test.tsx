@@ -97,7 +97,7 @@ test.each([
     shows('Pending');
     shows(/payment page stopped working/);
     expect(standIn.calls(CANCEL)).toEqual([]);
-    await tap(/Open the payment page/);
+    await tap('Open it again');
     expect(webView()).not.toBeNull();
   },
 );

@@ -62,6 +62,12 @@ test('each limit is allowed, and one past it is not', async () => {
   }
 });
 
+test('P15: a pasted currency sign is not shown twice', async () => {
+  await openAmount();
+  await typeInto('Amount', '₹1,000');
+  expect(screen.getByDisplayValue('1000')).toBeOnTheScreen();
+});
+
 test('P15: pasted amounts are read as meant, and "100.50" is refused with the reason', async () => {
   await openAmount();
   await typeInto('Amount', '100.50');
@@ -109,6 +115,8 @@ describe('before paying', () => {
     await tap('Recharge');
     shows('Credit will not reopen this valve');
     hides(/turn it back on/);
+    await tap('₹500', 'radio');
+    shows('Paying will not turn the gas on');
   });
 
   test('offline, Pay is disabled with "No connection"', async () => {

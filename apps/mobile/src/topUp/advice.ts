@@ -15,7 +15,7 @@ export interface Advice {
   /** An amount that would put the matter right. */
   betterAmount?: number;
   /** The gist, for beside the Pay button, where the keyboard cannot hide it. */
-  reminder?: string;
+  reminder: string;
 }
 
 const plain = (
@@ -25,6 +25,7 @@ const plain = (
   tone,
   title: t(`quickPay.advice.${topic}.title`),
   message: t(`quickPay.advice.${topic}.message`),
+  reminder: t(`quickPay.advice.${topic}.reminder`),
 });
 
 /** Null once `amount` is enough to bring the balance above zero. */
@@ -60,11 +61,7 @@ export function valveAdvice({
   tampered,
 }: RechargeMeter): Advice | null {
   if (tampered) return plain('tampered', 'caution');
-  if (moneyOf(balance) > 0) return null;
-  return {
-    ...plain('appliances', 'notice'),
-    reminder: t('quickPay.advice.appliancesFirst'),
-  };
+  return moneyOf(balance) > 0 ? null : plain('appliances', 'notice');
 }
 
 /** What the customer should know before paying, the most pressing first. */

@@ -11,14 +11,6 @@ export const PAYMENT_STATUSES = [
 ] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
-export type PaymentRefusalCode =
-  | 'MeterNotFound'
-  | 'MeterRemoved'
-  | 'PaymentNotFound'
-  | 'AmountOutOfRange'
-  | 'RequestIdReused'
-  | 'GatewayUnavailable';
-
 /** The server's page that the gateway returns to. Reaching it is only a cue to ask. */
 export const CHECKOUT_RETURN_PATH = '/checkout/return';
 

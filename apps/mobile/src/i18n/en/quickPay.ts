@@ -80,21 +80,23 @@ export const quickPay = {
         'It takes {{least}} to turn it back on, which is more than one payment can carry. Pay it in parts.',
     },
     stillOff: 'Less than {{least}} leaves the gas off',
-    appliancesFirst: 'Appliances off before you pay',
     useAmount: 'Change to {{least}}',
     appliances: {
       title: 'Turn all gas appliances off',
       message: 'The valve can reopen as soon as the balance is above zero.',
+      reminder: 'Appliances off before you pay',
     },
     tampered: {
       title: 'Credit will not reopen this valve',
       message:
         'It closed after a tamper alert, and your supplier must check it first. The credit stays on the meter.',
+      reminder: 'Paying will not turn the gas on',
     },
     delayed: {
       title: 'Credit may be delayed',
       message:
         'The meter may not answer straight away. Near it, you can add the credit by Bluetooth or on its keypad.',
+      reminder: 'The credit may take a while to arrive',
     },
   },
   checkout: {
@@ -103,7 +105,8 @@ export const quickPay = {
     loading: 'Opening the payment page…',
     noApp: 'That payment app is not on this phone. Choose another way to pay.',
     broken:
-      'The payment page stopped working. If you had not paid yet, open it again.',
+      'The payment page stopped working. If you had not paid yet, you still can.',
+    openAgain: 'Open it again',
   },
   result: {
     title: 'Payment',

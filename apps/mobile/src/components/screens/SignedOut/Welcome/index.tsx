@@ -9,7 +9,7 @@ import {
   RoundButton,
   ScreenFrame,
 } from 'src/components/common';
-import { chooseAppearance, gaps, usePalette } from 'src/theme';
+import { chooseAppearance, gaps, useCramped, usePalette } from 'src/theme';
 import { isAnswered } from 'src/topUp/receipt';
 import { useReceipts } from 'src/topUp/receiptStore';
 import type { ScreenProps } from 'src/types/routes';
@@ -19,6 +19,7 @@ import KeptReceipt from './components/KeptReceipt';
 const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   const { t } = useTranslation();
   const { dark } = usePalette();
+  const cramped = useCramped();
   const kept = useReceipts(state => state.receipts)
     .filter(isAnswered)
     .filter(({ payment }) => payment.guest);
@@ -57,7 +58,7 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
         </Lines>
       )}
       <Down style={styles.middle}>
-        <BurnerArt />
+        {!cramped && <BurnerArt />}
         <Label size="figure" role="heading" centred>
           {t('quickPay.welcome.headline')}
         </Label>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  ActionButton,
   Banner,
   NoticePanel,
   RoundButton,
@@ -65,8 +66,14 @@ const LiveReceipt = ({
           <Banner tone="caution" message={watch.staleness} />
         )}
         {unsaved && <Banner message={t('quickPay.result.unsaved')} />}
-        {flow.checkoutBroke && (
-          <Banner message={t('quickPay.checkout.broken')} />
+        {flow.checkoutBroke && flow.checkout && (
+          <Banner message={t('quickPay.checkout.broken')}>
+            <ActionButton
+              kind="link"
+              label={t('quickPay.checkout.openAgain')}
+              onPress={flow.checkout.onReopen}
+            />
+          </Banner>
         )}
         {undecided ? (
           <NoticePanel

@@ -63,7 +63,7 @@ export function useResultFlow(
     standing,
     watch,
     checkoutOpen,
-    checkoutBroke: layer === 'brokenCheckout' && payable,
+    checkoutBroke: layer === 'brokenCheckout',
     checkout: payable
       ? { onReopen: () => setLayer('checkout'), onCancel: watch.cancel }
       : undefined,

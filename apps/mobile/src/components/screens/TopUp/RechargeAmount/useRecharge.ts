@@ -1,4 +1,5 @@
-import { readAmount } from '@smart-gas-meter/domain/amount';
+import { readAmount, readWholeAmount } from '@smart-gas-meter/domain/amount';
+import { plainDigits } from '@smart-gas-meter/domain/typedText';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useAction } from 'src/hooks/useAction';
@@ -7,6 +8,14 @@ import { dropUnanswered, pendingFor, startPayment } from 'src/topUp/paying';
 import type { Receipt } from 'src/topUp/receipt';
 import type { RouteParams, ScreenProps } from 'src/types/routes';
 import { failureLine } from 'src/utils/failureWords';
+
+/** The field has its own sign, so a pasted "₹500" or "Rs. 500/-" keeps only its figure. */
+function withoutCurrency(typed: string) {
+  const reading = readWholeAmount(typed);
+  return reading.ok && /[^\d,.\s]/.test(plainDigits(typed))
+    ? String(reading.amount)
+    : typed;
+}
 
 export function useRecharge({
   navigation,
@@ -65,7 +74,7 @@ export function useRecharge({
       // What is on the button is what is being paid.
       if (paying.busy) return;
       paying.clearFailure();
-      setTyped(text);
+      setTyped(withoutCurrency(text));
     },
     pay,
     busy: paying.busy,

@@ -9,16 +9,17 @@ import {
   Rule,
   SpotlightPanel,
 } from 'src/components/common';
-import { gaps } from 'src/theme';
+import { gaps, useCramped } from 'src/theme';
 import type { RechargeMeter } from 'src/types/routes';
 import { moneyLabel } from 'src/utils/format';
 
 const FoundMeter = ({ meter }: { meter: RechargeMeter }) => {
   const { t } = useTranslation();
+  const cramped = useCramped();
   return (
     <SpotlightPanel>
       <Across gap={gaps.medium} aria-live="polite">
-        <IconDisc icon="meter" size={44} />
+        {!cramped && <IconDisc icon="meter" size={44} />}
         <Down gap={0} grow>
           <Label size="title">{meter.name}</Label>
           <Label size="small" ink="soft">

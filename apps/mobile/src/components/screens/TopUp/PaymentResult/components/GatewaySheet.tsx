@@ -54,7 +54,7 @@ const Page = ({ url: firstUrl, onExit, onLeftForApp }: PageProps) => {
         {!loaded && (
           <Down centred gap={gaps.gutter} style={styles.cover}>
             <Spinner large />
-            <Label ink="soft" aria-live="polite">
+            <Label ink="soft" centred aria-live="polite">
               {t('quickPay.checkout.loading')}
             </Label>
           </Down>
@@ -101,6 +101,7 @@ const useStyles = paletteStyles(palette => ({
     position: 'absolute',
     inset: 0,
     justifyContent: 'center',
+    padding: gaps.gutter,
     backgroundColor: palette.panel,
   },
 }));
