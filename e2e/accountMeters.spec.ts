@@ -1,9 +1,8 @@
 import { expect, test } from './support/fixtures';
-import { inspectAtBothWidths } from './support/meterScreens';
+import { button, inspectAtBothWidths } from './support/meterScreens';
 
 const RATE = 49.5;
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const card = (page, name) =>
   page.getByRole('button', { name: new RegExp(`^${name}, `) });
 const shown = (page, text) => page.getByText(text).filter({ visible: true });

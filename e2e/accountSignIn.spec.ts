@@ -1,7 +1,7 @@
 import { newMobile } from '../testing/demoClient';
 import { expect, test } from './support/fixtures';
+import { button } from './support/meterScreens';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const cards = page => page.getByRole('button', { name: /serial \d+$/ });
 const codeField = page => page.getByRole('textbox', { name: '6-digit code' });
 

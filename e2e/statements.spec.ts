@@ -104,7 +104,9 @@ test("a new meter's first statement comes when the month ends", async ({
   await sandbox.advanceClock(31 * 86_400);
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /^Statements/ }).click();
-  await expect(months(page).last()).toHaveAccessibleName(/Due, 2.00 SCM/);
+  await expect(months(page).last()).toHaveAccessibleName(
+    /Due, 2.00 SCM. The month ended below zero/,
+  );
   await phone.inspect('statements-due');
 });
 

@@ -4,6 +4,9 @@ export const YEAR_OLD_METER = {
   mobile: '+919000000001',
 };
 
+export const button = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
 /** Signs a new customer in with this meter, and follows one of Meter Detail's links. */
 export async function openFromMeter({ page, demo, phone }, premises, link) {
   const customer = await demo.addCustomer();

@@ -43,7 +43,7 @@ describe('statements', () => {
   test('lists each month with its amount and whether it is paid', async () => {
     await open();
     await screen.findByRole('button', {
-      name: 'December 2026, ₹802.50, Due, 15.00 SCM',
+      name: 'December 2026, ₹802.50, Due, 15.00 SCM. The month ended below zero. A recharge pays that off first.',
     });
     expect(
       screen.getByRole('button', { name: /November 2026, ₹1,240.50, Paid/ }),
@@ -153,13 +153,12 @@ describe('payment history', () => {
       'Success',
       'Paid, not yet on your meter',
     ],
-    [
-      { tokenState: 'Failed', status: 'Refunded' },
-      'Refunded',
-      'The meter refused this credit',
-    ],
-    [{ ...unpaid, status: 'Cancelled' }, 'Cancelled', 'Reference 7K2M9QX4TB'],
-  ])('shows %j with where its credit is', async (fields, status, detail) => {
+    [{ tokenState: 'Failed' }, 'Success', 'The meter refused this credit'],
+    [{ tokenState: 'Failed', status: 'Refunded' }, 'Refunded', /Sent back/],
+    [{ ...unpaid, status: 'Pending' }, 'Pending', /do not pay again/],
+    [{ ...unpaid, status: 'Failed' }, 'Failed', 'No money taken'],
+    [{ ...unpaid, status: 'Cancelled' }, 'Cancelled', /no credit was added/],
+  ])('shows %j with where its money is', async (fields, status, detail) => {
     billing.payments.push(historyRecord('7K2M9QX4TB', fields));
     await open();
     await tap('Payment history', 'tab');

@@ -40,3 +40,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A browser scrolls even hidden overflow to reach a focused field, which would lift a sheet off the bottom. */
+[role='dialog'],
+[role='dialog'] > * {
+  overflow: clip !important;
+}

@@ -4,20 +4,21 @@ import { Copyable } from './parts/Copyable';
 export function ThingsToTry({ meters }: { meters: MeterView[] }) {
   const online = meters.find(meter => meter.online);
   const offline = meters.find(meter => !meter.online);
+  const number = online ? (
+    <Copyable text={online.consumerNumber} />
+  ) : (
+    'a consumer number'
+  );
   return (
     <ul className="things-to-try" aria-label="Things to try">
       <li>
         <b>Top up as a guest</b>
-        Tap Quick Pay and enter{' '}
-        {online ? (
-          <Copyable text={online.consumerNumber} />
-        ) : (
-          'a consumer number'
-        )}
+        Tap Quick Pay and enter {number}
       </li>
       <li>
         <b>Sign in and add a meter</b>
-        Any mobile or e-mail works. The codes land in the inbox.
+        Use any mobile or e-mail, then add {number}. The codes land in the
+        inbox.
       </li>
       <li>
         <b>Carry credit by Bluetooth</b>

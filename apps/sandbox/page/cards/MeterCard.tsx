@@ -12,6 +12,7 @@ const SWITCHES: [keyof MeterSwitches, string][] = [
   ['online', 'Connected to its network'],
   ['inRange', 'In Bluetooth range of the phone'],
   ['tamper', 'Tampered with'],
+  ['keyExpired', 'Key expired: refuses tokens'],
 ];
 
 export function MeterCard({ meter }: { meter: MeterView }) {

@@ -14,6 +14,7 @@ export { default as FlameMark } from './FlameMark';
 export { default as FormHeading } from './FormHeading';
 export { default as Icon } from './Icon';
 export { default as IconDisc } from './IconDisc';
+export { default as IconLine } from './IconLine';
 export { default as Label } from './Label';
 export { default as Lines } from './Lines';
 export { default as LinkLine } from './LinkLine';

@@ -32,7 +32,7 @@ export const statements = {
       monthly: 'Previous month',
     },
     barAfter: { daily: 'Next day', weekly: 'Next week', monthly: 'Next month' },
-    note: 'SCM is standard cubic metres.\nCosts leave out the fixed charge.',
+    note: 'SCM is standard cubic metres. Costs leave out the fixed charge.',
     emptyTitle: 'No readings yet',
     emptyMessage: 'Your gas use shows here once the meter reports it.',
     emptyPastTitle: 'No readings for these dates',
@@ -59,6 +59,7 @@ export const statements = {
   list: {
     Paid: 'Paid',
     Due: 'Due',
+    dueMeaning: 'The month ended below zero. A recharge pays that off first.',
     spoken: '{{month}}, {{amount}}, {{status}}, {{scm}}',
     hint: 'Downloads the invoice to share or save',
     failed: 'Could not open the invoice. {{why}}',
@@ -70,6 +71,10 @@ export const statements = {
     Issued: 'Paid, not yet on your meter',
     DeliveredRemote: '{{credited}} added over the network',
     DeliveredBle: '{{credited}} added by Bluetooth',
+    unconfirmed: 'Waiting for the bank. If you paid, do not pay again.',
+    declined: 'No money taken',
+    cancelled: 'Not completed, so no credit was added',
+    refunded: 'Sent back to the account that paid',
     refused: 'The meter refused this credit',
     emptyTitle: 'No payments yet',
     emptyMessage:

@@ -1,16 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import type { IconName } from 'src/assets/icons/outlines';
-import {
-  corners,
-  gaps,
-  lettering,
-  type Tone,
-  usePalette,
-  useTextScale,
-} from 'src/theme';
-import Down from '../Down';
-import Icon from '../Icon';
+import { corners, gaps, type Tone, usePalette } from 'src/theme';
+import IconLine from '../IconLine';
 import Label from '../Label';
 
 const ICONS: Record<Tone, IconName> = {
@@ -39,7 +31,6 @@ const Banner = ({
   children,
 }: BannerProps) => {
   const backgroundColor = usePalette().tones[tone].wash;
-  const firstLine = { height: lettering.small.lineHeight * useTextScale() };
   const urgent = tone === 'problem';
   useEffect(() => {
     // iOS has no live regions.
@@ -51,10 +42,7 @@ const Banner = ({
       role={urgent ? 'alert' : undefined}
       aria-live="polite"
       style={[styles.banner, { backgroundColor }]}>
-      <View style={[styles.icon, firstLine]}>
-        <Icon name={icon} ink={tone} size={18} />
-      </View>
-      <Down gap={gaps.hair} grow style={styles.words}>
+      <IconLine name={icon} ink={tone} size={18} beside="small">
         {title !== undefined && (
           <Label size="small" weight="semibold" ink={tone}>
             {title}
@@ -64,22 +52,18 @@ const Banner = ({
           {message}
         </Label>
         {children ? <View style={styles.action}>{children}</View> : null}
-      </Down>
+      </IconLine>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   banner: {
-    flexDirection: 'row',
-    gap: gaps.small,
     padding: gaps.medium,
     borderRadius: corners.banner,
   },
-  icon: { justifyContent: 'center' },
   // Takes back a link's padding, so that its words line up with the message.
   action: { marginLeft: -gaps.small, marginBottom: -gaps.small },
-  words: { alignItems: 'flex-start' },
 });
 
 export default Banner;

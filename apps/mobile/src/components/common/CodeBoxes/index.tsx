@@ -40,8 +40,8 @@ const CodeBoxes = ({
               key={place}
               style={[
                 styles.box,
-                !!problem && styles.wrong,
                 focused && place === nextPlace && styles.next,
+                !!problem && styles.wrong,
               ]}>
               <Label size="heading">{value[place]}</Label>
             </View>

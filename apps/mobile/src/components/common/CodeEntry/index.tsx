@@ -40,6 +40,7 @@ const CodeEntry = ({
   return (
     <ScreenFrame
       title={title}
+      showEnd={!!entry.problem || !!lockedFor}
       leading={
         <RoundButton icon="back" label={t('common.back')} onPress={onBack} />
       }

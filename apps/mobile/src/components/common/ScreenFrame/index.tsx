@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ResourceStatus } from 'src/hooks/useResource';
@@ -15,6 +15,8 @@ interface ScreenFrameProps extends TitleBarProps {
   pullToRefresh?: ResourceStatus;
   /** For a list, which scrolls by itself. */
   holdsList?: boolean;
+  /** The content ends in news, such as a failure, that must not stay out of sight under the keyboard. */
+  showEnd?: boolean;
   children: ReactNode;
 }
 
@@ -24,11 +26,13 @@ const ScreenFrame = ({
   footer,
   pullToRefresh,
   holdsList,
+  showEnd,
   children,
   ...titleBar
 }: ScreenFrameProps) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scroller = useRef<ScrollView>(null);
   const covered = useOpenSheets(({ count }) => count > 0);
   return (
     <View
@@ -47,6 +51,10 @@ const ScreenFrame = ({
           <View style={styles.list}>{children}</View>
         ) : (
           <ScrollView
+            ref={scroller}
+            onContentSizeChange={() =>
+              showEnd && scroller.current?.scrollToEnd()
+            }
             // Lets a keyboard scroll a screen that has no controls in it.
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

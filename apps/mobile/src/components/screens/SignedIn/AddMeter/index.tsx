@@ -44,6 +44,7 @@ const AddMeter = ({ navigation }: ScreenProps<'AddMeter'>) => {
   return (
     <ScreenFrame
       title={title}
+      showEnd={!!claim.problem}
       footer={
         <ActionButton
           label={t('accounts.code.send')}

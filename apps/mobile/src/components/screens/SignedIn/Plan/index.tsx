@@ -2,11 +2,9 @@ import { moneyOf } from '@smart-gas-meter/domain/money';
 import type { Plan as PlanTerms } from '@smart-gas-meter/domain/wire/usage';
 import { useTranslation } from 'react-i18next';
 import {
-  Across,
-  Down,
   FactLine,
   Figure,
-  Icon,
+  IconLine,
   Label,
   Lines,
   Panel,
@@ -17,7 +15,6 @@ import {
 } from 'src/components/common';
 import { useMeterName } from 'src/hooks/useMeterName';
 import { usePlan } from 'src/hooks/usePlan';
-import { gaps } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
 import { calendarLabel, moneyLabel } from 'src/utils/format';
 
@@ -54,12 +51,9 @@ const Terms = ({ plan }: { plan: PlanTerms }) => {
       </Lines>
       <Panel title={t('statements.plan.benefits')}>
         {plan.benefits.map((benefit, index) => (
-          <Across key={index} gap={gaps.medium} align="flex-start">
-            <Icon name="checkCircle" ink="accent" />
-            <Down grow>
-              <Label>{benefit}</Label>
-            </Down>
-          </Across>
+          <IconLine key={index} name="checkCircle" ink="accent" beside="normal">
+            <Label>{benefit}</Label>
+          </IconLine>
         ))}
         {plan.benefits.length === 0 && (
           <Label ink="soft">{t('statements.plan.noBenefits')}</Label>

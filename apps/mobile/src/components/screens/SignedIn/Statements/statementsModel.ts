@@ -23,8 +23,11 @@ export function statementLine(statement: Statement) {
     scm: scmLabel(statement.consumptionScm),
     status: t(`statements.list.${statement.status}`),
   };
-  const tone: Tone = statement.status === 'Due' ? 'caution' : 'good';
-  return { ...words, tone, spoken: t('statements.list.spoken', words) };
+  const due = statement.status === 'Due';
+  const tone: Tone = due ? 'caution' : 'good';
+  const advice = due ? t('statements.list.dueMeaning') : null;
+  const spoken = [t('statements.list.spoken', words), advice];
+  return { ...words, tone, advice, spoken: spoken.filter(Boolean).join('. ') };
 }
 
 const PAYMENT_TONES: Record<PaymentStatus, Tone> = {
@@ -42,12 +45,26 @@ interface CreditLine {
   tone: Tone;
 }
 
+/** Where the money is, for a payment that has left no credit. */
+const WITHOUT_CREDIT = {
+  Created: { words: 'unconfirmed', icon: 'clock' },
+  Pending: { words: 'unconfirmed', icon: 'clock' },
+  Failed: { words: 'declined', icon: 'info' },
+  Cancelled: { words: 'cancelled', icon: 'info' },
+  Refunded: { words: 'refunded', icon: 'info' },
+} as const;
+
 function creditLine({
+  status,
   tokenState,
   credited,
   amount,
   currency,
 }: PaymentRecord): CreditLine | null {
+  if (status !== 'Success') {
+    const { words, icon } = WITHOUT_CREDIT[status];
+    return { text: t(`statements.payments.${words}`), icon, tone: 'neutral' };
+  }
   switch (tokenState) {
     case null:
       return null;

@@ -53,6 +53,7 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
 
   return (
     <ScreenFrame
+      showEnd={!!failure}
       footer={
         <ActionButton
           label={t('accounts.code.send')}

@@ -7,6 +7,7 @@ import {
   FigureTile,
   Icon,
   IconDisc,
+  IconLine,
   Label,
   Panel,
   SideBySide,
@@ -65,16 +66,11 @@ const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
           {summary.balance}
         </Label>
         {summary.waiting && (
-          <Across gap={6}>
-            <Icon name="clock" size={16} ink="notice" />
-            <Label
-              size="note"
-              weight="medium"
-              ink="notice"
-              style={styles.shrinking}>
+          <IconLine name="clock" size={16} ink="notice" beside="note">
+            <Label size="note" weight="medium" ink="notice">
               {summary.waiting}
             </Label>
-          </Across>
+          </IconLine>
         )}
       </TintedTile>
       <SideBySide>
@@ -87,7 +83,6 @@ const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
 
 const styles = StyleSheet.create({
   ring: { padding: gaps.hair, borderWidth: 2, borderRadius: corners.capsule },
-  shrinking: { flexShrink: 1 },
 });
 
 export default MeterSummary;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Across,
   Down,
-  Icon,
+  IconLine,
   Label,
   NoticePanel,
   Panel,
@@ -34,14 +34,11 @@ const PaymentCard = ({ payment }: { payment: PaymentRecord }) => {
         </Label>
       </Down>
       {credit && (
-        <Across>
-          <Icon name={credit.icon} ink={credit.tone} size={16} />
-          <Down grow>
-            <Label size="small" ink={credit.tone}>
-              {credit.text}
-            </Label>
-          </Down>
-        </Across>
+        <IconLine name={credit.icon} ink={credit.tone} size={16} beside="small">
+          <Label size="small" ink={credit.tone}>
+            {credit.text}
+          </Label>
+        </IconLine>
       )}
     </Panel>
   );

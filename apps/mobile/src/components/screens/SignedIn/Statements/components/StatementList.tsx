@@ -1,5 +1,6 @@
 import type { Statement } from '@smart-gas-meter/domain/wire/statements';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Across,
   Banner,
@@ -43,21 +44,24 @@ const StatementCard = ({
         aria-label={line.spoken}
         aria-busy={busy}
         accessibilityHint={t('statements.list.hint')}>
-        <Across gap={gaps.medium}>
-          <Down gap={gaps.tiny} grow>
-            <Across spread wrap>
-              <Label weight="semibold">{line.month}</Label>
-              <Label weight="semibold">{line.amount}</Label>
-            </Across>
-            <Across spread wrap>
-              <Label size="small" ink="soft">
-                {line.scm}
-              </Label>
-              <StateTag label={line.status} tone={line.tone} />
-            </Across>
-          </Down>
-          {busy ? <Spinner /> : <Icon name="download" ink="accent" />}
-        </Across>
+        <Down gap={gaps.tiny}>
+          <Across spread wrap style={styles.row}>
+            <Label weight="semibold">{line.month}</Label>
+            <Label weight="semibold">{line.amount}</Label>
+          </Across>
+          <Across wrap style={styles.row}>
+            <Label size="small" ink="soft" style={styles.use}>
+              {line.scm}
+            </Label>
+            <StateTag label={line.status} tone={line.tone} />
+            {busy ? <Spinner /> : <Icon name="download" ink="accent" />}
+          </Across>
+          {line.advice && (
+            <Label size="note" ink="soft">
+              {line.advice}
+            </Label>
+          )}
+        </Down>
       </Panel>
       {failure && (
         <Banner
@@ -93,5 +97,10 @@ const StatementList = ({ meterId }: { meterId: string }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  use: { flexGrow: 1 },
+});
 
 export default StatementList;
