@@ -8,7 +8,7 @@ const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : String(error);
 
 /** `path` is under /sandbox. A refusal is thrown with its message. */
-export async function callSandbox<Reply>(
+async function callSandbox<Reply>(
   method: string,
   path: string,
   body?: object,

@@ -2,7 +2,7 @@ import type { Money } from './money';
 import { HOUR_MS } from './time';
 import type { MeterStatus } from './wire/meters';
 
-export const OFFLINE_AFTER_MS = 6 * HOUR_MS;
+const OFFLINE_AFTER_MS = 6 * HOUR_MS;
 
 export interface MeterCondition {
   balance: Money;

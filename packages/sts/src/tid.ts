@@ -10,7 +10,7 @@ export const LARGEST_TID = 0xff_ffff;
 const MINUTES_IN_DAY = 1_440;
 
 /** STS keeps 00:01 of every day for special tokens. */
-export const isReservedTid = (tid: number) => tid % MINUTES_IN_DAY === 1;
+const isReservedTid = (tid: number) => tid % MINUTES_IN_DAY === 1;
 
 /** The minute of `time`, reserved or not. A meter made then remembers it as its factory TID. */
 export const tidAt = (time: Date, baseYear: BaseYear = BASE_YEAR) =>

@@ -3,7 +3,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import type { Feature } from '../feature';
 
-export const supplierConfigSchema = z.object({
+const supplierConfigSchema = z.object({
   supplierName: z.string(),
   currency: z.string(),
   timeZone: z.string(),

@@ -4,10 +4,6 @@ export const CODE_DIGITS = 6;
 export const CODE_LIFE_MINUTES = 5;
 export const HIGHEST_THRESHOLD = 100_000;
 
-/** The `CodeIncorrect` that starts a lockout carries `retryAfterSeconds`, as `CodeLockedOut` does. */
-export type SignInRefusalCode =
-  'IdentifierInvalid' | 'CodeIncorrect' | 'CodeLockedOut' | 'CodeNotSent';
-
 /** GET /account */
 export interface User {
   id: string;

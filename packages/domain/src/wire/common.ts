@@ -8,19 +8,10 @@ export type CalendarDate = string;
 /** Every reply carries the server's clock here, so the app shows ages by it. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
-/** Refusals that any call can meet. Each feature's file lists its own. */
-export type CommonRefusalCode =
-  | 'InvalidInput'
-  | 'NotSignedIn'
-  | 'NotFound'
-  | 'TooLarge'
-  | 'TooManyTries'
-  | 'ServerFault';
-
 export interface RefusalBody {
   code: string;
   message: string;
-  /** Sent with a 429. */
+  /** Sent with a 429, and with the `CodeIncorrect` that starts a lockout. */
   retryAfterSeconds?: number;
 }
 

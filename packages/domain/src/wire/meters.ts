@@ -12,9 +12,6 @@ export type MeterStatus = (typeof METER_STATUSES)[number];
 export const MOST_LINKED_METERS = 10;
 export const LONGEST_NICKNAME = 30;
 
-export type MeterRefusalCode =
-  'MeterNotFound' | 'AlreadyLinked' | 'MeterLimitReached';
-
 /** A meter as one linked account sees it: GET /meters/{id}, POST /meters, PATCH /meters/{id}. */
 export interface Meter {
   id: string;
