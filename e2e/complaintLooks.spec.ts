@@ -1,33 +1,14 @@
 import { heicPortrait, jpegPhoto } from '../apps/server/src/testing/testPhotos';
-import { asFile, DAY_SECONDS, test } from './support/complaints';
+import { asFile, DAY_SECONDS, fault, LIST, test } from './support/complaints';
 import { expect } from './support/fixtures';
-import { layoutFaults, PHONES } from './support/layout';
-
-const LIST = /\/complaints(\?.*)?$/;
-const fault = route =>
-  route.fulfill({ status: 500, json: { code: 'ServerFault', message: '' } });
+import { PHONES } from './support/layout';
 
 for (const viewport of PHONES) {
   test.describe(`Complaints at ${viewport.width} wide`, () => {
     test.use({ viewport });
     test.slow();
-    let look;
 
-    test.beforeEach(async ({ page, app, phone, household }) => {
-      await household.quieten();
-      look = async (name, sign) => {
-        await expect(app.text(sign)).toBeVisible();
-        // Scrolling to a sheet that is still sliding in would shift its whole layer.
-        if (!(await page.getByRole('dialog').count()))
-          await app.text(sign).scrollIntoViewIfNeeded();
-        await phone.inspect(`complaints-${viewport.width}-${name}`);
-        expect.soft(await layoutFaults(page), name).toEqual([]);
-      };
-    });
-
-    test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
-
-    test('the list', async ({ page, app, phone, household, sandbox }) => {
+    test('the list', async ({ look, page, app, phone, household, sandbox }) => {
       const held = new Promise(hold => page.route(LIST, hold, { times: 1 }));
       await app.openList();
       await look('list-loading', 'New complaint');
@@ -62,7 +43,15 @@ for (const viewport of PHONES) {
       await look('list-end', 'Billing');
     });
 
-    test('the form', async ({ page, app, phone, household, demo, sandbox }) => {
+    test('the form', async ({
+      look,
+      page,
+      app,
+      phone,
+      household,
+      demo,
+      sandbox,
+    }) => {
       await household.customer.link(
         await sandbox.addMeter(),
         "Grandmother's flat in Pune",
@@ -100,7 +89,7 @@ for (const viewport of PHONES) {
       await look('form-discard', 'Discard this draft?');
     });
 
-    test('photos', async ({ page, app, phone }) => {
+    test('photos', async ({ look, page, app, phone }) => {
       await app.openForm();
       await app.choose('Meter fault');
       await app.field('Description').fill('The display shows an error.');
@@ -145,7 +134,14 @@ for (const viewport of PHONES) {
       await look('photo-view', /^Photo 1$/);
     });
 
-    test('a complaint', async ({ app, phone, household, demo, sandbox }) => {
+    test('a complaint', async ({
+      look,
+      app,
+      phone,
+      household,
+      demo,
+      sandbox,
+    }) => {
       const complaint = await household.raise({ category: 'Leak' });
       await app.open(complaint);
       await look('detail-leak', 'Reference');
@@ -189,6 +185,7 @@ for (const viewport of PHONES) {
     });
 
     test('a closed complaint and its follow-up', async ({
+      look,
       app,
       household,
       sandbox,

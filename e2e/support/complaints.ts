@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { test as base } from './fixtures';
+import { expect, test as base } from './fixtures';
+import { layoutFaults } from './layout';
 
 export const DAY_SECONDS = 86_400;
+
+export const LIST = /\/complaints(\?.*)?$/;
+
+export const refusal = (status, code) => route =>
+  route.fulfill({ status, json: { code, message: '' } });
+export const fault = refusal(500, 'ServerFault');
 
 export const asFile = (buffer, name = 'photo.jpg') => ({
   name,
@@ -69,5 +76,17 @@ export const test = base.extend({
       },
     };
     await use(app);
+  },
+
+  /** Waits for a state's sign, and inspects the screen. */
+  async look({ page, app, phone, household, viewport }, use) {
+    await household.quieten();
+    await use(async (name, sign) => {
+      await expect(app.text(sign)).toBeVisible();
+      await app.text(sign).scrollIntoViewIfNeeded();
+      await phone.inspect(`complaints-${viewport.width}-${name}`);
+      expect.soft(await layoutFaults(page), name).toEqual([]);
+    });
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 });

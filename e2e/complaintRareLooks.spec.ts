@@ -1,0 +1,256 @@
+import { jpegPhoto } from '../apps/server/src/testing/testPhotos';
+import {
+  asFile,
+  DAY_SECONDS,
+  fault,
+  LIST,
+  refusal,
+  test,
+} from './support/complaints';
+import { expect } from './support/fixtures';
+import { PHONES } from './support/layout';
+
+const METERS = /\/meters$/;
+const PAYMENTS = /\/payments(\?.*)?$/;
+const UPLOAD = '**/complaint-photos';
+const PAGE_SIZE = 30;
+const WORDS = 'No gas at the hob since this morning.';
+
+/** Leaves calls unanswered, until a later route takes them. */
+const never = () => {};
+const loseReply = async route => {
+  await route.fetch();
+  await route.abort();
+};
+const onPost = answer => route =>
+  route.request().method() === 'POST' ? answer(route) : route.fallback();
+
+test.skip(
+  !process.env.SCREENSHOT_DIR,
+  'Jest tests these states; this takes their pictures',
+);
+
+for (const viewport of PHONES) {
+  test.describe(`Rare states of complaints at ${viewport.width} wide`, () => {
+    test.use({ viewport });
+
+    test('with no meter', async ({ look, page, app, phone, demo }) => {
+      await phone.open();
+      await page.getByRole('button', { name: /Smell gas/ }).click();
+      await look('leak-signed-out', 'Emergency helpline');
+
+      await phone.open({ customer: await demo.addCustomer() });
+      await app.button('Complaints').click();
+      await app.button('New complaint').click();
+      await look('form-no-meter', 'Add a meter first');
+      await app.button('Back').click();
+      await page.getByRole('button', { name: /Smell gas/ }).click();
+      await look('leak-signed-in', 'Also raise a complaint');
+      await app.button('Also raise a complaint').click();
+      await look('form-no-meter-leak', 'Get outside');
+    });
+
+    test('with nothing loaded', async ({ look, page, app, phone }) => {
+      await page.route(LIST, never);
+      const held = [];
+      await page.route(METERS, route => held.push(route));
+      await app.openForm();
+      await look('form-loading', 'New complaint');
+      await Promise.all(held.map(fault));
+      await look('form-failed', 'Something went wrong');
+      await app.button('Back').click();
+      await phone.set({ airplane: true });
+      await look('list-offline-empty', 'No connection');
+    });
+
+    test('a long list', async ({ look, page, app, household }) => {
+      const oldest = await household.raise();
+      for (let more = 0; more < PAGE_SIZE; more++) await household.raise();
+      await app.openForm();
+      await app.pickPhotos(asFile(await jpegPhoto()));
+      await app.button('View photo 1').waitFor();
+      await app.button('Back').click();
+      await look('list-photos-draft', 'Photos, with no description');
+
+      const held = new Promise(hold =>
+        page.route(/cursor=/, hold, { times: 1 }),
+      );
+      await page.mouse.move(100, 300);
+      await expect(async () => {
+        await page.mouse.wheel(0, 9000);
+        await expect(app.card('C-\\d+').last()).toBeInViewport({
+          timeout: 500,
+        });
+      }).toPass();
+      await look('list-more-loading', 'New complaint');
+      await fault(await held);
+      await look('list-more-failed', 'Try again in a moment');
+      await app.button('Try again').click();
+      await expect(app.card(oldest.reference)).toBeVisible();
+      await page.route(LIST, fault);
+      await app.openList();
+      await look('list-stale', 'Last updated');
+    });
+
+    test('a refused form', async ({ look, page, app }) => {
+      const held = new Promise(hold =>
+        page.route(PAYMENTS, hold, { times: 1 }),
+      );
+      await app.openForm();
+      await app.choose('Recharge not credited');
+      await look('form-payments-loading', 'Which payment?');
+      await fault(await held);
+      await look('form-payments-failed', 'could not be loaded');
+      await app.choose('Billing');
+      await app.choose('Recharge not credited');
+      await look('form-payments-none', 'no recent payments');
+      await app.field('Description').fill(WORDS.repeat(28));
+      await look('form-too-long', 'characters too long');
+      await app.field('Description').fill(WORDS);
+
+      for (const [status, code, sign] of [
+        [429, 'TooManyTries', 'Too many tries'],
+        [404, 'PaymentNotFound', 'we took it off'],
+        [409, 'FollowUpNotAllowed', 'cannot take this follow-up'],
+        [404, 'MeterNotFound', 'no longer on your account'],
+      ]) {
+        await page.route(LIST, onPost(refusal(status, code)));
+        await app.button('Send complaint').click();
+        await look(`form-${code}`, sign);
+      }
+      const sent = new Promise(hold => page.route(LIST, onPost(hold)));
+      await app.button('Send complaint').click();
+      await look('form-sending', 'Description');
+      await loseReply(await sent);
+      await page.unrouteAll();
+      await app.field('Description').fill('No gas, and the meter beeps.');
+      await app.button('Back').click();
+      await look('list-changes', 'Changes not sent');
+      await app.card('Draft').click();
+      await look('form-arrived', 'has reached us');
+      await app.button('Send complaint').click();
+      await look('detail-revised', 'You changed the details');
+    });
+
+    test('a leak and its photos', async ({ look, page, app, phone }) => {
+      await app.openList();
+      await page.getByRole('button', { name: /Smell gas/ }).click();
+      await app.button('Also raise a complaint').click();
+      await look('form-leak', 'Never go back inside');
+      await phone.set({ cameraPermission: 'denied' });
+      await app.button('Add a photo').click();
+      await app.button('Choose from gallery').click();
+      await look('photo-gallery-denied', 'Photos are not allowed');
+      await phone.set({ cameraPermission: 'granted', airplane: true });
+      await app.pickPhotos(asFile(await jpegPhoto()));
+      await app.button('View photo 1').waitFor();
+      await look('photo-waiting', 'Photos will upload');
+      await page.route(UPLOAD, refusal(429, 'TooManyTries'), { times: 1 });
+      await phone.set({ airplane: false });
+      await look('photo-too-many', 'Too many uploads');
+
+      const held = new Promise(hold => page.route(UPLOAD, hold, { times: 1 }));
+      await app.button('Send complaint').click();
+      await look('detail-photos-follow', 'still uploading');
+      await (await held).abort();
+      await look('detail-unsent', 'Finish sending');
+      await app.button('Finish sending').click();
+      await app.button('View photo 1').waitFor();
+      await page.route('**/complaint-photos/*', never);
+      await app.button('Send complaint').click();
+      await look('detail-photo-loading', /^Meter$/);
+      await phone.set({ airplane: true });
+      await app.openList();
+      await app.card('Open').click();
+      await look('detail-photo-offline', /^Offline$/);
+    });
+
+    test('a camera that fails', async ({ look, page, app, expectedErrors }) => {
+      expectedErrors.push(/Storage is full/);
+      await app.openForm();
+      await page.evaluate(() => {
+        caches.open = () => Promise.reject(new Error('Storage is full'));
+      });
+      await app.button('Add a photo').click();
+      await app.button('Take a photo').click();
+      await app.button('Capture').click();
+      await look('photo-camera-failed', 'The camera did not work');
+      await app.pickPhotos(asFile(await jpegPhoto()));
+      await look('photo-not-added', 'could not be added');
+    });
+
+    test('from a notification', async ({
+      look,
+      page,
+      app,
+      phone,
+      household,
+    }) => {
+      await household.customer.must('PATCH', '/settings', { notifyOn: true });
+      const complaint = await household.raise();
+      await phone.open({ customer: household.customer });
+      await household.answer(complaint, 'InProgress');
+      const path = `**/complaints/${complaint.id}`;
+      const held = new Promise(hold => page.route(path, hold));
+      await phone.open({ customer: household.customer });
+      await page.getByRole('button', { name: /^Update on complaint/ }).click();
+      await look('detail-loading', /^Complaint$/);
+      await fault(await held);
+      await look('detail-failed', 'Something went wrong');
+      await page.route(path, refusal(404, 'ComplaintNotFound'));
+      await app.button('Try again').click();
+      await look('detail-not-found', 'Complaint not found');
+      await phone.set({ airplane: true });
+      await look('detail-offline-empty', 'No connection');
+    });
+
+    test('a refused change', async ({
+      look,
+      page,
+      app,
+      phone,
+      household,
+      sandbox,
+    }) => {
+      const complaint = await household.raise();
+      await app.open(complaint);
+      await look('detail-open', 'Reference');
+      await app.button('Add a comment').click();
+      await app.button('Send comment').click();
+      await look('comment-empty', 'Write a few words');
+      await app.field('Your comment').fill('It is still off.');
+      for (const [name, answer, sign] of [
+        ['failed', fault, 'Something went wrong'],
+        ['too-many', refusal(409, 'TooManyComments'), 'as many comments'],
+      ]) {
+        await page.route('**/comments', answer, { times: 1 });
+        await app.button('Send comment').click();
+        await look(`comment-${name}`, sign);
+      }
+      await phone.set({ airplane: true });
+      await look('comment-offline', 'Send comment');
+      await app.button('Close').click();
+      await page.route(`**/complaints/${complaint.id}`, fault);
+      await phone.set({ airplane: false });
+      await look('detail-stale-resume', 'Try again');
+      await page.unrouteAll();
+
+      await household.answer(complaint, 'Resolved');
+      await app.open(complaint);
+      await page.route('**/reopen', fault);
+      await app.button('Reopen').click();
+      await look('reopen-failed', 'Something went wrong');
+      await app.field('Note (optional)').fill(WORDS.repeat(28));
+      await look('reopen-too-long', 'characters too long');
+
+      await sandbox.advanceClock(7 * DAY_SECONDS);
+      const followUp = await household.raise({ followUpOf: complaint.id });
+      await app.openList();
+      await look('list-closed', /^Closed$/);
+      await app.card(complaint.reference).click();
+      await look('detail-followed-up', 'You followed it up');
+      await app.button(`View ${followUp.reference}`).click();
+      await look('detail-follows', /^Follows/);
+    });
+  });
+}
