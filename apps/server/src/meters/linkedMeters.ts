@@ -4,6 +4,7 @@ import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { perDatabase, type Database } from '../adapters/database';
+import { asOneColumn } from '../adapters/oneColumn';
 import { meterNotFound } from '../http/refusal';
 import { rateInForce } from '../plans/rateInForce';
 import { creditMayBeDelayed } from '../registry/meterCondition';
@@ -26,10 +27,10 @@ const litresToday = sql<number | null>`(
 const sessionWithMeters = (db: Database, whichLinks?: SQL) =>
   db
     .select({
-      userId: sessions.userId,
       lastUsedAt: sessions.lastUsedAt,
-      nickname: meterLinks.nickname,
-      meter: {
+      meter: asOneColumn(meters.id, {
+        userId: sessions.userId,
+        nickname: meterLinks.nickname,
         id: meters.id,
         serial: meters.serial,
         consumerNumber: meters.consumerNumber,
@@ -41,11 +42,11 @@ const sessionWithMeters = (db: Database, whichLinks?: SQL) =>
         lastReadingAt: meters.lastReadingAt,
         lastHeardAt: meters.lastHeardAt,
         lastSyncAt: meters.lastSyncAt,
-      },
-      threshold: thresholdOfViewer,
-      rate: rateInForce(today),
-      waitingCredit,
-      litresToday,
+        threshold: thresholdOfViewer,
+        rate: rateInForce(today),
+        waitingCredit,
+        litresToday,
+      }),
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
@@ -80,27 +81,27 @@ async function readThrough(
     today: services.calendar.dateOf(now),
   });
   await keepSession(services, tokenHash, rows[0]);
-  return rows.flatMap(({ meter, ...row }) =>
+  return rows.flatMap(({ meter }) =>
     meter
       ? {
           id: meter.id,
           serial: meter.serial,
           consumerNumber: meter.consumerNumber,
-          nickname: row.nickname,
-          userId: row.userId,
+          nickname: meter.nickname,
+          userId: meter.userId,
           planId: meter.planId,
           balance: moneyText(meter.balance),
           currency: services.settings.CURRENCY,
-          status: meterStatus(meter, row.threshold, now),
+          status: meterStatus(meter, meter.threshold, now),
           valveOpen: meter.valveOpen,
           lastReadingAt: meter.lastReadingAt.toISOString(),
           lastSyncAt: meter.lastSyncAt?.toISOString() ?? null,
           bleId: panOf(meter.serial),
-          waitingCredit: moneyText(row.waitingCredit),
+          waitingCredit: moneyText(meter.waitingCredit),
           creditMayBeDelayed: creditMayBeDelayed(meter, now),
-          todayScm: scmText(row.litresToday ?? 0),
-          ratePerScm: rateText(row.rate),
-          lowBalanceThreshold: moneyText(row.threshold),
+          todayScm: scmText(meter.litresToday ?? 0),
+          ratePerScm: rateText(meter.rate),
+          lowBalanceThreshold: moneyText(meter.threshold),
           reportCounter: meter.reportCounter,
           asOf: now.toISOString(),
         }

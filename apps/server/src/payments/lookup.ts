@@ -3,6 +3,7 @@ import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
 import { eq, sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
+import { asOneColumn } from '../adapters/oneColumn';
 import { meterNotFound, tooManyTries } from '../http/refusal';
 import { tryCounts } from '../limits/tables';
 import { rateInForce } from '../plans/rateInForce';
@@ -39,15 +40,15 @@ const lookupStatement = perDatabase(db => {
       key: counted.key,
       tries: counted.tries,
       resetsAt: counted.resetsAt,
-      rate: rateInForce(value('today')),
-      meter: {
+      meter: asOneColumn(meters.id, {
+        rate: rateInForce(value('today')),
         id: meters.id,
         customerName: meters.customerName,
         serial: meters.serial,
         balance: meters.balance,
         lastReadingAt: meters.lastReadingAt,
         lastHeardAt: meters.lastHeardAt,
-      },
+      }),
     })
     .from(counted)
     .leftJoin(meters, isNumbered)
@@ -85,7 +86,7 @@ export async function lookUpMeter(
   if (waitsMs.length > 0) throw tooManyTries(Math.max(...waitsMs));
   const [found] = rows;
   if (!found?.meter) throw meterNotFound();
-  const { meter, rate } = found;
+  const { meter } = found;
   return {
     meterId: meter.id,
     maskedName: maskedName(meter.customerName),
@@ -93,7 +94,7 @@ export async function lookUpMeter(
     balance: moneyText(meter.balance),
     balanceAt: meter.lastReadingAt.toISOString(),
     currency: settings.CURRENCY,
-    ratePerScm: rateText(rate),
+    ratePerScm: rateText(meter.rate),
     creditMayBeDelayed: creditMayBeDelayed(meter, now),
   };
 }
