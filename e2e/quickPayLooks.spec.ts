@@ -203,6 +203,7 @@ for (const viewport of PHONES) {
       await look('refused', 'the meter refused the token');
       await rewritePayments(page, paid => ({ ...paid, status: 'Refunded' }));
       await look('refunded', 'on its way back');
+      await expect(page.getByText('Credit token')).toHaveCount(0);
       await page.unrouteAll({ behavior: 'ignoreErrors' });
       await app.button('Done').click();
 

@@ -57,8 +57,8 @@ export const stepsOf = (
 ];
 
 /** Digits that the meter refused, or that were refunded, are not offered for keying in. */
-export const usableToken = ({ creditToken }: Payment) =>
-  creditToken?.state === 'Failed' ? null : creditToken;
+export const usableToken = ({ status, creditToken }: Payment) =>
+  status === 'Refunded' || creditToken?.state === 'Failed' ? null : creditToken;
 
 /** The token whose credit is on the meter or on its way. */
 const followedToken = (payment: Payment, { phase }: Standing) =>
