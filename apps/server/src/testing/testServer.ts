@@ -37,8 +37,9 @@ export async function startTestServer({
   environment = {},
   adapters = {},
   now = '2027-01-06T06:30:00Z',
+  database: given,
 } = {}) {
-  const database = await createTestDatabase();
+  const database = given ?? (await createTestDatabase());
   const settings = readSettings({
     ...testEnvironment,
     DATABASE_URL: database.url,
