@@ -95,5 +95,14 @@ export function printTable(rows: Record<string, Cell>[], whenEmpty: string) {
   }
 }
 
+const escaped = (character: string) =>
+  `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** JSON.stringify escapes only some of the characters that steer a terminal. */
 export const printJson = (value: unknown) =>
-  console.log(JSON.stringify(value, null, 2));
+  console.log(
+    JSON.stringify(value, null, 2).replace(
+      /[\u007f-\u009f\u2028-\u202e\u2066-\u2069]/g,
+      escaped,
+    ),
+  );
