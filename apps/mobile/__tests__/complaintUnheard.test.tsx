@@ -116,6 +116,16 @@ describe('a leak report', () => {
     expect(complaints.list).toMatchObject([{ category: 'Leak' }]);
   });
 
+  test('stays a leak when its last draft was turned to another matter', async () => {
+    await openLeakForm();
+    await tap('Billing', 'radio');
+    await tap('Back');
+    await goTo('LeakNotice');
+    await tap('Also raise a complaint');
+    await send();
+    expect(complaints.list).toMatchObject([{ category: 'Leak' }]);
+  });
+
   test('gives the helpline where there is no meter to complain about', async () => {
     meters.list = [];
     await openLeakForm();
