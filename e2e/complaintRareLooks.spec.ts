@@ -165,6 +165,17 @@ for (const viewport of PHONES) {
       await look('detail-photo-offline', /^Offline$/);
     });
 
+    test('about a payment', async ({ look, app, demo, household }) => {
+      const { reference } = await demo.topUp(household.device, 200);
+      await app.open(
+        await household.raise({
+          category: 'RechargeNotCredited',
+          paymentReference: reference,
+        }),
+      );
+      await look('detail-payment', reference);
+    });
+
     test('a camera that fails', async ({ look, page, app, expectedErrors }) => {
       expectedErrors.push(/Storage is full/);
       await app.openForm();
@@ -235,7 +246,13 @@ for (const viewport of PHONES) {
       await look('detail-stale-resume', 'Try again');
       await page.unrouteAll();
 
+      await app.button('Finish your comment').click();
+      const sent = new Promise(hold => page.route('**/comments', hold));
+      await app.button('Send comment').click();
+      const overtaken = await sent;
       await household.answer(complaint, 'Resolved');
+      await overtaken.continue();
+      await look('comment-overtaken', 'was just resolved');
       await app.open(complaint);
       await page.route('**/reopen', fault);
       await app.button('Reopen').click();

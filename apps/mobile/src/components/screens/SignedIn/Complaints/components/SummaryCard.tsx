@@ -9,7 +9,7 @@ import {
   Panel,
   StateTag,
 } from 'src/components/common';
-import { corners, gaps, paletteStyles, type Tone } from 'src/theme';
+import { corners, gaps, paletteStyles, type Tone, useCramped } from 'src/theme';
 
 interface SummaryCardProps {
   title: string;
@@ -37,6 +37,7 @@ const SummaryCard = ({
   onPress,
 }: SummaryCardProps) => {
   const styles = useStyles();
+  const cramped = useCramped();
   const spoken = [news, title, subtitle, tag.label, foot?.text, description];
   return (
     <Panel
@@ -54,8 +55,13 @@ const SummaryCard = ({
             {subtitle}
           </Label>
         </Down>
-        <StateTag {...tag} />
+        {!cramped && <StateTag {...tag} />}
       </Across>
+      {cramped && (
+        <Across>
+          <StateTag {...tag} />
+        </Across>
+      )}
       <Label size="small" numberOfLines={2}>
         {description.replace(/\s+/g, ' ')}
       </Label>

@@ -43,6 +43,21 @@ const PhotoField = ({ form, photos, onView }: PhotoFieldProps) => {
 
   return (
     <>
+      {/* Above the tiles, which are often the last thing in sight. */}
+      {trouble && (
+        <Banner
+          tone="caution"
+          message={t(`complaints.photos.trouble.${trouble}`)}>
+          {trouble.endsWith('Denied') && (
+            <ActionButton
+              kind="link"
+              icon="settings"
+              label={t('complaints.photos.openSettings')}
+              onPress={() => openAppSettings().catch(reportCrash)}
+            />
+          )}
+        </Banner>
+      )}
       <Question
         label={t('complaints.photos.title', { most: PHOTO_LIMITS.count })}
         problem={problems.join('\n')}
@@ -72,20 +87,6 @@ const PhotoField = ({ form, photos, onView }: PhotoFieldProps) => {
           )}
         </PhotoRow>
       </Question>
-      {trouble && (
-        <Banner
-          tone="caution"
-          message={t(`complaints.photos.trouble.${trouble}`)}>
-          {trouble.endsWith('Denied') && (
-            <ActionButton
-              kind="link"
-              icon="settings"
-              label={t('complaints.photos.openSettings')}
-              onPress={() => openAppSettings().catch(reportCrash)}
-            />
-          )}
-        </Banner>
-      )}
     </>
   );
 };
