@@ -46,12 +46,26 @@ test('a complaint is answered by its reference, and a wrong move is refused with
   );
 });
 
+test('a status or category is read however it is typed, and the queue shows who spoke last', async () => {
+  const { body: complaint } = await asha.raise();
+  await run('status', complaint.reference, 'in progress');
+  await asha.comment(complaint, 'It is getting worse.');
+  expect((await run('list', '--category', 'no-gas')).out).toMatch(
+    /InProgress .* Comment \(Customer\)/,
+  );
+  await expect(run('status', complaint.reference, 'done')).rejects.toThrow(
+    'Use Open, InProgress',
+  );
+});
+
 test('C6: a description can neither steer the terminal nor pass for a line of ours', async () => {
   const { body } = await asha.raise({
-    description: 'गैस 🔥\u001b[2J\u202e\nContact    +10000000000\rX',
+    description: 'गैस 🔥\u001b[2J\u009b2J\u202e\nContact    +10000000000\rX',
   });
+  const { out: json } = await run('list', '--json');
+  expect(JSON.parse(json)[0].description).toBe(body.description);
   const shown =
-    (await run('list')).out + (await run('show', body.reference)).out;
+    json + (await run('list')).out + (await run('show', body.reference)).out;
   expect(shown).toContain('  | गैस 🔥');
   expect(shown).not.toMatch(/[^\P{Cc}\n]|\u202e/u);
   expect(shown.match(/^Contact.*/gm)).toEqual([

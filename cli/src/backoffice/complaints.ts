@@ -3,9 +3,10 @@ import { join } from 'node:path';
 import {
   COMPLAINT_CATEGORIES,
   COMPLAINT_STATUSES,
+  type ComplaintEntry,
   type QueuedComplaint,
 } from '@smart-gas-meter/domain/wire/complaints';
-import { Option, type Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { CommandError } from '../commandError';
 import {
   backOfficeResponse,
@@ -18,6 +19,7 @@ import {
 
 const QUEUE = '/backoffice/complaints';
 const EXCERPT_LENGTH = 48;
+const STATUS_SETS = [...COMPLAINT_STATUSES, 'All'];
 
 const pathOf = (reference: string) =>
   `${QUEUE}/${encodeURIComponent(reference)}`;
@@ -41,6 +43,17 @@ function excerpt(text: string) {
 const dueText = ({ answerBy, overdue }: QueuedComplaint) =>
   overdue ? `${answerBy} OVERDUE` : answerBy;
 
+const entryText = ({ kind, status, by }: ComplaintEntry) =>
+  `${kind === 'Change' ? status : kind} (${by})`;
+
+/** Reads "in progress" and "no-gas" as InProgress and NoGas. */
+const oneOf = (choices: readonly string[]) => (typed: string) => {
+  const letters = typed.replace(/[\s_-]/g, '').toLowerCase();
+  const choice = choices.find(name => name.toLowerCase() === letters);
+  if (!choice) throw new InvalidArgumentError(`Use ${choices.join(', ')}.`);
+  return choice;
+};
+
 interface QueueOptions {
   status?: string;
   category?: string;
@@ -62,6 +75,7 @@ async function printQueue({ json, overdue = false, ...filters }: QueueOptions) {
       'status': complaint.status,
       'answer by': dueText(complaint),
       'consumer': complaint.consumerNumber,
+      'last entry': complaint.history.map(entryText).at(-1),
       'description': excerpt(complaint.description),
     })),
     'No complaint matches.',
@@ -86,9 +100,9 @@ function printComplaint(complaint: QueuedComplaint) {
     if (value) console.log(name.padEnd(11) + printable(String(value)));
   }
   console.log(`\n${quoted(complaint.description)}\n`);
-  for (const { at, kind, status, by, note } of complaint.history) {
-    console.log(`${at}  ${kind === 'Change' ? status : kind} (${by})`);
-    if (note) console.log(quoted(note));
+  for (const entry of complaint.history) {
+    console.log(`${entry.at}  ${entryText(entry)}`);
+    if (entry.note) console.log(quoted(entry.note));
   }
 }
 
@@ -126,16 +140,15 @@ export function addComplaintCommands(program: Command): void {
     .description(
       'list those waiting for an answer: leaks first, then by due time',
     )
-    .addOption(
-      new Option('--status <status>', 'another set').choices([
-        ...COMPLAINT_STATUSES,
-        'All',
-      ]),
+    .option(
+      '--status <status>',
+      `another set: ${STATUS_SETS.join(', ')}`,
+      oneOf(STATUS_SETS),
     )
-    .addOption(
-      new Option('--category <category>', 'only one category').choices(
-        COMPLAINT_CATEGORIES,
-      ),
+    .option(
+      '--category <category>',
+      `only one of ${COMPLAINT_CATEGORIES.join(', ')}`,
+      oneOf(COMPLAINT_CATEGORIES),
     )
     .option('--consumer-number <digits>', "only one consumer's")
     .option('--overdue', 'only those past their answer time')
@@ -148,7 +161,7 @@ export function addComplaintCommands(program: Command): void {
   );
 
   aboutOne('status', 'move a complaint on; its author is told')
-    .argument('<status>', 'InProgress or Resolved')
+    .argument('<status>', 'InProgress or Resolved', oneOf(COMPLAINT_STATUSES))
     .argument('[note]', 'what the author reads')
     .action(async (reference: string, status: string, note?: string) => {
       const moved = await callBackOffice<QueuedComplaint>(
