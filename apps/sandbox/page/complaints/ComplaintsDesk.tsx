@@ -10,6 +10,7 @@ import { ComplaintFile } from './ComplaintFile';
 import { CATEGORY_WORDS, STATUS_LOOKS } from './wording';
 import './complaints.css';
 
+const MOST_SHOWN = 200;
 const FILTERS = {
   All: 'status=All',
   Waiting: 'status=Waiting',
@@ -44,7 +45,7 @@ export function ComplaintsDesk() {
   const [filter, setFilter] = useState(FILTERS.All);
   const [openId, setOpenId] = useState<string>();
   const { data } = usePolled<Page<QueuedComplaint>>(
-    `/backoffice/complaints?${filter}`,
+    `/backoffice/complaints?limit=${MOST_SHOWN}&${filter}`,
   );
   const queue = data?.items ?? [];
   const shownId = openId ?? queue[0]?.id;
@@ -87,6 +88,12 @@ export function ComplaintsDesk() {
             );
           })}
         </ul>
+      )}
+      {data?.nextCursor && (
+        <p className="soft">
+          These are the first {MOST_SHOWN}. The command “complaints list” gives
+          them all.
+        </p>
       )}
     </Card>
   );
