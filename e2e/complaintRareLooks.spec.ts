@@ -190,6 +190,46 @@ for (const viewport of PHONES) {
       await look('photo-not-added', 'could not be added');
     });
 
+    test('photos past a limit', async ({ look, page, app }) => {
+      await app.openForm();
+      for (const [code, sign] of [
+        ['PhotoTooLarge', 'over 15 MB'],
+        ['PhotoTooManyPixels', 'over 64 megapixels'],
+      ]) {
+        await page.route(UPLOAD, refusal(413, code), { times: 1 });
+        await app.pickPhotos(asFile(await jpegPhoto()));
+        await look(`last-${code}`, sign);
+      }
+      await page.evaluate(() => {
+        HTMLImageElement.prototype.decode = () => new Promise(() => {});
+      });
+      await app.button('Add a photo').click();
+      await app.button('Take a photo').click();
+      await look('last-camera-starting', 'Waiting for the camera');
+    });
+
+    test('toasts', async ({ look, page, app, household }) => {
+      const complaint = await household.raise();
+      await household.answer(complaint, 'Resolved');
+      await app.open(complaint);
+      await app.button('Reopen').click();
+      await look('last-reopened', /^Complaint reopened/);
+      await app.button('Add a comment').click();
+      await app.field('Your comment').fill('It is still off.');
+      await app.button('Send comment').click();
+      await look('last-commented', 'Comment added');
+      await app.openList();
+      await page.evaluate(() => {
+        // The preview's Linking parses an address before it opens it.
+        window.URL = function () {
+          throw new Error('No app makes calls');
+        };
+      });
+      await page.getByRole('button', { name: /Smell gas/ }).click();
+      await page.getByRole('button', { name: /^Call the helpline/ }).click();
+      await look('last-cannot-call', /could not open/i);
+    });
+
     test('from a notification', async ({
       look,
       page,

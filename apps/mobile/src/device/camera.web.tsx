@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { ViewfinderProps } from 'src/types/complaints';
 import { phoneSwitches } from '../../web/phoneSwitches';
@@ -15,10 +15,14 @@ const SCENE = `data:image/svg+xml,${encodeURIComponent(`
   <path d="M105 236h90M105 262h90M105 288h90" stroke="#59616a" stroke-width="16" stroke-dasharray="22 12"/>
 </svg>`)}`;
 
-async function photographScene() {
+async function loadScene() {
   const scene = document.createElement('img');
   scene.src = SCENE;
   await scene.decode();
+  return scene;
+}
+
+async function photograph(scene: HTMLImageElement) {
   const film = document.createElement('canvas');
   film.width = scene.width;
   film.height = scene.height;
@@ -30,7 +34,14 @@ export const askForCamera = async () =>
   phoneSwitches().cameraPermission === 'granted';
 
 export const Viewfinder = ({ onShutter }: ViewfinderProps) => {
-  useEffect(() => onShutter({ take: photographScene }), [onShutter]);
+  const [started, setStarted] = useState(false);
+  useEffect(() => {
+    void loadScene().then(scene => {
+      setStarted(true);
+      onShutter({ take: () => photograph(scene) });
+    });
+  }, [onShutter]);
+  if (!started) return null;
   return (
     <Image
       source={{ uri: SCENE }}
