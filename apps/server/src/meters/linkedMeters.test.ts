@@ -92,3 +92,28 @@ test('what is not an id is not found, and signing in is asked for first', async 
   );
   expect((await detail({}, notAnId)).code).toBe('NotSignedIn');
 });
+
+test('requests that arrive together each get only their own answer', async () => {
+  const [shared, own] = [await addMeter(server), await addMeter(server)];
+  const owner = await addUser(server, { meters: [shared, own] });
+  const relative = await addUser(server, { meters: [shared] });
+  const newcomer = await addUser(server);
+  const stranger = { token: 'no-such-session' };
+  const serialsOf = ({ meters }) => meters.map(({ serial }) => serial);
+  const list = async user => (await server.call('GET', '/meters', user)).body;
+  const cases = [
+    [() => list(owner).then(serialsOf), [shared.serial, own.serial]],
+    [() => list(relative).then(serialsOf), [shared.serial]],
+    [() => list(newcomer).then(serialsOf), []],
+    [() => list(stranger), { code: 'NotSignedIn' }],
+    [() => detail(owner, own), { id: own.id, userId: owner.id }],
+    [() => detail(relative, shared), { id: shared.id, userId: relative.id }],
+    [() => detail(relative, own), { code: 'MeterNotFound' }],
+    [() => detail(owner, { id: 'mistyped' }), { code: 'MeterNotFound' }],
+    [() => detail(stranger, own), { code: 'NotSignedIn' }],
+  ];
+  // More than one query's worth.
+  const crowd = Array(15).fill(cases).flat();
+  const replies = await Promise.all(crowd.map(([ask]) => ask()));
+  expect(replies).toMatchObject(crowd.map(([, expected]) => expected));
+});
