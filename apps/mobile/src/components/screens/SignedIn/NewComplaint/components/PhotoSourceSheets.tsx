@@ -90,6 +90,7 @@ const useStyles = paletteStyles(palette => ({
   finder: {
     flex: 1,
     justifyContent: 'center',
+    padding: gaps.gutter,
     overflow: 'hidden',
     borderRadius: corners.panel,
     backgroundColor: palette.well,
