@@ -52,6 +52,19 @@ export function connectMeterNetwork(
         log.error({ err }, 'The broker refused our subscription'),
     );
 
+  let isGathering = false;
+  /** A write for each acknowledgement is a fifth of a flood's cost, so one turn's leave together. */
+  function gatherAcknowledgements() {
+    if (isGathering) return;
+    isGathering = true;
+    const { stream } = client;
+    stream.cork();
+    setImmediate(() => {
+      isGathering = false;
+      stream.uncork();
+    });
+  }
+
   return {
     send(serial, command) {
       // Queued while the broker is away, commands would pile up and arrive stale.
@@ -61,6 +74,7 @@ export function connectMeterNetwork(
     async listen(onMessage) {
       // Until `done`, the client reads no more, so a backlog waits at the broker.
       client.handleMessage = ({ topic: from, payload }, done) => {
+        gatherAcknowledgements();
         const room = onMessage(serialOfTopic(from), Buffer.from(payload));
         if (room) void room.then(() => done());
         else done();
