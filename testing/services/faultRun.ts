@@ -41,10 +41,18 @@ const FAULTS = {
   crashBroker: supplier => supplier.broker.crashAndRestart(),
 };
 
+/** The next kill would restart a crashed instance, and so hide the crash. */
+function requireNoCrash({ instances }) {
+  const crashed = instances.find(instance => instance.hasEndedByItself());
+  if (crashed)
+    throw new Error(`An instance crashed: ${crashed.output().slice(-4_000)}`);
+}
+
 /** As the app does: the same request, on whichever instance is up, until it gets an answer. */
 function insist(supplier, path, body) {
   let reply;
   return eventually(async () => {
+    requireNoCrash(supplier);
     reply = await supplier
       .anyInstance()
       .call('POST', path, { body })
@@ -53,7 +61,7 @@ function insist(supplier, path, body) {
       throw new Error(`${path} was refused`);
     return reply.status < 300 && reply.body;
   }, `an answer to ${path}`).catch(error => {
-    throw new Error(`${error.message}: ${JSON.stringify(reply.body)}`);
+    throw new Error(`${error.message}: ${JSON.stringify(reply?.body)}`);
   });
 }
 
@@ -134,6 +142,7 @@ export async function faultRun(supplier, { seed, topUps, meters }) {
       strike(),
       ...Array.from({ length: CUSTOMERS_AT_ONCE }, customer),
     ]);
+    requireNoCrash(supplier);
   }
 
   await Promise.all(fleet.map(meter => meter.set({ online: true })));

@@ -27,5 +27,6 @@ export async function prepareInstance(environment, clock) {
     },
     stop: signal => program?.stop(signal),
     output: () => program.output(),
+    hasEndedByItself: () => program.hasEndedByItself(),
   };
 }

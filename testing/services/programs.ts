@@ -26,6 +26,7 @@ export async function startProgram(command, words, { port, env = {} }) {
   return {
     pid: child.pid,
     output: () => output,
+    hasEndedByItself: () => !child.killed && child.exitCode !== null,
     /** Gives the exit code. */
     stop(signal = 'SIGKILL') {
       child.kill(signal);

@@ -57,7 +57,7 @@ export async function startBackground(
   services: Services,
 ): Promise<() => Promise<void>> {
   const stops = [
-    await startJobRunner(
+    startJobRunner(
       services,
       features.flatMap(feature => feature.jobs ?? []),
     ),

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { Logger as WorkerLogger, run } from 'graphile-worker';
 import type { Logger } from 'pino';
@@ -6,11 +8,14 @@ import type { Services } from '../services';
 import { openPool, type Queryable } from './database';
 
 const JOBS_AT_ONCE = 8;
+const RESTART_MS = 1_000;
+
+const noteFault = (log: Logger) => (err: unknown) =>
+  log.warn({ err }, 'The job runner met a fault');
 
 export const jobLogger = (log: Logger) =>
   new WorkerLogger(() => (level, message) => {
-    if (level === 'error')
-      log.warn({ err: new Error(message) }, 'The job runner met a fault');
+    if (level === 'error') noteFault(log)(new Error(message));
   });
 
 /** Inside a transaction, the job exists only if that commits. */
@@ -24,10 +29,11 @@ export async function enqueue<Payload>(
   );
 }
 
-export async function startJobRunner(
+/** Runs jobs, through any loss of the database, until the function that it gives is called. */
+export function startJobRunner(
   services: Services,
   jobs: Job[],
-): Promise<() => Promise<void>> {
+): () => Promise<void> {
   const { log, settings } = services;
   // A failed job is not retried here: the sweep does that, by the deadlines in our own rows.
   const asTask = (job: Job) => (payload: unknown) =>
@@ -40,16 +46,36 @@ export async function startJobRunner(
     { connectionString: settings.DATABASE_URL, max: JOBS_AT_ONCE },
     log,
   );
-  const runner = await run({
-    pgPool,
-    concurrency: JOBS_AT_ONCE,
-    noHandleSignals: true,
-    logger: jobLogger(log),
-    parsedCronItems: [],
-    taskList: Object.fromEntries(jobs.map(job => [job.name, asTask(job)])),
-  });
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const stopAsked = once(signal, 'abort');
+
+  async function runJobs() {
+    const runner = await run({
+      pgPool,
+      concurrency: JOBS_AT_ONCE,
+      noHandleSignals: true,
+      logger: jobLogger(log),
+      parsedCronItems: [],
+      taskList: Object.fromEntries(jobs.map(job => [job.name, asTask(job)])),
+      // Unbatched, losing the database as a job finishes ends the process. Batched, it ends only the runner.
+      preset: { worker: { completeJobBatchDelay: 0 } },
+    });
+    await Promise.race([runner.promise, stopAsked]);
+    if (signal.aborted) await runner.stop();
+  }
+
+  async function keepRunningJobs() {
+    while (!signal.aborted) {
+      await runJobs().catch(noteFault(log));
+      await pause(RESTART_MS, undefined, { signal }).catch(() => undefined);
+    }
+  }
+
+  const running = keepRunningJobs();
   return async () => {
-    await runner.stop();
+    stopping.abort();
+    await running;
     await pgPool.end();
   };
 }
