@@ -1,8 +1,8 @@
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
-import DataLoader from 'dataloader';
 import { and, eq, sql } from 'drizzle-orm';
 import { perDatabase, type Database } from '../adapters/database';
 import { asOneColumn } from '../adapters/oneColumn';
+import { sharedQuery } from '../adapters/sharedQuery';
 import { rateInForce } from '../plans/rateInForce';
 import { groupBy } from '../readings/grouping';
 import { meters } from '../registry/tables';
@@ -10,8 +10,6 @@ import { sessions, users } from '../sign-in/tables';
 import { waitingCredit } from '../tokens/waitingCredit';
 import { meterLinks } from './tables';
 import { thresholdOfViewer } from './threshold';
-
-const MOST_IN_QUERY = 100;
 
 interface Question {
   tokenHash: Buffer;
@@ -22,7 +20,6 @@ interface Question {
 
 const value = sql.placeholder;
 
-// Each array is in a subquery, or the planner would see its length and plan every call afresh.
 const asked = sql`unnest(
   (select ${value('tokenHashes')}::bytea[]),
   (select ${value('meterIds')}::uuid[]),
@@ -75,12 +72,11 @@ const sessionsWithMeters = (db: Database) =>
 
 /**
  * Gives a session's rows: none if it is unknown, and one with no meter if no
- * link matches. Every open app asks twice a minute, so requests that arrive
- * together share one query. Nothing is cached.
+ * link matches. Every open app asks twice a minute.
  */
 export const sessionMeters = perDatabase(db => {
   const statement = sessionsWithMeters(db);
-  async function answer(questions: readonly Question[]) {
+  return sharedQuery(async (questions: readonly Question[]) => {
     const rows = await statement.execute({
       tokenHashes: questions.map(({ tokenHash }) => tokenHash),
       meterIds: questions.map(({ meterId }) => meterId),
@@ -88,10 +84,5 @@ export const sessionMeters = perDatabase(db => {
     });
     const byPlace = groupBy(rows, row => row.place);
     return questions.map((_, index) => byPlace.get(index + 1) ?? []);
-  }
-  return new DataLoader(answer, {
-    cache: false,
-    maxBatchSize: MOST_IN_QUERY,
-    batchScheduleFn: run => setImmediate(run),
   });
 });

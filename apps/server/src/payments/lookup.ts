@@ -40,6 +40,8 @@ const lookupStatement = perDatabase(db => {
       key: counted.key,
       tries: counted.tries,
       resetsAt: counted.resetsAt,
+      // A crash may forget the last half second's counts, which is not worth a wait for the disk.
+      unhurried: sql`set_config('synchronous_commit', 'off', true)`,
       meter: asOneColumn(meters.id, {
         rate: rateInForce(value('today')),
         id: meters.id,

@@ -1,8 +1,7 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { perDatabase } from '../adapters/database';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
-import { meters } from '../registry/tables';
 import type { Services } from '../services';
+import { byGatewayRef } from './byGatewayRef';
 import { nextAsk } from './deadlines';
 import { noteDiscrepancy, noteEarlyReturn } from './discrepancies';
 import { recordSuccess } from './success';
@@ -12,21 +11,6 @@ import {
   type DiscrepancyKind,
   type PaymentRow,
 } from './tables';
-
-const findByGatewayRef = perDatabase(db =>
-  db
-    .select({
-      payment: payments,
-      meter: {
-        serial: meters.serial,
-        sealedDecoderKey: meters.sealedDecoderKey,
-      },
-    })
-    .from(payments)
-    .innerJoin(meters, eq(meters.id, payments.meterId))
-    .where(eq(payments.gatewayRef, sql.placeholder('gatewayRef')))
-    .prepare('payment_by_gateway_ref'),
-);
 
 /** The gateway's refusal or cancel ends an open payment, and nothing else: a Success stands. */
 export async function recordEnd(
@@ -82,13 +66,13 @@ export async function settle(
 ): Promise<void> {
   const { db, clock } = services;
   const { gatewayRef, state } = word;
-  const [found] = await findByGatewayRef(db).execute({ gatewayRef });
-  if (!found) {
+  const found = await byGatewayRef(db).load(gatewayRef);
+  if (!found?.payment) {
     if (state === 'Paid' || state === 'Held')
       await noteDiscrepancy(db, clock.now(), 'UnknownPayment', word);
     return;
   }
-  const { payment, meter } = found;
+  const { payment, ...meter } = found;
   const ours = { ...word, reference: payment.reference };
   if (payment.paidAt) {
     if (state === 'Voided')
