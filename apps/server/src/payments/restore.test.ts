@@ -1,6 +1,8 @@
-import { MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { DAY_MS, later, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { tidAt } from '@smart-gas-meter/sts/tid';
 import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { meters } from '../registry/tables';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
 import { addUser } from '../testing/testUsers';
@@ -67,6 +69,26 @@ test('a payment that was Pending in the backup gets the same digits again, and t
   );
   expect(meter.device.state.creditTotal).toBe(500_02624);
   expect(await server.faults()).toEqual([]);
+});
+
+test('a payment begun in a flood, with no TID in the backup, fails the audit if it is credited again', async () => {
+  const floodUpToNow = () =>
+    server.db
+      .update(meters)
+      .set({ lastTid: tidAt(later(server.clock.now(), DAY_MS)) });
+  await floodUpToNow();
+  const payment = await server.startPayment(meter);
+  const restore = await takeBackup();
+  server.clock.advance(5 * MINUTE_MS);
+  await floodUpToNow();
+  await server.gatewaySays(payment, 'Success');
+  await server.enter(meter, server.sentTo(meter).at(-1));
+
+  await restore();
+  await server.sweepAfter(15 * MINUTE_MS);
+  await server.enter(meter, server.sentTo(meter).at(-1));
+
+  expect(await faultKinds()).toEqual(['MoreCreditThanIssued']);
 });
 
 test('credit from a payment that the backup never knew fails the audit until the back office accepts it', async () => {
