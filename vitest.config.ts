@@ -14,6 +14,8 @@ export default defineConfig(({ mode }) => {
         ...(isSeparate ? [] : [`**/*.{${separateSuites}}.test.ts`]),
       ],
       globalSetup: 'testing/globalSetup.ts',
+      // The default keeps a core back, which on two doubles the time.
+      maxWorkers: '100%',
       testTimeout: 60_000,
       hookTimeout: 60_000,
     },

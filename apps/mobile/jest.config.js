@@ -25,6 +25,7 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')})/)`,
   ],
+  maxWorkers: '100%',
   // The first test of a file loads the whole app.
   testTimeout: 60_000,
 };
