@@ -26,7 +26,8 @@ export async function startProgram(command, words, { port, env = {} }) {
   return {
     pid: child.pid,
     output: () => output,
-    hasEndedByItself: () => !child.killed && child.exitCode !== null,
+    hasEndedByItself: () =>
+      !child.killed && (child.exitCode ?? child.signalCode) !== null,
     /** Gives the exit code. */
     stop(signal = 'SIGKILL') {
       child.kill(signal);
