@@ -43,56 +43,48 @@ const isStray = file =>
     !file.includes('node_modules/') &&
     !PHONE_CODE.test(file));
 
+async function checkBundle(platform, check) {
+  const folder = await scratchFolder(check);
+  const bundle = path.join(folder, 'index.bundle');
+  // Gradle and Xcode leave minifying to Hermes, and so does this.
+  await reactNative(
+    [
+      ...['bundle', '--platform', platform, '--entry-file', 'index.js'],
+      ...['--dev', 'false', '--minify', 'false', '--bundle-output', bundle],
+      ...['--sourcemap-output', `${bundle}.map`, '--assets-dest', folder],
+    ],
+    SETTINGS,
+  );
+  const code = readText(bundle);
+  const files = readJson(`${bundle}.map`).sources.map(file =>
+    path.relative(ROOT, path.resolve(APP, file)).replaceAll(path.sep, '/'),
+  );
+
+  await check.test('holds the real Bluetooth adapter and the settings', () => {
+    assert.ok(files.includes('apps/mobile/src/device/radio.ts'));
+    assert.ok(files.some(file => file.includes('/react-native-ble-plx/')));
+    assert.ok(code.includes(SETTINGS.APP_SERVER_URL));
+  });
+
+  await check.test('holds no preview, sandbox or stand-in code', () => {
+    assert.deepEqual(files.filter(isStray), []);
+    assert.equal(code.match(/\/sandbox\/\w+|sandbox:phone/g), null);
+  });
+
+  await check.test(`compiles to at most ${MOST_BYTECODE_MB} MB`, async () => {
+    const bytecode = `${bundle}.hbc`;
+    await run(HERMESC, [
+      ...['-w', '-O', '-emit-binary', '-output-source-map'],
+      ...['-out', bytecode, bundle],
+    ]);
+    const megabytes = statSync(bytecode).size / 1e6;
+    check.diagnostic(`${platform} Hermes bytecode: ${megabytes.toFixed(2)} MB`);
+    assert.ok(megabytes <= MOST_BYTECODE_MB, `${megabytes} MB`);
+  });
+}
+
 describe('release bundles', { concurrency: true }, () => {
-  for (const platform of PLATFORMS) {
-    test(`the ${platform} release bundle`, async check => {
-      const folder = await scratchFolder(check);
-      const bundle = path.join(folder, 'index.bundle');
-      // Gradle and Xcode leave minifying to Hermes, and so does this.
-      await reactNative(
-        [
-          ...['bundle', '--platform', platform, '--entry-file', 'index.js'],
-          ...['--dev', 'false', '--minify', 'false', '--bundle-output', bundle],
-          ...['--sourcemap-output', `${bundle}.map`, '--assets-dest', folder],
-        ],
-        SETTINGS,
-      );
-      const code = readText(bundle);
-      const files = readJson(`${bundle}.map`).sources.map(file =>
-        path.relative(ROOT, path.resolve(APP, file)).replaceAll(path.sep, '/'),
-      );
-
-      await check.test(
-        'holds the real Bluetooth adapter and the settings',
-        () => {
-          assert.ok(files.includes('apps/mobile/src/device/radio.ts'));
-          assert.ok(
-            files.some(file => file.includes('/react-native-ble-plx/')),
-          );
-          assert.ok(code.includes(SETTINGS.APP_SERVER_URL));
-        },
-      );
-
-      await check.test('holds no preview, sandbox or stand-in code', () => {
-        assert.deepEqual(files.filter(isStray), []);
-        assert.equal(code.match(/\/sandbox\/\w+|sandbox:phone/g), null);
-      });
-
-      await check.test(
-        `compiles to at most ${MOST_BYTECODE_MB} MB`,
-        async () => {
-          const bytecode = `${bundle}.hbc`;
-          await run(HERMESC, [
-            ...['-w', '-O', '-emit-binary', '-output-source-map'],
-            ...['-out', bytecode, bundle],
-          ]);
-          const megabytes = statSync(bytecode).size / 1e6;
-          check.diagnostic(
-            `${platform} Hermes bytecode: ${megabytes.toFixed(2)} MB`,
-          );
-          assert.ok(megabytes <= MOST_BYTECODE_MB, `${megabytes} MB`);
-        },
-      );
-    });
-  }
+  for (const platform of PLATFORMS)
+    test(`the ${platform} release bundle`, check =>
+      checkBundle(platform, check));
 });
