@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { linesOf, type SheetSource } from './lines';
 
 /** A quoted cell may hold line breaks. Past this many lines, its quote is taken to be a stray one. */
 const MOST_LINES_IN_RECORD = 20;
@@ -9,6 +10,12 @@ export interface CsvRecord {
   cells: string[] | null;
 }
 
+export interface HeaderLine {
+  line: number;
+  delimiter: string;
+  headings: string[];
+}
+
 /** Spreadsheet users write '0123 or ="0123" to keep a number as text. */
 const bare = (cell: string) =>
   cell.trim().replace(/^'(?=[\d+])|^="(.*)"$/, '$1');
@@ -16,7 +23,7 @@ const bare = (cell: string) =>
 /** A record's cells or, if its quotes do not pair up, whether more lines could yet close them. */
 function parse(text: string, delimiter: string): string[] | 'open' | 'broken' {
   if (!text.includes('"')) return text.split(delimiter).map(bare);
-  const spaceBeforeQuote = new RegExp(`(^|${delimiter}) +"`, 'g');
+  const spaceBeforeQuote = new RegExp(`(^|[${delimiter}]) +"`, 'g');
   const { data, errors } = Papa.parse<string[]>(
     text.trimEnd().replace(spaceBeforeQuote, '$1"'),
     { delimiter, newline: '\n' },
@@ -32,14 +39,16 @@ export function cellsOf(line: string, delimiter: string): string[] {
   return Array.isArray(parsed) ? parsed : [];
 }
 
-/** Joins lines into records, so that a stray quote spoils its own line and no other. */
+/** Joins the lines below a header into records, so that a stray quote spoils its own line and no other. */
 export async function* recordsOf(
-  lines: AsyncIterable<string>,
-  firstLine: number,
-  delimiter: string,
-): AsyncGenerator<CsvRecord> {
+  source: SheetSource,
+  { line: headerLine, delimiter, headings }: HeaderLine,
+): AsyncGenerator<CsvRecord[]> {
   const held: string[] = [];
-  let line = firstLine;
+  let line = headerLine + 1;
+  // Joined exports repeat their header.
+  const holdsNothing = (cells: string[]) =>
+    cells.every((cell, place) => !cell || cell === headings[place]);
 
   function* release(isLast: boolean): Generator<CsvRecord> {
     while (held.length > 0) {
@@ -49,14 +58,20 @@ export async function* recordsOf(
         parsed = parse(held.slice(0, ++length).join('\n'), delimiter);
       if (parsed === 'open' && !isLast && length < MOST_LINES_IN_RECORD) return;
       const cells = Array.isArray(parsed) ? parsed : null;
-      yield { line, cells };
+      if (!cells || !holdsNothing(cells)) yield { line, cells };
       line += held.splice(0, cells ? length : 1).length;
     }
   }
 
-  for await (const text of lines) {
-    held.push(text);
-    yield* release(false);
+  let linesRead = 0;
+  for await (const lines of linesOf(source)) {
+    const records = [];
+    for (const text of lines) {
+      if (++linesRead <= headerLine) continue;
+      held.push(text);
+      records.push(...release(false));
+    }
+    yield records;
   }
-  yield* release(true);
+  yield [...release(true)];
 }
