@@ -2,6 +2,31 @@ const tests = '\\.(test|spec)\\.|(^|/)(__tests__|testing|e2e)/';
 const source = path => ({ path, pathNot: tests });
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
 
+/**
+ * Rules that stack the folders of `root`, given top floor first. A folder may
+ * import only those listed after it, so neighbours on one floor cannot form a
+ * circle either. A file directly in `root` stands above them all, unless it is
+ * listed by its name without the ending.
+ */
+function floors(root, stack) {
+  const names = stack.flat();
+  const anyOf = some => `^${root}/(${some.join('|')})[/.]`;
+  const unlisted = {
+    path: `^${root}/[^/]+/`,
+    pathNot: [anyOf(names), tests],
+  };
+  return [
+    ...names.map((name, at) =>
+      forbid(`${name}-imports-only-from-below`, source(anyOf([name])), {
+        path: `^${root}/`,
+        pathNot: anyOf(names.slice(at)),
+      }),
+    ),
+    forbid('folder-has-no-floor', unlisted, {}),
+    forbid('imported-folder-has-no-floor', {}, unlisted),
+  ];
+}
+
 module.exports = {
   forbidden: [
     forbid(
