@@ -10,6 +10,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { writePackageNotices } from './notices/package.js';
 
 const everyBuildReads = [
   'package.json',
@@ -74,3 +75,4 @@ async function buildIfStale([name, { reads, runs }]) {
 }
 
 await Promise.all(Object.entries(builds).map(buildIfStale));
+writePackageNotices(Object.keys(builds));

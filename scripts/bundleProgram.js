@@ -1,5 +1,6 @@
 import { cpSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
+import { recordBundledFiles } from './notices/package.js';
 
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 const workers = readdirSync('apps/server/src', { recursive: true })
@@ -7,11 +8,12 @@ const workers = readdirSync('apps/server/src', { recursive: true })
   .map(file => `apps/server/src/${file}`);
 
 rmSync('dist/program', { recursive: true, force: true });
-await build({
+const { metafile } = await build({
   entryPoints: ['cli/src/main.ts', ...workers],
   outdir: 'dist/program',
   entryNames: '[name]',
   bundle: true,
+  metafile: true,
   // Each command loads only its own part, so `serve` never loads the sandbox.
   splitting: true,
   platform: 'node',
@@ -23,6 +25,7 @@ await build({
     js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
   },
 });
+recordBundledFiles('program', Object.keys(metafile.inputs));
 
 for (const folder of ['migrations', 'assets']) {
   rmSync(`dist/${folder}`, { recursive: true, force: true });

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { rm, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -73,6 +73,13 @@ test.each(Object.keys(sources))(
       { cwd: folder },
     );
     const program = join(folder, 'node_modules/.bin/smart-gas-meter');
+
+    const notices = await readFile(
+      join(folder, 'node_modules/smart-gas-meter/dist/THIRD-PARTY-NOTICES.txt'),
+      'utf8',
+    );
+    for (const work of ['fastify', 'react-native-web', 'Poppins', 'Noto'])
+      expect(notices).toContain(`* ${work} (`);
 
     const helps = await helpTexts(program);
     expect(helps.map(({ command }) => command)).toEqual(

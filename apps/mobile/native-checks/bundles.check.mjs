@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 import { describe, test } from 'node:test';
+import { packageFoldersOf } from '../../../scripts/notices/licences.js';
 import {
   APP,
   packageFolder,
@@ -69,6 +70,16 @@ async function checkBundle(platform, check) {
   await check.test('holds no preview, sandbox or stand-in code', () => {
     assert.deepEqual(files.filter(isStray), []);
     assert.equal(code.match(/\/sandbox\/\w+|sandbox:phone/g), null);
+  });
+
+  await check.test('holds no library that the notices leave out', () => {
+    const named = readJson('src/assets/notices.json').works.map(
+      ({ name }) => name,
+    );
+    const unnamed = packageFoldersOf(files)
+      .map(folder => readJson(ROOT, folder, 'package.json').name)
+      .filter(name => !named.includes(name));
+    assert.deepEqual(unnamed, []);
   });
 
   await check.test(`compiles to at most ${MOST_BYTECODE_MB} MB`, async () => {

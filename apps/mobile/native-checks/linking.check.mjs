@@ -1,21 +1,17 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import {
   APP,
+  installed,
+  nativePackages,
   PLATFORMS,
   reactNative,
   readJson,
   ROOT,
   scratchFolder,
 } from './tools.mjs';
-
-const installed = (...parts) => path.join(ROOT, 'node_modules', ...parts);
-
-const nativePackages = Object.keys(
-  readJson('package.json').dependencies,
-).filter(name => existsSync(installed(name, 'android')));
 
 test('autolinking finds both projects and every native package', async () => {
   const { project, dependencies } = JSON.parse(await reactNative(['config']));

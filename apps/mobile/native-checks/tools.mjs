@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
@@ -20,6 +20,18 @@ export const readText = (...parts) =>
   readFileSync(path.resolve(APP, ...parts), 'utf8');
 
 export const readJson = (...parts) => JSON.parse(readText(...parts));
+
+export const captures = (text, pattern) =>
+  Array.from(text.matchAll(pattern), match => match[1]);
+
+export const sortedSet = items => [...new Set(items)].sort();
+
+export const installed = (...parts) =>
+  path.join(ROOT, 'node_modules', ...parts);
+
+export const nativePackages = Object.keys(
+  readJson('package.json').dependencies,
+).filter(name => existsSync(installed(name, 'android')));
 
 /** Runs React Native's command line in the app's folder and gives its output. */
 export async function reactNative(args, settings = {}) {

@@ -1,6 +1,7 @@
 import { transformAsync } from '@babel/core';
 import path from 'node:path';
 import { defineConfig, type Plugin, transformWithOxc } from 'vite';
+import { recordLibraries } from '../../../scripts/notices/package.js';
 
 const here = import.meta.dirname;
 
@@ -45,7 +46,7 @@ export default defineConfig({
   root: here,
   base: '/app/',
   logLevel: 'warn',
-  plugins: [toastJsx, worklets],
+  plugins: [toastJsx, worklets, recordLibraries('app')],
   resolve: {
     extensions: [...ENDINGS.map(ending => `.web${ending}`), ...ENDINGS],
     alias: [
