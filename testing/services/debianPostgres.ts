@@ -13,7 +13,7 @@ const VERSIONS = '/usr/lib/postgresql';
 export async function startDebianPostgres(folder) {
   const binaries = join(VERSIONS, readdirSync(VERSIONS).sort().at(-1), 'bin');
   const settings = { port: String(await freePort()) };
-  const start = () => startLocalPostgres(folder, settings, binaries);
+  const start = () => startLocalPostgres(folder, settings, [binaries]);
   const postgres = await start();
   const administer = statement =>
     run(join(binaries, 'psql'), [postgres.url, '-c', statement]);

@@ -69,13 +69,13 @@ async function handOver(path: string, { uid, gid }: Account): Promise<void> {
 export async function startLocalPostgres(
   dataFolder: string,
   settings: Record<string, string> = {},
-  ownBinaries?: string,
+  binaryFolders?: string[],
 ): Promise<LocalPostgres> {
   const account = postgresAccount();
-  const binaries = ownBinaries ?? (await postgresBinaries(account));
   const { password, movedTo } = await clusterOf(dataFolder, account);
   const home = movedTo ?? resolve(dataFolder, 'postgres');
   const files = join(home, 'cluster');
+  const binaries = await postgresBinaries(account, files, binaryFolders);
   const logFile = join(home, 'postgres.log');
   await mkdir(home, { recursive: true, mode: 0o700 });
   if (movedTo) await chmod(REACHABLE_FOLDER, 0o755);
