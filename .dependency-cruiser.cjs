@@ -27,6 +27,8 @@ function floors(root, stack) {
   ];
 }
 
+const appProcedures = ['topUp', 'sync', 'notices', 'account'];
+
 module.exports = {
   forbidden: [
     forbid(
@@ -44,6 +46,21 @@ module.exports = {
     forbid('domain-has-no-dependencies', source('^packages/domain/'), {
       pathNot: '^packages/domain/',
     }),
+    ...floors('apps/mobile/src', [
+      ['routes', 'components'],
+      ['hooks'],
+      appProcedures,
+      ['wording', 'stores'],
+      ['networking', 'device'],
+      ['theme', 'utils', 'i18n', 'types', 'config', 'assets'],
+    ]),
+    forbid(
+      'procedures-have-no-react',
+      source(
+        `^apps/mobile/src/(${appProcedures.join('|')}|wording|stores|networking)/`,
+      ),
+      { path: 'node_modules/(react|react-i18next|@react-navigation)/' },
+    ),
     forbid('no-token-codec-on-a-phone', source('^apps/mobile/'), {
       path: '^packages/sts/',
     }),

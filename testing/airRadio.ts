@@ -1,11 +1,11 @@
 import { AirFault } from '@smart-gas-meter/sandbox/radio/airwaves';
-import { SyncFailure } from '../apps/mobile/src/sync/meterLink';
+import { SyncFailure } from '../apps/mobile/src/device/syncFailure';
 import { createRadioLink } from '../apps/mobile/src/sync/radioLink';
-import { PATIENCE } from '../apps/mobile/src/sync/waiting';
+import { TIME_LIMITS } from '../apps/mobile/src/sync/waiting';
 
 /** No pauses. The time limits stay far off, so a slow machine changes nothing. */
 const NO_PAUSES = {
-  ...PATIENCE,
+  ...TIME_LIMITS,
   call: 60_000,
   connect: 60_000,
   scan: 60_000,

@@ -5,10 +5,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard, ToastHost } from 'src/components/common';
 import { buildSettings } from 'src/config/buildSettings';
 import { startCrashReports } from 'src/device/crashReports';
-import { useConnectionWatch } from 'src/hooks/useConnection';
-import { restoreSession } from 'src/hooks/useSession';
-import { restoreSupplier, useSupplierRefresh } from 'src/hooks/useSupplier';
+import { useConnectionWatch, useSupplierRefresh } from 'src/hooks';
 import AppNavigation from 'src/routes';
+import { restoreSession } from 'src/stores/session';
+import { restoreSupplier } from 'src/stores/supplier';
 import { paletteStyles, usePalette } from 'src/theme';
 
 startCrashReports(buildSettings.sentryDsn);

@@ -1,23 +1,22 @@
 import NetInfo from '@react-native-community/netinfo';
 import { getGenericPassword } from 'react-native-keychain';
+import { accountApi, publicApi } from '../src/account/api';
+import { signOut } from '../src/account/signInAndOut';
 import { watchConnection } from '../src/device/connection';
-import { serverNow } from '../src/hooks/useClock';
+import { notificationTray } from '../src/device/notifications';
+import { serverNow } from '../src/stores/serverClock';
 import {
   currentSession,
-  eraseAtSignOut,
   restoreSession,
-  signOut,
-  useSession,
-} from '../src/hooks/useSession';
-import { accountApi, publicApi } from '../src/networking/client';
+  sessionStore,
+} from '../src/stores/session';
 import { newRequestId } from '../src/utils/requestId';
 import { signIn, storedOnDevice } from './fixtures/app';
 import { refusal, standIn } from './fixtures/standIn';
 
 const CONFIG = 'GET /config';
 const SESSION_ENDED = refusal(401, 'NotSignedIn');
-const erased = jest.fn();
-eraseAtSignOut(erased);
+const erased = jest.spyOn(notificationTray, 'clear');
 
 beforeEach(async () => {
   await signIn();
@@ -74,7 +73,7 @@ test('one eraser that fails does not spare the rest', async () => {
 });
 
 test('a keychain that cannot be read at launch loses no session', async () => {
-  useSession.setState({ session: null });
+  sessionStore.setState({ session: null });
   getGenericPassword.mockRejectedValueOnce(new Error('Locked'));
   await restoreSession();
   expect(currentSession()).toBeNull();

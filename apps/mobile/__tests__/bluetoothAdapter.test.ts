@@ -3,7 +3,7 @@ import { HOUR_MS } from '@smart-gas-meter/domain/time';
 import { Airwaves } from '@smart-gas-meter/sandbox/radio/airwaves';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { CREDIT, makeMeter } from '../../../testing/radioMeter';
-import { restoreSession } from '../src/hooks/useSession';
+import { restoreSession } from '../src/stores/session';
 import { meterLink } from '../src/sync/phoneLink';
 import { signIn } from './fixtures/app';
 import {

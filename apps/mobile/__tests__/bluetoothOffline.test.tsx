@@ -1,7 +1,7 @@
 import { act, cleanupAsync } from '@testing-library/react-native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
-import { signOut } from '../src/hooks/useSession';
-import { keepToken, refreshWaitingTokens } from '../src/sync/waitingTokens';
+import { signOut } from '../src/account/signInAndOut';
+import { keepToken, refreshWaitingTokens } from '../src/account/waitingTokens';
 import {
   goTo,
   launchApp,

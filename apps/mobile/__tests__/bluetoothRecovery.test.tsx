@@ -2,9 +2,9 @@ import { DAY_MS } from '@smart-gas-meter/domain/time';
 import { act, cleanupAsync } from '@testing-library/react-native';
 import { StackActions } from '@react-navigation/native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { keepToken, refreshWaitingTokens } from '../src/account/waitingTokens';
+import { SyncFailure } from '../src/device/syncFailure';
 import { navigationHandle } from '../src/routes/navigationHandle';
-import { SyncFailure } from '../src/sync/meterLink';
-import { keepToken, refreshWaitingTokens } from '../src/sync/waitingTokens';
 import {
   goTo,
   launchApp,

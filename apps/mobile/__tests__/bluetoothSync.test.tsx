@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { SYNC_PROBLEMS, SyncFailure } from '../src/device/syncFailure';
 import { navigationHandle } from '../src/routes/navigationHandle';
-import { SYNC_PROBLEMS, SyncFailure } from '../src/sync/meterLink';
 import { currentRoute, launchApp, setAppState, tap } from './fixtures/app';
 import { digitsOf, openSyncWith } from './fixtures/bluetooth';
 import { fakeMeter } from './fixtures/fakeMeterLink';

@@ -1,5 +1,5 @@
 import { readBuildSettings } from '../buildSettings';
-import { readCheckoutLink } from '../src/topUp/checkoutLinks';
+import { readCheckoutLink } from '../src/device/checkoutLinks';
 
 const RELEASE = {
   APP_SERVER_URL: 'https://gas.example/',

@@ -2,12 +2,12 @@ import { MOST_PHOTO_BYTES } from '@smart-gas-meter/domain/complaintInput';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { signOut } from '../src/hooks/useSession';
+import { signOut } from '../src/account/signInAndOut';
 import { http } from '../src/networking/client';
 import {
   goTo,
-  setAppState,
   relaunchApp,
+  setAppState,
   setOnline,
   storedOnDevice,
   tap,

@@ -3,6 +3,7 @@ import {
   uploadedPhotoSchema,
 } from '@smart-gas-meter/server/complaints/schemas';
 import { pageOf } from '@smart-gas-meter/server/http/schemas';
+import { accountApi } from '../src/account/api';
 import * as api from '../src/networking/complaints';
 import { signIn } from './fixtures/app';
 import { aComplaint, complaints, moveTo } from './fixtures/standIn';
@@ -17,16 +18,32 @@ const request = {
 };
 
 test.each([
-  ['the list', () => api.fetchComplaints(), pageOf(complaintSchema)],
-  ['a new complaint', () => api.raiseComplaint(request), complaintSchema],
-  ['a revision', () => api.reviseComplaint(id, request), complaintSchema],
-  ['a reopening', () => api.reopenComplaint(id, ''), complaintSchema],
+  ['the list', () => api.fetchComplaints(accountApi), pageOf(complaintSchema)],
   [
-    'a comment',
-    () => api.commentOnComplaint(id, { requestId: 'new', note: 'Hello' }),
+    'a new complaint',
+    () => api.raiseComplaint(accountApi, request),
     complaintSchema,
   ],
-  ['an upload', () => api.uploadPhoto({}), uploadedPhotoSchema],
+  [
+    'a revision',
+    () => api.reviseComplaint(accountApi, id, request),
+    complaintSchema,
+  ],
+  [
+    'a reopening',
+    () => api.reopenComplaint(accountApi, id, ''),
+    complaintSchema,
+  ],
+  [
+    'a comment',
+    () =>
+      api.commentOnComplaint(accountApi, id, {
+        requestId: 'new',
+        note: 'Hello',
+      }),
+    complaintSchema,
+  ],
+  ['an upload', () => api.uploadPhoto(accountApi, {}), uploadedPhotoSchema],
 ])(
   "the stand-in answers %s in the server's shape",
   async (_name, call, schema) => {

@@ -1,10 +1,10 @@
 import { captureException, init, setUser } from '@sentry/react-native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { accountApi } from '../src/account/api';
+import { signOut } from '../src/account/signInAndOut';
 import { CrashGuard } from '../src/components/common';
 import { startCrashReports } from '../src/device/crashReports';
-import { signOut } from '../src/hooks/useSession';
-import { accountApi } from '../src/networking/client';
 import { signIn, USER } from './fixtures/app';
 import { SESSION_TOKEN, standIn } from './fixtures/standIn';
 

@@ -1,21 +1,15 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
 import fc from 'fast-check';
-import { accountRecord } from '../src/hooks/accountRecord';
-import { restoreSupplier } from '../src/hooks/useSupplier';
-import {
-  ageLabel,
-  amountLabel,
-  calendarLabel,
-  dateTimeLabel,
-  moneyLabel,
-  scmLabel,
-} from '../src/utils/format';
+import { accountRecord } from '../src/stores/accountRecord';
+import { restoreSupplier } from '../src/stores/supplier';
+import { amountLabel, moneyLabel, scmLabel } from '../src/utils/format';
+import { ageLabel, calendarLabel, dateTimeLabel } from '../src/wording/dates';
 import { signIn } from './fixtures/app';
 import { supplier } from './fixtures/standIn';
 
 beforeEach(async () => {
   await signIn();
-  accountRecord('supplier', 1).write(supplier);
+  accountRecord('supplier').write(supplier);
   restoreSupplier();
 });
 

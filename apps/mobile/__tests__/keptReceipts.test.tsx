@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import Share from 'react-native-share';
-import { signOut } from '../src/hooks/useSession';
+import { signOut } from '../src/account/signInAndOut';
 import {
   currentRoute,
   relaunchApp,

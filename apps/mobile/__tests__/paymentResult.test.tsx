@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import Share from 'react-native-share';
-import { signOut } from '../src/hooks/useSession';
+import { signOut } from '../src/account/signInAndOut';
 import { currentRoute, tap } from './fixtures/app';
 import { keychainEntries } from './fixtures/libraries/keychain';
 import { lastPayment, settlePayment, standIn } from './fixtures/standIn';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import Share from 'react-native-share';
-import { signOut } from '../src/hooks/useSession';
+import { signOut } from '../src/account/signInAndOut';
 import { currentRoute, goTo, launchApp, setOnline, tap } from './fixtures/app';
 import { downloadReply, filesOnPhone } from './fixtures/libraries/fileSystem';
 import {

@@ -3,7 +3,7 @@ import { paymentRecordSchema } from '@smart-gas-meter/server/payments/schemas';
 import { planSchema } from '@smart-gas-meter/server/plans/schemas';
 import { usageSchema } from '@smart-gas-meter/server/readings/schemas';
 import { statementPageSchema } from '@smart-gas-meter/server/statements/schemas';
-import { accountApi } from '../src/networking/client';
+import { accountApi } from '../src/account/api';
 import { signIn } from './fixtures/app';
 import { billing, historyRecord, statementRecord } from './fixtures/standIn';
 

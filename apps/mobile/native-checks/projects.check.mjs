@@ -93,7 +93,7 @@ test('iOS bundles and lists every font', () => {
 
 test('both projects declare every payment app that the app may open', () => {
   const [list] = captures(
-    readText('src/topUp/checkoutLinks.ts'),
+    readText('src/device/checkoutLinks.ts'),
     /PAYMENT_APP_SCHEMES = \[(.*?)\]/gs,
   );
   const schemes = [...captures(list, /'(\w+)'/g), 'tel'];

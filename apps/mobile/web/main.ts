@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 import { AppRegistry } from 'react-native';
-import { http } from 'src/networking/client';
+import { http } from 'src/networking';
 import App from '../App';
 import { phoneSwitches } from './phoneSwitches';
 

@@ -15,7 +15,7 @@ const sevenDaysOn = new Date('2027-01-13T06:30:00Z');
 const justBefore = later(sevenDaysOn, -SECOND_MS);
 const justAfter = later(sevenDaysOn, SECOND_MS);
 
-const standing = (status, reopenedAt = null) => ({
+const inStatus = (status, reopenedAt = null) => ({
   status,
   reopenedAt,
   resolvedAt: ['Resolved', 'Closed'].includes(status) ? resolvedAt : null,
@@ -25,7 +25,7 @@ const movesAllowed = (now, reopenedAt) =>
   COMPLAINT_STATUSES.flatMap(from =>
     COMPLAINT_STATUSES.flatMap(to =>
       COMPLAINT_ACTORS.filter(
-        by => !moveProblem(standing(from, reopenedAt), to, by, now),
+        by => !moveProblem(inStatus(from, reopenedAt), to, by, now),
       ).map(by => `${from} > ${to} by ${by}`),
     ),
   ).sort();
@@ -62,12 +62,12 @@ describe('of every pair of states and every actor', () => {
 });
 
 test.each([
-  [standing('Open'), justBefore, 'NotResolved', false],
-  [standing('Reopened', resolvedAt), justBefore, 'AlreadyReopened', false],
-  [standing('Resolved'), justBefore, null, false],
-  [standing('Resolved'), justAfter, 'ReopenTimeOver', true],
-  [standing('Resolved', resolvedAt), justBefore, 'AlreadyReopened', true],
-  [standing('Closed'), justAfter, 'ReopenTimeOver', true],
+  [inStatus('Open'), justBefore, 'NotResolved', false],
+  [inStatus('Reopened', resolvedAt), justBefore, 'AlreadyReopened', false],
+  [inStatus('Resolved'), justBefore, null, false],
+  [inStatus('Resolved'), justAfter, 'ReopenTimeOver', true],
+  [inStatus('Resolved', resolvedAt), justBefore, 'AlreadyReopened', true],
+  [inStatus('Closed'), justAfter, 'ReopenTimeOver', true],
 ])(
   '%j at %s: reopening meets %s, follow-up %s',
   (complaint, now, problem, followUp) => {

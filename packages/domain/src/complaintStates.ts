@@ -23,7 +23,7 @@ const MOVES: Record<
 /** The server's rows hold dates, and its replies the same times as text. */
 type Time = Date | string;
 
-export interface ComplaintStanding {
+export interface ComplaintState {
   status: ComplaintStatus;
   resolvedAt: Time | null;
   reopenedAt: Time | null;
@@ -51,11 +51,11 @@ export const isOverdue = (
 export const closesAt = (resolvedAt: Time) =>
   later(new Date(resolvedAt), REOPEN_DAYS * DAY_MS);
 
-const isPastReopening = ({ resolvedAt }: ComplaintStanding, now: Date) =>
+const isPastReopening = ({ resolvedAt }: ComplaintState, now: Date) =>
   resolvedAt !== null && now >= closesAt(resolvedAt);
 
 export function reopenProblem(
-  complaint: ComplaintStanding,
+  complaint: ComplaintState,
   now: Date,
 ): ReopenProblem | null {
   if (complaint.reopenedAt !== null) return 'AlreadyReopened';
@@ -66,11 +66,11 @@ export function reopenProblem(
 }
 
 /** A follow-up is what is left when a complaint is answered and cannot be reopened. */
-export const needsFollowUp = (complaint: ComplaintStanding, now: Date) =>
+export const needsFollowUp = (complaint: ComplaintState, now: Date) =>
   !isOpen(complaint.status) && reopenProblem(complaint, now) !== null;
 
 export function moveProblem(
-  complaint: ComplaintStanding,
+  complaint: ComplaintState,
   to: ComplaintStatus,
   by: ComplaintActor,
   now: Date,

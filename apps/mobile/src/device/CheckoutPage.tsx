@@ -2,10 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Keyboard, Linking, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { buildSettings } from 'src/config/buildSettings';
-import {
-  type CheckoutPageProps,
-  readCheckoutLink,
-} from 'src/topUp/checkoutLinks';
+import { type CheckoutPageProps, readCheckoutLink } from './checkoutLinks';
 
 /** The library hands anything outside this list to the system without asking us. */
 const EVERY_ORIGIN = ['*'];

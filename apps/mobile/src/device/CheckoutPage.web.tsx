@@ -1,7 +1,4 @@
-import {
-  type CheckoutPageProps,
-  readCheckoutLink,
-} from 'src/topUp/checkoutLinks';
+import { type CheckoutPageProps, readCheckoutLink } from './checkoutLinks';
 
 const FILL = { flex: 1, border: 0, width: '100%' };
 

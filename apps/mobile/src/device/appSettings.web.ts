@@ -1,4 +1,4 @@
-import { showToast } from 'src/utils/toast';
+import { flashMessage } from 'src/utils/toast';
 
 export const openAppSettings = async () =>
-  showToast('In this preview, use the switches beside the phone.', 'notice');
+  flashMessage('In this preview, use the switches beside the phone.', 'notice');

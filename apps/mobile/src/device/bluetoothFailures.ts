@@ -5,8 +5,8 @@ import {
   BleError,
   BleErrorCode,
 } from 'react-native-ble-plx';
-import { SyncFailure, type SyncProblem } from 'src/sync/meterLink';
 import { permissionRefusal } from './bluetoothPermission';
+import { SyncFailure, type SyncProblem } from './syncFailure';
 
 /** Android refuses a sixth scan within this window, and some versions do so silently. */
 const SCAN_LIMIT = { starts: 5, windowMs: 30 * SECOND_MS };

@@ -1,24 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
-import { createStore } from 'zustand';
-import { currentSession, eraseAtSignOut } from 'src/hooks/useSession';
-import { SyncFailure } from 'src/sync/meterLink';
-import { storedRecord } from 'src/utils/records';
+import { SyncFailure } from './syncFailure';
 
 const ANDROID_12 = 31;
-
-const askedBefore = storedRecord<true>('bluetoothAsked', 1);
-const askedSinceLaunch = createStore(() => false);
-eraseAtSignOut(askedBefore.erase);
-
-/** Neither system tells "refused" from "never asked" without raising its prompt. */
-export const wasPermissionAsked = () =>
-  askedSinceLaunch.getState() || askedBefore.read() !== null;
-
-/** A guest leaves nothing on the phone, so theirs lasts only for this launch. */
-export function notePermissionAsked() {
-  askedSinceLaunch.setState(true, true);
-  if (currentSession()) askedBefore.write(true);
-}
 
 /** Up to Android 11, a scan counts as locating the phone. */
 const scanNeedsLocation = () =>

@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
-import { isDenial, type SyncProblem } from 'src/sync/meterLink';
 import { openAppSettings } from './appSettings';
+import { isDenial, type SyncProblem } from './syncFailure';
 
 const ANDROID_PAGES: Partial<Record<SyncProblem, string>> = {
   RadioOff: 'android.settings.BLUETOOTH_SETTINGS',

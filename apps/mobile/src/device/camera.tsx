@@ -6,7 +6,6 @@ import {
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
-import { useInFront } from 'src/hooks/useConnection';
 import type { Shutter, ViewfinderProps } from 'src/types/complaints';
 
 /** Asks only while the system will still put the question. */
@@ -18,9 +17,8 @@ export async function askForCamera(): Promise<boolean> {
 }
 
 /** Fills its parent with what the back camera sees. With no such camera it stays empty. */
-export const Viewfinder = ({ onShutter, onFault }: ViewfinderProps) => {
+export const Viewfinder = ({ active, onShutter, onFault }: ViewfinderProps) => {
   const device = useCameraDevice('back');
-  const inFront = useInFront();
   const output = usePhotoOutput({
     targetResolution: CommonResolutions.FHD_4_3,
     containerFormat: 'jpeg',
@@ -39,7 +37,7 @@ export const Viewfinder = ({ onShutter, onFault }: ViewfinderProps) => {
     <Camera
       device={device}
       outputs={[output]}
-      isActive={inFront}
+      isActive={active}
       // Android's default surface can be neither clipped nor slid with a sheet.
       implementationMode="compatible"
       enableNativeTapToFocusGesture

@@ -2,8 +2,7 @@ import { GATT } from '@smart-gas-meter/domain/gattProfile';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { Platform } from 'react-native';
 import { BleManager, ScanMode, State } from 'react-native-ble-plx';
-import { SyncFailure } from 'src/sync/meterLink';
-import type { Radio } from 'src/sync/radio';
+import type { PermissionHistory, Radio } from 'src/types/radio';
 import { fromBase64, toBase64 } from 'src/utils/base64';
 import {
   connectFailureOf,
@@ -13,10 +12,9 @@ import {
 import {
   askAndroidPermissions,
   checkAndroidPermissions,
-  notePermissionAsked,
   permissionRefusal,
-  wasPermissionAsked,
 } from './bluetoothPermission';
+import { SyncFailure } from './syncFailure';
 
 /** iOS sets no limit of its own. */
 const CONNECT_TIMEOUT_MS = 10 * SECOND_MS;
@@ -43,7 +41,7 @@ const settledState = (manager: BleManager) =>
     manager.state().then(hear, reject);
   });
 
-export function openRadio(): Radio {
+export function openRadio(permission: PermissionHistory): Radio {
   let made: BleManager | null = null;
   let deviceId: string | null = null;
   /** Making the manager is what raises iOS's prompt, so it waits until it is needed. */
@@ -63,14 +61,14 @@ export function openRadio(): Radio {
 
   return {
     async checkPermission() {
-      if (!wasPermissionAsked()) return;
+      if (!permission.wasAsked()) return;
       if (Platform.OS === 'android') return checkAndroidPermissions();
       const state = await settledState(manager());
       if (state === State.Unauthorized) throw permissionRefusal();
     },
 
     async askPermission() {
-      notePermissionAsked();
+      permission.noteAsked();
       if (Platform.OS === 'android') await askAndroidPermissions();
     },
 

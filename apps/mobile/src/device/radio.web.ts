@@ -1,8 +1,8 @@
 import type { RefusalBody } from '@smart-gas-meter/domain/wire/common';
-import { SYNC_PROBLEMS, SyncFailure } from 'src/sync/meterLink';
-import type { Radio } from 'src/sync/radio';
+import type { Radio } from 'src/types/radio';
 import { fromBase64, toBase64 } from 'src/utils/base64';
 import { phoneSwitches } from '../../web/phoneSwitches';
+import { SYNC_PROBLEMS, SyncFailure } from './syncFailure';
 
 /** Real radios take time, and without it the steps would pass unseen. */
 const AIR_TIME_MS = { scan: 600, connect: 400, write: 300 };

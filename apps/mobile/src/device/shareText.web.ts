@@ -1,8 +1,8 @@
 import { t } from 'src/i18n';
-import { showToast } from 'src/utils/toast';
+import { flashMessage } from 'src/utils/toast';
 
 /** The preview has no share sheet, so the text goes to the clipboard. */
 export async function shareText(_title: string, message: string) {
   await navigator.clipboard.writeText(message);
-  showToast(t('common.copied'));
+  flashMessage(t('common.copied'));
 }

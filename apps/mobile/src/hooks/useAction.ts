@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { reportCrash } from 'src/device/crashReports';
-import { asFailure, CallFailure } from 'src/networking/failure';
+import { asFailure, CallFailure } from 'src/networking';
 
 /** Runs what a button does: once at a time, holding its failure for a banner. */
 export function useAction<Args extends unknown[]>(

@@ -1,9 +1,11 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useStore } from 'zustand';
-import { fetchComplaint, fetchComplaints } from 'src/networking/complaints';
-import { cachedResource } from './cachedResource';
-import { pagedResource, usePagedResource } from './usePagedResource';
+import { accountApi } from 'src/account/api';
+import { fetchComplaint, fetchComplaints } from 'src/networking';
+import { cachedResource } from 'src/stores/cachedResource';
+import { pagedResource } from 'src/stores/pagedResource';
+import { usePagedResource } from './usePagedResource';
 import { type ShownResource, useResource } from './useResource';
 
 const LIST_REFRESH_MS = 30 * SECOND_MS;
@@ -22,13 +24,17 @@ function newerOf(one: Complaint, other: Complaint): Complaint {
 
 const complaintPages = pagedResource(
   'complaints',
-  fetchComplaints,
+  cursor => fetchComplaints(accountApi, cursor),
   complaint => complaint.id,
 );
 
-export const complaintResource = cachedResource('complaint', fetchComplaint, {
-  merge: newerOf,
-});
+export const complaintResource = cachedResource(
+  'complaint',
+  (id: string) => fetchComplaint(accountApi, id),
+  {
+    merge: newerOf,
+  },
+);
 
 export const useComplaints = () =>
   usePagedResource(complaintPages(), LIST_REFRESH_MS);

@@ -1,34 +1,8 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
-import { fetchMeterTokens } from 'src/networking/tokens';
-import { refreshWaitingTokens } from 'src/sync/waitingTokens';
-import { pagedResource, usePagedResource } from './usePagedResource';
+import { meterTokens } from 'src/account/meterTokens';
+import { usePagedResource } from './usePagedResource';
 
 const REFRESH_MS = 10 * SECOND_MS;
-
-/** The list's cache is not encrypted, so the digits come from the keychain instead. */
-export type ListedToken = Omit<CreditToken, 'token'>;
-
-const withoutDigits = ({ token, ...listed }: CreditToken): ListedToken =>
-  listed;
-
-async function loadTokens(cursor: string | undefined, meterId: string) {
-  const [page] = await Promise.all([
-    fetchMeterTokens(cursor, meterId),
-    cursor === undefined && refreshWaitingTokens(),
-  ]);
-  return { ...page, items: page.items.map(withoutDigits) };
-}
-
-const meterTokens = pagedResource('tokens', loadTokens, token => token.id);
-
-/** A list that was cached before a sync must not go on calling its tokens waiting. */
-export function refreshCachedTokens(meterIds: string[]) {
-  for (const meterId of meterIds) {
-    const { firstPage } = meterTokens(meterId);
-    if (firstPage.peek()) void firstPage.refresh();
-  }
-}
 
 export const useMeterTokens = (meterId: string) =>
   usePagedResource(meterTokens(meterId), REFRESH_MS);

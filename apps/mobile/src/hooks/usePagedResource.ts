@@ -1,30 +1,8 @@
 import type { Page } from '@smart-gas-meter/domain/wire/common';
 import { useMemo, useState } from 'react';
-import { asFailure, type CallFailure } from 'src/networking/failure';
-import { cachedResource, type Resource } from './cachedResource';
+import { asFailure, type CallFailure } from 'src/networking';
+import type { PagedResource } from 'src/stores/pagedResource';
 import { type ShownResource, useResource } from './useResource';
-
-interface PagedResource<Item> {
-  /** Only this much is kept for offline use. */
-  firstPage: Resource<Page<Item>>;
-  loadPage(cursor: string): Promise<Page<Item>>;
-  keyOf(item: Item): string;
-}
-
-export function pagedResource<Args extends string[], Item>(
-  name: string,
-  load: (cursor: string | undefined, ...args: Args) => Promise<Page<Item>>,
-  keyOf: (item: Item) => string,
-) {
-  const firstPage = cachedResource(name, (...args: Args) =>
-    load(undefined, ...args),
-  );
-  return (...args: Args): PagedResource<Item> => ({
-    firstPage: firstPage(...args),
-    loadPage: cursor => load(cursor, ...args),
-    keyOf,
-  });
-}
 
 export interface ShownPages<Item> extends ShownResource<Item[]> {
   keyOf(item: Item): string;

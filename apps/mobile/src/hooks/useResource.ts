@@ -3,8 +3,8 @@ import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Instant } from '@smart-gas-meter/domain/wire/common';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
-import { CallFailure } from 'src/networking/failure';
-import type { Resource } from './cachedResource';
+import { CallFailure } from 'src/networking';
+import type { Resource } from 'src/stores/cachedResource';
 import { useOnline } from './useConnection';
 import { useRepeat } from './useRepeat';
 

@@ -1,18 +1,17 @@
-import {
-  fetchPaymentHistory,
-  fetchStatements,
-} from 'src/networking/statements';
-import { pagedResource, usePagedResource } from './usePagedResource';
+import { accountApi } from 'src/account/api';
+import { fetchPaymentHistory, fetchStatements } from 'src/networking';
+import { pagedResource } from 'src/stores/pagedResource';
+import { usePagedResource } from './usePagedResource';
 
 const statementsOf = pagedResource(
   'statements',
-  fetchStatements,
+  (cursor, meterId: string) => fetchStatements(accountApi, cursor, meterId),
   statement => statement.id,
 );
 
 const paymentsOf = pagedResource(
   'paymentHistory',
-  fetchPaymentHistory,
+  (cursor, meterId: string) => fetchPaymentHistory(accountApi, cursor, meterId),
   payment => payment.reference,
 );
 

@@ -1,9 +1,10 @@
 import type { UsagePeriod } from '@smart-gas-meter/domain/wire/usage';
-import { fetchUsage } from 'src/networking/usage';
-import { supplierMoment } from 'src/utils/format';
+import { accountApi } from 'src/account/api';
+import { fetchUsage } from 'src/networking';
+import { cachedResource } from 'src/stores/cachedResource';
+import { serverNow } from 'src/stores/serverClock';
 import { usageWindow } from 'src/utils/usageWindow';
-import { cachedResource } from './cachedResource';
-import { serverNow } from './useClock';
+import { supplierMoment } from 'src/wording/dates';
 import { useResource } from './useResource';
 
 export const windowNow = (period: UsagePeriod, stepsBack: number) =>
@@ -13,7 +14,10 @@ export const windowNow = (period: UsagePeriod, stepsBack: number) =>
 const usageOf = cachedResource(
   'usage',
   (meterId: string, period: UsagePeriod, stepsBack: string) =>
-    fetchUsage(meterId, { period, ...windowNow(period, Number(stepsBack)) }),
+    fetchUsage(accountApi, meterId, {
+      period,
+      ...windowNow(period, Number(stepsBack)),
+    }),
 );
 
 export const useUsage = (

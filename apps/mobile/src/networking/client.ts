@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { SignedIn } from '@smart-gas-meter/domain/wire/account';
 import { SERVER_TIME_HEADER } from '@smart-gas-meter/domain/wire/common';
 import axios, {
   type AxiosRequestConfig,
@@ -6,11 +7,7 @@ import axios, {
   isAxiosError,
 } from 'axios';
 import { buildSettings } from 'src/config/buildSettings';
-import { noteServerTime } from 'src/hooks/useClock';
-import { currentSession, signOut } from 'src/hooks/useSession';
-import { t } from 'src/i18n';
-import { showToast } from 'src/utils/toast';
-import { asFailure, CallFailure } from './failure';
+import { asFailure } from './failure';
 
 export const http = axios.create({
   baseURL: buildSettings.serverUrl,
@@ -19,12 +16,19 @@ export const http = axios.create({
   allowAbsoluteUrls: false,
 });
 
-function readClock(reply?: AxiosResponse) {
-  const instant: unknown = reply?.headers[SERVER_TIME_HEADER];
-  if (typeof instant === 'string') noteServerTime(instant);
-}
+export const sessionHeaders = ({ token }: SignedIn) => ({
+  Authorization: `Bearer ${token}`,
+});
 
-async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+/** Rejects with a CallFailure. Even a refusal tells the server's time. */
+export async function sendRequest<Reply>(
+  request: AxiosRequestConfig,
+  onServerTime: (instant: string) => void,
+): Promise<Reply> {
+  function readClock(reply?: AxiosResponse) {
+    const instant: unknown = reply?.headers[SERVER_TIME_HEADER];
+    if (typeof instant === 'string') onServerTime(instant);
+  }
   try {
     const reply = await http.request<Reply>(request);
     readClock(reply);
@@ -35,32 +39,11 @@ async function send<Reply>(request: AxiosRequestConfig): Promise<Reply> {
   }
 }
 
-/** For what fetches outside axios, such as a download or an image. */
-export function sessionHeaders() {
-  const session = currentSession();
-  if (!session) throw new CallFailure('refused', 'NotSignedIn', 401);
-  return { Authorization: `Bearer ${session.token}` };
-}
-
-async function sendSignedIn<Reply>(request: AxiosRequestConfig) {
-  const session = currentSession();
-  const headers = { ...request.headers, ...sessionHeaders() };
-  try {
-    return await send<Reply>({ ...request, headers });
-  } catch (error) {
-    // Only the server's own word ends a session, and only the one that asked.
-    if (
-      asFailure(error).code === 'NotSignedIn' &&
-      currentSession() === session
-    ) {
-      showToast(t('common.failure.signedOut'), 'notice');
-      await signOut();
-    }
-    throw error;
-  }
-}
-
-function verbs(transport: typeof send) {
+/** What each endpoint is called through. `access` lets the compiler refuse the wrong one. */
+export function createApi<Access extends 'public' | 'account'>(
+  access: Access,
+  transport: <Reply>(request: AxiosRequestConfig) => Promise<Reply>,
+) {
   const withBody =
     (method: string) =>
     <Reply = void>(
@@ -74,6 +57,7 @@ function verbs(transport: typeof send) {
     <Reply = void>(url: string, options?: AxiosRequestConfig) =>
       transport<Reply>({ ...options, method, url });
   return {
+    access,
     get: withoutBody('get'),
     delete: withoutBody('delete'),
     post: withBody('post'),
@@ -81,8 +65,5 @@ function verbs(transport: typeof send) {
   };
 }
 
-/** Carries no session, and no refusal here signs anyone out. Rejects with a CallFailure. */
-export const publicApi = verbs(send);
-
-/** Carries the session. Rejects with a CallFailure. */
-export const accountApi = verbs(sendSignedIn);
+export type PublicApi = ReturnType<typeof createApi<'public'>>;
+export type AccountApi = ReturnType<typeof createApi<'account'>>;

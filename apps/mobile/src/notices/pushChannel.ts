@@ -1,12 +1,13 @@
 import type { Notice } from '@smart-gas-meter/domain/wire/notices';
+import { accountApi } from 'src/account/api';
+import { heldMeters } from 'src/account/linkedMeters';
 import { reportCrash } from 'src/device/crashReports';
 import { notificationTray } from 'src/device/notifications';
-import { accountRecord } from 'src/hooks/accountRecord';
-import { heldMeters } from 'src/hooks/useMeters';
-import { currentSession, eraseAtSignOut } from 'src/hooks/useSession';
 import { t } from 'src/i18n';
-import { fetchNotices, markNoticesSeen } from 'src/networking/notices';
-import { showToast } from 'src/utils/toast';
+import { fetchNotices, markNoticesSeen } from 'src/networking';
+import { accountRecord } from 'src/stores/accountRecord';
+import { currentSession } from 'src/stores/session';
+import { flashMessage } from 'src/utils/toast';
 import { notificationFor } from './wording';
 
 /** How notices reach the customer. A push vendor would be one more version of this. */
@@ -20,9 +21,7 @@ export interface PushChannel {
 const listeners = new Set<(notice: Notice) => unknown>();
 
 /** Stops a notice showing twice when the server did not hear that it was seen. */
-const lastCollected = accountRecord<string[]>('noticesCollected', 1);
-
-eraseAtSignOut(notificationTray.clear);
+const lastCollected = accountRecord<string[]>('noticesCollected');
 
 /** The local version, which hears what `collectNotices` brings while the app is open. */
 export const pushChannel: PushChannel = {
@@ -42,14 +41,14 @@ export const pushChannel: PushChannel = {
     } catch (error) {
       reportCrash(error);
     }
-    showToast(t('accounts.notices.asToast', { ...notification }), 'notice');
+    flashMessage(t('accounts.notices.asToast', { ...notification }), 'notice');
   },
 };
 
 /** Never rejects: what cannot be fetched now waits on the server. */
 export async function collectNotices() {
   const session = currentSession();
-  const notices = await fetchNotices().catch(() => []);
+  const notices = await fetchNotices(accountApi).catch(() => []);
   if (notices.length === 0 || currentSession() !== session) return;
   const known = lastCollected.read() ?? [];
   const ids = notices.map(({ id }) => id);
@@ -57,5 +56,5 @@ export async function collectNotices() {
   for (const notice of notices.filter(({ id }) => !known.includes(id))) {
     for (const listener of listeners) await listener(notice);
   }
-  await markNoticesSeen(ids).catch(() => undefined);
+  await markNoticesSeen(accountApi, ids).catch(() => undefined);
 }

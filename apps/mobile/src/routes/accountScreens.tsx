@@ -3,8 +3,8 @@ import MeterDetail from 'src/components/screens/SignedIn/MeterDetail';
 import Meters from 'src/components/screens/SignedIn/Meters';
 import Settings from 'src/components/screens/SignedIn/Settings';
 import SignIn from 'src/components/screens/SignedOut/SignIn';
-import { useAccountUpkeep } from 'src/hooks/useAccountUpkeep';
-import { Stack, type FeatureScreens } from './stack';
+import { useNoticeDelivery } from 'src/hooks';
+import { type FeatureScreens, Stack } from './stack';
 
 export const accountScreens: FeatureScreens = {
   signedOut: <Stack.Screen name="SignIn" component={SignIn} />,
@@ -16,5 +16,5 @@ export const accountScreens: FeatureScreens = {
       <Stack.Screen name="Settings" component={Settings} />
     </>
   ),
-  useBackground: useAccountUpkeep,
+  useBackground: useNoticeDelivery,
 };

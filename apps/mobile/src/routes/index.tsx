@@ -5,8 +5,9 @@ import {
 } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { CrashGuard } from 'src/components/common';
-import { useAccountId } from 'src/hooks/useSession';
+import { useAccountId } from 'src/hooks';
 import { usePalette } from 'src/theme';
+import type { RootNavigation } from 'src/types/routes';
 import { accountScreens } from './accountScreens';
 import { bluetoothScreens } from './bluetoothScreens';
 import { complaintScreens } from './complaintScreens';
@@ -33,8 +34,12 @@ const guarded = ({ children }: { children: ReactElement }) => (
   <CrashGuard>{children}</CrashGuard>
 );
 
-const Background = ({ useWork }: { useWork: () => void }) => {
-  useWork();
+const Background = ({
+  useWork,
+}: {
+  useWork: (navigation: RootNavigation) => void;
+}) => {
+  useWork(navigationHandle);
   return null;
 };
 

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import type { RouteParams } from 'src/types/routes';
+import type { RootNavigation, RouteParams } from 'src/types/routes';
 
 export const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -10,5 +10,5 @@ export interface FeatureScreens {
   signedIn?: ReactElement;
   either?: ReactElement;
   /** Runs for the life of the app, signed in or not, once navigation is ready. */
-  useBackground?: () => void;
+  useBackground?: (navigation: RootNavigation) => void;
 }

@@ -2,7 +2,7 @@ import QuickPayLookup from 'src/components/screens/SignedOut/QuickPayLookup';
 import Welcome from 'src/components/screens/SignedOut/Welcome';
 import PaymentResult from 'src/components/screens/TopUp/PaymentResult';
 import RechargeAmount from 'src/components/screens/TopUp/RechargeAmount';
-import { useReceiptUpkeep } from 'src/hooks/useReceiptUpkeep';
+import { useOpenPayments } from 'src/hooks';
 import { type FeatureScreens, Stack } from './stack';
 
 export const topUpScreens: FeatureScreens = {
@@ -23,5 +23,5 @@ export const topUpScreens: FeatureScreens = {
       />
     </>
   ),
-  useBackground: useReceiptUpkeep,
+  useBackground: useOpenPayments,
 };

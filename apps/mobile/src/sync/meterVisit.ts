@@ -11,15 +11,10 @@ import {
   provesDelivery,
   type Report,
 } from '@smart-gas-meter/domain/meterFrames';
-import {
-  SyncFailure,
-  type MeterAnswer,
-  type SyncJob,
-  type SyncStep,
-  type TokenToSend,
-} from './meterLink';
-import type { Radio } from './radio';
-import { Waiter, type Patience } from './waiting';
+import { SyncFailure } from '../device/syncFailure';
+import type { Radio } from '../types/radio';
+import type { MeterAnswer, SyncJob, SyncStep, TokenToSend } from './meterLink';
+import { type TimeLimits, Waiter } from './waiting';
 
 const NONCE_BYTES = 8;
 
@@ -42,18 +37,18 @@ export class MeterVisit {
   constructor(
     private readonly radio: Radio,
     private readonly job: SyncJob,
-    private readonly patience: Patience,
+    private readonly timeLimits: TimeLimits,
   ) {
     this.wait = new Waiter(job.signal);
   }
 
   async find() {
-    const { radio, job, patience, wait } = this;
+    const { radio, job, timeLimits, wait } = this;
     job.onStep({ name: 'Preparing' });
-    await wait.within(patience.prompt, 'RadioNotReady', radio.askPermission);
-    await wait.within(patience.prompt, 'RadioNotReady', radio.poweredOn);
+    await wait.within(timeLimits.prompt, 'RadioNotReady', radio.askPermission);
+    await wait.within(timeLimits.prompt, 'RadioNotReady', radio.poweredOn);
     job.onStep({ name: 'Finding' });
-    this.deviceId = await wait.within(patience.scan, 'NotFound', () =>
+    this.deviceId = await wait.within(timeLimits.scan, 'NotFound', () =>
       radio.find(heard => decodeIdentity(heard)?.pan === job.bleId),
     );
   }
@@ -63,7 +58,7 @@ export class MeterVisit {
    * That is safe: the meter remembers a token and answers "Used".
    */
   async ask(sent: TokenToSend | null, step: SyncStep): Promise<MeterAnswer> {
-    const pauses = [...this.patience.retryPauses];
+    const pauses = [...this.timeLimits.retryPauses];
     let resent = false;
     for (;;) {
       try {
@@ -95,9 +90,9 @@ export class MeterVisit {
   }
 
   private async connect() {
-    const { radio, job, patience, wait } = this;
+    const { radio, job, timeLimits, wait } = this;
     job.onStep({ name: 'Connecting' });
-    await wait.within(patience.connect, 'OutOfRange', () =>
+    await wait.within(timeLimits.connect, 'OutOfRange', () =>
       radio.connect(this.deviceId, { forgetServices: this.servicesForgotten }),
     );
     const identity = decodeIdentity(await this.read(GATT.identity));
@@ -128,11 +123,11 @@ export class MeterVisit {
   }
 
   private async awaitPage(characteristic: string) {
-    for (let poll = 0; poll < this.patience.polls; poll++) {
+    for (let poll = 0; poll < this.timeLimits.polls; poll++) {
       const page = decodeReportPage(await this.read(characteristic));
       if (!page) throw new SyncFailure('UnsupportedMeter');
       if (page.seq === this.seq) return page.part;
-      await this.wait.pause(this.patience.pollEvery);
+      await this.wait.pause(this.timeLimits.pollEvery);
     }
     throw new SyncFailure('NoAnswer');
   }
@@ -142,6 +137,6 @@ export class MeterVisit {
   }
 
   private call<Value>(call: () => Promise<Value>) {
-    return this.wait.within(this.patience.call, 'OutOfRange', call);
+    return this.wait.within(this.timeLimits.call, 'OutOfRange', call);
   }
 }

@@ -2,43 +2,49 @@ import {
   MOST_REPORTS_IN_UPLOAD,
   type ReportVerdict,
 } from '@smart-gas-meter/domain/wire/tokens';
-import { createStore } from 'zustand';
-import { serverNow } from 'src/hooks/useClock';
-import { currentSession } from 'src/hooks/useSession';
-import { asFailure } from 'src/networking/failure';
-import { sendGuestReports, sendMeterReports } from 'src/networking/tokens';
-import { toBase64 } from 'src/utils/base64';
+import { accountApi, publicApi } from 'src/account/api';
+import { linkedMeters } from 'src/account/linkedMeters';
+import { refreshCachedTokens } from 'src/account/meterTokens';
+import { refreshWaitingTokens } from 'src/account/waitingTokens';
+import { asFailure, sendGuestReports, sendMeterReports } from 'src/networking';
+import { serverNow } from 'src/stores/serverClock';
+import { currentSession } from 'src/stores/session';
 import {
+  hasSameAccess,
   heldIn,
-  isOfErrand,
-  type Carried,
-  type Errand,
-  type HeardReport,
+  type SavedReport,
+  type SyncAccess,
+  type SyncData,
   type SyncScope,
-} from './carried';
-import { carriedStore, changeCarried, restoreCarried } from './carriedStore';
+} from 'src/stores/syncData';
+import {
+  changeSyncData,
+  restoreSyncData,
+  syncDataStore,
+} from 'src/stores/syncDataStore';
+import { type Verdicts, verdictStore } from 'src/stores/verdicts';
+import { toBase64 } from 'src/utils/base64';
 import type { MeterAnswer } from './meterLink';
-import { refreshWaitingTokens } from './waitingTokens';
 
 /** Undefined if a sign-out or a closed receipt has overtaken the meter's answer. */
 function keyToUpload(
-  carried: Carried,
+  syncData: SyncData,
   scope: SyncScope,
   digits: string | null,
 ) {
   if (!scope.guest) return currentSession() ? null : undefined;
   // A reading goes under the newest receipt, since an old one may have lapsed.
-  return heldIn(carried, scope)
+  return heldIn(syncData, scope)
     .filter(held => digits === null || held.creditToken.token === digits)
     .pop()?.guestPaymentId;
 }
 
 export function saveAnswer(scope: SyncScope, answer: MeterAnswer) {
   const at = serverNow().toISOString();
-  return changeCarried(carried => {
-    const guestPaymentId = keyToUpload(carried, scope, answer.token);
-    if (guestPaymentId === undefined) return carried;
-    const heard: HeardReport = {
+  return changeSyncData(syncData => {
+    const guestPaymentId = keyToUpload(syncData, scope, answer.token);
+    if (guestPaymentId === undefined) return syncData;
+    const heard: SavedReport = {
       meterId: scope.meterId,
       guestPaymentId,
       token: answer.token,
@@ -50,33 +56,20 @@ export function saveAnswer(scope: SyncScope, answer: MeterAnswer) {
       at,
       confirmed: false,
     };
-    return { ...carried, reports: [...carried.reports, heard] };
+    return { ...syncData, reports: [...syncData.reports, heard] };
   });
-}
-
-/** By a report's base64: what the server has made of it since this launch. */
-export type Verdicts = Partial<Record<string, ReportVerdict>>;
-export const verdictStore = createStore<Verdicts>(() => ({}));
-
-type UploadListener = (meterIds: string[]) => void;
-const listeners = new Set<UploadListener>();
-
-/** Tells when the server has newer balances than the screens. Returns how to stop. */
-export function onReportsUploaded(listener: UploadListener) {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
 }
 
 /** Null if the server may yet take them. */
 async function verdictsOn(
-  { meterId, guestPaymentId }: Errand,
-  batch: HeardReport[],
+  { meterId, guestPaymentId }: SyncAccess,
+  batch: SavedReport[],
 ): Promise<ReportVerdict[] | null> {
   const upload = { exchanges: batch.map(heard => heard.exchange) };
   try {
     const { verdicts } = await (guestPaymentId
-      ? sendGuestReports(guestPaymentId, upload)
-      : sendMeterReports(meterId, upload));
+      ? sendGuestReports(publicApi, guestPaymentId, upload)
+      : sendMeterReports(accountApi, meterId, upload));
     return verdicts.length === batch.length ? verdicts : null;
   } catch (error) {
     const { kind, status } = asFailure(error);
@@ -85,14 +78,14 @@ async function verdictsOn(
   }
 }
 
-function settle(batch: HeardReport[], inOrder: ReportVerdict[]) {
+function settle(batch: SavedReport[], inOrder: ReportVerdict[]) {
   const verdicts: Verdicts = Object.fromEntries(
     batch.map(({ exchange }, index) => [exchange.report, inOrder[index]]),
   );
   verdictStore.setState(verdicts);
-  return changeCarried(carried => ({
-    ...carried,
-    reports: carried.reports.flatMap(heard => {
+  return changeSyncData(syncData => ({
+    ...syncData,
+    reports: syncData.reports.flatMap(heard => {
       const verdict = verdicts[heard.exchange.report];
       if (!verdict) return [heard];
       return verdict === 'Rejected' ? [] : [{ ...heard, confirmed: true }];
@@ -101,23 +94,25 @@ function settle(batch: HeardReport[], inOrder: ReportVerdict[]) {
 }
 
 async function uploadAll() {
-  await restoreCarried();
-  let unsent = carriedStore.getState().reports.filter(h => !h.confirmed);
+  await restoreSyncData();
+  let unsent = syncDataStore.getState().reports.filter(h => !h.confirmed);
   const settledMeters = new Set<string>();
   for (let next = unsent[0]; next; next = unsent[0]) {
-    const ofErrand = unsent.filter(isOfErrand(next));
-    const batch = ofErrand.slice(0, MOST_REPORTS_IN_UPLOAD);
+    const sameAccess = unsent.filter(hasSameAccess(next));
+    const batch = sameAccess.slice(0, MOST_REPORTS_IN_UPLOAD);
     const verdicts = await verdictsOn(next, batch);
     if (verdicts) {
       await settle(batch, verdicts);
       settledMeters.add(next.meterId);
     }
     // One meter's trouble does not hold back another's reports.
-    const done = verdicts ? batch : ofErrand;
+    const done = verdicts ? batch : sameAccess;
     unsent = unsent.filter(heard => !done.includes(heard));
   }
   if (settledMeters.size === 0) return;
-  listeners.forEach(listener => listener([...settledMeters]));
+  // The server now has newer figures than the screens.
+  if (currentSession()) void linkedMeters().refresh();
+  refreshCachedTokens([...settledMeters]);
   await refreshWaitingTokens();
 }
 

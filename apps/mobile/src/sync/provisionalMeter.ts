@@ -5,9 +5,9 @@ import {
   issuedTokens,
   latestReport,
   proofOfDelivery,
+  type SyncData,
   totalCredit,
-  type Carried,
-} from './carried';
+} from 'src/stores/syncData';
 
 export interface SyncedMeter extends Meter {
   /** The figures came straight from the meter, and the server has yet to confirm them. */
@@ -17,17 +17,17 @@ export interface SyncedMeter extends Meter {
 /** The server's view of a meter, moved on by any newer report that this phone heard. */
 export function withLatestReport(
   meter: Meter,
-  carried: Carried,
+  syncData: SyncData,
   now: Date,
 ): SyncedMeter {
-  const heard = latestReport(carried, meter.id);
+  const heard = latestReport(syncData, meter.id);
   if (!heard || heard.report.counter <= meter.reportCounter) {
     return { ...meter, provisional: false };
   }
   const { report, at, confirmed } = heard;
   const notOnMeter = totalCredit(
-    issuedTokens(carried, { meterId: meter.id, guest: false }).filter(
-      token => !proofOfDelivery(carried, token),
+    issuedTokens(syncData, { meterId: meter.id, guest: false }).filter(
+      token => !proofOfDelivery(syncData, token),
     ),
   );
   return {

@@ -1,8 +1,9 @@
 import { asksToRetry } from '@smart-gas-meter/domain/meterFrames';
-import { SyncFailure, type MeterLink, type SyncJob } from './meterLink';
+import { SyncFailure } from '../device/syncFailure';
+import type { Radio } from '../types/radio';
+import type { MeterLink, SyncJob } from './meterLink';
 import { MeterVisit } from './meterVisit';
-import type { Radio } from './radio';
-import { PATIENCE, Waiter } from './waiting';
+import { TIME_LIMITS, Waiter } from './waiting';
 
 async function deliver(visit: MeterVisit, job: SyncJob) {
   const tokens = [...job.tokens].sort((a, b) => a.tid - b.tid);
@@ -25,15 +26,18 @@ async function deliver(visit: MeterVisit, job: SyncJob) {
 
 const ignore = () => {};
 
-/** The sync procedure, the same over a phone's Bluetooth and the simulated air. */
+/**
+ * The sync procedure, the same over a phone's Bluetooth and the simulated air.
+ * It also runs in plain Node, so it and what it imports do without the `src/` alias.
+ */
 export function createRadioLink(
   openRadio: () => Radio,
-  patience = PATIENCE,
+  timeLimits = TIME_LIMITS,
 ): MeterLink {
   let radioFree = Promise.resolve();
 
   const briefly = (call: () => Promise<void>) =>
-    new Waiter().within(patience.call, 'RadioNotReady', call);
+    new Waiter().within(timeLimits.call, 'RadioNotReady', call);
 
   /** Uses take turns, since on Android a second connection drops the first. */
   function withRadio(work: (radio: Radio) => Promise<void>) {
@@ -52,6 +56,6 @@ export function createRadioLink(
   return {
     checkPermission: () => withRadio(radio => briefly(radio.checkPermission)),
     sync: job =>
-      withRadio(radio => deliver(new MeterVisit(radio, job, patience), job)),
+      withRadio(radio => deliver(new MeterVisit(radio, job, timeLimits), job)),
   };
 }

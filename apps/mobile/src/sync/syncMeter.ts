@@ -1,12 +1,16 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
-import { issuedTokens, proofOfDelivery, type SyncScope } from './carried';
-import { carriedStore, restoreCarried } from './carriedStore';
+import { refreshWaitingTokens } from 'src/account/waitingTokens';
+import {
+  issuedTokens,
+  proofOfDelivery,
+  type SyncScope,
+} from 'src/stores/syncData';
+import { restoreSyncData, syncDataStore } from 'src/stores/syncDataStore';
 import type { MeterAnswer, SyncStep } from './meterLink';
 import { saveAnswer, uploadReports } from './outbox';
 import { meterLink } from './phoneLink';
 import { Waiter } from './waiting';
-import { refreshWaitingTokens } from './waitingTokens';
 
 /** A weak signal must not keep the customer standing at the meter. */
 const LAST_LOOK_MS = 3 * SECOND_MS;
@@ -24,14 +28,14 @@ export async function syncMeter(
   bleId: string,
   { signal, onTokens, onStep, onAnswer }: SyncWatcher,
 ) {
-  await restoreCarried();
+  await restoreSyncData();
   await new Waiter(signal).atMost(LAST_LOOK_MS, refreshWaitingTokens);
-  const carried = carriedStore.getState();
+  const syncData = syncDataStore.getState();
   // Even a token that the phone saw arrive goes again: only the server can tell a true answer.
-  const tokens = issuedTokens(carried, scope);
+  const tokens = issuedTokens(syncData, scope);
   const seenToArrive = (digits: string | null) =>
     tokens.some(
-      sent => sent.token === digits && proofOfDelivery(carried, sent),
+      sent => sent.token === digits && proofOfDelivery(syncData, sent),
     );
   onTokens(tokens);
   try {

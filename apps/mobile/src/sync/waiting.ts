@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import { SyncFailure, type SyncProblem } from './meterLink';
+import { SyncFailure, type SyncProblem } from '../device/syncFailure';
 
 /** How long each part of a sync may take, in milliseconds. */
-export const PATIENCE = {
+export const TIME_LIMITS = {
   /** A person is reading a prompt. */
   prompt: 60 * SECOND_MS,
   scan: 15 * SECOND_MS,
@@ -16,7 +16,7 @@ export const PATIENCE = {
   /** One pause before each new try of a link that broke. */
   retryPauses: [500, 1000, 2000],
 };
-export type Patience = typeof PATIENCE;
+export type TimeLimits = typeof TIME_LIMITS;
 
 /** Gives every wait two ways out: a time limit, and the customer's Cancel. */
 export class Waiter {

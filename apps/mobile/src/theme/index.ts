@@ -1,5 +1,6 @@
+export type { Tone } from 'src/types/tone';
 export * from './lettering';
 export * from './measures';
-export type { Palette, Tone } from './palettes';
+export type { Palette } from './palettes';
 export * from './textSize';
 export * from './usePalette';

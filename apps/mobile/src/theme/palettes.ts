@@ -1,4 +1,4 @@
-export type Tone = 'good' | 'caution' | 'problem' | 'notice' | 'neutral';
+import { type Tone } from 'src/types/tone';
 
 /** Bright `fill` is for dots and bars; text and icons use `ink`, which is readable on `wash`. */
 interface ToneColours {

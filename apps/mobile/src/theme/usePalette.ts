@@ -6,7 +6,7 @@ import { daylight, midnight, type Palette } from './palettes';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-const savedChoice = storedRecord<Appearance>('appearance', 1);
+const savedChoice = storedRecord<Appearance>('appearance');
 
 export const useAppearance = create<Appearance>(
   () => savedChoice.read() ?? 'dark',

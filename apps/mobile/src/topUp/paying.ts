@@ -1,21 +1,26 @@
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
-import { asFailure } from 'src/networking/failure';
+import { accountApi, publicApi } from 'src/account/api';
+import { keepToken } from 'src/account/waitingTokens';
 import {
+  asFailure,
   cancelPayment,
   createPayment,
   fetchPayment,
-} from 'src/networking/payments';
-import { keepToken } from 'src/sync/waitingTokens';
-import type { RechargeMeter } from 'src/types/routes';
-import { newRequestId } from 'src/utils/requestId';
-import { isPending, latestOf, type Receipt } from './receipt';
+} from 'src/networking';
+import { isPending, latestOf, type Receipt } from 'src/stores/receipt';
 import {
   amendReceipt,
   eraseReceipt,
   heldReceipts,
   putReceipt,
   receiptIn,
-} from './receiptStore';
+} from 'src/stores/receiptStore';
+import type { RechargeMeter } from 'src/types/routes';
+import { newRequestId } from 'src/utils/requestId';
+
+/** A guest's calls carry no session, even on a phone that has one. */
+const apiFor = ({ guest }: { guest: boolean }) =>
+  guest ? publicApi : accountApi;
 
 async function takeReply(
   { request: { requestId }, payment: heldWhenAsked }: Receipt,
@@ -54,7 +59,7 @@ export async function startPayment(
       request.guest === guest,
   );
   if (earlier) {
-    const reply = await createPayment(earlier.request);
+    const reply = await createPayment(apiFor(earlier.request), earlier.request);
     // Cancelled means that it ran out unseen, and the customer still wants to pay.
     if (reply.status !== 'Cancelled') {
       await takeReply(earlier, reply);
@@ -71,7 +76,7 @@ export async function startPayment(
     setAside: false,
   };
   await putReceipt(receipt);
-  await takeReply(receipt, await createPayment(request));
+  await takeReply(receipt, await createPayment(apiFor(request), request));
   return request.requestId;
 }
 
@@ -82,11 +87,14 @@ export async function checkPayment(requestId: string, returned = false) {
   const { payment, cancelUnsent } = receipt;
   try {
     if (cancelUnsent) {
-      await takeReply(receipt, await cancelPayment(payment), {
+      await takeReply(receipt, await cancelPayment(apiFor(payment), payment), {
         cancelUnsent: false,
       });
     } else {
-      await takeReply(receipt, await fetchPayment(payment, returned));
+      await takeReply(
+        receipt,
+        await fetchPayment(apiFor(payment), payment, returned),
+      );
     }
   } catch (error) {
     if (asFailure(error).code !== 'PaymentNotFound') throw error;

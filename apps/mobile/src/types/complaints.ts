@@ -36,6 +36,8 @@ export interface UnsentNote {
 export type GalleryChoice = { uris: string[] } | 'denied';
 
 export interface ViewfinderProps {
+  /** False lets go of the camera, as while another app covers ours. */
+  active: boolean;
   /** Gives the way to take a photo once the camera runs, and null when it stops. */
   onShutter(shutter: Shutter | null): void;
   onFault(): void;

@@ -1,3 +1,4 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
 import type { ComplaintSubject } from './complaints';
@@ -41,3 +42,9 @@ export type RouteParams = {
 
 export type ScreenProps<Name extends keyof RouteParams> =
   NativeStackScreenProps<RouteParams, Name>;
+
+/** For work that opens a screen without being on one. */
+export type RootNavigation = Pick<
+  NavigationContainerRef<RouteParams>,
+  'navigate'
+>;

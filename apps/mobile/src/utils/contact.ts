@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { t } from 'src/i18n';
-import { showToast } from './toast';
+import { flashMessage } from './toast';
 
 /** Dials a number or starts a mail, whichever the supplier's text is. Null if it is neither. */
 export function contactLink(contact: string): string | null {
@@ -15,6 +15,6 @@ export async function openContact(contact: string) {
   try {
     await Linking.openURL(contactLink(contact) ?? contact);
   } catch {
-    showToast(t('complaints.cannotOpen', { contact }), 'problem');
+    flashMessage(t('complaints.cannotOpen', { contact }), 'problem');
   }
 }

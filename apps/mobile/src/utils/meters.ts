@@ -1,9 +1,8 @@
 import { moneyOf } from '@smart-gas-meter/domain/money';
 import type { Meter, MeterStatus } from '@smart-gas-meter/domain/wire/meters';
 import { t } from 'src/i18n';
-import type { Tone } from 'src/theme';
 import type { RechargeMeter } from 'src/types/routes';
-import { scmLabel, supplierMoment } from './format';
+import type { Tone } from 'src/types/tone';
 
 export const meterName = ({ nickname, serial }: Meter) =>
   nickname ?? t('accounts.meter.unnamed', { ending: serial.slice(-4) });
@@ -23,13 +22,6 @@ export const statusTag = ({ status }: Meter) => ({
 
 export const hasWaitingCredit = (meter: Meter) =>
   moneyOf(meter.waitingCredit) > 0;
-
-/** With no reading today the use is unknown, not zero; and yesterday's cached figure is not today's. */
-export const todayLabel = (meter: Meter, now: Date) =>
-  supplierMoment(meter.lastReadingAt).isBefore(supplierMoment(now), 'day') ||
-  supplierMoment(meter.asOf).isBefore(supplierMoment(now), 'day')
-    ? t('accounts.meter.noReadingToday')
-    : scmLabel(meter.todayScm);
 
 export const rechargeMeterOf = (meter: Meter): RechargeMeter => ({
   meterId: meter.id,

@@ -1,24 +1,11 @@
 import { createMMKV } from 'react-native-mmkv';
-import { eraseSecret, readSecret, writeSecret } from 'src/device/keychain';
-
-/** Every record names its version, so that a later release knows what it is reading. */
-interface Envelope<Value> {
-  version: number;
-  value: Value;
-}
-
-const seal = <Value>(version: number, value: Value) =>
-  JSON.stringify({ version, value } satisfies Envelope<Value>);
-
-function unseal<Value>(version: number, text?: string): Value | null {
-  if (text === undefined) return null;
-  try {
-    const envelope: Envelope<Value> = JSON.parse(text);
-    return envelope.version === version ? envelope.value : null;
-  } catch {
-    return null;
-  }
-}
+import {
+  copyKey,
+  encodeRecord,
+  joinCopies,
+  openCopies,
+  type RecordFormat,
+} from './recordFormat';
 
 const storage = createMMKV();
 
@@ -31,45 +18,39 @@ export interface StoredRecord<Value> {
 /** A record in MMKV, which is not encrypted: nothing secret goes here. */
 export function storedRecord<Value>(
   name: string,
-  version: number,
+  format: RecordFormat<Value> = {},
 ): StoredRecord<Value> {
+  function open() {
+    const texts: string[] = [];
+    for (;;) {
+      const text = storage.getString(copyKey(name, texts.length));
+      if (text === undefined) return openCopies(name, format, texts);
+      texts.push(text);
+    }
+  }
+
+  function save(value: Value | null) {
+    const { keyToWrite, spareKeys } = open();
+    if (value !== null) storage.set(keyToWrite, encodeRecord(format, value));
+    for (const key of spareKeys) storage.remove(key);
+    if (value === null) storage.remove(keyToWrite);
+  }
+
   return {
-    read: () => unseal<Value>(version, storage.getString(name)),
-    write: value => storage.set(name, seal(version, value)),
-    erase: () => void storage.remove(name),
+    read: () =>
+      joinCopies(
+        format,
+        open().readable.map(({ value }) => value),
+      ),
+    write: save,
+    erase: () => save(null),
   };
 }
 
+export const storedRecordNames = (namePrefix: string) =>
+  storage.getAllKeys().filter(name => name.startsWith(namePrefix));
+
+/** Readable or not. */
 export function eraseStoredRecords(namePrefix: string) {
-  for (const name of storage.getAllKeys()) {
-    if (name.startsWith(namePrefix)) storage.remove(name);
-  }
-}
-
-/** A record in the keychain. Calls run in the order made, and reject if the keychain fails. */
-export function secretRecord<Value>(name: string, version: number) {
-  let lastCall: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(call: () => Promise<Result>) {
-    const result = lastCall.then(call, call);
-    lastCall = result;
-    return result;
-  }
-  const read = async () => unseal<Value>(version, await readSecret(name));
-  const save = (value: Value | null) =>
-    value === null
-      ? eraseSecret(name)
-      : writeSecret(name, seal(version, value));
-
-  return {
-    read: () => inTurn(read),
-    write: (value: Value) => inTurn(() => save(value)),
-    erase: () => inTurn(() => save(null)),
-    /** Reads, changes and writes with no other call between. Null erases. */
-    update: (change: (value: Value | null) => Value | null) =>
-      inTurn(async () => {
-        const changed = change(await read());
-        await save(changed);
-        return changed;
-      }),
-  };
+  for (const name of storedRecordNames(namePrefix)) storage.remove(name);
 }

@@ -33,7 +33,7 @@ export const bluetooth = {
     outcome: '{{amount}} · {{words}}',
     stayClose: 'Stay close, and keep this screen open.',
   },
-  fate: {
+  delivery: {
     added: 'Added to the meter',
     alreadyThere: 'Already on the meter',
     waiting: 'Not added yet',
@@ -81,7 +81,7 @@ export const bluetooth = {
       'Key these in one at a time, in this order. A token counts once, however often you try it.',
     which: 'Token {{position}} of {{total}} · {{amount}}',
   },
-  deadEnd: {
+  problem: {
     BluetoothDenied: {
       title: 'Bluetooth permission is needed',
       message:

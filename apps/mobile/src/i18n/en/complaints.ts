@@ -63,7 +63,7 @@ export const complaints = {
     changesNotSent: 'Changes not sent yet',
     photosOnly: 'Photos, with no description yet',
   },
-  standing: {
+  statusNote: {
     answerBy: 'Answer by {{at}}',
     overdue: 'Overdue since {{at}}',
     resolved: 'Resolved {{at}}',

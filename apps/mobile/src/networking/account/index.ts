@@ -4,21 +4,25 @@ import type {
   SignedIn,
   User,
 } from '@smart-gas-meter/domain/wire/account';
-import { accountApi, publicApi } from '../client';
+import type { AccountApi, PublicApi } from '../client';
 
-export const requestSignInCode = (identifier: string) =>
-  publicApi.post('/auth/otp/request', { identifier });
+export const requestSignInCode = (api: PublicApi, identifier: string) =>
+  api.post('/auth/otp/request', { identifier });
 
-export const verifySignInCode = (identifier: string, code: string) =>
-  publicApi.post<SignedIn>('/auth/otp/verify', { identifier, code });
+export const verifySignInCode = (
+  api: PublicApi,
+  identifier: string,
+  code: string,
+) => api.post<SignedIn>('/auth/otp/verify', { identifier, code });
 
-export const revokeSession = () => accountApi.post('/auth/sign-out');
+export const revokeSession = (api: AccountApi) => api.post('/auth/sign-out');
 
-export const fetchUser = () => accountApi.get<User>('/account');
+export const fetchUser = (api: AccountApi) => api.get<User>('/account');
 
-export const deleteAccount = () => accountApi.delete('/account');
+export const deleteAccount = (api: AccountApi) => api.delete('/account');
 
-export const fetchSettings = () => accountApi.get<AccountSettings>('/settings');
+export const fetchSettings = (api: AccountApi) =>
+  api.get<AccountSettings>('/settings');
 
-export const changeSettings = (change: SettingsChange) =>
-  accountApi.patch<AccountSettings>('/settings', change);
+export const changeSettings = (api: AccountApi, change: SettingsChange) =>
+  api.patch<AccountSettings>('/settings', change);

@@ -8,7 +8,7 @@ import type {
   UploadedPhoto,
 } from '@smart-gas-meter/domain/wire/complaints';
 import { toBase64 } from 'src/utils/base64';
-import { accountApi } from '../client';
+import type { AccountApi } from '../client';
 
 const PHOTO_TIMEOUT_MS = 2 * MINUTE_MS;
 /** A multiple of three, so that the pieces join into one base64 text. */
@@ -16,40 +16,50 @@ const PIECE_BYTES = 3 * 4096;
 
 const pathOf = (id: string) => `/complaints/${encodeURIComponent(id)}`;
 
-export const fetchComplaints = (cursor?: string) =>
-  accountApi.get<Page<Complaint>>('/complaints', { params: { cursor } });
+export const fetchComplaints = (api: AccountApi, cursor?: string) =>
+  api.get<Page<Complaint>>('/complaints', { params: { cursor } });
 
-export const fetchComplaint = (id: string) =>
-  accountApi.get<Complaint>(pathOf(id));
+export const fetchComplaint = (api: AccountApi, id: string) =>
+  api.get<Complaint>(pathOf(id));
 
-export async function findComplaintOf(requestId: string) {
-  const page = await accountApi.get<Page<Complaint>>('/complaints', {
+export async function findComplaintOf(api: AccountApi, requestId: string) {
+  const page = await api.get<Page<Complaint>>('/complaints', {
     params: { requestId },
   });
   return page.items[0];
 }
 
-export const raiseComplaint = (request: ComplaintRequest) =>
-  accountApi.post<Complaint>('/complaints', request);
+export const raiseComplaint = (api: AccountApi, request: ComplaintRequest) =>
+  api.post<Complaint>('/complaints', request);
 
-export const reviseComplaint = (id: string, revision: RevisionRequest) =>
-  accountApi.post<Complaint>(`${pathOf(id)}/revisions`, revision);
+export const reviseComplaint = (
+  api: AccountApi,
+  id: string,
+  revision: RevisionRequest,
+) => api.post<Complaint>(`${pathOf(id)}/revisions`, revision);
 
-export const reopenComplaint = (id: string, note: string) =>
-  accountApi.post<Complaint>(`${pathOf(id)}/reopen`, { note });
+export const reopenComplaint = (api: AccountApi, id: string, note: string) =>
+  api.post<Complaint>(`${pathOf(id)}/reopen`, { note });
 
-export const commentOnComplaint = (id: string, comment: CommentRequest) =>
-  accountApi.post<Complaint>(`${pathOf(id)}/comments`, comment);
+export const commentOnComplaint = (
+  api: AccountApi,
+  id: string,
+  comment: CommentRequest,
+) => api.post<Complaint>(`${pathOf(id)}/comments`, comment);
 
-export const markComplaintSeen = (id: string, entries: number) =>
-  accountApi.post<Complaint>(`${pathOf(id)}/seen`, { entries });
+export const markComplaintSeen = (
+  api: AccountApi,
+  id: string,
+  entries: number,
+) => api.post<Complaint>(`${pathOf(id)}/seen`, { entries });
 
 export const uploadPhoto = (
+  api: AccountApi,
   file: object,
   onProgress: (share: number) => void,
   signal: AbortSignal,
 ) =>
-  accountApi.post<UploadedPhoto>('/complaint-photos', file, {
+  api.post<UploadedPhoto>('/complaint-photos', file, {
     headers: { 'Content-Type': 'application/octet-stream' },
     // Left to itself, axios would send a phone's `{uri}` as JSON.
     transformRequest: [(body: object) => body],
@@ -59,9 +69,12 @@ export const uploadPhoto = (
   });
 
 /** Gives a data address, so a private photo never enters the phone's image cache on disk. */
-export async function fetchPhoto(path: string): Promise<string> {
+export async function fetchPhoto(
+  api: AccountApi,
+  path: string,
+): Promise<string> {
   const bytes = new Uint8Array(
-    await accountApi.get<ArrayBuffer>(path, {
+    await api.get<ArrayBuffer>(path, {
       responseType: 'arraybuffer',
       timeout: PHOTO_TIMEOUT_MS,
     }),

@@ -4,21 +4,24 @@ import type {
   MeterList,
   OwnershipCodeSent,
 } from '@smart-gas-meter/domain/wire/meters';
-import { accountApi } from '../client';
+import type { AccountApi } from '../client';
 
-export const fetchMeters = async () =>
-  (await accountApi.get<MeterList>('/meters')).meters;
+export const fetchMeters = async (api: AccountApi) =>
+  (await api.get<MeterList>('/meters')).meters;
 
-export const requestOwnershipCode = (consumerNumber: string) =>
-  accountApi.post<OwnershipCodeSent>('/meters/ownership-code', {
+export const requestOwnershipCode = (api: AccountApi, consumerNumber: string) =>
+  api.post<OwnershipCodeSent>('/meters/ownership-code', {
     consumerNumber,
   });
 
-export const linkMeter = (request: LinkRequest) =>
-  accountApi.post<Meter>('/meters', request);
+export const linkMeter = (api: AccountApi, request: LinkRequest) =>
+  api.post<Meter>('/meters', request);
 
-export const renameMeter = (meterId: string, nickname: string | null) =>
-  accountApi.patch<Meter>(`/meters/${meterId}`, { nickname });
+export const renameMeter = (
+  api: AccountApi,
+  meterId: string,
+  nickname: string | null,
+) => api.patch<Meter>(`/meters/${meterId}`, { nickname });
 
-export const unlinkMeter = (meterId: string) =>
-  accountApi.delete(`/meters/${meterId}`);
+export const unlinkMeter = (api: AccountApi, meterId: string) =>
+  api.delete(`/meters/${meterId}`);

@@ -1,8 +1,8 @@
 import type { NoticeList } from '@smart-gas-meter/domain/wire/notices';
-import { accountApi } from '../client';
+import type { AccountApi } from '../client';
 
-export const fetchNotices = async () =>
-  (await accountApi.get<NoticeList>('/notices')).notices;
+export const fetchNotices = async (api: AccountApi) =>
+  (await api.get<NoticeList>('/notices')).notices;
 
-export const markNoticesSeen = (ids: string[]) =>
-  accountApi.post('/notices/seen', { ids });
+export const markNoticesSeen = (api: AccountApi, ids: string[]) =>
+  api.post('/notices/seen', { ids });

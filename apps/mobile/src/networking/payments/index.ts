@@ -3,23 +3,25 @@ import type {
   PaymentRequest,
   QuickPayMeter,
 } from '@smart-gas-meter/domain/wire/payments';
-import { accountApi, publicApi } from '../client';
+import type { AccountApi, PublicApi } from '../client';
 
-/** A guest's calls carry no session, even on a phone that has one. */
-const apiFor = ({ guest }: { guest: boolean }) =>
-  guest ? publicApi : accountApi;
+export const lookUpMeter = (api: PublicApi, consumerNumber: string) =>
+  api.post<QuickPayMeter>('/quickpay/lookup', { consumerNumber });
 
-export const lookUpMeter = (consumerNumber: string) =>
-  publicApi.post<QuickPayMeter>('/quickpay/lookup', { consumerNumber });
-
-export const createPayment = (request: PaymentRequest) =>
-  apiFor(request).post<Payment>('/payments', request);
+export const createPayment = (
+  api: PublicApi | AccountApi,
+  request: PaymentRequest,
+) => api.post<Payment>('/payments', request);
 
 /** `returned` has the server ask the gateway at once. */
-export const fetchPayment = (payment: Payment, returned: boolean) =>
-  apiFor(payment).get<Payment>(`/payments/${payment.id}`, {
+export const fetchPayment = (
+  api: PublicApi | AccountApi,
+  payment: Payment,
+  returned: boolean,
+) =>
+  api.get<Payment>(`/payments/${payment.id}`, {
     params: returned ? { returned } : undefined,
   });
 
-export const cancelPayment = (payment: Payment) =>
-  apiFor(payment).post<Payment>(`/payments/${payment.id}/cancel`);
+export const cancelPayment = (api: PublicApi | AccountApi, payment: Payment) =>
+  api.post<Payment>(`/payments/${payment.id}/cancel`);

@@ -1,15 +1,14 @@
 import type { Page } from '@smart-gas-meter/domain/wire/common';
 import type { PaymentRecord } from '@smart-gas-meter/domain/wire/payments';
 import type { Statement } from '@smart-gas-meter/domain/wire/statements';
-import { accountApi } from '../client';
+import type { AccountApi } from '../client';
 
 const pagesOf =
   <Item>(list: string) =>
-  (cursor: string | undefined, meterId: string) =>
-    accountApi.get<Page<Item>>(
-      `/meters/${encodeURIComponent(meterId)}/${list}`,
-      { params: { cursor } },
-    );
+  (api: AccountApi, cursor: string | undefined, meterId: string) =>
+    api.get<Page<Item>>(`/meters/${encodeURIComponent(meterId)}/${list}`, {
+      params: { cursor },
+    });
 
 export const fetchStatements = pagesOf<Statement>('statements');
 

@@ -1,4 +1,5 @@
 import type { SupplierConfig } from '@smart-gas-meter/domain/wire/common';
-import { publicApi } from '../client';
+import type { PublicApi } from '../client';
 
-export const fetchSupplier = () => publicApi.get<SupplierConfig>('/config');
+export const fetchSupplier = (api: PublicApi) =>
+  api.get<SupplierConfig>('/config');

@@ -5,23 +5,34 @@ import type {
   ReportUploadResult,
   WaitingTokens,
 } from '@smart-gas-meter/domain/wire/tokens';
-import { accountApi, publicApi } from '../client';
+import type { AccountApi, PublicApi } from '../client';
 
 const meterPath = (meterId: string) => `/meters/${encodeURIComponent(meterId)}`;
 
-export const fetchWaitingTokens = () =>
-  accountApi.get<WaitingTokens>('/waiting-tokens');
+export const fetchWaitingTokens = (api: AccountApi) =>
+  api.get<WaitingTokens>('/waiting-tokens');
 
-export const fetchMeterTokens = (cursor: string | undefined, meterId: string) =>
-  accountApi.get<Page<CreditToken>>(`${meterPath(meterId)}/tokens`, {
+export const fetchMeterTokens = (
+  api: AccountApi,
+  cursor: string | undefined,
+  meterId: string,
+) =>
+  api.get<Page<CreditToken>>(`${meterPath(meterId)}/tokens`, {
     params: { cursor },
   });
 
-export const sendMeterReports = (meterId: string, upload: ReportUpload) =>
-  accountApi.post<ReportUploadResult>(`${meterPath(meterId)}/reports`, upload);
+export const sendMeterReports = (
+  api: AccountApi,
+  meterId: string,
+  upload: ReportUpload,
+) => api.post<ReportUploadResult>(`${meterPath(meterId)}/reports`, upload);
 
-export const sendGuestReports = (paymentId: string, upload: ReportUpload) =>
-  publicApi.post<ReportUploadResult>(
+export const sendGuestReports = (
+  api: PublicApi,
+  paymentId: string,
+  upload: ReportUpload,
+) =>
+  api.post<ReportUploadResult>(
     `/payments/${encodeURIComponent(paymentId)}/reports`,
     upload,
   );

@@ -4,15 +4,16 @@ import type {
   Usage,
   UsagePeriod,
 } from '@smart-gas-meter/domain/wire/usage';
-import { accountApi } from '../client';
+import type { AccountApi } from '../client';
 
 export const fetchUsage = (
+  api: AccountApi,
   meterId: string,
   params: { period: UsagePeriod; from: CalendarDate; to: CalendarDate },
 ) =>
-  accountApi.get<Usage>(`/meters/${encodeURIComponent(meterId)}/usage`, {
+  api.get<Usage>(`/meters/${encodeURIComponent(meterId)}/usage`, {
     params,
   });
 
-export const fetchPlan = (meterId: string) =>
-  accountApi.get<Plan>(`/meters/${encodeURIComponent(meterId)}/plan`);
+export const fetchPlan = (api: AccountApi, meterId: string) =>
+  api.get<Plan>(`/meters/${encodeURIComponent(meterId)}/plan`);

@@ -1,2 +1,49 @@
-export * from './dates';
-export * from './figures';
+import {
+  decimalText,
+  divideRounded,
+  litresOf,
+  MONEY_PER_WHOLE,
+  moneyOf,
+  roundMoney,
+} from '@smart-gas-meter/domain/money';
+import type { Decimal } from '@smart-gas-meter/domain/wire/common';
+import { t } from 'src/i18n';
+
+const formats = new Map<string, Intl.NumberFormat>();
+
+/** Making a format crosses into native code, so each is made once. */
+function currencyText(amount: number, currency: string, places: number) {
+  const key = currency + places;
+  const format =
+    formats.get(key) ??
+    new Intl.NumberFormat(currency === 'INR' ? 'en-IN' : 'en', {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: places,
+      maximumFractionDigits: places,
+    });
+  formats.set(key, format);
+  return (amount < 0 ? '−' : '') + format.format(Math.abs(amount));
+}
+
+/** A balance or cost, to hundredths: "₹1,240.50". */
+export const moneyLabel = (money: Decimal, currency: string) =>
+  currencyText(roundMoney(moneyOf(money)) / MONEY_PER_WHOLE, currency, 2);
+
+/** A recharge amount, which is always whole: "₹500". */
+export const amountLabel = (amount: Decimal | number, currency: string) =>
+  currencyText(Number(amount), currency, 0);
+
+export const currencySign = (currency: string) =>
+  amountLabel(0, currency).replace(/[\d\s]/g, '');
+
+/** A volume to two places, without its unit: "1.25". */
+export const scmFigure = (scm: Decimal) =>
+  decimalText(divideRounded(litresOf(scm), 10), 2);
+
+export const scmLabel = (scm: Decimal) =>
+  t('common.scmAmount', { scm: scmFigure(scm) });
+
+/** A token as it is keyed in: five groups of four. */
+export const tokenGroups = (token: string): string[] =>
+  token.match(/\d{1,4}/g) ?? [];

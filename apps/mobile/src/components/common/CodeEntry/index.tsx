@@ -4,7 +4,7 @@ import {
   CODE_LIFE_MINUTES,
 } from '@smart-gas-meter/domain/wire/account';
 import { useTranslation } from 'react-i18next';
-import { useBackPress } from 'src/hooks/useBackPress';
+import { useBackPress } from 'src/hooks';
 import { gaps } from 'src/theme';
 import ActionButton from '../ActionButton';
 import Banner from '../Banner';
@@ -13,7 +13,7 @@ import Down from '../Down';
 import FormHeading from '../FormHeading';
 import RoundButton from '../RoundButton';
 import ScreenFrame from '../ScreenFrame';
-import { useCodeEntry, type CodeCalls } from './useCodeEntry';
+import { type CodeCalls, useCodeEntry } from './useCodeEntry';
 
 interface CodeEntryProps extends CodeCalls {
   title?: string;

@@ -2,12 +2,12 @@ import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import { CODE_DIGITS } from '@smart-gas-meter/domain/wire/account';
 import moment from 'moment';
 import { useState } from 'react';
-import { useAction } from 'src/hooks/useAction';
-import { serverNow, useClock } from 'src/hooks/useClock';
+import { useAction, useClock } from 'src/hooks';
 import { t } from 'src/i18n';
-import { asFailure } from 'src/networking/failure';
-import { codeFailureLine } from 'src/utils/codeWords';
-import { showToast } from 'src/utils/toast';
+import { asFailure } from 'src/networking';
+import { serverNow } from 'src/stores/serverClock';
+import { flashMessage } from 'src/utils/toast';
+import { codeFailureLine } from 'src/wording/codeWords';
 
 const RESEND_AFTER_SECONDS = 30;
 
@@ -56,7 +56,7 @@ export function useCodeEntry({ verify, resend }: CodeCalls) {
     checking.clearFailure();
     await resend();
     setResendAt(inSeconds(RESEND_AFTER_SECONDS));
-    showToast(t('accounts.code.sentAgain'));
+    flashMessage(t('accounts.code.sentAgain'));
   });
 
   // In minutes, since a screen reader says the banner again at each change.

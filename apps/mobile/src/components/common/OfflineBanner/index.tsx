@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOnline } from 'src/hooks/useConnection';
+import { useOnline } from 'src/hooks';
 import Banner from '../Banner';
 
 /** Says why the button under it is disabled. Draws nothing while online. */

@@ -1,5 +1,5 @@
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import type { ResourceStatus } from 'src/hooks/useResource';
+import type { ResourceStatus } from 'src/hooks';
 import { usePalette } from 'src/theme';
 
 type PullToRefreshProps = { status: ResourceStatus } & Pick<

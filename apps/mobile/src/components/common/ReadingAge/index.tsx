@@ -1,7 +1,7 @@
 import type { Instant } from '@smart-gas-meter/domain/wire/common';
 import { useTranslation } from 'react-i18next';
-import { useClock } from 'src/hooks/useClock';
-import { ageLabel } from 'src/utils/format';
+import { useClock } from 'src/hooks';
+import { ageLabel } from 'src/wording/dates';
 import Label from '../Label';
 
 interface ReadingAgeProps {

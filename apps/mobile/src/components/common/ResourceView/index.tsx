@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ShownResource } from 'src/hooks/useResource';
-import { failureWords } from 'src/utils/failureWords';
+import type { ShownResource } from 'src/hooks';
+import { failureWords } from 'src/wording/failureWords';
 import NoticePanel from '../NoticePanel';
 import Placeholder from '../Placeholder';
 import StaleNotice from '../StaleNotice';

@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { ResourceStatus } from 'src/hooks/useResource';
+import type { ResourceStatus } from 'src/hooks';
 import { gaps, paletteStyles, sizes } from 'src/theme';
 import PullToRefresh from '../PullToRefresh';
 import { useOpenSheets } from '../Sheet/sheetState';

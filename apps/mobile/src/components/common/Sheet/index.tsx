@@ -7,7 +7,7 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackPress } from 'src/hooks/useBackPress';
+import { useBackPress } from 'src/hooks';
 import { corners, gaps, paletteStyles } from 'src/theme';
 import Across from '../Across';
 import Down from '../Down';

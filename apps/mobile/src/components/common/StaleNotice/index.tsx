@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { ResourceStatus } from 'src/hooks/useResource';
+import type { ResourceStatus } from 'src/hooks';
 import { corners, gaps, paletteStyles, sizes, useCramped } from 'src/theme';
 import Across from '../Across';
 import ActionButton from '../ActionButton';

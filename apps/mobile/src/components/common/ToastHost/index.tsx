@@ -41,7 +41,7 @@ const SLIPS = {
   neutral: slipIn('neutral'),
 };
 
-/** Draws what `showToast` is given, under the title bar so that Back stays in reach. */
+/** Draws what `flashMessage` is given, under the title bar so that Back stays in reach. */
 const ToastHost = () => (
   <Toast
     type="good"

@@ -8,12 +8,13 @@ import {
 } from '@smart-gas-meter/domain/nickname';
 import { MOST_LINKED_METERS } from '@smart-gas-meter/domain/wire/meters';
 import { useState } from 'react';
-import { useAction } from 'src/hooks/useAction';
-import { keepMeter, useMeters } from 'src/hooks/useMeters';
+import { accountApi } from 'src/account/api';
+import { keepMeter } from 'src/account/linkedMeters';
+import { useAction, useMeters } from 'src/hooks';
 import { t } from 'src/i18n';
-import { linkMeter, requestOwnershipCode } from 'src/networking/meters';
-import { codeFailureLine } from 'src/utils/codeWords';
-import { showToast } from 'src/utils/toast';
+import { linkMeter, requestOwnershipCode } from 'src/networking';
+import { flashMessage } from 'src/utils/toast';
+import { codeFailureLine } from 'src/wording/codeWords';
 
 interface SentCode {
   consumerNumber: string;
@@ -41,7 +42,7 @@ export function useMeterClaim(onLinked: () => void) {
     if (isNicknameTooLong(nickname)) return;
     setSent({
       consumerNumber,
-      ...(await requestOwnershipCode(consumerNumber)),
+      ...(await requestOwnershipCode(accountApi, consumerNumber)),
     });
   });
   const { failure } = sending;
@@ -62,18 +63,18 @@ export function useMeterClaim(onLinked: () => void) {
     sending,
     codeStep: sent && {
       message: t('accounts.addMeter.sentTo', { ending: sent.mobileEnding }),
-      resend: () => requestOwnershipCode(sent.consumerNumber),
+      resend: () => requestOwnershipCode(accountApi, sent.consumerNumber),
       onBack: () => setSent(null),
       async verify(code: string) {
         const { consumerNumber } = sent;
         keepMeter(
-          await linkMeter({
+          await linkMeter(accountApi, {
             consumerNumber,
             code,
             nickname: tidyNickname(nickname),
           }),
         );
-        showToast(t('accounts.addMeter.added'));
+        flashMessage(t('accounts.addMeter.added'));
         onLinked();
       },
     },

@@ -8,8 +8,8 @@ import type {
 import type { IconName } from 'src/assets/icons/outlines';
 import type { TimelineStep } from 'src/components/common';
 import { t } from 'src/i18n';
-import { complaintTag } from 'src/utils/complaintWords';
-import { dateTimeLabel } from 'src/utils/format';
+import { complaintTag } from 'src/wording/complaintWords';
+import { dateTimeLabel } from 'src/wording/dates';
 
 const STATUS_ICONS: Record<ComplaintStatus, IconName> = {
   Open: 'send',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { NoticePanel, ResourceView, ScreenFrame } from 'src/components/common';
-import { useComplaint } from 'src/hooks/useComplaints';
+import { useComplaint } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import LoadedComplaint from './components/LoadedComplaint';
 

@@ -7,35 +7,35 @@ import {
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useEffect, useEffectEvent, useState } from 'react';
-import {
-  forgetNote,
-  hasArrived,
-  saveNote,
-  useUnsentNote,
-} from 'src/hooks/complaintDrafts';
-import { useAction } from 'src/hooks/useAction';
+import { accountApi } from 'src/account/api';
 import {
   complaintResource,
   heldComplaint,
   keepComplaint,
-} from 'src/hooks/useComplaints';
-import { useRepeat } from 'src/hooks/useRepeat';
+  useAction,
+  useRepeat,
+  useUnsentNote,
+} from 'src/hooks';
 import { t } from 'src/i18n';
 import {
+  asFailure,
   commentOnComplaint,
   markComplaintSeen,
   reopenComplaint,
-} from 'src/networking/complaints';
-import { asFailure } from 'src/networking/failure';
-import { measuredField } from 'src/utils/complaintWords';
-import { failureLine } from 'src/utils/failureWords';
-import { showToast } from 'src/utils/toast';
+} from 'src/networking';
+import { forgetNote, hasArrived, saveNote } from 'src/stores/complaintDrafts';
+import { flashMessage } from 'src/utils/toast';
+import { measuredField } from 'src/wording/complaintWords';
+import { failureLine } from 'src/wording/failureWords';
 
 const MARK_AGAIN_MS = 30 * SECOND_MS;
 
 export function useMarkAsRead({ id, unread, history }: Complaint) {
   const mark = () =>
-    markComplaintSeen(id, history.length).then(keepComplaint, () => {});
+    markComplaintSeen(accountApi, id, history.length).then(
+      keepComplaint,
+      () => {},
+    );
   useRepeat(
     mark,
     useIsFocused() && unread ? MARK_AGAIN_MS : null,
@@ -55,14 +55,14 @@ export function useReopening(complaint: Complaint) {
   const action = useAction(async () => {
     if (tooLong) return;
     try {
-      keepComplaint(await reopenComplaint(id, text));
+      keepComplaint(await reopenComplaint(accountApi, id, text));
       forgetNote(id);
     } catch (error) {
       await catchUpAfter(error, id);
       // An earlier try, or another phone, may have done it.
       if (heldComplaint(id)?.status !== 'Reopened') throw error;
     }
-    showToast(t('complaints.reopen.done'));
+    flashMessage(t('complaints.reopen.done'));
   });
   return {
     run: action.run,
@@ -88,18 +88,18 @@ export function useCommenting(complaint: Complaint, onSent: () => void) {
     if (!note || textProblem(note.text, COMMENT_LIMITS)) return;
     try {
       keepComplaint(
-        await commentOnComplaint(id, {
+        await commentOnComplaint(accountApi, id, {
           requestId: note.requestId,
           note: note.text,
         }),
       );
     } catch (error) {
       if (asFailure(error).code === 'ComplaintNotOpen')
-        showToast(t('complaints.comment.notOpen'), 'notice');
+        flashMessage(t('complaints.comment.notOpen'), 'notice');
       await catchUpAfter(error, id);
       throw error;
     }
-    showToast(t('complaints.comment.sent'));
+    flashMessage(t('complaints.comment.sent'));
     finish();
   });
 

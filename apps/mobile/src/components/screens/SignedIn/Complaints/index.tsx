@@ -9,8 +9,8 @@ import {
   ResourceList,
   ScreenFrame,
 } from 'src/components/common';
-import { hasContent, settleDraft, useDrafts } from 'src/hooks/complaintDrafts';
-import { useComplaints } from 'src/hooks/useComplaints';
+import { useComplaints, useDrafts } from 'src/hooks';
+import { hasContent, settleDraft } from 'src/stores/complaintDrafts';
 import type { ScreenProps } from 'src/types/routes';
 import { revises } from 'src/utils/sentDraft';
 import ComplaintCard from './components/ComplaintCard';

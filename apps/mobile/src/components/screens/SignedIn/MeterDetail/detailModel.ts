@@ -74,7 +74,7 @@ function statusAdvice(meter: Meter): Omit<Advice, 'tone'> | null {
   }
 }
 
-function waitingAdvice(meter: Meter, canCarry: boolean): Advice {
+function waitingAdvice(meter: Meter, canSync: boolean): Advice {
   const amount = moneyLabel(meter.waitingCredit, meter.currency);
   const onItsWay = meter.creditMayBeDelayed
     ? 'creditDelayed'
@@ -82,19 +82,19 @@ function waitingAdvice(meter: Meter, canCarry: boolean): Advice {
   return {
     tone: 'notice',
     title: t('accounts.meter.waiting', { amount }),
-    message: t(`accounts.advice.${canCarry ? onItsWay : 'creditElsewhere'}`),
-    remedy: canCarry ? 'sync' : 'tokens',
+    message: t(`accounts.advice.${canSync ? onItsWay : 'creditElsewhere'}`),
+    remedy: canSync ? 'sync' : 'tokens',
   };
 }
 
 /**
- * What the customer should know and do next. `canCarry` says that this phone
+ * What the customer should know and do next. `canSync` says that this phone
  * holds a token for the meter; credit that the meter refused waits with none.
  */
-export function adviceFor(meter: Meter, canCarry: boolean): Advice[] {
+export function adviceFor(meter: Meter, canSync: boolean): Advice[] {
   const ofStatus = statusAdvice(meter);
   return [
     ...(ofStatus ? [{ ...ofStatus, tone: statusTag(meter).tone }] : []),
-    ...(hasWaitingCredit(meter) ? [waitingAdvice(meter, canCarry)] : []),
+    ...(hasWaitingCredit(meter) ? [waitingAdvice(meter, canSync)] : []),
   ];
 }

@@ -11,8 +11,7 @@ import {
   Sheet,
   SideBySide,
 } from 'src/components/common';
-import { useMeter } from 'src/hooks/useMeters';
-import { useSyncedMeter } from 'src/hooks/useSyncedMeter';
+import { useMeter, useSyncedMeter } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import { meterName, rechargeMeterOf } from 'src/utils/meters';
 import MeterOverview from './components/MeterOverview';

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { heldMeters } from 'src/account/linkedMeters';
 import {
   ActionButton,
   Banner,
@@ -6,13 +7,11 @@ import {
   ResourceList,
   ScreenFrame,
 } from 'src/components/common';
-import { useCarried } from 'src/hooks/useCarried';
-import { heldMeters } from 'src/hooks/useMeters';
-import { useMeterTokens } from 'src/hooks/useMeterTokens';
-import { issuedTokens, undeliveredTokens } from 'src/sync/carried';
+import { useMeterTokens, useSyncData } from 'src/hooks';
+import { issuedTokens, undeliveredTokens } from 'src/stores/syncData';
 import type { ScreenProps } from 'src/types/routes';
-import { failureWords } from 'src/utils/failureWords';
 import { meterName } from 'src/utils/meters';
+import { failureWords } from 'src/wording/failureWords';
 import ApplianceWarning from '../../TopUp/BluetoothSync/components/ApplianceWarning';
 import TokenCard from './components/TokenCard';
 import { tokenCard, withHeldTokens } from './tokenModel';
@@ -23,11 +22,11 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
   const { t } = useTranslation();
   const { meterId } = route.params;
   const list = useMeterTokens(meterId);
-  const carried = useCarried();
+  const syncData = useSyncData();
   const meter = heldMeters().find(({ id }) => id === meterId);
   const scope = { meterId, guest: false };
-  const [oldest] = undeliveredTokens(carried, scope);
-  const tokens = withHeldTokens(list.data, issuedTokens(carried, scope));
+  const [oldest] = undeliveredTokens(syncData, scope);
+  const tokens = withHeldTokens(list.data, issuedTokens(syncData, scope));
   const whyOnlyHeld = tokens && !list.data && list.failure;
 
   return (
@@ -75,7 +74,7 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
         }
         renderItem={token => (
           <TokenCard
-            card={tokenCard(token, carried)}
+            card={tokenCard(token, syncData)}
             onComplain={() =>
               navigation.navigate('NewComplaint', {
                 meterId,

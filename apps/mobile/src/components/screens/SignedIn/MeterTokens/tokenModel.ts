@@ -1,9 +1,14 @@
+import type { ListedToken } from 'src/account/meterTokens';
 import type { IconName } from 'src/assets/icons/outlines';
-import type { ListedToken } from 'src/hooks/useMeterTokens';
 import { t } from 'src/i18n';
-import { finalAnswers, proofOfDelivery, type Carried } from 'src/sync/carried';
+import {
+  finalAnswers,
+  proofOfDelivery,
+  type SyncData,
+} from 'src/stores/syncData';
 import type { Tone } from 'src/theme';
-import { amountLabel, dateTimeLabel, moneyLabel } from 'src/utils/format';
+import { amountLabel, moneyLabel } from 'src/utils/format';
+import { dateTimeLabel } from 'src/wording/dates';
 
 const LOOKS = {
   Issued: { icon: 'clock', tone: 'caution' },
@@ -16,31 +21,31 @@ const LOOKS = {
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 /** The server's word on a token, moved on by what this phone heard from the meter. */
-export function tokenCard(token: ListedToken, carried: Carried) {
+export function tokenCard(token: ListedToken, syncData: SyncData) {
   const held =
     token.state === 'Issued'
-      ? carried.tokens.find(({ creditToken }) => creditToken.id === token.id)
+      ? syncData.tokens.find(({ creditToken }) => creditToken.id === token.id)
       : undefined;
-  const proof = held && proofOfDelivery(carried, held.creditToken);
+  const proof = held && proofOfDelivery(syncData, held.creditToken);
   const serverSays = token.refunded ? 'Refunded' : token.state;
-  const answered = held && finalAnswers(carried, held.creditToken).length > 0;
+  const answered = held && finalAnswers(syncData, held.creditToken).length > 0;
   const meterSays = proof ? 'Unconfirmed' : 'RefusedHere';
-  const standing = answered ? meterSays : serverSays;
+  const shownState = answered ? meterSays : serverSays;
   const deliveredAt = proof?.at ?? token.deliveredAt;
   return {
-    ...LOOKS[standing],
-    refused: standing === 'Failed' || standing === 'RefusedHere',
+    ...LOOKS[shownState],
+    refused: shownState === 'Failed' || shownState === 'RefusedHere',
     amount: amountLabel(token.amount, token.currency),
     paid: dateTimeLabel(token.issuedAt),
-    tag: t(`bluetooth.tokens.${standing}.tag`),
-    story: t(`bluetooth.tokens.${standing}.story`, {
+    tag: t(`bluetooth.tokens.${shownState}.tag`),
+    story: t(`bluetooth.tokens.${shownState}.story`, {
       credited: moneyLabel(token.credited, token.currency),
       at: deliveredAt ? dateTimeLabel(deliveredAt) : '',
     }),
     reference: t('bluetooth.tokens.reference', {
       reference: token.paymentReference,
     }),
-    digits: standing === 'Issued' ? held?.creditToken.token : undefined,
+    digits: shownState === 'Issued' ? held?.creditToken.token : undefined,
   };
 }
 

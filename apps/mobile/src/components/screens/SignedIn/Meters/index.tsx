@@ -13,9 +13,7 @@ import {
   RoundButton,
   ScreenFrame,
 } from 'src/components/common';
-import { useJustSignedIn } from 'src/hooks/useAccount';
-import { useMeters } from 'src/hooks/useMeters';
-import { useSupplier } from 'src/hooks/useSupplier';
+import { useJustSignedIn, useMeters, useSupplier } from 'src/hooks';
 import { gaps, useTextRoom } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
 import MeterSummary from './components/MeterSummary';

@@ -1,12 +1,9 @@
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { t } from 'src/i18n';
-import { ageLabel, moneyLabel } from 'src/utils/format';
-import {
-  hasWaitingCredit,
-  meterName,
-  statusTag,
-  todayLabel,
-} from 'src/utils/meters';
+import { moneyLabel } from 'src/utils/format';
+import { hasWaitingCredit, meterName, statusTag } from 'src/utils/meters';
+import { ageLabel } from 'src/wording/dates';
+import { todayLabel } from 'src/wording/meterWords';
 
 /** What a meter's card shows, and the one sentence that a screen reader says for it. */
 export function summaryOf(meter: Meter, now: Date) {

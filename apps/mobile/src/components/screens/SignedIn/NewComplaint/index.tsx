@@ -13,10 +13,10 @@ import {
 } from 'src/components/common';
 import LeakAdvice from 'src/components/screens/SignedOut/LeakNotice/components/LeakAdvice';
 import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
-import { discardDraft } from 'src/hooks/complaintDrafts';
-import { useMeters } from 'src/hooks/useMeters';
+import { useMeters } from 'src/hooks';
+import { discardDraft } from 'src/stores/complaintDrafts';
 import type { ScreenProps } from 'src/types/routes';
-import { measuredField } from 'src/utils/complaintWords';
+import { measuredField } from 'src/wording/complaintWords';
 import PhotoField from './components/PhotoField';
 import PhotoSourceSheets from './components/PhotoSourceSheets';
 import SendBar from './components/SendBar';

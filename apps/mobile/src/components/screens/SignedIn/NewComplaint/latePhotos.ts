@@ -1,8 +1,9 @@
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { create } from 'zustand';
-import { draftAbout, settleDraft } from 'src/hooks/complaintDrafts';
-import { keepComplaint } from 'src/hooks/useComplaints';
-import { reviseComplaint } from 'src/networking/complaints';
+import { accountApi } from 'src/account/api';
+import { keepComplaint } from 'src/hooks';
+import { reviseComplaint } from 'src/networking';
+import { draftAbout, settleDraft } from 'src/stores/complaintDrafts';
 import type { ComplaintSubject } from 'src/types/complaints';
 import { uploadedIds, uploadMissing } from './photoUploads';
 
@@ -21,9 +22,9 @@ export async function sendPhotosAfter(
   const draft = draftAbout(subject);
   const revised =
     draft?.requestId === requestId &&
-    (await reviseComplaint(id, { photoIds: uploadedIds(draft) }).catch(
-      () => null,
-    ));
+    (await reviseComplaint(accountApi, id, {
+      photoIds: uploadedIds(draft),
+    }).catch(() => null));
   if (revised) {
     keepComplaint(revised);
     settleDraft(revised);

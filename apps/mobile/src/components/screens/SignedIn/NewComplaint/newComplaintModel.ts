@@ -1,10 +1,10 @@
 import { PHOTO_LIMITS } from '@smart-gas-meter/domain/complaintInput';
-import { unsentNoteText } from 'src/hooks/complaintDrafts';
 import { t } from 'src/i18n';
-import type { CallFailure } from 'src/networking/failure';
+import type { CallFailure } from 'src/networking';
+import { unsentNoteText } from 'src/stores/complaintDrafts';
 import type { ComplaintDraft, ComplaintSubject } from 'src/types/complaints';
-import { failureLine, waitText } from 'src/utils/failureWords';
 import { newRequestId } from 'src/utils/requestId';
+import { failureLine, waitText } from 'src/wording/failureWords';
 import { PHOTO_NOT_UPLOADED } from './sendDraft';
 
 /** A follow-up begins with any words that came too late for the earlier complaint. */

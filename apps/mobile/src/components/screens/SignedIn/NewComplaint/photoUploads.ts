@@ -1,10 +1,10 @@
 import { MOST_PHOTO_BYTES } from '@smart-gas-meter/domain/complaintInput';
 import { create } from 'zustand';
+import { accountApi } from 'src/account/api';
 import { reportCrash } from 'src/device/crashReports';
 import { erasePhotoFile, photoUpload } from 'src/device/photoFiles';
-import { draftAbout, saveDraft } from 'src/hooks/complaintDrafts';
-import { uploadPhoto } from 'src/networking/complaints';
-import { asFailure, CallFailure } from 'src/networking/failure';
+import { asFailure, CallFailure, uploadPhoto } from 'src/networking';
+import { draftAbout, saveDraft } from 'src/stores/complaintDrafts';
 import type {
   ComplaintDraft,
   ComplaintSubject,
@@ -45,7 +45,7 @@ async function runUpload(
     });
     if (bytes > MOST_PHOTO_BYTES)
       throw new CallFailure('refused', 'PhotoTooLarge');
-    const { id } = await uploadPhoto(body, showProgress, signal);
+    const { id } = await uploadPhoto(accountApi, body, showProgress, signal);
     changePhotos(subject, photos =>
       photos.map(photo => (photo.name === name ? { name, id } : photo)),
     );

@@ -1,12 +1,14 @@
 import { isOpen } from '@smart-gas-meter/domain/complaintStates';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
-import { draftAbout, saveDraft, settleDraft } from 'src/hooks/complaintDrafts';
+import { accountApi } from 'src/account/api';
 import {
+  asFailure,
+  CallFailure,
   findComplaintOf,
   raiseComplaint,
   reviseComplaint,
-} from 'src/networking/complaints';
-import { asFailure, CallFailure } from 'src/networking/failure';
+} from 'src/networking';
+import { draftAbout, saveDraft, settleDraft } from 'src/stores/complaintDrafts';
 import type { ComplaintDraft, ComplaintSubject } from 'src/types/complaints';
 import { newRequestId } from 'src/utils/requestId';
 import { isSentAs, paymentOf, revises } from 'src/utils/sentDraft';
@@ -21,7 +23,7 @@ import {
 export const PHOTO_NOT_UPLOADED = 'PhotoNotUploaded';
 
 /** A draft may need a new request id, and then its photos again. */
-const MOST_MENDS = 2;
+const MOST_CORRECTIONS = 2;
 
 export interface Sent {
   complaint: Complaint;
@@ -30,11 +32,11 @@ export interface Sent {
 
 /** An earlier try arrived, and the draft has changed since. Null if it is now another complaint. */
 async function reviseEarlier(draft: ComplaintDraft): Promise<Sent | null> {
-  const earlier = await findComplaintOf(draft.requestId);
+  const earlier = await findComplaintOf(accountApi, draft.requestId);
   if (earlier && isSentAs(draft, earlier))
     return { complaint: earlier, outcome: 'alreadySent' };
   if (!earlier || !revises(draft, earlier)) return null;
-  const complaint = await reviseComplaint(earlier.id, {
+  const complaint = await reviseComplaint(accountApi, earlier.id, {
     description: draft.description,
     photoIds: uploadedIds(draft),
     paymentReference: paymentOf(draft) ?? null,
@@ -46,7 +48,7 @@ async function raiseOrRevise(draft: ComplaintDraft): Promise<Sent> {
   const { requestId, meterId, category, description, followUpOf } = draft;
   if (!meterId || !category) throw new CallFailure('refused');
   try {
-    const complaint = await raiseComplaint({
+    const complaint = await raiseComplaint(accountApi, {
       requestId,
       meterId,
       category,
@@ -67,7 +69,7 @@ async function raiseOrRevise(draft: ComplaintDraft): Promise<Sent> {
 }
 
 /** Puts right what the server refused. True if the draft can go again without a word to the customer. */
-function mend(subject: ComplaintSubject, code?: string) {
+function correctDraft(subject: ComplaintSubject, code?: string) {
   const change = (changes: Partial<ComplaintDraft>) => {
     const draft = draftAbout(subject);
     if (draft) saveDraft({ ...draft, ...changes });
@@ -97,7 +99,7 @@ function mend(subject: ComplaintSubject, code?: string) {
 /** Turns a saved draft into exactly one complaint, whatever became of earlier tries. A leak never waits for its photos. */
 export async function sendDraft(
   subject: ComplaintSubject,
-  mendsLeft = MOST_MENDS,
+  correctionsLeft = MOST_CORRECTIONS,
 ): Promise<Sent> {
   const leak = draftAbout(subject)?.category === 'Leak';
   if (leak) dropUnusable(subject);
@@ -114,7 +116,8 @@ export async function sendDraft(
     else settleDraft(sent.complaint);
     return sent;
   } catch (error) {
-    if (!mend(subject, asFailure(error).code) || mendsLeft === 0) throw error;
-    return sendDraft(subject, mendsLeft - 1);
+    if (!correctDraft(subject, asFailure(error).code) || correctionsLeft === 0)
+      throw error;
+    return sendDraft(subject, correctionsLeft - 1);
   }
 }

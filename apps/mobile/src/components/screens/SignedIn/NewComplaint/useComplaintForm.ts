@@ -5,20 +5,18 @@ import {
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { useEffect, useState } from 'react';
+import { linkedMeters } from 'src/account/linkedMeters';
+import { keepNewComplaint, useAction, useDraft } from 'src/hooks';
+import { t } from 'src/i18n';
+import { asFailure } from 'src/networking';
 import {
   discardDraft,
   draftAbout,
   hasContent,
   saveDraft,
-  useDraft,
-} from 'src/hooks/complaintDrafts';
-import { useAction } from 'src/hooks/useAction';
-import { keepNewComplaint } from 'src/hooks/useComplaints';
-import { linkedMeters } from 'src/hooks/useMeters';
-import { t } from 'src/i18n';
-import { asFailure } from 'src/networking/failure';
+} from 'src/stores/complaintDrafts';
 import type { ComplaintDraft, ComplaintSubject } from 'src/types/complaints';
-import { showToast } from 'src/utils/toast';
+import { flashMessage } from 'src/utils/toast';
 import { freshDraft } from './newComplaintModel';
 import { sendDraft } from './sendDraft';
 
@@ -70,7 +68,7 @@ export function useComplaintForm(
       throw error;
     });
     keepNewComplaint(complaint);
-    showToast(
+    flashMessage(
       t(`complaints.form.${outcome}`, { reference: complaint.reference }),
     );
     onSent(complaint);

@@ -13,10 +13,10 @@ import {
   ScreenFrame,
   SpotlightPanel,
 } from 'src/components/common';
-import { useMeterName } from 'src/hooks/useMeterName';
-import { usePlan } from 'src/hooks/usePlan';
+import { useMeterName, usePlan } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
-import { calendarLabel, moneyLabel } from 'src/utils/format';
+import { moneyLabel } from 'src/utils/format';
+import { calendarLabel } from 'src/wording/dates';
 
 const LOADING_HEIGHTS = [152, 98, 140];
 

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { heldMeters } from 'src/account/linkedMeters';
+import { accountSettings } from 'src/account/profile';
 import {
   ChoiceChips,
   Label,
@@ -11,10 +13,7 @@ import {
   Sheet,
 } from 'src/components/common';
 import { appVersion } from 'src/device/appVersion';
-import { accountSettings } from 'src/hooks/useAccount';
-import { heldMeters } from 'src/hooks/useMeters';
-import { useResource } from 'src/hooks/useResource';
-import { useSupplier } from 'src/hooks/useSupplier';
+import { useResource, useSupplier } from 'src/hooks';
 import { APPEARANCES, chooseAppearance, useAppearance } from 'src/theme';
 import AccountHolder from './components/AccountHolder';
 import AlertChoices from './components/AlertChoices';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenFrame, SegmentBar } from 'src/components/common';
-import { useMeterName } from 'src/hooks/useMeterName';
+import { useMeterName } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import PaymentHistory from './components/PaymentHistory';
 import StatementList from './components/StatementList';

@@ -7,12 +7,8 @@ import moment from 'moment';
 import type { IconName } from 'src/assets/icons/outlines';
 import { t } from 'src/i18n';
 import type { Tone } from 'src/theme';
-import {
-  amountLabel,
-  dateTimeLabel,
-  moneyLabel,
-  scmLabel,
-} from 'src/utils/format';
+import { amountLabel, moneyLabel, scmLabel } from 'src/utils/format';
+import { dateTimeLabel } from 'src/wording/dates';
 
 export function statementLine(statement: Statement) {
   const words = {

@@ -1,10 +1,9 @@
 import type { Statement } from '@smart-gas-meter/domain/wire/statements';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { useAction } from 'src/hooks/useAction';
-import { useOnline } from 'src/hooks/useConnection';
-import { CallFailure } from 'src/networking/failure';
-import { downloadInvoice } from 'src/networking/statements/invoice';
+import { downloadInvoice } from 'src/account/invoice';
+import { useAction, useOnline } from 'src/hooks';
+import { CallFailure } from 'src/networking';
 
 /** Downloads one invoice at a time and opens the share sheet on it. */
 export function useInvoiceShare(refreshList: () => Promise<void>) {

@@ -11,8 +11,7 @@ import {
   ScreenFrame,
   SegmentBar,
 } from 'src/components/common';
-import { useMeterName } from 'src/hooks/useMeterName';
-import { useUsage, windowNow } from 'src/hooks/useUsage';
+import { useMeterName, useUsage, windowNow } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import PeriodStepper from './components/PeriodStepper';
 import UsageFigures from './components/UsageFigures';

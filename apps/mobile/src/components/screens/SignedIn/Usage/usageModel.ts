@@ -9,13 +9,13 @@ import type { Usage, UsagePeriod } from '@smart-gas-meter/domain/wire/usage';
 import moment from 'moment';
 import { t } from 'src/i18n';
 import {
-  calendarLabel,
   currencySign,
   moneyLabel,
   scmFigure,
   scmLabel,
 } from 'src/utils/format';
 import { barSpans, type Span } from 'src/utils/usageWindow';
+import { calendarLabel } from 'src/wording/dates';
 
 export const MEASURES = ['scm', 'cost'] as const;
 export type Measure = (typeof MEASURES)[number];

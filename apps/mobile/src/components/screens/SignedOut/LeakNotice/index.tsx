@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { draftAbout, saveDraft } from 'src/hooks/complaintDrafts';
-import { useAccountId } from 'src/hooks/useSession';
+import { useAccountId } from 'src/hooks';
+import { draftAbout, saveDraft } from 'src/stores/complaintDrafts';
 import type { ScreenProps } from 'src/types/routes';
 import LeakAdvice from './components/LeakAdvice';
 

@@ -11,7 +11,7 @@ import {
   RoundButton,
   ScreenFrame,
 } from 'src/components/common';
-import { useOnline } from 'src/hooks/useConnection';
+import { useOnline } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import FoundMeter from './components/FoundMeter';
 import { useLookup } from './useLookup';

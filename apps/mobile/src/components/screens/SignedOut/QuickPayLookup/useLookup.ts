@@ -4,11 +4,11 @@ import {
 } from '@smart-gas-meter/domain/consumerNumber';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { publicApi } from 'src/account/api';
 import { t } from 'src/i18n';
-import { asFailure } from 'src/networking/failure';
-import { lookUpMeter } from 'src/networking/payments';
+import { asFailure, lookUpMeter } from 'src/networking';
 import type { RechargeMeter } from 'src/types/routes';
-import { failureLine } from 'src/utils/failureWords';
+import { failureLine } from 'src/wording/failureWords';
 
 interface Outcome {
   busy?: boolean;
@@ -21,7 +21,10 @@ interface Outcome {
 
 async function outcomeFor(consumerNumber: string): Promise<Outcome> {
   try {
-    const { maskedName, ...meter } = await lookUpMeter(consumerNumber);
+    const { maskedName, ...meter } = await lookUpMeter(
+      publicApi,
+      consumerNumber,
+    );
     return { meter: { ...meter, name: maskedName } };
   } catch (error) {
     return asFailure(error).code === 'MeterNotFound'

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { publicApi } from 'src/account/api';
+import { startSession } from 'src/account/signInAndOut';
 import {
   ActionButton,
   Banner,
@@ -12,16 +14,14 @@ import {
   LinkLine,
   ScreenFrame,
 } from 'src/components/common';
-import { useJustSignedIn } from 'src/hooks/useAccount';
-import { useAction } from 'src/hooks/useAction';
-import { startSession } from 'src/hooks/useSession';
-import { requestSignInCode, verifySignInCode } from 'src/networking/account';
+import { useAction, useJustSignedIn } from 'src/hooks';
+import { requestSignInCode, verifySignInCode } from 'src/networking';
 import { gaps } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
-import { codeFailureLine } from 'src/utils/codeWords';
+import { codeFailureLine } from 'src/wording/codeWords';
 
 async function signIn(identifier: string, code: string) {
-  const session = await verifySignInCode(identifier, code);
+  const session = await verifySignInCode(publicApi, identifier, code);
   useJustSignedIn.setState(true, true);
   await startSession(session);
 }
@@ -33,7 +33,7 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
   const identifier = typed.trim();
   const sending = useAction(async () => {
     if (!identifier) return;
-    await requestSignInCode(identifier);
+    await requestSignInCode(publicApi, identifier);
     setSentTo(identifier);
   });
   const { failure } = sending;
@@ -45,7 +45,7 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
         message={t('accounts.signIn.sentTo', { identifier: sentTo })}
         submitLabel={t('accounts.signIn.submit')}
         verify={code => signIn(sentTo, code)}
-        resend={() => requestSignInCode(sentTo)}
+        resend={() => requestSignInCode(publicApi, sentTo)}
         onBack={() => setSentTo(null)}
       />
     );

@@ -9,9 +9,9 @@ import {
   RoundButton,
   ScreenFrame,
 } from 'src/components/common';
+import { useReceipts } from 'src/hooks';
+import { isAnswered } from 'src/stores/receipt';
 import { chooseAppearance, gaps, useCramped, usePalette } from 'src/theme';
-import { isAnswered } from 'src/topUp/receipt';
-import { useReceipts } from 'src/topUp/receiptStore';
 import type { ScreenProps } from 'src/types/routes';
 import BurnerArt from './components/BurnerArt';
 import KeptReceipt from './components/KeptReceipt';

@@ -1,34 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { ActionButton, Banner, ScreenFrame } from 'src/components/common';
-import { useCarried } from 'src/hooks/useCarried';
-import { undeliveredTokens } from 'src/sync/carried';
-import { verdictStore } from 'src/sync/outbox';
+import { useSyncData } from 'src/hooks';
+import { undeliveredTokens } from 'src/stores/syncData';
+import { verdictStore } from 'src/stores/verdicts';
 import type { ScreenProps } from 'src/types/routes';
 import CreditHelp from '../PaymentResult/components/CreditHelp';
 import Answers from './components/Answers';
 import ApplianceWarning from './components/ApplianceWarning';
-import DeadEndNotice from './components/DeadEndNotice';
 import Introduction from './components/Introduction';
 import KeypadTokens from './components/KeypadTokens';
+import ProblemActions from './components/ProblemActions';
+import ProblemNotice from './components/ProblemNotice';
 import Progress from './components/Progress';
 import Result from './components/Result';
-import WaysOut from './components/WaysOut';
 import { judgedRun, problemOf, tokensThatWere } from './syncRun';
 import { useSyncRun } from './useSyncRun';
 
 const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
   const { t } = useTranslation();
   const { meterId, serial, bleId, guestPayment = false } = route.params;
-  const carried = useCarried();
+  const syncData = useSyncData();
   const scope = { meterId, guest: guestPayment };
   const { run: asHeard, start, cancel } = useSyncRun(scope, bleId);
 
   const { run, verdict } = judgedRun(asHeard, useStore(verdictStore));
-  const deadEnd = verdict === 'rejected' ? 'Unconfirmed' : problemOf(run);
+  const problem = verdict === 'rejected' ? 'Unconfirmed' : problemOf(run);
   const register = run.answers[run.answers.length - 1]?.report;
   const refused = tokensThatWere('refused', run);
-  const waiting = undeliveredTokens(carried, scope);
+  const waiting = undeliveredTokens(syncData, scope);
 
   const complain = () =>
     navigation.navigate('NewComplaint', {
@@ -66,8 +66,8 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
     ended: {
       body: (
         <>
-          {deadEnd ? (
-            <DeadEndNotice deadEnd={deadEnd} serial={serial} />
+          {problem ? (
+            <ProblemNotice problem={problem} serial={serial} />
           ) : (
             register && <Result run={run} register={register} />
           )}
@@ -75,7 +75,7 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
           {refused.length > 0 && (
             <CreditHelp onComplain={guestPayment ? undefined : complain} />
           )}
-          {!deadEnd && verdict !== 'rejected' && (
+          {!problem && verdict !== 'rejected' && (
             <Banner
               tone={verdict === 'confirmed' ? 'good' : 'notice'}
               message={t(`bluetooth.result.${verdict}`)}
@@ -83,13 +83,13 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
           )}
           <KeypadTokens
             tokens={waiting}
-            forLater={deadEnd === 'LockedOut' || deadEnd === 'Overflow'}>
+            forLater={problem === 'LockedOut' || problem === 'Overflow'}>
             <ApplianceWarning />
           </KeypadTokens>
         </>
       ),
-      footer: deadEnd ? (
-        <WaysOut
+      footer: problem ? (
+        <ProblemActions
           failure={run.failure}
           onRetry={start}
           onDone={navigation.goBack}

@@ -3,22 +3,23 @@ import { moneyText } from '@smart-gas-meter/domain/money';
 import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
 import type { IconName } from 'src/assets/icons/outlines';
 import type { TimelineStep } from 'src/components/common';
+import type { SyncProblem } from 'src/device/syncFailure';
 import { t } from 'src/i18n';
-import { totalCredit } from 'src/sync/carried';
-import type { SyncProblem, SyncStep } from 'src/sync/meterLink';
+import { totalCredit } from 'src/stores/syncData';
+import type { SyncStep } from 'src/sync/meterLink';
 import type { Tone } from 'src/theme';
 import { amountLabel, moneyLabel } from 'src/utils/format';
 import {
-  tokenFates,
-  tokensThatWere,
   type SyncRun,
-  type TokenFate,
+  tokenDeliveries,
+  type TokenDelivery,
+  tokensThatWere,
 } from './syncRun';
 
 /** `Unconfirmed`: the sync ran, but the server did not accept the meter's signature. */
-export type DeadEnd = SyncProblem | 'Unconfirmed';
+export type ShownProblem = SyncProblem | 'Unconfirmed';
 
-const DEAD_END_LOOKS: Record<DeadEnd, { icon: IconName; tone: Tone }> = {
+const PROBLEM_LOOKS: Record<ShownProblem, { icon: IconName; tone: Tone }> = {
   BluetoothDenied: { icon: 'bluetooth', tone: 'caution' },
   LocationDenied: { icon: 'location', tone: 'caution' },
   RadioOff: { icon: 'bluetoothOff', tone: 'caution' },
@@ -38,10 +39,10 @@ const DEAD_END_LOOKS: Record<DeadEnd, { icon: IconName; tone: Tone }> = {
   Unconfirmed: { icon: 'alert', tone: 'problem' },
 };
 
-export const deadEndNotice = (deadEnd: DeadEnd, serial: string) => ({
-  ...DEAD_END_LOOKS[deadEnd],
-  title: t(`bluetooth.deadEnd.${deadEnd}.title`),
-  message: t(`bluetooth.deadEnd.${deadEnd}.message`, { serial }),
+export const problemNotice = (problem: ShownProblem, serial: string) => ({
+  ...PROBLEM_LOOKS[problem],
+  title: t(`bluetooth.problem.${problem}.title`),
+  message: t(`bluetooth.problem.${problem}.message`, { serial }),
 });
 
 /** What these tokens add to the balance; null if there are none. */
@@ -63,21 +64,21 @@ const refusalKey = (outcome?: Outcome) =>
     ? outcome
     : 'Unsupported';
 
-export function fateLine({ token, fate, answer }: TokenFate) {
+export function deliveryLine({ token, delivery, answer }: TokenDelivery) {
   const words =
-    fate === 'refused'
+    delivery === 'refused'
       ? t(`bluetooth.refusal.${refusalKey(answer?.report.outcome)}`)
-      : t(`bluetooth.fate.${fate}`);
+      : t(`bluetooth.delivery.${delivery}`);
   return { amount: amountLabel(token.amount, token.currency), words };
 }
 
-function tokenStep(found: TokenFate, title: string, sending: boolean) {
-  const { amount, words } = fateLine(found);
-  if (found.fate === 'waiting') {
+function tokenStep(found: TokenDelivery, title: string, sending: boolean) {
+  const { amount, words } = deliveryLine(found);
+  if (found.delivery === 'waiting') {
     const state = sending ? 'active' : 'ahead';
     return { title, state, detail: amount } as const;
   }
-  const state = found.fate === 'refused' ? 'failed' : 'done';
+  const state = found.delivery === 'refused' ? 'failed' : 'done';
   const detail = t('bluetooth.step.outcome', { amount, words });
   return { title, state, detail } as const;
 }
@@ -93,9 +94,9 @@ export function progressSteps(run: SyncRun): TimelineStep[] {
   return [
     { title: stepTitle({ name: 'Finding' }), state: found ? 'done' : 'active' },
     stepNamed('Connecting', found),
-    ...tokenFates(run).map((fate, index, { length }) =>
+    ...tokenDeliveries(run).map((delivery, index, { length }) =>
       tokenStep(
-        fate,
+        delivery,
         t('bluetooth.step.token', { position: index + 1, total: length }),
         step.name === 'Sending' && step.position === index + 1,
       ),

@@ -3,8 +3,9 @@ import {
   provesDelivery,
 } from '@smart-gas-meter/domain/meterFrames';
 import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
-import type { MeterAnswer, SyncFailure, SyncStep } from 'src/sync/meterLink';
-import type { Verdicts } from 'src/sync/outbox';
+import type { SyncFailure } from 'src/device/syncFailure';
+import type { Verdicts } from 'src/stores/verdicts';
+import type { MeterAnswer, SyncStep } from 'src/sync/meterLink';
 import { toBase64 } from 'src/utils/base64';
 
 /** One press of Start, from before it to its end. */
@@ -25,15 +26,15 @@ export const NOT_STARTED: SyncRun = {
   failure: null,
 };
 
-type Fate = 'added' | 'alreadyThere' | 'refused' | 'waiting';
+type Delivery = 'added' | 'alreadyThere' | 'refused' | 'waiting';
 
-export interface TokenFate {
+export interface TokenDelivery {
   token: CreditToken;
-  fate: Fate;
+  delivery: Delivery;
   answer?: MeterAnswer;
 }
 
-function fateOf(answer?: MeterAnswer): Fate {
+function deliveryOf(answer?: MeterAnswer): Delivery {
   if (!answer || asksToRetry(answer.report.outcome)) return 'waiting';
   if (!provesDelivery(answer.report.outcome)) return 'refused';
   return answer.report.outcome === 'Applied' || answer.resent
@@ -41,15 +42,18 @@ function fateOf(answer?: MeterAnswer): Fate {
     : 'alreadyThere';
 }
 
-export const tokenFates = ({ tokens, answers }: SyncRun): TokenFate[] =>
+export const tokenDeliveries = ({
+  tokens,
+  answers,
+}: SyncRun): TokenDelivery[] =>
   (tokens ?? []).map(token => {
     const answer = answers.find(heard => heard.token === token.token);
-    return { token, answer, fate: fateOf(answer) };
+    return { token, answer, delivery: deliveryOf(answer) };
   });
 
-export const tokensThatWere = (fate: Fate, run: SyncRun) =>
-  tokenFates(run)
-    .filter(found => found.fate === fate)
+export const tokensThatWere = (delivery: Delivery, run: SyncRun) =>
+  tokenDeliveries(run)
+    .filter(found => found.delivery === delivery)
     .map(found => found.token);
 
 /** The run without the answers that the server rejected, and the server's word on the whole. */

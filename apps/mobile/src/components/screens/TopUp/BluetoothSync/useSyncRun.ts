@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { reportCrash } from 'src/device/crashReports';
-import { useInFront } from 'src/hooks/useConnection';
-import type { SyncScope } from 'src/sync/carried';
-import { isDenial, SyncFailure } from 'src/sync/meterLink';
+import { isDenial, SyncFailure } from 'src/device/syncFailure';
+import { useInFront } from 'src/hooks';
+import type { SyncScope } from 'src/stores/syncData';
 import { meterLink } from 'src/sync/phoneLink';
 import { syncMeter } from 'src/sync/syncMeter';
 import { NOT_STARTED, type SyncRun } from './syncRun';

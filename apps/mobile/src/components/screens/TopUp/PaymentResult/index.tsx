@@ -8,8 +8,9 @@ import {
   ScreenFrame,
   Spinner,
 } from 'src/components/common';
-import { type AnsweredReceipt, isAnswered } from 'src/topUp/receipt';
-import { receiptIn, useReceipts } from 'src/topUp/receiptStore';
+import { useReceipts } from 'src/hooks';
+import { type AnsweredReceipt, isAnswered } from 'src/stores/receipt';
+import { receiptIn } from 'src/stores/receiptStore';
 import type { ScreenProps } from 'src/types/routes';
 import CreditHelp from './components/CreditHelp';
 import GatewaySheet from './components/GatewaySheet';
@@ -31,7 +32,7 @@ const LiveReceipt = ({
   const { t } = useTranslation();
   const flow = useResultFlow(receipt, screen);
   const unsaved = useReceipts(state => state.unsaved);
-  const { standing, watch } = flow;
+  const { progress, watch } = flow;
   const undecided = watch.checking || flow.checkoutOpen;
 
   return (
@@ -55,7 +56,7 @@ const LiveReceipt = ({
         footer={
           !undecided && (
             <ResultActions
-              phase={standing.phase}
+              phase={progress.phase}
               onTryAgain={flow.tryAgain}
               onSync={flow.sync}
               onDone={flow.close}
@@ -84,15 +85,15 @@ const LiveReceipt = ({
             <Reference payment={receipt.payment} />
           </NoticePanel>
         ) : (
-          <Outcome payment={receipt.payment} standing={standing} />
+          <Outcome payment={receipt.payment} progress={progress} />
         )}
         {flow.checkout && !undecided && (
           <UnfinishedCheckout {...flow.checkout} />
         )}
         <ReceiptDetails
           receipt={receipt}
-          standing={standing}
-          help={standing.stuck && <CreditHelp onComplain={flow.complain} />}
+          progress={progress}
+          help={progress.stuck && <CreditHelp onComplain={flow.complain} />}
         />
       </ScreenFrame>
       <GatewaySheet

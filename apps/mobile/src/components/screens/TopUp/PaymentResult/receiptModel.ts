@@ -2,21 +2,16 @@ import { moneyOf, moneyText, roundMoney } from '@smart-gas-meter/domain/money';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import type { TimelineStep } from 'src/components/common';
 import { t } from 'src/i18n';
+import type { AnsweredReceipt } from 'src/stores/receipt';
 import { type Advice, debtAdvice, valveAdvice } from 'src/topUp/advice';
-import type { AnsweredReceipt } from 'src/topUp/receipt';
-import type { Standing } from 'src/topUp/standing';
-import {
-  amountLabel,
-  dateTimeLabel,
-  moneyLabel,
-  timeLabel,
-  tokenGroups,
-} from 'src/utils/format';
+import type { PaymentProgress } from 'src/topUp/progress';
+import { amountLabel, moneyLabel, tokenGroups } from 'src/utils/format';
+import { dateTimeLabel, timeLabel } from 'src/wording/dates';
 
 const creditedLabel = ({ creditToken, amount, currency }: Payment) =>
   moneyLabel(creditToken?.credited ?? amount, currency);
 
-export const headlineOf = (payment: Payment, { phase }: Standing) => ({
+export const headlineOf = (payment: Payment, { phase }: PaymentProgress) => ({
   status: t(
     `quickPay.result.status.${phase === 'lapsed' ? phase : payment.status}`,
   ),
@@ -26,7 +21,10 @@ export const headlineOf = (payment: Payment, { phase }: Standing) => ({
   }),
 });
 
-function lastStep({ phase, delivery }: Standing): Omit<TimelineStep, 'title'> {
+function lastStep({
+  phase,
+  delivery,
+}: PaymentProgress): Omit<TimelineStep, 'title'> {
   if (delivery) {
     return {
       state: 'done',
@@ -44,7 +42,7 @@ function lastStep({ phase, delivery }: Standing): Omit<TimelineStep, 'title'> {
 
 export const stepsOf = (
   payment: Payment,
-  standing: Standing,
+  progress: PaymentProgress,
 ): TimelineStep[] => [
   {
     title: t('quickPay.result.steps.paid', {
@@ -53,7 +51,7 @@ export const stepsOf = (
     state: 'done',
   },
   { title: t('quickPay.result.steps.issued'), state: 'done' },
-  { title: t('quickPay.result.steps.onMeter'), ...lastStep(standing) },
+  { title: t('quickPay.result.steps.onMeter'), ...lastStep(progress) },
 ];
 
 /** Digits that the meter refused, or that were refunded, are not offered for keying in. */
@@ -61,14 +59,14 @@ export const usableToken = ({ status, creditToken }: Payment) =>
   status === 'Refunded' || creditToken?.state === 'Failed' ? null : creditToken;
 
 /** The token whose credit is on the meter or on its way. */
-const followedToken = (payment: Payment, { phase }: Standing) =>
+const followedToken = (payment: Payment, { phase }: PaymentProgress) =>
   phase === 'lapsed' ? null : usableToken(payment);
 
 /** Whether the receipt can show how far paid money has got. */
-export const isFollowed = ({ status }: Payment, { phase }: Standing) =>
+export const isFollowed = ({ status }: Payment, { phase }: PaymentProgress) =>
   status === 'Success' && phase !== 'lapsed';
 
-export function tokenNote({ phase, delivery }: Standing) {
+export function tokenNote({ phase, delivery }: PaymentProgress) {
   if (phase === 'lapsed') return t('quickPay.result.token.unknown');
   return t(`quickPay.result.token.${delivery ? 'spent' : 'keyIn'}`);
 }
@@ -80,15 +78,15 @@ export const referenceOf = (payment: Payment) => ({
 
 export function factsOf(
   { payment, meter }: AnsweredReceipt,
-  standing: Standing,
+  progress: PaymentProgress,
 ) {
   const paid = moneyLabel(payment.amount, payment.currency);
-  const amounts = followedToken(payment, standing)
+  const amounts = followedToken(payment, progress)
     ? [
         { label: t('quickPay.result.facts.paid'), value: paid },
         {
           label: t(
-            standing.delivery
+            progress.delivery
               ? 'quickPay.result.facts.credited'
               : 'quickPay.result.facts.toCredit',
           ),
@@ -107,8 +105,8 @@ export function factsOf(
   ];
 }
 
-export function roundingNote(payment: Payment, standing: Standing) {
-  const token = followedToken(payment, standing);
+export function roundingNote(payment: Payment, progress: PaymentProgress) {
+  const token = followedToken(payment, progress);
   const extra = token
     ? roundMoney(moneyOf(token.credited) - moneyOf(payment.amount))
     : 0;
@@ -122,7 +120,7 @@ export function roundingNote(payment: Payment, standing: Standing) {
 /** What the credit means for the gas: a valve that may open, or one that stays shut. */
 export function adviceOf(
   { meter }: AnsweredReceipt,
-  { phase, delivery }: Standing,
+  { phase, delivery }: PaymentProgress,
 ): Advice | null {
   if (phase === 'sending' || phase === 'waiting') return valveAdvice(meter);
   if (!delivery?.balance) return null;
@@ -132,14 +130,17 @@ export function adviceOf(
 }
 
 /** Leaves out the payment's id, which would open the receipt, and the balance. */
-export function sharedReceipt(receipt: AnsweredReceipt, standing: Standing) {
+export function sharedReceipt(
+  receipt: AnsweredReceipt,
+  progress: PaymentProgress,
+) {
   const { payment } = receipt;
-  const headline = headlineOf(payment, standing);
+  const headline = headlineOf(payment, progress);
   const token = usableToken(payment);
   const lines = [
     { label: headline.status, value: headline.title },
     referenceOf(payment),
-    ...factsOf(receipt, standing),
+    ...factsOf(receipt, progress),
     ...(token
       ? [
           {
@@ -162,7 +163,7 @@ export function sharedReceipt(receipt: AnsweredReceipt, standing: Standing) {
 }
 
 /** Why a guest should think before erasing this receipt, if there is a reason. */
-export function reasonToKeep({ phase, delivery }: Standing) {
+export function reasonToKeep({ phase, delivery }: PaymentProgress) {
   if (phase === 'pending' || phase === 'refused')
     return t(`quickPay.result.keep.${phase}`);
   if (phase === 'sending' || phase === 'waiting')

@@ -1,18 +1,17 @@
 import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import { useState } from 'react';
-import { serverNow } from 'src/hooks/useClock';
-import { useOnline } from 'src/hooks/useConnection';
-import { useRepeat } from 'src/hooks/useRepeat';
+import { useOnline, useRepeat } from 'src/hooks';
 import { t } from 'src/i18n';
-import { asFailure, type CallFailure } from 'src/networking/failure';
-import { askToCancel, checkPayment } from 'src/topUp/paying';
+import { asFailure, type CallFailure } from 'src/networking';
 import {
   type AnsweredReceipt,
   canStillChange,
   isPending,
   stageOf,
-} from 'src/topUp/receipt';
+} from 'src/stores/receipt';
+import { serverNow } from 'src/stores/serverClock';
+import { askToCancel, checkPayment } from 'src/topUp/paying';
 
 /** Quick while news is likely, and gentler on the battery once it is not. */
 function pauseMs(payment: Payment) {

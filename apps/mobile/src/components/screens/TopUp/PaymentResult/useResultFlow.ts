@@ -1,13 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { shareText } from 'src/device/shareText';
-import { useBackPress } from 'src/hooks/useBackPress';
-import { useReceiptStanding } from 'src/hooks/useReceiptStanding';
+import { useBackPress, usePaymentProgress } from 'src/hooks';
 import { t } from 'src/i18n';
-import type { AnsweredReceipt } from 'src/topUp/receipt';
-import { amendReceipt, eraseReceipt } from 'src/topUp/receiptStore';
+import type { AnsweredReceipt } from 'src/stores/receipt';
+import { amendReceipt, eraseReceipt } from 'src/stores/receiptStore';
 import type { ScreenProps } from 'src/types/routes';
-import { showToast } from 'src/utils/toast';
+import { flashMessage } from 'src/utils/toast';
 import type { CheckoutExit } from './components/GatewaySheet';
 import { reasonToKeep, sharedReceipt } from './receiptModel';
 import { usePaymentWatch } from './usePaymentWatch';
@@ -21,14 +20,14 @@ export function useResultFlow(
 ) {
   const { payment, meter, cancelUnsent } = receipt;
   const { requestId, guest, amount } = receipt.request;
-  const standing = useReceiptStanding(receipt);
+  const progress = usePaymentProgress(receipt);
   const watch = usePaymentWatch(receipt);
-  const pending = standing.phase === 'pending';
+  const pending = progress.phase === 'pending';
   const payable = pending && payment.checkoutUrl !== null && !cancelUnsent;
   const [layer, setLayer] = useState<Layer>(
     route.params.checkout && payable ? 'checkout' : null,
   );
-  const keepReason = guest ? reasonToKeep(standing) : null;
+  const keepReason = guest ? reasonToKeep(progress) : null;
   // Polling closes either sheet for good, by taking away its reason to be open.
   const checkoutOpen = layer === 'checkout';
   const keepOpen = layer === 'keep';
@@ -60,7 +59,7 @@ export function useResultFlow(
   useBackPress(close, useIsFocused() && !checkoutOpen && !keepOpen);
 
   return {
-    standing,
+    progress,
     watch,
     checkoutOpen,
     checkoutBroke: layer === 'brokenCheckout',
@@ -80,9 +79,9 @@ export function useResultFlow(
     },
     close,
     share() {
-      const { title, message } = sharedReceipt(receipt, standing);
+      const { title, message } = sharedReceipt(receipt, progress);
       shareText(title, message).catch(() =>
-        showToast(t('quickPay.result.shareFailed'), 'problem'),
+        flashMessage(t('quickPay.result.shareFailed'), 'problem'),
       );
     },
     tryAgain() {

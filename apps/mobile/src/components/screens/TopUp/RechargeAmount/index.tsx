@@ -14,7 +14,7 @@ import {
   Sheet,
   SideBySide,
 } from 'src/components/common';
-import { useOnline } from 'src/hooks/useConnection';
+import { useOnline } from 'src/hooks';
 import { adviceBeforePaying } from 'src/topUp/advice';
 import type { ScreenProps } from 'src/types/routes';
 import {

@@ -2,12 +2,12 @@ import { readAmount, readWholeAmount } from '@smart-gas-meter/domain/amount';
 import { plainDigits } from '@smart-gas-meter/domain/typedText';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAction } from 'src/hooks/useAction';
+import { useAction } from 'src/hooks';
 import { t } from 'src/i18n';
+import type { Receipt } from 'src/stores/receipt';
 import { dropUnanswered, pendingFor, startPayment } from 'src/topUp/paying';
-import type { Receipt } from 'src/topUp/receipt';
 import type { RouteParams, ScreenProps } from 'src/types/routes';
-import { failureLine } from 'src/utils/failureWords';
+import { failureLine } from 'src/wording/failureWords';
 
 /** The field has its own sign, so a pasted "₹500" or "Rs. 500/-" keeps only its figure. */
 function withoutCurrency(typed: string) {

@@ -7,7 +7,7 @@ import {
   OfflineBanner,
   Sheet,
 } from 'src/components/common';
-import { useOnline } from 'src/hooks/useConnection';
+import { useOnline } from 'src/hooks';
 import { useCommenting } from '../useComplaintActions';
 
 interface CommentSheetProps {

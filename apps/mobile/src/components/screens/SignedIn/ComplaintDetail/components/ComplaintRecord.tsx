@@ -1,5 +1,6 @@
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useTranslation } from 'react-i18next';
+import { heldMeters } from 'src/account/linkedMeters';
 import {
   FactLine,
   Label,
@@ -10,7 +11,6 @@ import {
   type ShownPhoto,
   StepTimeline,
 } from 'src/components/common';
-import { heldMeters } from 'src/hooks/useMeters';
 import { timelineStep } from '../complaintModel';
 import SentPhoto from './SentPhoto';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FactLine, LinkLine } from 'src/components/common';
-import { useHelpline, useSupplier } from 'src/hooks/useSupplier';
+import { useHelpline, useSupplier } from 'src/hooks';
 import { contactLink, openContact } from 'src/utils/contact';
 
 /** Who to turn to when the complaint itself has not worked. */

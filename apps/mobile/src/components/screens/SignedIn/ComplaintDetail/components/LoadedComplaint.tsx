@@ -13,16 +13,14 @@ import {
   StaleNotice,
 } from 'src/components/common';
 import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
-import { useClock } from 'src/hooks/useClock';
-import { useOnline } from 'src/hooks/useConnection';
-import type { ResourceStatus } from 'src/hooks/useResource';
+import { type ResourceStatus, useClock, useOnline } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
-import { categoryLook } from 'src/utils/complaintWords';
+import { categoryLook } from 'src/wording/complaintWords';
 import { useMarkAsRead, useReopening } from '../useComplaintActions';
 import CommentSheet from './CommentSheet';
 import ComplaintRecord from './ComplaintRecord';
 import NextStep from './NextStep';
-import StandingPanel from './StandingPanel';
+import StatusPanel from './StatusPanel';
 import UnsentChanges from './UnsentChanges';
 
 interface LoadedComplaintProps extends Pick<
@@ -104,7 +102,7 @@ const LoadedComplaint = ({
           </>
         }>
         <StaleNotice status={status} />
-        <StandingPanel complaint={complaint} now={now} />
+        <StatusPanel complaint={complaint} now={now} />
         {open && category === 'Leak' && <LeakReminder />}
         <UnsentChanges
           complaint={complaint}

@@ -17,7 +17,7 @@ import {
   Rule,
   StateTag,
 } from 'src/components/common';
-import { dateTimeLabel } from 'src/utils/format';
+import { dateTimeLabel } from 'src/wording/dates';
 import { timeLeftToReopen } from '../complaintModel';
 import type { useReopening } from '../useComplaintActions';
 import Escalation from './Escalation';

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { accountApi } from 'src/account/api';
 import {
   Icon,
   Label,
@@ -7,9 +8,8 @@ import {
   type ShownPhoto,
   Spinner,
 } from 'src/components/common';
-import { useAction } from 'src/hooks/useAction';
-import { useOnline } from 'src/hooks/useConnection';
-import { fetchPhoto } from 'src/networking/complaints';
+import { useAction, useOnline } from 'src/hooks';
+import { fetchPhoto } from 'src/networking';
 
 interface SentPhotoProps {
   path: string;
@@ -21,7 +21,9 @@ const SentPhoto = ({ path, number, onView }: SentPhotoProps) => {
   const { t } = useTranslation();
   const online = useOnline();
   const [uri, setUri] = useState<string | null>(null);
-  const load = useAction(async () => setUri(await fetchPhoto(path)));
+  const load = useAction(async () =>
+    setUri(await fetchPhoto(accountApi, path)),
+  );
   const loadIfMissing = useEffectEvent(() => uri ?? load.run());
   useEffect(() => {
     if (online) void loadIfMissing();

@@ -1,13 +1,12 @@
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { isOpen } from '@smart-gas-meter/domain/complaintStates';
 import { useTranslation } from 'react-i18next';
-import { useClock } from 'src/hooks/useClock';
-import { useNewest } from 'src/hooks/useComplaints';
+import { useClock, useNewest } from 'src/hooks';
 import {
   categoryLook,
   complaintTag,
-  standingLine,
-} from 'src/utils/complaintWords';
+  statusNote,
+} from 'src/wording/complaintWords';
 import SummaryCard from './SummaryCard';
 
 interface ComplaintCardProps {
@@ -20,7 +19,7 @@ const ComplaintCard = ({ row, onPress }: ComplaintCardProps) => {
   const complaint = useNewest(row);
   const { category, status, reference, description, unread } = complaint;
   const { label, icon } = categoryLook(category);
-  const standing = standingLine(complaint, useClock());
+  const note = statusNote(complaint, useClock());
   return (
     <SummaryCard
       title={label}
@@ -30,7 +29,7 @@ const ComplaintCard = ({ row, onPress }: ComplaintCardProps) => {
       news={unread ? t('complaints.list.unread') : undefined}
       tag={complaintTag(status)}
       description={description}
-      foot={{ ...standing, ink: standing.overdue ? 'problem' : 'soft' }}
+      foot={{ ...note, ink: note.overdue ? 'problem' : 'soft' }}
       onPress={onPress}
     />
   );

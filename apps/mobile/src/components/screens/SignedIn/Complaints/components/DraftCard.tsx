@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { ComplaintDraft } from 'src/types/complaints';
-import { categoryLook } from 'src/utils/complaintWords';
+import { categoryLook } from 'src/wording/complaintWords';
 import SummaryCard from './SummaryCard';
 
 interface DraftCardProps {

@@ -10,11 +10,12 @@ import {
   SpotlightPanel,
   StateTag,
 } from 'src/components/common';
-import { useClock } from 'src/hooks/useClock';
+import { useClock } from 'src/hooks';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
 import { corners, gaps, paletteStyles } from 'src/theme';
 import { moneyLabel } from 'src/utils/format';
-import { statusTag, todayLabel } from 'src/utils/meters';
+import { statusTag } from 'src/utils/meters';
+import { todayLabel } from 'src/wording/meterWords';
 import { hasFreshReading } from '../detailModel';
 
 interface BalanceSpotlightProps {

@@ -8,12 +8,11 @@ import {
   LinkLine,
   SideBySide,
 } from 'src/components/common';
-import { useCarried } from 'src/hooks/useCarried';
-import { useClock } from 'src/hooks/useClock';
-import { undeliveredTokens } from 'src/sync/carried';
+import { useClock, useSyncData } from 'src/hooks';
+import { undeliveredTokens } from 'src/stores/syncData';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
 import type { ScreenProps } from 'src/types/routes';
-import { ageLabel } from 'src/utils/format';
+import { ageLabel } from 'src/wording/dates';
 import { adviceFor } from '../detailModel';
 import BalanceSpotlight from './BalanceSpotlight';
 
@@ -34,7 +33,7 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
   const { t } = useTranslation();
   const now = useClock();
   const { id: meterId, serial, bleId, valveOpen, lastSyncAt } = meter;
-  const carried = undeliveredTokens(useCarried(), { meterId, guest: false });
+  const toSync = undeliveredTokens(useSyncData(), { meterId, guest: false });
   const remedies = {
     tokens: () => navigation.navigate('MeterTokens', { meterId }),
     sync: () =>
@@ -46,7 +45,7 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
   return (
     <>
       <BalanceSpotlight meter={meter} stale={stale} />
-      {adviceFor(meter, carried.length > 0).map(({ remedy, ...advice }) => (
+      {adviceFor(meter, toSync.length > 0).map(({ remedy, ...advice }) => (
         <Banner key={advice.tone} {...advice}>
           {remedy && (
             <ActionButton

@@ -1,13 +1,13 @@
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { useTranslation } from 'react-i18next';
+import { accountApi } from 'src/account/api';
+import { dropMeter } from 'src/account/linkedMeters';
 import { ConfirmSheet } from 'src/components/common';
-import { useAction } from 'src/hooks/useAction';
-import { dropMeter } from 'src/hooks/useMeters';
-import { asFailure } from 'src/networking/failure';
-import { unlinkMeter } from 'src/networking/meters';
-import { failureLine } from 'src/utils/failureWords';
+import { useAction } from 'src/hooks';
+import { asFailure, unlinkMeter } from 'src/networking';
 import { meterName } from 'src/utils/meters';
-import { showToast } from 'src/utils/toast';
+import { flashMessage } from 'src/utils/toast';
+import { failureLine } from 'src/wording/failureWords';
 
 interface RemoveSheetProps {
   meter: Meter;
@@ -19,13 +19,13 @@ interface RemoveSheetProps {
 const RemoveSheet = ({ meter, open, onClose, onRemoved }: RemoveSheetProps) => {
   const { t } = useTranslation();
   const removing = useAction(async () => {
-    await unlinkMeter(meter.id).catch((error: unknown) => {
+    await unlinkMeter(accountApi, meter.id).catch((error: unknown) => {
       // An earlier try, whose reply was lost, has already done it.
       if (asFailure(error).code !== 'MeterNotFound') throw error;
     });
     onRemoved();
     dropMeter(meter.id);
-    showToast(t('accounts.detail.removed'));
+    flashMessage(t('accounts.detail.removed'));
   });
 
   return (

@@ -5,12 +5,13 @@ import {
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { accountApi } from 'src/account/api';
+import { keepMeter } from 'src/account/linkedMeters';
 import { ActionButton, Banner, NicknameField } from 'src/components/common';
-import { useAction } from 'src/hooks/useAction';
-import { keepMeter } from 'src/hooks/useMeters';
-import { renameMeter } from 'src/networking/meters';
-import { failureLine } from 'src/utils/failureWords';
-import { showToast } from 'src/utils/toast';
+import { useAction } from 'src/hooks';
+import { renameMeter } from 'src/networking';
+import { flashMessage } from 'src/utils/toast';
+import { failureLine } from 'src/wording/failureWords';
 
 const RenameForm = ({ meter, onSaved }: { meter: Meter; onSaved(): void }) => {
   const { t } = useTranslation();
@@ -18,8 +19,8 @@ const RenameForm = ({ meter, onSaved }: { meter: Meter; onSaved(): void }) => {
   const tooLong = isNicknameTooLong(typed);
   const saving = useAction(async () => {
     if (tooLong) return;
-    keepMeter(await renameMeter(meter.id, tidyNickname(typed)));
-    showToast(t('accounts.detail.renamed'));
+    keepMeter(await renameMeter(accountApi, meter.id, tidyNickname(typed)));
+    flashMessage(t('accounts.detail.renamed'));
     onSaved();
   });
 

@@ -13,8 +13,7 @@ import {
   SideBySide,
   StateTag,
 } from 'src/components/common';
-import { useClock } from 'src/hooks/useClock';
-import { useSyncedMeter } from 'src/hooks/useSyncedMeter';
+import { useClock, useSyncedMeter } from 'src/hooks';
 import { corners, gaps, useCramped, usePalette } from 'src/theme';
 import { summaryOf } from '../summaryModel';
 import TintedTile from './TintedTile';

@@ -11,11 +11,11 @@ import {
   LinkLine,
   Placeholder,
 } from 'src/components/common';
-import { usePaymentHistory } from 'src/hooks/useStatements';
+import { usePaymentHistory } from 'src/hooks';
 import { corners, paletteStyles } from 'src/theme';
 import type { RouteParams } from 'src/types/routes';
-import { dateTimeLabel } from 'src/utils/format';
 import { hasWaitingCredit } from 'src/utils/meters';
+import { dateTimeLabel } from 'src/wording/dates';
 import { paymentLine } from '../../Statements/statementsModel';
 import Question from './Question';
 

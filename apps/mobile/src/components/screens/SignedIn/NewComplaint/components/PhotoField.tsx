@@ -11,7 +11,7 @@ import {
 } from 'src/components/common';
 import { openAppSettings } from 'src/device/appSettings';
 import { reportCrash } from 'src/device/crashReports';
-import { useOnline } from 'src/hooks/useConnection';
+import { useOnline } from 'src/hooks';
 import { photoProblem } from '../newComplaintModel';
 import { startUpload, useUploads } from '../photoUploads';
 import type { ComplaintForm } from '../useComplaintForm';

@@ -10,7 +10,7 @@ import {
   Sheet,
 } from 'src/components/common';
 import { Viewfinder } from 'src/device/camera';
-import { useAction } from 'src/hooks/useAction';
+import { useAction, useInFront } from 'src/hooks';
 import { corners, gaps, paletteStyles } from 'src/theme';
 import type { Shutter } from 'src/types/complaints';
 import type { DraftPhotos } from '../useDraftPhotos';
@@ -24,6 +24,7 @@ interface PhotoSourceProps {
 const CameraPane = ({ photos, leak }: PhotoSourceProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const inFront = useInFront();
   const [shutter, setShutter] = useState<Shutter | null>(null);
   const capture = useAction(
     async () =>
@@ -37,7 +38,11 @@ const CameraPane = ({ photos, leak }: PhotoSourceProps) => {
             {t('complaints.photos.starting')}
           </Label>
         )}
-        <Viewfinder onShutter={setShutter} onFault={photos.cameraFailed} />
+        <Viewfinder
+          active={inFront}
+          onShutter={setShutter}
+          onFault={photos.cameraFailed}
+        />
       </View>
       <ActionButton
         icon="camera"

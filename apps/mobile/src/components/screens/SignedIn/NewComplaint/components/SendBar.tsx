@@ -5,7 +5,7 @@ import {
   Label,
   OfflineBanner,
 } from 'src/components/common';
-import { useOnline } from 'src/hooks/useConnection';
+import { useOnline } from 'src/hooks';
 import { sendingProblem } from '../newComplaintModel';
 import { PHOTO_NOT_UPLOADED } from '../sendDraft';
 import type { ComplaintForm } from '../useComplaintForm';

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { accountUser } from 'src/account/profile';
 import { Down, Icon, Label } from 'src/components/common';
-import { accountUser } from 'src/hooks/useAccount';
-import { useResource } from 'src/hooks/useResource';
-import { useSession } from 'src/hooks/useSession';
+import { useResource, useSession } from 'src/hooks';
 import { corners, gaps, paletteStyles } from 'src/theme';
 
 const BADGE_SIZE = 72;
@@ -19,7 +18,7 @@ const initialsOf = (name: string) =>
 const AccountHolder = () => {
   const { t } = useTranslation();
   const styles = useStyles();
-  const atSignIn = useSession(({ session }) => session?.user);
+  const atSignIn = useSession()?.user;
   const user = useResource(accountUser()).data ?? atSignIn;
   if (!user) return null;
 

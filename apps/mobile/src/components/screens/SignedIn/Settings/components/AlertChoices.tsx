@@ -1,6 +1,7 @@
 import type { AccountSettings } from '@smart-gas-meter/domain/wire/account';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { saveSettings } from 'src/account/profile';
 import {
   ActionButton,
   Banner,
@@ -11,11 +12,9 @@ import {
 import { openAppSettings } from 'src/device/appSettings';
 import { reportCrash } from 'src/device/crashReports';
 import { notificationTray } from 'src/device/notifications';
-import { saveSettings } from 'src/hooks/useAccount';
-import { useAction } from 'src/hooks/useAction';
-import { useInFront } from 'src/hooks/useConnection';
+import { useAction, useInFront } from 'src/hooks';
 import { pushChannel } from 'src/notices/pushChannel';
-import { failureLine } from 'src/utils/failureWords';
+import { failureLine } from 'src/wording/failureWords';
 import { thresholdLabel } from '../settingsModel';
 
 /** Checked again on coming back from the phone's settings. */

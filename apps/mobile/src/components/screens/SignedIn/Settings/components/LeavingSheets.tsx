@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { accountApi } from 'src/account/api';
+import { heldMeters } from 'src/account/linkedMeters';
+import { leaveAccount } from 'src/account/profile';
+import { signOut } from 'src/account/signInAndOut';
 import { Banner, ConfirmSheet } from 'src/components/common';
-import { leaveAccount } from 'src/hooks/useAccount';
-import { useAction } from 'src/hooks/useAction';
-import { heldMeters } from 'src/hooks/useMeters';
-import { signOut } from 'src/hooks/useSession';
-import { deleteAccount } from 'src/networking/account';
-import { failureLine } from 'src/utils/failureWords';
+import { useAction } from 'src/hooks';
+import { deleteAccount } from 'src/networking';
 import { hasWaitingCredit } from 'src/utils/meters';
-import { showToast } from 'src/utils/toast';
+import { flashMessage } from 'src/utils/toast';
+import { failureLine } from 'src/wording/failureWords';
 
 interface LeavingSheetsProps {
   signingOut: boolean;
@@ -22,9 +23,9 @@ const LeavingSheets = ({
 }: LeavingSheetsProps) => {
   const { t } = useTranslation();
   const deletion = useAction(async () => {
-    await deleteAccount();
+    await deleteAccount(accountApi);
     await signOut();
-    showToast(t('accounts.settings.deleted'));
+    flashMessage(t('accounts.settings.deleted'));
   });
   const warning = heldMeters().some(hasWaitingCredit) && (
     <Banner tone="caution" message={t('accounts.settings.creditWaiting')} />

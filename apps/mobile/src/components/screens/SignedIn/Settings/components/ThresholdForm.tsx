@@ -2,12 +2,12 @@ import { HIGHEST_THRESHOLD } from '@smart-gas-meter/domain/wire/account';
 import type { Decimal } from '@smart-gas-meter/domain/wire/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { saveSettings } from 'src/account/profile';
 import { ActionButton, Banner, Down, EntryField } from 'src/components/common';
-import { saveSettings } from 'src/hooks/useAccount';
-import { useAction } from 'src/hooks/useAction';
-import { failureLine } from 'src/utils/failureWords';
+import { useAction } from 'src/hooks';
 import { amountLabel, currencySign } from 'src/utils/format';
-import { showToast } from 'src/utils/toast';
+import { flashMessage } from 'src/utils/toast';
+import { failureLine } from 'src/wording/failureWords';
 import { readThreshold } from '../settingsModel';
 
 interface ThresholdFormProps {
@@ -24,7 +24,7 @@ const ThresholdForm = ({ saved, currency, onSaved }: ThresholdFormProps) => {
   const threshold = readThreshold(typed);
   const saving = useAction(async (lowBalanceThreshold: Decimal | null) => {
     await saveSettings({ lowBalanceThreshold });
-    showToast(t('accounts.settings.thresholdSaved'));
+    flashMessage(t('accounts.settings.thresholdSaved'));
     onSaved();
   });
   const save = () => threshold !== null && saving.run(String(threshold));

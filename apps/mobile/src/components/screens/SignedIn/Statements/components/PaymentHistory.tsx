@@ -10,7 +10,7 @@ import {
   ResourceList,
   StateTag,
 } from 'src/components/common';
-import { usePaymentHistory } from 'src/hooks/useStatements';
+import { usePaymentHistory } from 'src/hooks';
 import { gaps } from 'src/theme';
 import { paymentLine } from '../statementsModel';
 

@@ -13,10 +13,10 @@ import {
   Spinner,
   StateTag,
 } from 'src/components/common';
-import { useStatements } from 'src/hooks/useStatements';
-import type { CallFailure } from 'src/networking/failure';
+import { useStatements } from 'src/hooks';
+import type { CallFailure } from 'src/networking';
 import { gaps } from 'src/theme';
-import { failureLine } from 'src/utils/failureWords';
+import { failureLine } from 'src/wording/failureWords';
 import { statementLine } from '../statementsModel';
 import { useInvoiceShare } from '../useInvoiceShare';
 

@@ -13,7 +13,7 @@ import {
   ScreenFrame,
   SpotlightPanel,
 } from 'src/components/common';
-import { useHelpline } from 'src/hooks/useSupplier';
+import { useHelpline } from 'src/hooks';
 import { gaps } from 'src/theme';
 import { openContact } from 'src/utils/contact';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Banner } from 'src/components/common';
-import { useHelpline } from 'src/hooks/useSupplier';
+import { useHelpline } from 'src/hooks';
 import { openContact } from 'src/utils/contact';
 
 /** Stays on every screen about a leak that has not been answered. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { LinkLine } from 'src/components/common';
-import { useReceiptStanding } from 'src/hooks/useReceiptStanding';
-import type { AnsweredReceipt } from 'src/topUp/receipt';
-import { PHASE_LOOKS } from 'src/topUp/standing';
+import { usePaymentProgress } from 'src/hooks';
+import type { AnsweredReceipt } from 'src/stores/receipt';
+import { PHASE_LOOKS } from 'src/topUp/progress';
 import { amountLabel } from 'src/utils/format';
 
 interface KeptReceiptProps {
@@ -13,7 +13,7 @@ interface KeptReceiptProps {
 const KeptReceipt = ({ receipt, onOpen }: KeptReceiptProps) => {
   const { t } = useTranslation();
   const { payment, meter } = receipt;
-  const { phase } = useReceiptStanding(receipt);
+  const { phase } = usePaymentProgress(receipt);
   const amount = amountLabel(payment.amount, payment.currency);
   return (
     <LinkLine

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Across, Down, IconDisc, Label, Lines } from 'src/components/common';
 import { gaps } from 'src/theme';
-import { fateLine } from '../syncModel';
-import { tokenFates, type SyncRun, type TokenFate } from '../syncRun';
+import { deliveryLine } from '../syncModel';
+import { tokenDeliveries, type SyncRun, type TokenDelivery } from '../syncRun';
 
-const Answer = ({ found }: { found: TokenFate }) => {
+const Answer = ({ found }: { found: TokenDelivery }) => {
   const { t } = useTranslation();
-  const { amount, words } = fateLine(found);
-  const refused = found.fate === 'refused';
+  const { amount, words } = deliveryLine(found);
+  const refused = found.delivery === 'refused';
   return (
     <Across accessible gap={gaps.medium} style={styles.line}>
       <IconDisc
@@ -34,7 +34,9 @@ const Answer = ({ found }: { found: TokenFate }) => {
 
 /** Each token that the meter gave a final answer to. */
 const Answers = ({ run }: { run: SyncRun }) => {
-  const answered = tokenFates(run).filter(({ fate }) => fate !== 'waiting');
+  const answered = tokenDeliveries(run).filter(
+    ({ delivery }) => delivery !== 'waiting',
+  );
   if (answered.length === 0) return null;
   return (
     <Lines>

@@ -1,7 +1,7 @@
 import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
 import { useTranslation } from 'react-i18next';
 import { Banner, SpotlightPanel } from 'src/components/common';
-import { useOnline } from 'src/hooks/useConnection';
+import { useOnline } from 'src/hooks';
 import { useCramped } from 'src/theme';
 import { creditLabel } from '../syncModel';
 import ApplianceWarning from './ApplianceWarning';

@@ -10,10 +10,10 @@ import {
   SpotlightPanel,
   StateTag,
 } from 'src/components/common';
-import { useSupplier } from 'src/hooks/useSupplier';
+import { useSupplier } from 'src/hooks';
 import { moneyLabel } from 'src/utils/format';
 import { resultWords } from '../syncModel';
-import { tokensThatWere, type SyncRun } from '../syncRun';
+import { type SyncRun, tokensThatWere } from '../syncRun';
 import Headline from './Headline';
 
 function whyClosed({ tamper, balance }: Report, run: SyncRun) {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Lines, LinkLine } from 'src/components/common';
-import { useHelpline } from 'src/hooks/useSupplier';
+import { useHelpline } from 'src/hooks';
 import { openContact } from 'src/utils/contact';
 
 /** For money that is stuck. Complaints need an account, so a guest gets the helpline. */

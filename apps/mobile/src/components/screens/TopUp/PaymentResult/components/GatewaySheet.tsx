@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Down, Label, Sheet, Spinner } from 'src/components/common';
 import CheckoutPage from 'src/device/CheckoutPage';
+import type { AnsweredReceipt } from 'src/stores/receipt';
 import { gaps, paletteStyles } from 'src/theme';
-import type { AnsweredReceipt } from 'src/topUp/receipt';
 import { amountLabel } from 'src/utils/format';
 
 /** How the customer left the gateway's page. None of these says whether they paid. */

@@ -12,22 +12,22 @@ import {
   StateTag,
 } from 'src/components/common';
 import { gaps } from 'src/theme';
-import { PHASE_LOOKS, type Standing } from 'src/topUp/standing';
+import { PHASE_LOOKS, type PaymentProgress } from 'src/topUp/progress';
 import { moneyLabel } from 'src/utils/format';
 import { headlineOf, isFollowed } from '../receiptModel';
 import Reference from './Reference';
 
 interface OutcomeProps {
   payment: Payment;
-  standing: Standing;
+  progress: PaymentProgress;
 }
 
 /** Says where the money is. Paid money gets the gradient card. */
-const Outcome = ({ payment, standing }: OutcomeProps) => {
+const Outcome = ({ payment, progress }: OutcomeProps) => {
   const { t } = useTranslation();
-  const { status, title, message } = headlineOf(payment, standing);
-  const { icon, tone } = PHASE_LOOKS[standing.phase];
-  const balance = standing.delivery?.balance;
+  const { status, title, message } = headlineOf(payment, progress);
+  const { icon, tone } = PHASE_LOOKS[progress.phase];
+  const balance = progress.delivery?.balance;
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${status}. ${title}`),
     [status, title],
@@ -51,8 +51,8 @@ const Outcome = ({ payment, standing }: OutcomeProps) => {
     </>
   );
 
-  return isFollowed(payment, standing) ? (
-    <SpotlightPanel alarm={standing.phase === 'refused'}>
+  return isFollowed(payment, progress) ? (
+    <SpotlightPanel alarm={progress.phase === 'refused'}>
       {content}
     </SpotlightPanel>
   ) : (

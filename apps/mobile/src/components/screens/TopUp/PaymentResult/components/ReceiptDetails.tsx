@@ -9,8 +9,8 @@ import {
   StepTimeline,
   TokenDigits,
 } from 'src/components/common';
-import type { AnsweredReceipt } from 'src/topUp/receipt';
-import type { Standing } from 'src/topUp/standing';
+import type { AnsweredReceipt } from 'src/stores/receipt';
+import type { PaymentProgress } from 'src/topUp/progress';
 import {
   adviceOf,
   factsOf,
@@ -23,26 +23,26 @@ import {
 
 interface ReceiptDetailsProps {
   receipt: AnsweredReceipt;
-  standing: Standing;
+  progress: PaymentProgress;
   /** The way to get help, placed after the ways to help oneself. */
   help: ReactNode;
 }
 
-const ReceiptDetails = ({ receipt, standing, help }: ReceiptDetailsProps) => {
+const ReceiptDetails = ({ receipt, progress, help }: ReceiptDetailsProps) => {
   const { t } = useTranslation();
   const { payment } = receipt;
-  const advice = adviceOf(receipt, standing);
+  const advice = adviceOf(receipt, progress);
   const token = usableToken(payment);
-  const rounding = roundingNote(payment, standing);
+  const rounding = roundingNote(payment, progress);
   const digits = token && (
     <Panel title={t('quickPay.result.token.title')}>
       <TokenDigits token={token.token} />
       <Label size="note" ink="soft">
-        {tokenNote(standing)}
+        {tokenNote(progress)}
       </Label>
     </Panel>
   );
-  const digitsFirst = standing.phase === 'waiting';
+  const digitsFirst = progress.phase === 'waiting';
 
   return (
     <>
@@ -55,14 +55,14 @@ const ReceiptDetails = ({ receipt, standing, help }: ReceiptDetailsProps) => {
       )}
       {digitsFirst && digits}
       {help}
-      {isFollowed(payment, standing) && (
+      {isFollowed(payment, progress) && (
         <Panel>
-          <StepTimeline steps={stepsOf(payment, standing)} />
+          <StepTimeline steps={stepsOf(payment, progress)} />
         </Panel>
       )}
       {!digitsFirst && digits}
       <Lines>
-        {factsOf(receipt, standing).map(fact => (
+        {factsOf(receipt, progress).map(fact => (
           <FactLine key={fact.label} {...fact} />
         ))}
       </Lines>

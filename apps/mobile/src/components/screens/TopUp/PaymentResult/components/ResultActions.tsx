@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from 'src/components/common';
-import type { Phase } from 'src/topUp/standing';
+import type { Phase } from 'src/topUp/progress';
 
 interface ResultActionsProps {
   phase: Phase;

@@ -15,10 +15,10 @@ import {
 import {
   categoryLook,
   complaintTag,
-  standingLine,
-} from 'src/utils/complaintWords';
+  statusNote,
+} from 'src/wording/complaintWords';
 
-const StandingPanel = ({
+const StatusPanel = ({
   complaint,
   now,
 }: {
@@ -27,7 +27,7 @@ const StandingPanel = ({
 }) => {
   const { t } = useTranslation();
   const { status, category, reference, history } = complaint;
-  const { text, icon, overdue } = standingLine(complaint, now);
+  const { text, icon, overdue } = statusNote(complaint, now);
   const answer = status === 'Resolved' && history[history.length - 1]?.note;
   return (
     <SpotlightPanel alarm={overdue || (category === 'Leak' && isOpen(status))}>
@@ -61,4 +61,4 @@ const StandingPanel = ({
   );
 };
 
-export default StandingPanel;
+export default StatusPanel;

@@ -1,14 +1,12 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Statement } from '@smart-gas-meter/domain/wire/statements';
 import { download, eraseDownloads } from 'src/device/files';
-import { currentSession, eraseAtSignOut } from 'src/hooks/useSession';
+import { CallFailure, http, sessionHeaders } from 'src/networking';
+import { currentSession } from 'src/stores/session';
 import type { Download } from 'src/types/files';
-import { http, sessionHeaders } from '../client';
-import { CallFailure } from '../failure';
+import { requireSession } from './api';
 
 const TIMEOUT_MS = 30 * SECOND_MS;
-
-eraseAtSignOut(eraseDownloads);
 
 /** A Wi-Fi sign-in page, or a download that was cut short, can come with a 200 too. */
 const isWholePdf = (content: string) =>
@@ -21,10 +19,10 @@ const failureFor = (status: number) =>
 
 /** Gives only a whole PDF, and only to the session that asked. Anything else is erased. */
 export async function downloadInvoice(statement: Statement): Promise<Download> {
-  const session = currentSession();
+  const session = requireSession();
   const file = await download({
     url: http.getUri({ url: statement.pdfUrl }),
-    headers: sessionHeaders(),
+    headers: sessionHeaders(session),
     fileName: `gas-invoice-${statement.month}.pdf`,
     timeoutMs: TIMEOUT_MS,
   }).catch(() => null);

@@ -12,7 +12,7 @@ import type {
 import type { IconName } from 'src/assets/icons/outlines';
 import { t } from 'src/i18n';
 import type { Tone } from 'src/theme';
-import { dateTimeLabel } from './format';
+import { dateTimeLabel } from './dates';
 
 const CATEGORY_ICONS: Record<ComplaintCategory, IconName> = {
   NoGas: 'flame',
@@ -42,27 +42,34 @@ export const complaintTag = (status: ComplaintStatus) => ({
 });
 
 /** The one date that matters in the complaint's present state. */
-export function standingLine(
+export function statusNote(
   complaint: Complaint,
   now: Date,
 ): { text: string; icon: IconName; overdue: boolean } {
   const { status, answerBy, history } = complaint;
   const overdue = isOverdue(complaint, now);
   if (isOpen(status)) {
-    const text = t(`complaints.standing.${overdue ? 'overdue' : 'answerBy'}`, {
-      at: dateTimeLabel(answerBy),
-    });
+    const text = t(
+      `complaints.statusNote.${overdue ? 'overdue' : 'answerBy'}`,
+      {
+        at: dateTimeLabel(answerBy),
+      },
+    );
     return { text, icon: overdue ? 'alert' : 'clock', overdue };
   }
   // Nothing is added to an answered complaint but its next change of status.
   const at = dateTimeLabel(history[history.length - 1]?.at ?? now);
   return status === 'Resolved'
     ? {
-        text: t('complaints.standing.resolved', { at }),
+        text: t('complaints.statusNote.resolved', { at }),
         icon: 'checkCircle',
         overdue,
       }
-    : { text: t('complaints.standing.closed', { at }), icon: 'lock', overdue };
+    : {
+        text: t('complaints.statusNote.closed', { at }),
+        icon: 'lock',
+        overdue,
+      };
 }
 
 /** A field's counter and problem. Too long is said at once; too short only after a try at sending. */

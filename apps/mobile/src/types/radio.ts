@@ -19,3 +19,9 @@ export interface Radio {
   /** Stops any scan, connection and pending call. */
   release: () => Promise<void>;
 }
+
+/** Neither system tells "refused" from "never asked" without raising its prompt. */
+export interface PermissionHistory {
+  wasAsked(): boolean;
+  noteAsked(): void;
+}

@@ -4,8 +4,8 @@ import type {
   Instant,
 } from '@smart-gas-meter/domain/wire/common';
 import moment from 'moment';
-import { supplierOffsetMinutes } from 'src/hooks/useSupplier';
 import { t } from 'src/i18n';
+import { supplierOffsetMinutes } from 'src/stores/supplier';
 
 /** An instant on the supplier's calendar, wherever the phone is. */
 export const supplierMoment = (at: Instant | Date) =>

@@ -1,9 +1,9 @@
 import type { Instant } from '@smart-gas-meter/domain/wire/common';
-import { create, type StoreApi } from 'zustand';
-import { asFailure, type CallFailure } from 'src/networking/failure';
+import { createStore, type StoreApi } from 'zustand';
+import { asFailure, type CallFailure } from 'src/networking';
+import type { RecordFormat } from 'src/utils/recordFormat';
 import { accountRecord } from './accountRecord';
-import { serverNow } from './useClock';
-import { eraseAtSignOut } from './useSession';
+import { serverNow } from './serverClock';
 
 interface Held<Data> {
   data: Data;
@@ -28,7 +28,8 @@ export interface Resource<Data> {
 }
 
 interface ResourceOptions<Data> {
-  version?: number;
+  /** Each step takes and gives the reply with its time. */
+  migrations?: RecordFormat<Held<Data>>['migrations'];
   /** Given two replies, says what to keep. By default, the one asked for last. */
   merge?: (held: Data, fresh: Data) => Data;
 }
@@ -36,10 +37,10 @@ interface ResourceOptions<Data> {
 function createResource<Data>(
   key: string,
   load: () => Promise<Data>,
-  { version = 1, merge }: ResourceOptions<Data>,
+  { migrations, merge }: ResourceOptions<Data>,
 ): Resource<Data> {
-  const saved = accountRecord<Held<Data>>(`cache/${key}`, version);
-  const store = create<ResourceState<Data>>(() => ({ failure: null }));
+  const saved = accountRecord<Held<Data>>(`cache/${key}`, { migrations });
+  const store = createStore<ResourceState<Data>>(() => ({ failure: null }));
   let lastAsked = 0;
   let lastSettled = 0;
 
@@ -89,19 +90,22 @@ function createResource<Data>(
   };
 }
 
-/** Declares a kind of resource. The same arguments always give the same Resource. */
+const resources = new Map<string, Resource<unknown>>();
+
+export const forgetCachedResources = () =>
+  resources.forEach(resource => resource.forget());
+
+/** Declares a kind of resource, under a name of its own. The same arguments always give the same Resource. */
 export function cachedResource<Args extends string[], Data>(
   name: string,
   load: (...args: Args) => Promise<Data>,
   options: ResourceOptions<Data> = {},
 ) {
-  const resources = new Map<string, Resource<Data>>();
-  eraseAtSignOut(() => resources.forEach(resource => resource.forget()));
-  return (...args: Args): Resource<Data> => {
+  return (...args: Args) => {
     const key = [name, ...args].join('/');
     const resource =
       resources.get(key) ?? createResource(key, () => load(...args), options);
     resources.set(key, resource);
-    return resource;
+    return resource as Resource<Data>;
   };
 }

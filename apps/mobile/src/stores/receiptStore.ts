@@ -1,26 +1,35 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { reportCrash } from 'src/device/crashReports';
-import { eraseAtSignOut } from 'src/hooks/useSession';
-import { forgetGuestSync } from 'src/sync/waitingTokens';
-import { secretRecord } from 'src/utils/records';
+import { joinLists } from 'src/utils/recordFormat';
 import type { Receipt } from './receipt';
+import { secretRecord } from './secretRecord';
+import { forgetGuestSync } from './syncDataStore';
+
+const orNull = (receipts: Receipt[]) => (receipts.length > 0 ? receipts : null);
+
+const ofGuests = (receipts: Receipt[]) =>
+  receipts.filter(({ request }) => request.guest);
 
 /** In the keychain, since a payment's id opens its receipt. A list, so that a new payment replaces none. */
-const saved = secretRecord<Receipt[]>('receipts', 1);
+const saved = secretRecord<Receipt[]>('receipts', {
+  join: (earlier, later) =>
+    joinLists(earlier, later, ({ request }) => request.requestId),
+  guestPart: receipts => orNull(ofGuests(receipts)),
+});
 
-interface ReceiptsState {
+export interface ReceiptsState {
   /** Oldest first. */
   receipts: Receipt[];
   /** The keychain refused the last save, so a restart would lose what is shown. */
   unsaved: boolean;
 }
 
-export const useReceipts = create<ReceiptsState>(() => ({
+export const receiptStore = createStore<ReceiptsState>(() => ({
   receipts: [],
   unsaved: false,
 }));
 
-export const heldReceipts = () => useReceipts.getState().receipts;
+export const heldReceipts = () => receiptStore.getState().receipts;
 
 const hasId = (requestId: string) => (receipt: Receipt) =>
   receipt.request.requestId === requestId;
@@ -34,16 +43,13 @@ export const receiptIn = (receipts: Receipt[], requestId: string) =>
  * stop a top-up: the server delivers the credit whatever the phone remembers.
  */
 async function change(edit: (receipts: Receipt[]) => Receipt[]) {
-  useReceipts.setState({ receipts: edit(heldReceipts()) });
+  receiptStore.setState({ receipts: edit(heldReceipts()) });
   try {
-    await saved.update(stored => {
-      const receipts = edit(stored ?? []);
-      return receipts.length > 0 ? receipts : null;
-    });
-    useReceipts.setState({ unsaved: false });
+    await saved.update(stored => orNull(edit(stored ?? [])));
+    receiptStore.setState({ unsaved: false });
   } catch (error) {
     reportCrash(error);
-    useReceipts.setState({ unsaved: true });
+    receiptStore.setState({ unsaved: true });
   }
 }
 
@@ -52,7 +58,7 @@ export async function restoreReceipts() {
     const stored = (await saved.read()) ?? [];
     const isNew = ({ request }: Receipt) =>
       !receiptIn(heldReceipts(), request.requestId);
-    useReceipts.setState({
+    receiptStore.setState({
       receipts: [...stored.filter(isNew), ...heldReceipts()],
     });
   } catch (error) {
@@ -78,7 +84,7 @@ export async function amendReceipt(
   if (!before) return;
   const after = { ...before, ...fields };
   const changed = JSON.stringify(after) !== JSON.stringify(before);
-  if (changed || useReceipts.getState().unsaved) await putReceipt(after);
+  if (changed || receiptStore.getState().unsaved) await putReceipt(after);
 }
 
 export async function eraseReceipt(requestId: string) {
@@ -86,11 +92,12 @@ export async function eraseReceipt(requestId: string) {
   // The token goes first: after a kill between the two, the receipt is still there to close again.
   const forgetting = payment?.guest && forgetGuestSync(payment.id);
   const isOther = (receipt: Receipt) => !hasId(requestId)(receipt);
-  useReceipts.setState({ receipts: heldReceipts().filter(isOther) });
+  receiptStore.setState({ receipts: heldReceipts().filter(isOther) });
   await forgetting;
   await change(receipts => receipts.filter(isOther));
 }
 
-eraseAtSignOut(() =>
-  change(receipts => receipts.filter(({ request }) => request.guest)),
-);
+export function eraseAccountReceipts() {
+  receiptStore.setState({ receipts: ofGuests(heldReceipts()) });
+  return saved.eraseAccountPart();
+}

@@ -2,22 +2,21 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Notice } from '@smart-gas-meter/domain/wire/notices';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { heldMeters, linkedMeters } from 'src/account/linkedMeters';
+import { accountSettings } from 'src/account/profile';
 import { notificationTray } from 'src/device/notifications';
 import { collectNotices, pushChannel } from 'src/notices/pushChannel';
-import { navigationHandle } from 'src/routes/navigationHandle';
-import { onReportsUploaded } from 'src/sync/outbox';
 import type { NotificationTarget } from 'src/types/notifications';
-import { accountSettings } from './useAccount';
-import { heldMeters, linkedMeters } from './useMeters';
+import type { RootNavigation } from 'src/types/routes';
 import { useRepeat } from './useRepeat';
 import { useAccountId } from './useSession';
 
 const COLLECT_EVERY_MS = 30 * SECOND_MS;
 
-function open({ opens, id }: NotificationTarget) {
+function open(navigation: RootNavigation, { opens, id }: NotificationTarget) {
   if (opens === 'complaint')
-    navigationHandle.navigate('ComplaintDetail', { complaintId: id });
-  else navigationHandle.navigate('MeterDetail', { meterId: id });
+    navigation.navigate('ComplaintDetail', { complaintId: id });
+  else navigation.navigate('MeterDetail', { meterId: id });
 }
 
 /** The screens must not be behind the notice that points to them. */
@@ -25,18 +24,17 @@ function catchUp(notice: Notice) {
   if ('meterId' in notice) void linkedMeters().refresh();
 }
 
-function listen() {
+function listen(navigation: RootNavigation) {
   const stops = [
     pushChannel.onMessage(pushChannel.show),
     pushChannel.onMessage(catchUp),
-    notificationTray.onTap(open),
-    onReportsUploaded(() => void linkedMeters().refresh()),
+    notificationTray.onTap(target => open(navigation, target)),
   ];
   return () => stops.forEach(stop => stop());
 }
 
 /** Shows notices and follows taps on them, on whatever screen the customer is. */
-export function useAccountUpkeep() {
+export function useNoticeDelivery(navigation: RootNavigation) {
   const accountId = useAccountId();
   useStore(linkedMeters().store);
   const balances = heldMeters()
@@ -44,7 +42,10 @@ export function useAccountUpkeep() {
     .join();
   const hasMeter = balances !== '';
 
-  useEffect(() => (accountId ? listen() : undefined), [accountId]);
+  useEffect(
+    () => (accountId ? listen(navigation) : undefined),
+    [accountId, navigation],
+  );
 
   // The system asks only once, so wait until there is a meter to have news of.
   useEffect(() => {

@@ -1,24 +1,29 @@
+import type { RecordFormat } from 'src/utils/recordFormat';
 import {
   eraseStoredRecords,
   storedRecord,
   type StoredRecord,
+  storedRecordNames,
 } from 'src/utils/records';
-import { currentSession, eraseAtSignOut } from './useSession';
+import { currentSession } from './session';
 
 const PREFIX = 'account/';
 
-eraseAtSignOut(() => eraseStoredRecords(PREFIX));
+export const eraseAccountRecords = () => eraseStoredRecords(PREFIX);
+
+export const hasRecordsOf = (accountId: string) =>
+  storedRecordNames(`${PREFIX}${accountId}/`).length > 0;
 
 /** An MMKV record of the signed-in account, erased at sign-out. A guest's is never written. */
 export function accountRecord<Value>(
   name: string,
-  version: number,
+  format?: RecordFormat<Value>,
 ): StoredRecord<Value> {
   function record() {
     const session = currentSession();
     return (
       session &&
-      storedRecord<Value>(`${PREFIX}${session.user.id}/${name}`, version)
+      storedRecord<Value>(`${PREFIX}${session.user.id}/${name}`, format)
     );
   }
   return {

@@ -1,8 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Decimal, Instant } from '@smart-gas-meter/domain/wire/common';
 import type { IconName } from 'src/assets/icons/outlines';
+import { type AnsweredReceipt, type Stage, stageOf } from 'src/stores/receipt';
 import type { Tone } from 'src/theme';
-import { type AnsweredReceipt, type Stage, stageOf } from './receipt';
 
 /** A meter that is listening answers well within this. */
 const USUAL_DELIVERY_MS = 15 * SECOND_MS;
@@ -26,7 +26,7 @@ export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
   lapsed: { icon: 'receipt', tone: 'neutral' },
 };
 
-export interface Standing {
+export interface PaymentProgress {
   phase: Phase;
   delivery?: {
     channel: 'DeliveredRemote' | 'DeliveredBle';
@@ -40,11 +40,11 @@ export interface Standing {
 }
 
 /** `synced` is the meter's answer to this phone, where the server's last reply does not show it yet. */
-export function standingOf(
+export function progressOf(
   { payment, lapsed }: AnsweredReceipt,
   synced: { at: Instant; balance: Decimal; reported: boolean } | null,
   now: Date,
-): Standing {
+): PaymentProgress {
   const stage = stageOf(payment);
   const { creditToken, createdAt, paidAt } = payment;
   if (stage === 'delivered') {

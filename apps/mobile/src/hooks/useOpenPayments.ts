@@ -1,19 +1,19 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { useEffect } from 'react';
-import { navigationHandle } from 'src/routes/navigationHandle';
-import { checkPayment } from 'src/topUp/paying';
-import { canStillChange, isAnswered, isPending } from 'src/topUp/receipt';
+import { canStillChange, isAnswered, isPending } from 'src/stores/receipt';
 import {
   eraseReceipt,
   heldReceipts,
   restoreReceipts,
-  useReceipts,
-} from 'src/topUp/receiptStore';
+} from 'src/stores/receiptStore';
+import { currentSession } from 'src/stores/session';
+import { checkPayment } from 'src/topUp/paying';
+import type { RootNavigation } from 'src/types/routes';
+import { useReceipts } from './useReceipts';
 import { useRepeat } from './useRepeat';
-import { currentSession } from './useSession';
 
 /** The system often kills an app while its customer is in their bank's. */
-async function resumeTopUp() {
+async function resumeTopUp(navigation: RootNavigation) {
   await restoreReceipts();
   const interrupted = heldReceipts()
     .filter(
@@ -23,10 +23,9 @@ async function resumeTopUp() {
     .pop();
   if (!interrupted) return;
   const { requestId, guest, amount } = interrupted.request;
-  if (interrupted.payment)
-    navigationHandle.navigate('PaymentResult', { requestId });
+  if (interrupted.payment) navigation.navigate('PaymentResult', { requestId });
   else
-    navigationHandle.navigate('RechargeAmount', {
+    navigation.navigate('RechargeAmount', {
       meter: interrupted.meter,
       guest,
       amount,
@@ -52,8 +51,8 @@ async function followSetAside() {
   );
 }
 
-export function useReceiptUpkeep() {
-  useEffect(() => void resumeTopUp(), []);
+export function useOpenPayments(navigation: RootNavigation) {
+  useEffect(() => void resumeTopUp(navigation), [navigation]);
   const anySetAside = useReceipts(({ receipts }) =>
     receipts.some(({ setAside }) => setAside),
   );

@@ -1,8 +1,13 @@
 import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
-import { currentSession } from 'src/hooks/useSession';
-import { fetchWaitingTokens } from 'src/networking/tokens';
-import { without, type HeldToken } from './carried';
-import { carriedStore, changeCarried, restoreCarried } from './carriedStore';
+import { fetchWaitingTokens } from 'src/networking';
+import { currentSession } from 'src/stores/session';
+import type { HeldToken } from 'src/stores/syncData';
+import {
+  changeSyncData,
+  restoreSyncData,
+  syncDataStore,
+} from 'src/stores/syncDataStore';
+import { accountApi } from './api';
 
 const hold = (
   creditToken: CreditToken,
@@ -17,9 +22,9 @@ export async function refreshWaitingTokens() {
   const session = currentSession();
   if (!session) return;
   const turn = ++lastAsked;
-  await restoreCarried();
-  const heldBefore = carriedStore.getState().tokens;
-  const reply = await fetchWaitingTokens().catch(() => null);
+  await restoreSyncData();
+  const heldBefore = syncDataStore.getState().tokens;
+  const reply = await fetchWaitingTokens(accountApi).catch(() => null);
   if (!reply || turn < lastKept || currentSession() !== session) return;
   lastKept = turn;
 
@@ -28,33 +33,28 @@ export async function refreshWaitingTokens() {
     held.guestPaymentId !== null ||
     (!heldBefore.some(old => old.creditToken.id === held.creditToken.id) &&
       !reply.tokens.some(token => token.id === held.creditToken.id));
-  await changeCarried(carried => ({
-    ...carried,
+  await changeSyncData(syncData => ({
+    ...syncData,
     tokens: [
       ...reply.tokens.map(token => hold(token, null)),
-      ...carried.tokens.filter(outlivesReply),
+      ...syncData.tokens.filter(outlivesReply),
     ],
   }));
 }
 
 /** Keeps a receipt's token for a sync with no connection, and follows its state. */
 export const keepToken = (token: CreditToken, guestPaymentId?: string) =>
-  changeCarried(carried => {
+  changeSyncData(syncData => {
     const fresh = hold(token, guestPaymentId ?? null);
     const isSame = (held: HeldToken) =>
       held.creditToken.id === token.id &&
       held.guestPaymentId === fresh.guestPaymentId;
-    if (carried.tokens.some(isSame)) {
-      const tokens = carried.tokens.map(held => (isSame(held) ? fresh : held));
-      return { ...carried, tokens };
+    if (syncData.tokens.some(isSame)) {
+      const tokens = syncData.tokens.map(held => (isSame(held) ? fresh : held));
+      return { ...syncData, tokens };
     }
     // A guest's is kept even once delivered, as their key for uploading a reading.
     return guestPaymentId || (token.state === 'Issued' && currentSession())
-      ? { ...carried, tokens: [...carried.tokens, fresh] }
-      : carried;
+      ? { ...syncData, tokens: [...syncData.tokens, fresh] }
+      : syncData;
   });
-
-export const forgetGuestSync = (paymentId: string) =>
-  changeCarried(carried =>
-    without(carried, item => item.guestPaymentId === paymentId),
-  );

@@ -1,5 +1,5 @@
 import { t } from 'src/i18n';
-import { asFailure, type CallFailure } from 'src/networking/failure';
+import { asFailure, type CallFailure } from 'src/networking';
 
 interface FailureWords {
   /** What happened. */

@@ -1,5 +1,5 @@
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { reportCrash } from 'src/device/crashReports';
 import { erasePhotoFile } from 'src/device/photoFiles';
 import type {
@@ -7,10 +7,10 @@ import type {
   ComplaintSubject,
   UnsentNote,
 } from 'src/types/complaints';
+import { joinLists } from 'src/utils/recordFormat';
 import { newRequestId } from 'src/utils/requestId';
 import { isSentAs } from 'src/utils/sentDraft';
 import { accountRecord } from './accountRecord';
-import { eraseAtSignOut } from './useSession';
 
 /** All that the customer has written and not sent. Every keystroke is saved. */
 interface Unsent {
@@ -20,27 +20,30 @@ interface Unsent {
 }
 
 const NOTHING: Unsent = { drafts: [], notes: {} };
-const saved = accountRecord<Unsent>('unsentComplaints', 1);
+const saved = accountRecord<Unsent>('unsentComplaints', {
+  join: (earlier, later) => ({
+    drafts: joinLists(earlier.drafts, later.drafts, draft => draft.requestId),
+    notes: { ...earlier.notes, ...later.notes },
+  }),
+});
 /** Null until this launch has changed something; the stored copy stands meanwhile. */
-const useChanged = create<{ unsent: Unsent | null }>(() => ({ unsent: null }));
+export const unsentStore = createStore<{ unsent: Unsent | null }>(() => ({
+  unsent: null,
+}));
 
-const current = () => useChanged.getState().unsent ?? saved.read() ?? NOTHING;
-
-function useUnsent(): Unsent {
-  useChanged();
-  return current();
-}
+export const heldUnsent = () =>
+  unsentStore.getState().unsent ?? saved.read() ?? NOTHING;
 
 function change(changes: Partial<Unsent>) {
-  const unsent = { ...current(), ...changes };
+  const unsent = { ...heldUnsent(), ...changes };
   saved.write(unsent);
-  useChanged.setState({ unsent });
+  unsentStore.setState({ unsent });
 }
 
-eraseAtSignOut(() => {
-  useChanged.setState({ unsent: null });
+export function forgetDrafts() {
+  unsentStore.setState({ unsent: null });
   return erasePhotoFile();
-});
+}
 
 const isAbout =
   (subject: ComplaintSubject) =>
@@ -51,18 +54,13 @@ const isAbout =
     openedWith.followUpOf === subject.followUpOf;
 
 const otherThan = (subject: ComplaintSubject) =>
-  current().drafts.filter(draft => !isAbout(subject)(draft));
+  heldUnsent().drafts.filter(draft => !isAbout(subject)(draft));
 
 export const hasContent = ({ description, photos }: ComplaintDraft) =>
   description.trim() !== '' || photos.length > 0;
 
-export const useDrafts = () => useUnsent().drafts;
-
-export const useDraft = (subject: ComplaintSubject) =>
-  useDrafts().find(isAbout(subject));
-
 export const draftAbout = (subject: ComplaintSubject) =>
-  current().drafts.find(isAbout(subject));
+  heldUnsent().drafts.find(isAbout(subject));
 
 export const saveDraft = (draft: ComplaintDraft) =>
   change({ drafts: [draft, ...otherThan(draft.openedWith)] });
@@ -73,9 +71,6 @@ export function discardDraft(subject: ComplaintSubject) {
   for (const { name } of photos) erasePhotoFile(name).catch(reportCrash);
 }
 
-export const useUnsentNote = (complaintId: string) =>
-  useUnsent().notes[complaintId];
-
 /** A note that the timeline already shows was sent, though its reply never came. */
 export const hasArrived = (note: UnsentNote, { history }: Complaint) =>
   history
@@ -83,20 +78,20 @@ export const hasArrived = (note: UnsentNote, { history }: Complaint) =>
     .some(entry => entry.by === 'Customer' && entry.note === note.text.trim());
 
 export const unsentNoteText = (complaintId: string) =>
-  current().notes[complaintId]?.text;
+  heldUnsent().notes[complaintId]?.text;
 
 /** Other words are another request, so each change takes a new id. */
 export function saveNote({ id, history }: Complaint, text: string) {
   const note = { text, requestId: newRequestId(), entries: history.length };
-  change({ notes: { ...current().notes, [id]: text ? note : undefined } });
+  change({ notes: { ...heldUnsent().notes, [id]: text ? note : undefined } });
 }
 
 export const forgetNote = (complaintId: string) =>
-  change({ notes: { ...current().notes, [complaintId]: undefined } });
+  change({ notes: { ...heldUnsent().notes, [complaintId]: undefined } });
 
 /** Drops the draft that this complaint was raised from, unless it holds something more. */
 export function settleDraft(complaint: Complaint) {
-  const draft = current().drafts.find(held => isSentAs(held, complaint));
+  const draft = heldUnsent().drafts.find(held => isSentAs(held, complaint));
   if (!draft) return;
   if (draft.followUpOf) forgetNote(draft.followUpOf);
   discardDraft(draft.openedWith);

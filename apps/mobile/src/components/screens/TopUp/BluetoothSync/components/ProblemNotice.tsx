@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { NoticePanel } from 'src/components/common';
-import { deadEndNotice, type DeadEnd } from '../syncModel';
+import { problemNotice, type ShownProblem } from '../syncModel';
 
-const DeadEndNotice = ({
-  deadEnd,
+const ProblemNotice = ({
+  problem,
   serial,
 }: {
-  deadEnd: DeadEnd;
+  problem: ShownProblem;
   serial: string;
 }) => {
-  const notice = deadEndNotice(deadEnd, serial);
+  const notice = problemNotice(problem, serial);
   // The panel's live region arrives with its words, so it has no change to read out.
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(notice.title),
@@ -19,4 +19,4 @@ const DeadEndNotice = ({
   return <NoticePanel {...notice} />;
 };
 
-export default DeadEndNotice;
+export default ProblemNotice;

@@ -2,18 +2,18 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from 'src/components/common';
 import { settingsLinkFor } from 'src/device/bluetoothSettings';
-import { useClock } from 'src/hooks/useClock';
-import type { SyncFailure } from 'src/sync/meterLink';
-import { showToast } from 'src/utils/toast';
+import type { SyncFailure } from 'src/device/syncFailure';
+import { useClock } from 'src/hooks';
+import { flashMessage } from 'src/utils/toast';
 
-interface WaysOutProps {
+interface ProblemActionsProps {
   failure: SyncFailure | null;
   onRetry(): void;
   onDone(): void;
 }
 
 /** The buttons under a sync that did not finish. */
-const WaysOut = ({ failure, onRetry, onDone }: WaysOutProps) => {
+const ProblemActions = ({ failure, onRetry, onDone }: ProblemActionsProps) => {
   const { t } = useTranslation();
   useClock(SECOND_MS);
   const seconds = Math.ceil(((failure?.retryAt ?? 0) - Date.now()) / SECOND_MS);
@@ -30,7 +30,7 @@ const WaysOut = ({ failure, onRetry, onDone }: WaysOutProps) => {
           label={t('bluetooth.openSettings')}
           onPress={() =>
             openSettings().catch(() =>
-              showToast(t('bluetooth.settingsFailed'), 'notice'),
+              flashMessage(t('bluetooth.settingsFailed'), 'notice'),
             )
           }
         />
@@ -49,4 +49,4 @@ const WaysOut = ({ failure, onRetry, onDone }: WaysOutProps) => {
   );
 };
 
-export default WaysOut;
+export default ProblemActions;

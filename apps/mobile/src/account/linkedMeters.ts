@@ -1,0 +1,45 @@
+import type { Meter } from '@smart-gas-meter/domain/wire/meters';
+import { fetchMeters } from 'src/networking';
+import { cachedResource } from 'src/stores/cachedResource';
+import { accountApi } from './api';
+import { refreshWaitingTokens } from './waitingTokens';
+
+/** Of two requests under way together, the later can be the first to be read. */
+function newerOf(held: Meter | undefined, fresh: Meter): Meter {
+  const heldIsNewer =
+    held && held.asOf > fresh.asOf && held.reportCounter >= fresh.reportCounter;
+  return heldIsNewer ? held : fresh;
+}
+
+/** Waiting tokens come with every refresh, since the signal may be gone by the time they are needed. */
+function loadMeters() {
+  void refreshWaitingTokens();
+  return fetchMeters(accountApi);
+}
+
+/** Every screen reads this one copy, so no two can disagree about a balance. */
+export const linkedMeters = cachedResource('meters', loadMeters, {
+  merge: (held, fresh) =>
+    fresh.map(meter =>
+      newerOf(
+        held.find(({ id }) => id === meter.id),
+        meter,
+      ),
+    ),
+});
+
+/** The cached meters, for code that must not ask the server. */
+export const heldMeters = () => linkedMeters().peek()?.data ?? [];
+
+/** Takes in a meter that was just linked or renamed. */
+export function keepMeter(saved: Meter) {
+  const held = heldMeters();
+  linkedMeters().put(
+    held.some(({ id }) => id === saved.id)
+      ? held.map(meter => (meter.id === saved.id ? saved : meter))
+      : [...held, saved],
+  );
+}
+
+export const dropMeter = (meterId: string) =>
+  linkedMeters().put(heldMeters().filter(({ id }) => id !== meterId));

@@ -1,0 +1,1 @@
+export type Tone = 'good' | 'caution' | 'problem' | 'notice' | 'neutral';
