@@ -1,8 +1,6 @@
-import {
-  plainDigits,
-  ungroupedDigits,
-} from '@smart-gas-meter/domain/typedText';
+import { ungroupedDigits } from '@smart-gas-meter/domain/typedText';
 import { isSerial } from '@smart-gas-meter/sts/meterNumber';
+import { plainText } from './plainText';
 import { CellProblem, type SheetOptions } from './problems';
 
 /** How one file writes things: what its options say, and what its own cells have shown. */
@@ -40,7 +38,8 @@ export const readText: CellReader = cell => {
 const IN_THOUSANDS = /^\d{1,3}([.,])(?:\d{2,3}\1)+\d{3}(?:(?!\1)[.,]0+)?$/;
 
 /** Digits that name something, of which none may be lost, though a spreadsheet took them for a number. */
-export const readIdentifier: CellReader = cell => {
+export const readIdentifier: CellReader = typed => {
+  const cell = plainText(typed);
   const [isExponent, fraction = '', power] = EXPONENT.exec(cell) ?? [];
   if (isExponent) {
     return fraction.length === Number(power)

@@ -1,5 +1,5 @@
-import { plainDigits } from '@smart-gas-meter/domain/typedText';
 import { EXPONENT, mangled, type CellReader, type Conventions } from './cells';
+import { plainText } from './plainText';
 import { CellProblem } from './problems';
 
 const NUMBER_BY_MARK = {
@@ -9,10 +9,9 @@ const NUMBER_BY_MARK = {
 
 /** Accounts write a debt as (20.25) or 20.25-, and whole rupees as Rs 500/-. */
 const tidied = (cell: string) =>
-  plainDigits(cell)
+  plainText(cell)
     .replace(/^([-(]?)(?:₹|rs\.?|inr)\s*|\/-$/gi, '$1')
     .replace(/(?<=\d)[\s'’](?=\d{3})/g, '')
-    .replace('\u2212', '-')
     .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2');
 
 /** The decimal marks under which a cell is a number. */

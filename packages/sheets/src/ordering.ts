@@ -18,7 +18,8 @@ const inBlob: Shelve = text => new Blob([text]);
 function sortable<Row>(read: ReadRow<Row>, orderBy: string[]) {
   const key =
     'row' in read ? orderBy.map(name => read.row[name as keyof Row]) : [''];
-  return JSON.stringify([key, String(read.line).padStart(10), read]);
+  const line = String(read.line).padStart(10);
+  return [JSON.stringify(key), line, JSON.stringify(read)].join('\t');
 }
 
 async function* linesOn(pages: Page[]) {
@@ -44,5 +45,5 @@ export async function* inOrder<Row>(
     onSorted(runs.length * ROWS_IN_RUN);
   }
   for await (const text of merge([...runs, run.sort()], compareOn(String)))
-    yield JSON.parse(text).at(-1);
+    yield JSON.parse(text.slice(text.lastIndexOf('\t')));
 }

@@ -1,5 +1,5 @@
-import { plainDigits } from '@smart-gas-meter/domain/typedText';
 import type { CellReader, Conventions } from './cells';
+import { plainText } from './plainText';
 import { CellProblem } from './problems';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
@@ -17,7 +17,7 @@ const isoDate = (year: string, month: string | number, day: string | number) =>
   `${year.padStart(4, '20')}-${two(month)}-${two(day)}`;
 
 function dateAndClock(cell: string) {
-  const text = plainDigits(cell).toLowerCase().replace(/\s+/g, ' ');
+  const text = plainText(cell).toLowerCase().replace(/\s+/g, ' ');
   const clock = CLOCK.exec(text);
   return { date: text.slice(0, clock?.index), clock };
 }
@@ -29,7 +29,8 @@ function partsOf(date: string) {
 }
 
 /** The parts of a date such as 01/02/2027, whose order only its file can settle. */
-export const dateInDigits = (cell: string) => partsOf(dateAndClock(cell).date);
+export const dateInDigits = (cell: string) =>
+  /^\d{4}/.test(cell) ? undefined : partsOf(dateAndClock(cell).date);
 
 function readDate(text: string, { dateOrder }: Conventions) {
   const [, ...yearFirst] = YEAR_FIRST.exec(text) ?? [];
