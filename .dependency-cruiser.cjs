@@ -31,6 +31,18 @@ const appProcedures = ['topUp', 'sync', 'notices', 'account'];
 
 module.exports = {
   forbidden: [
+    ...floors('apps/server/src', [
+      ['back-office', 'audit', 'health', 'metrics', 'supplier'],
+      ['complaints', 'statements', 'my-meters', 'account'],
+      ['payments', 'reports'],
+      ['tokens', 'readings', 'meter-settings'],
+      ['notices', 'staff', 'sign-in'],
+      ['messages', 'ledger'],
+      ['supplies'],
+      ['devices', 'plans', 'users', 'limits'],
+      ['feature', 'http', 'services', 'adapters'],
+      ['calendar', 'groupBy', 'log', 'settings', 'shippedFiles'],
+    ]),
     forbid(
       'no-cycles',
       {},
@@ -61,6 +73,9 @@ module.exports = {
       ),
       { path: 'node_modules/(react|react-i18next|@react-navigation)/' },
     ),
+    forbid('sheets-run-in-a-browser', source('^packages/sheets/'), {
+      dependencyTypes: ['core'],
+    }),
     forbid('no-token-codec-on-a-phone', source('^apps/mobile/'), {
       path: '^packages/sts/',
     }),

@@ -9,7 +9,7 @@ async function tokensBySerial(databaseUrl) {
     .query(
       `select serial, count(*)::int as count, sum(credited)::float8 as credited,
               count(*) filter (where delivered_at is null)::int as undelivered
-       from credit_tokens join meters on meters.id = meter_id group by serial`,
+       from credit_tokens join devices on devices.id = device_id group by serial`,
     )
     .finally(() => client.end());
   return new Map(rows.map(row => [row.serial, row]));

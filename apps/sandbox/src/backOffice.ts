@@ -10,7 +10,7 @@ import { PLAN, TARIFF } from './demoTerms';
 import type { FleetMeter, StoredMeter } from './meters/fleetMeter';
 import { SandboxRefusal } from './refusal';
 
-const PATIENCE_MS = 20_000;
+const LONGEST_WAIT_MS = 20_000;
 const LOOK_EVERY_MS = 10;
 
 /** The server's back-office API, which is all that the sandbox knows of the server. */
@@ -72,7 +72,7 @@ export class BackOffice {
 
   /** Waits until the server has taken in all that these meters have sent so far. */
   async untilHeard(meters: FleetMeter[]) {
-    const giveUpAt = Date.now() + PATIENCE_MS;
+    const giveUpAt = Date.now() + LONGEST_WAIT_MS;
     for (const { serial, lastSent } of meters) {
       while (
         lastSent &&

@@ -6,7 +6,7 @@ import { openInbox, type Inbox } from './inbox/inbox';
 import { startMailServer } from './inbox/mailServer';
 import { startBroker } from './meters/broker';
 import { connectFleet, type Fleet } from './meters/fleet';
-import { liveOneBeat } from './meters/upkeep';
+import { liveOneBeat } from './meters/dailyUse';
 import { openClock, type MovableClock } from './movableClock';
 import { openStore } from './store';
 

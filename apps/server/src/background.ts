@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import { startJobRunner } from './adapters/jobs';
 import type { Feature } from './feature';
 import { features } from './features';
 import type { Services } from './services';
@@ -26,46 +25,43 @@ export async function runSweeps(services: Services): Promise<void> {
  * Each feature sweeps on a timer of its own, so that a month's statements
  * never hold up a payment, and never overlaps itself on one instance.
  */
-function startSweeps(services: Services): () => Promise<void> {
+function startSweep(feature: Feature, services: Services): () => Promise<void> {
   const stopping = new AbortController();
-  const running = new Map<string, Promise<void>>();
-  const sweepIdleFeatures = () => {
-    for (const feature of features) {
-      if (!feature.sweep || running.has(feature.name)) continue;
-      running.set(
-        feature.name,
-        sweep(feature, services, stopping.signal).finally(() =>
-          running.delete(feature.name),
-        ),
-      );
-    }
+  let running: Promise<void> | undefined;
+  let isWanted = false;
+  async function sweepWhileWanted() {
+    do {
+      isWanted = false;
+      await sweep(feature, services, stopping.signal);
+    } while (isWanted && !stopping.signal.aborted);
+    running = undefined;
+  }
+  const wake = () => {
+    isWanted = true;
+    running ??= sweepWhileWanted();
   };
-  const timer = setInterval(
-    sweepIdleFeatures,
-    services.settings.SWEEP_SECONDS * SECOND_MS,
-  );
-  sweepIdleFeatures();
+  const timer = setInterval(wake, services.settings.SWEEP_SECONDS * SECOND_MS);
+  services.wakeUps.on(feature.name, wake);
+  wake();
   return async () => {
     clearInterval(timer);
+    services.wakeUps.off(feature.name, wake);
     stopping.abort();
-    await Promise.all(running.values());
+    await running;
   };
 }
 
-/** Starts jobs, sweeps and each feature's standing work; gives the way to stop them all. */
+/** Starts the sweeps and each feature's lasting work; gives the way to stop them all. */
 export async function startBackground(
   services: Services,
 ): Promise<() => Promise<void>> {
-  const stops = [
-    startJobRunner(
-      services,
-      features.flatMap(feature => feature.jobs ?? []),
-    ),
-  ];
+  const stops: (() => Promise<void>)[] = [];
   for (const feature of features) {
     if (feature.start) stops.push(await feature.start(services));
   }
-  stops.push(startSweeps(services));
+  for (const feature of features) {
+    if (feature.sweep) stops.push(startSweep(feature, services));
+  }
   return async () => {
     await Promise.all(stops.map(stop => stop()));
   };

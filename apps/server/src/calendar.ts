@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { DAY_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { DateTime } from 'luxon';
 
@@ -7,6 +7,9 @@ export interface Calendar {
   dateOf(at: Date): CalendarDate;
   startOf(date: CalendarDate): Date;
 }
+
+export const addDays = (date: CalendarDate, days: number): CalendarDate =>
+  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 
 /** Every zone's offset is a multiple of this, so no day starts inside one. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;

@@ -1,16 +1,16 @@
 import { accountFeature } from './account/feature';
 import { auditFeature } from './audit/feature';
+import { backOfficeFeature } from './back-office/feature';
 import { complaintsFeature } from './complaints/feature';
 import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
 import { limitsFeature } from './limits/feature';
-import { metersFeature } from './meters/feature';
+import { myMetersFeature } from './my-meters/feature';
 import { metricsFeature } from './metrics/feature';
 import { noticesFeature } from './notices/feature';
 import { paymentsFeature } from './payments/feature';
 import { plansFeature } from './plans/feature';
 import { readingsFeature } from './readings/feature';
-import { registryFeature } from './registry/feature';
 import { reportsFeature } from './reports/feature';
 import { signInFeature } from './sign-in/feature';
 import { statementsFeature } from './statements/feature';
@@ -27,12 +27,12 @@ export const features: Feature[] = [
   tokensFeature,
   auditFeature,
   plansFeature,
-  registryFeature,
+  backOfficeFeature,
   readingsFeature,
   reportsFeature,
   signInFeature,
   accountFeature,
-  metersFeature,
+  myMetersFeature,
   statementsFeature,
   complaintsFeature,
   noticesFeature,

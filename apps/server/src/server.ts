@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { systemClock } from '@smart-gas-meter/domain/time';
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Registry } from 'prom-client';
@@ -11,17 +12,18 @@ import { createVault } from './adapters/vault';
 import { runSweeps, startBackground } from './background';
 import { createCalendar } from './calendar';
 import { features } from './features';
+import { guardsFor } from './guards';
 import { buildApp } from './http/app';
 import { createLog } from './log';
 import type { Adapters, Services } from './services';
 import type { Settings } from './settings';
-import { createStsIssuer } from './tokens/issuer';
+import { createStsIssuer } from './adapters/tokenIssuer';
 
 export interface Server {
   /** Not yet listening. What is added to it stands outside the API's guards. */
   app: FastifyInstance;
   services: Services;
-  /** Starts jobs, sweeps and the meter network's listener. */
+  /** Starts the sweeps and the meter network's listener. */
   startBackground(): Promise<void>;
   runSweeps(): Promise<void>;
   /** Adds memory, CPU and event-loop figures to the metrics; once for a process. */
@@ -45,6 +47,7 @@ export async function createServer(
     calendar: createCalendar(settings.TIME_ZONE),
     vault,
     metrics: new Registry(),
+    wakeUps: new EventEmitter(),
     clock: given.clock ?? systemClock,
     gateway: given.gateway ?? createHyperswitchGateway(settings),
     tokenIssuer: given.tokenIssuer ?? createStsIssuer(vault),
@@ -52,7 +55,9 @@ export async function createServer(
     sms: given.sms ?? createKannelSms(settings.SMS_URL),
     mail: given.mail ?? createSmtpMail(settings),
   };
-  const app = buildApp(services, features);
+  const app = buildApp(services, guardsFor(services), api => {
+    for (const feature of features) feature.routes?.(api, services);
+  });
   let stopBackground: (() => Promise<void>) | undefined;
   return {
     app,

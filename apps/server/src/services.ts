@@ -1,3 +1,4 @@
+import type { EventEmitter } from 'node:events';
 import type { Clock } from '@smart-gas-meter/domain/time';
 import type { Logger } from 'pino';
 import type { Registry } from 'prom-client';
@@ -9,7 +10,7 @@ import type { SmsSender } from './adapters/sms';
 import type { Vault } from './adapters/vault';
 import type { Calendar } from './calendar';
 import type { Settings } from './settings';
-import type { TokenIssuer } from './tokens/issuer';
+import type { TokenIssuer } from './adapters/tokenIssuer';
 
 /** The outside world, which features reach only through what is passed in here. */
 export interface Adapters {
@@ -28,4 +29,6 @@ export interface Services extends Adapters {
   calendar: Calendar;
   vault: Vault;
   metrics: Registry;
+  /** Emit a feature's name to have its sweep run now. Rows are the truth, so a lost call only means a wait. */
+  wakeUps: EventEmitter;
 }

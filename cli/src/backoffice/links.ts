@@ -1,4 +1,4 @@
-import type { LinkList } from '@smart-gas-meter/server/meters/backOffice';
+import type { LinkList } from '@smart-gas-meter/server/back-office/links';
 import type { Command } from 'commander';
 import { callBackOffice, printTable } from './client';
 

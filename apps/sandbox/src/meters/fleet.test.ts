@@ -11,7 +11,7 @@ import { keepNothing } from '../store';
 import { startBroker } from './broker';
 import { connectFleet } from './fleet';
 import { factoryState } from './meterState';
-import { liveOneBeat } from './upkeep';
+import { liveOneBeat } from './dailyUse';
 
 const serial = '00000000000';
 const READ = Buffer.from(

@@ -1,13 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from '../feature';
-import { users } from '../sign-in/tables';
-import {
-  accountSettingsSchema,
-  settingsChangeSchema,
-  userSchema,
-} from './schemas';
-import { settingsOnWire, stillThere, userOnWire } from './users';
+import { users } from '../users/tables';
+import { accountSettingsSchema, settingsChangeSchema } from './schemas';
+import { userSchema } from '../users/schemas';
+import { settingsOnWire, stillThere, userOnWire } from '../users/views';
 
 const config = { access: 'signedIn' } as const;
 

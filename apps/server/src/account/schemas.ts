@@ -2,19 +2,10 @@ import { MONEY_PLACES } from '@smart-gas-meter/domain/money';
 import {
   HIGHEST_THRESHOLD,
   type AccountSettings,
-  type User,
 } from '@smart-gas-meter/domain/wire/account';
 import { z } from 'zod';
-import { decimal, instantText } from '../http/schemas';
-import { decimalField } from '../registry/supplierFields';
-
-export const userSchema = z.object({
-  id: z.string(),
-  phone: z.string().nullable(),
-  email: z.string().nullable(),
-  name: z.string(),
-  createdAt: instantText,
-}) satisfies z.ZodType<User>;
+import { decimal } from '../http/schemas';
+import { decimalField } from '../http/supplierFields';
 
 export const accountSettingsSchema = z.object({
   userId: z.string(),

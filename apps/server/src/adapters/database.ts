@@ -25,6 +25,11 @@ export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
 const drizzleOn = <Client extends pg.Pool | pg.PoolClient>(client: Client) =>
   drizzle({ client, casing: 'snake_case' });
 
+type Connection = ReturnType<typeof drizzleOn<pg.PoolClient>>;
+
+const connections = new WeakMap<pg.PoolClient, Connection>();
+const sequels = new WeakMap<Queryable, (() => void)[]>();
+
 export function openDatabase(settings: Settings, log: Logger) {
   const pool = openPool(
     {
@@ -37,12 +42,18 @@ export function openDatabase(settings: Settings, log: Logger) {
   // Drizzle's own never returns a connection on which `begin` fails, so each
   // restart of the database would shrink the pool for good.
   db.transaction = async (work, config) => {
-    const connection = await pool.connect();
-    try {
-      return await drizzleOn(connection).transaction(work, config);
-    } finally {
-      connection.release();
-    }
+    const client = await pool.connect();
+    const connection = connections.get(client) ?? drizzleOn(client);
+    connections.set(client, connection);
+    const steps: (() => void)[] = [];
+    const result = await connection
+      .transaction(tx => {
+        sequels.set(tx, steps);
+        return work(tx);
+      }, config)
+      .finally(() => client.release());
+    for (const step of steps) step();
+    return result;
   };
   return db;
 }
@@ -52,14 +63,24 @@ export type Database = ReturnType<typeof openDatabase>;
 /** The database, or a transaction on it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
-/** Builds something, such as a prepared statement for a hot path, once for each database. */
+/** Does `step` once the transaction has committed, and never if it fails. Outside one, at once. */
+export function afterCommit(tx: Queryable, step: () => void): void {
+  const steps = sequels.get(tx);
+  if (steps) steps.push(step);
+  else step();
+}
+
+/**
+ * Builds something, such as a prepared statement for a hot path, once for a
+ * database and once for each connection that its transactions run on.
+ */
 export function perDatabase<Built extends object>(
-  build: (db: Database) => Built,
-): (db: Database) => Built {
-  const built = new WeakMap<Database, Built>();
+  build: (db: Queryable) => Built,
+): (db: Queryable) => Built {
+  const built = new WeakMap<object, Built>();
   return db => {
-    const value = built.get(db) ?? build(db);
-    built.set(db, value);
+    const value = built.get(db._.session) ?? build(db);
+    built.set(db._.session, value);
     return value;
   };
 }

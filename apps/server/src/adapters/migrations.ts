@@ -1,10 +1,8 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { runMigrations } from 'graphile-worker';
 import type { Logger } from 'pino';
 import { shippedFile } from '../shippedFiles';
 import { openPool } from './database';
-import { jobLogger } from './jobs';
 
 /** Instances that start together take turns: the lock goes with its connection, even after a kill. */
 export async function migrateDatabase(
@@ -19,7 +17,6 @@ export async function migrateDatabase(
       await migrate(drizzle({ client }), {
         migrationsFolder: shippedFile('migrations'),
       });
-      await runMigrations({ pgPool, logger: jobLogger(log) });
     } finally {
       client.release(true);
     }

@@ -31,13 +31,18 @@ test('payments in every honest state pass', async () => {
   expect(body).toEqual({ faults: [] });
 });
 
-const markDelivered = `update credit_tokens set state = 'DeliveredBle', delivered_at = issued_at`;
+const markToken = `update credit_tokens set state = 'DeliveredBle', delivered_at = issued_at`;
+const markDelivered = `${markToken};
+  insert into ledger_entries (supply_id, device_id, at, amount, from_place, to_place, cause, cause_key, actor)
+  select supply_id, device_id, at, amount, 'Waiting', 'Meter', 'Delivered', 'forged', 'meter' from ledger_entries;
+  update ledger_totals set delivered = waiting, waiting = 0`;
+const unguardLedger = `alter table ledger_entries disable trigger user`;
 
 test.each([
   [
     'NotOneToken',
     'has 0 tokens',
-    `delete from credit_tokens; delete from credit_accounts`,
+    `${unguardLedger}; truncate credit_tokens, ledger_entries, ledger_totals`,
   ],
   [
     'TokenWithoutPayment',
@@ -53,15 +58,22 @@ test.each([
   [
     'MoreCreditThanIssued',
     'taken 500.02625',
-    `update meters set credit_total = 50002625`,
+    `update devices set credit_total = 50002625`,
   ],
   ['LessCreditThanDelivered', 'taken 0.00, and 500.02624', markDelivered],
-  ['WrongRunningTotal', 'shows 0.00 issued', `delete from credit_accounts`],
+  ['WrongRunningTotal', 'shows 0.00 issued', `delete from ledger_totals`],
+  ['WrongWaitingCredit', '500.02624 waiting', markToken],
+  [
+    'WrongEntry',
+    '500.02624 paid in',
+    `${unguardLedger}; update ledger_entries set rounding = 0`,
+  ],
   [
     'RefundedButDelivered',
     'was refunded',
-    `${markDelivered}; update meters set credit_total = 50002624;
-     insert into refunds select id, 1, 'Started', 'why', paid_at from payments`,
+    `${markDelivered}; update devices set credit_total = 50002624;
+     insert into refunds (payment_id, attempt, state, actor, note, started_at)
+     select id, 1, 'Started', 'key', 'why', paid_at from payments`,
   ],
 ])('%s is found, and names the meter', async (kind, message, damage) => {
   await run(damage);
@@ -70,9 +82,11 @@ test.each([
   ]);
 });
 
+const COPIED = `supply_id, device_id, paid_at, reference, amount, currency,
+  credit_total_before, token, credited, state, issued_at, send_at`;
 const copyToken = (paymentId, tid) => `
-  insert into credit_tokens (payment_id, meter_id, tid, token, credited, state, issued_at, send_at)
-  select ${paymentId}, meter_id, ${tid}, token, credited, state, issued_at, send_at from credit_tokens`;
+  insert into credit_tokens (payment_id, tid, ${COPIED})
+  select ${paymentId}, ${tid}, ${COPIED} from credit_tokens`;
 
 test('the schema refuses a second token, a token for an unpaid payment, and an undone success', async () => {
   const unpaid = await server.startPayment(meter);

@@ -7,7 +7,8 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../adapters/database';
 import { isUnexplained } from '../payments/discrepancies';
-import { lifetimeTotal } from '../tokens/evidence';
+import { lifetimeTotal } from '../devices/condition';
+import { sumDelivered, sumWaiting } from '../ledger/totals';
 
 /** Enough to show the trouble, without a broken database making a reply of its own size. */
 export const MOST_FAULTS_LISTED = 1_000;
@@ -19,12 +20,16 @@ const WORDING = {
   WrongCredit: (found: Money, expected: Money) =>
     `Its token credits ${moneyText(found)} for ${moneyText(expected)} paid.`,
   RefundedButDelivered: () => 'It was refunded and its credit is on the meter.',
+  WrongEntry: (found: Money, expected: Money) =>
+    `The ledger shows ${moneyText(found)} paid in, and the payment is for ${moneyText(expected)}.`,
+  WrongWaitingCredit: (found: Money, expected: Money) =>
+    `The ledger shows ${moneyText(found)} waiting, and the waiting tokens sum to ${moneyText(expected)}.`,
   MoreCreditThanIssued: (found: Money, expected: Money) =>
     `The meter has taken ${moneyText(found)}, and ${moneyText(expected)} was issued.`,
   LessCreditThanDelivered: (found: Money, expected: Money) =>
     `The meter has taken ${moneyText(found)}, and ${moneyText(expected)} is marked delivered.`,
   WrongRunningTotal: (found: Money, expected: Money) =>
-    `The meter's account shows ${moneyText(found)} issued, and its tokens sum to ${moneyText(expected)}.`,
+    `The ledger's running total shows ${moneyText(found)} issued, and its entries sum to ${moneyText(expected)}.`,
   Discrepancy: (found: Money) =>
     `The gateway holds or has returned ${moneyText(found)} that our records do not explain.`,
 };
@@ -46,64 +51,84 @@ type FaultRow = Omit<Fault, 'kind' | 'message'> & {
 
 /** It counts the tokens themselves, and so does not rest on the constraints that it checks. */
 const paymentFaults = sql`
-  select kind, reference, meter_id, found, expected
+  select kind, payments.reference, supply_id, issued.device_id, found, payments.amount as expected
   from payments
   left join (
-    select payment_id, count(*) as tokens, max(credited) as credited, count(delivered_at) as delivered
+    select payment_id, count(*) as tokens, max(credited) as credited, count(delivered_at) as delivered,
+      (array_agg(device_id))[1] as device_id
     from credit_tokens group by payment_id
   ) as issued on issued.payment_id = payments.id
   left join refunds on refunds.payment_id = payments.id and refunds.state <> 'Failed'
+  left join (select cause_key, amount - rounding as paid_in from ledger_entries) as entry
+    on cause_key = 'paid:' || payments.reference
   cross join lateral (select case
     when status not in ('Success', 'Refunded') then case when tokens > 0 then 'TokenWithoutPayment' end
     when tokens is distinct from 1 then 'NotOneToken'
     when credited - amount not between 0 and ${MONEY_PER_WHOLE} then 'WrongCredit'
+    when paid_in is distinct from amount then 'WrongEntry'
     when delivered > 0 and refunds.payment_id is not null then 'RefundedButDelivered'
   end as kind) as judged
-  cross join lateral (select
-    case when tokens = 1 then credited else coalesce(tokens, 0) end as found,
-    amount as expected) as figures
+  cross join lateral (select coalesce(case kind
+    when 'WrongCredit' then credited when 'WrongEntry' then paid_in else tokens end, 0) as found) as figures
   where kind is not null`;
 
-const meterFaults = sql`
-  select kind, null, meters.id, found, expected
-  from meters
-  left join credit_accounts on credit_accounts.meter_id = meters.id
-  left join (
-    select credit_tokens.meter_id,
-      sum(credited) filter (where status <> 'Refunded') as issued,
-      sum(credited) filter (where delivered_at is not null) as delivered
-    from credit_tokens join payments on payments.id = payment_id
-    group by credit_tokens.meter_id
-  ) as tokens on tokens.meter_id = meters.id
-  cross join lateral (select
-    ${lifetimeTotal} - opening_credit_total - coalesce(unrecorded, 0) as taken,
-    coalesce(tokens.issued, 0)::bigint as issued,
-    coalesce(tokens.delivered, 0)::bigint as delivered,
-    coalesce(credit_accounts.issued, 0) as running) as totals
+/** What the entries come to for each supply on each device, summed afresh. */
+const entrySums = sql`
+  select device_id, supply_id, ${sumWaiting} as waiting, ${sumDelivered} as delivered
+  from ledger_entries group by device_id, supply_id`;
+
+const ledgerFaults = sql`
+  select kind, null, supply_id, device_id, coalesce(found, 0), coalesce(expected, 0)
+  from summed
+  full join ledger_totals as running using (device_id, supply_id)
+  full join (
+    select device_id, supply_id, sum(credited)::bigint as waiting from credit_tokens
+    where delivered_at is null and withdrawn_to is null group by device_id, supply_id
+  ) as tokens using (device_id, supply_id)
   cross join lateral (values
-    ('MoreCreditThanIssued', taken, totals.issued, taken > totals.issued),
-    ('LessCreditThanDelivered', taken, totals.delivered, taken < totals.delivered),
-    ('WrongRunningTotal', running, totals.issued, running <> totals.issued)
+    ('WrongWaitingCredit', summed.waiting, tokens.waiting,
+      coalesce(summed.waiting, 0) <> coalesce(tokens.waiting, 0)),
+    ('WrongRunningTotal', running.waiting + running.delivered, summed.waiting + summed.delivered,
+      (running.waiting, running.delivered) is distinct from (summed.waiting, summed.delivered))
   ) as rule (kind, found, expected, broken)
   where broken`;
 
+const deviceFaults = sql`
+  select kind, null, null, devices.id, taken, expected
+  from devices
+  left join (
+    select device_id, sum(waiting + delivered) as issued, sum(delivered) as delivered
+    from summed group by device_id
+  ) as ledger on ledger.device_id = devices.id
+  cross join lateral (select
+    ${lifetimeTotal} - opening_credit_total as taken,
+    coalesce(ledger.issued, 0)::bigint as issued,
+    coalesce(ledger.delivered, 0)::bigint as delivered) as totals
+  cross join lateral (values
+    ('MoreCreditThanIssued', totals.issued, taken > totals.issued),
+    ('LessCreditThanDelivered', totals.delivered, taken < totals.delivered)
+  ) as rule (kind, expected, broken)
+  where broken`;
+
 const gatewayFaults = sql`
-  select 'Discrepancy', coalesce(payments.reference, gateway_ref), meter_id, discrepancies.amount, 0
+  select 'Discrepancy', coalesce(payments.reference, gateway_ref), supply_id, null, discrepancies.amount, 0
   from discrepancies left join payments using (gateway_ref)
   where ${isUnexplained}`;
 
 /**
- * Checks that every payment, token and meter agrees. One statement sees one
+ * Checks that the ledger and every payment, token and meter agree. One statement sees one
  * moment, so payments that settle meanwhile raise no false alarm.
  */
 export async function findFaults(db: Queryable): Promise<Fault[]> {
   const { rows } = await db.execute<FaultRow>(sql`
-    with fault as materialized (
-      ${paymentFaults} union all ${meterFaults} union all ${gatewayFaults}
+    with summed as (${entrySums}), fault as materialized (
+      ${paymentFaults} union all ${ledgerFaults}
+      union all ${deviceFaults} union all ${gatewayFaults}
     )
     select kind, reference, found, expected,
-      (select serial from meters where id = fault.meter_id)
-    from fault order by kind, reference, meter_id limit ${MOST_FAULTS_LISTED}`);
+      coalesce((select serial from devices where id = fault.device_id),
+        (select serial from meters where id = fault.supply_id)) as serial
+    from fault order by kind, reference, device_id limit ${MOST_FAULTS_LISTED}`);
   return rows.map(({ kind, reference, serial, found, expected }) => ({
     kind,
     reference,

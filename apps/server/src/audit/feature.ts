@@ -32,9 +32,14 @@ export const auditFeature: Feature = {
           response: { 200: z.object({ accepted: decimal }) },
         },
       },
-      async ({ params, body }) => ({
+      async ({ params, body, actor }) => ({
         accepted: moneyText(
-          await acceptUnrecordedCredit(services, params.serial, body?.amount),
+          await acceptUnrecordedCredit(
+            services,
+            params.serial,
+            actor,
+            body?.amount,
+          ),
         ),
       }),
     );

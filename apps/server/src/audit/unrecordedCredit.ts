@@ -1,11 +1,11 @@
 import { moneyText, type Money } from '@smart-gas-meter/domain/money';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
 import { creditMatching, lockMeterBooks } from '../payments/meterBooks';
 import { isStillOpen, payments } from '../payments/tables';
-import { meters } from '../registry/tables';
+import { hasSerial } from '../supplies/meterRecords';
 import type { Services } from '../services';
-import { creditAccounts } from '../tokens/tables';
+import { recordEntries } from '../ledger/recordEntries';
 
 const cannotAccept = (why: string) => new Refusal(409, 'CannotAccept', why);
 
@@ -16,19 +16,20 @@ const cannotAccept = (why: string) => new Refusal(409, 'CannotAccept', why);
  * from the gateway's records. Gives the amount accepted.
  */
 export const acceptUnrecordedCredit = (
-  { db }: Services,
+  { db, clock }: Services,
   serial: string,
+  by: string,
   amount?: Money,
 ): Promise<Money> =>
   db.transaction(async tx => {
-    const { meter, unexplained, undelivered } = await lockMeterBooks(
+    const { meter, total, unexplained, undelivered } = await lockMeterBooks(
       tx,
-      eq(meters.serial, serial),
+      hasSerial(serial),
     );
     const [open] = await tx
       .select({ reference: payments.reference })
       .from(payments)
-      .where(and(eq(payments.meterId, meter.id), isStillOpen))
+      .where(and(eq(payments.supplyId, meter.id), isStillOpen))
       .limit(1);
     const unfinished =
       open ?? undelivered.find(file => !file.stranded)?.payment;
@@ -55,12 +56,18 @@ export const acceptUnrecordedCredit = (
     const surplus = unexplained - applied;
     if (surplus <= 0)
       throw cannotAccept('The meter holds no credit that we did not issue.');
-    await tx
-      .insert(creditAccounts)
-      .values({ meterId: meter.id, issued: 0, unrecorded: surplus })
-      .onConflictDoUpdate({
-        target: creditAccounts.meterId,
-        set: { unrecorded: sql`${creditAccounts.unrecorded} + ${surplus}` },
-      });
+    await recordEntries(tx, [
+      {
+        supplyId: meter.id,
+        deviceId: meter.deviceId,
+        at: clock.now(),
+        amount: surplus,
+        from: 'WrittenOff',
+        to: 'Meter',
+        cause: 'AcceptedByStaff',
+        causeKey: `accepted:${meter.deviceId}:${total - applied}`,
+        by,
+      },
+    ]);
     return surplus;
   });

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { invalidInput } from '../http/refusal';
 import { pageLimit, pageOf, toPage } from '../http/schemas';
-import { meters } from '../registry/tables';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { numberIn } from './reference';
 import { refuse } from './refusals';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@smart-gas-meter/domain/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { meterLinks } from '../meters/tables';
+import { meterLinks } from '../supplies/tables';
 import { payments } from '../payments/tables';
 import {
   addComplainant,
@@ -146,7 +146,7 @@ test("a complaint can name one of its meter's payments, and no other's", async (
     requestId: randomUUID(),
     reference: 'GAS-7K2M9Q',
     gatewayRef: 'pay_1',
-    meterId: asha.meter.id,
+    supplyId: asha.meter.id,
     guest: true,
     amount: 500_00000,
     currency: 'INR',

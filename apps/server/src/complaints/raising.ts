@@ -5,10 +5,10 @@ import type { ComplaintRequest } from '@smart-gas-meter/domain/wire/complaints';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { meterNotFound, notSignedIn, tooManyTries } from '../http/refusal';
-import { meterLinks } from '../meters/tables';
+import { meterLinks } from '../supplies/tables';
 import { payments } from '../payments/tables';
 import type { Services } from '../services';
-import { users } from '../sign-in/tables';
+import { users } from '../users/tables';
 import { answerByFor } from './answerTime';
 import { attachPhotos } from './photos/store';
 import { refuse } from './refusals';
@@ -49,7 +49,7 @@ export async function checkPayment(
   if (!reference) return;
   const payment = and(
     eq(payments.reference, reference),
-    eq(payments.meterId, meterId),
+    eq(payments.supplyId, meterId),
   );
   if (!(await tx.$count(payments, payment))) throw refuse('PaymentNotFound');
 }
@@ -72,7 +72,7 @@ async function checkSubject(
   } else {
     const link = and(
       eq(meterLinks.userId, userId),
-      eq(meterLinks.meterId, meterId),
+      eq(meterLinks.supplyId, meterId),
     );
     if (!(await tx.$count(meterLinks, link))) throw meterNotFound();
   }
@@ -127,6 +127,7 @@ export function raiseComplaint(
     await tx.insert(complaints).values({
       ...fields,
       id,
+      supplyId: request.meterId,
       status: 'Open',
       createdAt: now,
       answerBy: answerByFor(settings, request.category, now),

@@ -36,7 +36,7 @@ export function reviseComplaint(
       complaint,
       held.history.filter(({ kind }) => kind === 'Revision'),
     );
-    await checkPayment(tx, complaint.meterId, paymentReference);
+    await checkPayment(tx, complaint.supplyId, paymentReference);
     await replacePhotos(tx, { userId, complaintId: id, photoIds }, now);
     await addEntry(
       tx,

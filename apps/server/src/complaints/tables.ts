@@ -20,8 +20,8 @@ import {
   type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../adapters/columns';
-import { meters } from '../registry/tables';
-import { users } from '../sign-in/tables';
+import { supplyId } from '../supplies/tables';
+import { users } from '../users/tables';
 
 /** Lists run in this order. */
 export const STAGES = { open: 0, resolved: 1, closed: 2 } as const;
@@ -37,9 +37,7 @@ export const complaints = pgTable(
     /** A complaint outlives its author's account. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     requestId: uuid().notNull(),
-    meterId: uuid()
-      .notNull()
-      .references(() => meters.id),
+    supplyId: supplyId(),
     category: text({ enum: COMPLAINT_CATEGORIES }).notNull(),
     description: text().notNull(),
     paymentReference: text(),
@@ -78,7 +76,7 @@ export const complaints = pgTable(
       table.answerBy,
       table.number,
     ),
-    index('complaints_of_meter').on(table.meterId),
+    index('complaints_of_supply').on(table.supplyId),
     index('complaints_to_close')
       .on(table.resolvedAt)
       .where(sql`status = 'Resolved'`),

@@ -12,7 +12,7 @@ import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { notifyUser } from '../notices/record';
 import type { Services } from '../services';
-import { users } from '../sign-in/tables';
+import { users } from '../users/tables';
 import { answerByFor } from './answerTime';
 import { referenceOf } from './reference';
 import { refuse } from './refusals';

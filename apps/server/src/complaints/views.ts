@@ -7,8 +7,8 @@ import type {
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../adapters/database';
-import { meters } from '../registry/tables';
-import { users } from '../sign-in/tables';
+import { meters } from '../supplies/tables';
+import { users } from '../users/tables';
 import { referenceOf } from './reference';
 import { refuse } from './refusals';
 import { complaintEntries, complaintPhotos, complaints } from './tables';
@@ -24,6 +24,7 @@ export const selectComplaints = (db: Queryable) =>
   db
     .select({
       ...getTableColumns(complaints),
+      meterId: meters.id,
       serial: meters.serial,
       consumerNumber: meters.consumerNumber,
       customerName: meters.customerName,
@@ -40,7 +41,7 @@ export const selectComplaints = (db: Queryable) =>
         from ${complaintEntries} e where e.complaint_id = ${complaints.id})`,
     })
     .from(complaints)
-    .innerJoin(meters, eq(meters.id, complaints.meterId))
+    .innerJoin(meters, eq(meters.id, complaints.supplyId))
     .leftJoin(users, eq(users.id, complaints.userId))
     .leftJoin(earlier, eq(earlier.id, complaints.followUpOf))
     .leftJoin(followUp, eq(followUp.followUpOf, complaints.id));

@@ -1,12 +1,11 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
-import type { Services } from '../services';
-import { requireLink, requireUser } from '../sign-in/sessions';
 import type { Access, Api } from './api';
 import { bearerOf } from './caller';
 import { Refusal } from './refusal';
 
 type Guard = (request: FastifyRequest) => Promise<void>;
+export type Guards = Record<Exclude<Access, 'public'>, Guard>;
 
 const digest = (text: string) => hash('sha256', text, 'buffer');
 
@@ -25,35 +24,20 @@ export function keyGuard(...keys: (string | undefined)[]): Guard {
   };
 }
 
-function guardsFor(services: Services): Record<Access, Guard | undefined> {
-  return {
-    public: undefined,
-    async signedIn(request) {
-      request.userId = await requireUser(services, bearerOf(request));
-    },
-    async linkedMeter(request) {
-      const { meterId } = request.params as { meterId: string };
-      request.userId = await requireLink(services, bearerOf(request), meterId);
-    },
-    backOffice: keyGuard(services.settings.BACKOFFICE_KEY),
-  };
-}
-
 /** Makes every route declare who may call it, and checks that before its body is read. */
-export function guardRoutes(api: Api, services: Services): void {
-  const guards = guardsFor(services);
+export function guardRoutes(api: Api, guards: Guards): void {
   api.decorateRequest('userId', '');
+  api.decorateRequest('actor', '');
   api.addHook('onRoute', route => {
-    const { access, checkedByHandler } = route.config ?? {};
+    const access = route.config?.access;
     if (!access) throw new Error(`${route.url} does not say who may call it`);
     api.declaredRoutes.push({
       method: String(route.method),
       url: route.url,
       access,
     });
-    if (access !== 'public')
-      route.schema = { security: [{ bearer: [] }], ...route.schema };
-    const guard = checkedByHandler ? undefined : guards[access];
-    if (guard) route.onRequest = [guard, route.onRequest ?? []].flat();
+    if (access === 'public') return;
+    route.schema = { security: [{ bearer: [] }], ...route.schema };
+    route.onRequest = [guards[access], route.onRequest ?? []].flat();
   });
 }

@@ -16,7 +16,8 @@ export type Api = FastifyInstance<
 >;
 
 /** Who may call a route. `linkedMeter` needs a session linked to the `:meterId` in the path. */
-export type Access = 'public' | 'signedIn' | 'linkedMeter' | 'backOffice';
+export type Access =
+  'public' | 'signedIn' | 'linkedMeter' | 'backOffice' | 'metrics';
 
 export interface DeclaredRoute {
   method: string;
@@ -28,12 +29,12 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** The server refuses to start if an API route leaves this out. */
     access?: Access;
-    /** A hot route may fold its access check into its own query, saving a round trip. */
-    checkedByHandler?: boolean;
   }
   interface FastifyRequest {
     /** Set on `signedIn` and `linkedMeter` routes. */
     userId: string;
+    /** Set on `backOffice` routes: who is acting, as records name them. */
+    actor: string;
   }
   interface FastifyInstance {
     declaredRoutes: DeclaredRoute[];

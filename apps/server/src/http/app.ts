@@ -10,13 +10,14 @@ import {
   jsonSchemaTransform,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
-import type { Feature } from '../feature';
 import type { Services } from '../services';
-import { guardRoutes } from './access';
+import { guardRoutes, type Guards } from './access';
 import type { Api } from './api';
 import { answerError, answerUnknownPath } from './errors';
 import { guardAgainstFloods } from './floodGuard';
 import { replySerializer } from './replies';
+
+type Surroundings = Pick<Services, 'clock' | 'log' | 'settings'>;
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
@@ -46,10 +47,10 @@ function acceptEmptyJson(api: Api): void {
   });
 }
 
-async function serveApi(
+async function prepareApi(
   api: Api,
-  services: Services,
-  features: Feature[],
+  services: Surroundings,
+  guards: Guards,
 ): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(replySerializer);
@@ -70,13 +71,12 @@ async function serveApi(
     transform: jsonSchemaTransform,
   });
   await guardAgainstFloods(api, services.settings.REQUESTS_PER_MINUTE);
-  guardRoutes(api, services);
+  guardRoutes(api, guards);
   api.get(
     '/openapi.json',
     { config: { access: 'public' }, schema: { hide: true } },
     () => api.swagger(),
   );
-  for (const feature of features) feature.routes?.(api, services);
 }
 
 /** A connection that was busy when the stop began would otherwise stay open until its client let go. */
@@ -89,8 +89,9 @@ function dropConnectionsOnceIdle(app: FastifyInstance): void {
 }
 
 export function buildApp(
-  services: Services,
-  features: Feature[],
+  services: Surroundings,
+  guards: Guards,
+  addRoutes: (api: Api) => void,
 ): FastifyInstance {
   const loggerInstance: FastifyBaseLogger = services.log;
   const app = Fastify({
@@ -106,6 +107,9 @@ export function buildApp(
   dropConnectionsOnceIdle(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerUnknownPath);
-  app.register(async (api: Api) => serveApi(api, services, features));
+  app.register(async (api: Api) => {
+    await prepareApi(api, services, guards);
+    addRoutes(api);
+  });
   return app;
 }

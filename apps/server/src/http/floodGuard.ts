@@ -7,7 +7,8 @@ import { tooManyTries } from './refusal';
 /** A coarse limit for each address. The limits that protect customers are in the database. */
 export async function guardAgainstFloods(api: Api, mostPerMinute: number) {
   api.addHook('onRoute', ({ config }) => {
-    if (config?.access === 'backOffice') config.rateLimit = false;
+    if (config?.access === 'backOffice' || config?.access === 'metrics')
+      config.rateLimit = false;
   });
   await api.register(rateLimit, {
     max: mostPerMinute,

@@ -1,13 +1,12 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { Histogram } from 'prom-client';
 import type { Feature } from '../feature';
-import { keyGuard } from '../http/access';
 import { addGauges } from './gauges';
 
 export const metricsFeature: Feature = {
   name: 'metrics',
   routes(api, services) {
-    const { metrics, settings } = services;
+    const { metrics } = services;
     addGauges(services);
     const durations = new Histogram({
       name: 'gas_http_request_seconds',
@@ -28,8 +27,7 @@ export const metricsFeature: Feature = {
     api.get(
       '/metrics',
       {
-        config: { access: 'backOffice', checkedByHandler: true },
-        onRequest: keyGuard(settings.BACKOFFICE_KEY, settings.METRICS_KEY),
+        config: { access: 'metrics' },
         schema: { summary: "This instance's metrics, for Prometheus" },
       },
       async (_request, reply) =>

@@ -2,7 +2,7 @@ import { DAY_MS, later } from '@smart-gas-meter/domain/time';
 import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from '../feature';
-import { sendDueMessages, sendMessagesJob } from './messages';
+import { sendDueMessages } from './messages';
 import { noticeListSchema } from './schemas';
 import { stillTrue } from './stillTrue';
 import { notices } from './tables';
@@ -15,8 +15,7 @@ const unseenBy = (userId: string) =>
 
 export const noticesFeature: Feature = {
   name: 'notices',
-  jobs: [sendMessagesJob],
-  routes(api, { db, clock, settings }) {
+  routes(api, { db, clock, calendar, settings }) {
     api.get(
       '/notices',
       {
@@ -30,7 +29,7 @@ export const noticesFeature: Feature = {
         const rows = await db
           .select()
           .from(notices)
-          .where(and(unseenBy(userId), stillTrue))
+          .where(and(unseenBy(userId), stillTrue(calendar.dateOf(clock.now()))))
           .orderBy(notices.position)
           .limit(MOST_AT_ONCE);
         return {

@@ -1,14 +1,13 @@
 import { moneyText, type Money } from '@smart-gas-meter/domain/money';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
-import { enqueue } from '../adapters/jobs';
-import { thresholdOfViewer } from '../meters/threshold';
-import { givenRows } from '../readings/bulk';
-import { sendMessagesJob } from './messages';
+import { afterCommit, type Queryable } from '../adapters/database';
+import { thresholdOfViewer } from '../supplies/planTerms';
+import { givenRows } from '../adapters/givenRows';
+import type { Services } from '../services';
 import { unlessBeingRemoved } from './record';
 
 export interface BalanceChange {
-  meterId: string;
+  supplyId: string;
   before: Money;
   after: Money;
 }
@@ -19,32 +18,33 @@ export interface BalanceChange {
  * the meters locked: that is what makes one crossing one notice.
  */
 export async function noteBalances(
+  { clock, calendar, wakeUps }: Services,
   tx: Queryable,
-  now: Date,
   changes: BalanceChange[],
 ): Promise<void> {
   const falls = changes.filter(({ before, after }) => after < before);
   if (falls.length === 0) return;
+  const now = clock.now();
   // Few falls pass anyone's threshold, and only those are worth finding the users of.
   const { rowCount } = await tx.execute(sql`
     with fall as materialized (
       select * from ${givenRows(falls, {
-        meter_id: ['uuid', fall => fall.meterId],
+        supply_id: ['uuid', fall => fall.supplyId],
         before: ['bigint', fall => fall.before],
         after: ['bigint', fall => fall.after],
         shown: ['text', fall => moneyText(fall.after)],
       })}
       where exists (select from plans where low_balance_default between after + 1 and before)
         or exists (select from users where low_balance_threshold between after + 1 and before))
-    insert into notices (user_id, meter_id, once_key, content, at, message_due_at)
+    insert into notices (user_id, supply_id, once_key, content, at, message_due_at)
     select users.id, meters.id, gen_random_uuid(),
       jsonb_build_object('kind', 'LowBalance', 'meterId', meters.id, 'balance', fall.shown),
       ${now}::timestamptz, ${now}::timestamptz
     from fall
-    join meter_links using (meter_id)
+    join meter_links using (supply_id)
     join users on users.id = meter_links.user_id and users.notify_on
-    join meters on meters.id = fall.meter_id
-    where ${thresholdOfViewer} between fall.after + 1 and fall.before
+    join meters on meters.id = fall.supply_id
+    where ${thresholdOfViewer(calendar.dateOf(now))} between fall.after + 1 and fall.before
     ${unlessBeingRemoved}`);
-  if (rowCount) await enqueue(tx, sendMessagesJob, null);
+  if (rowCount) afterCommit(tx, () => wakeUps.emit('notices'));
 }

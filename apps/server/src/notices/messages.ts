@@ -5,10 +5,9 @@ import {
 } from '@smart-gas-meter/domain/money';
 import { DAY_MS, later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { eq, sql } from 'drizzle-orm';
-import type { Job } from '../feature';
 import type { Services } from '../services';
-import { sendTo } from '../sign-in/contact';
-import type { Contact } from '../sign-in/identifier';
+import { sendTo } from '../messages/sendTo';
+import type { Contact } from '../users/identifier';
 import type { Settings } from '../settings';
 import { stillTrue } from './stillTrue';
 import { notices } from './tables';
@@ -25,7 +24,11 @@ type DueMessage = Pick<Contact, 'kind' | 'value'> & {
 };
 
 /** Putting the next try off is the claim, so instances never send the same message together. */
-async function claimDue({ db, clock }: Services): Promise<DueMessage[]> {
+async function claimDue({
+  db,
+  clock,
+  calendar,
+}: Services): Promise<DueMessage[]> {
   const now = clock.now();
   const { rows } = await db.execute<DueMessage>(sql`
     with due as materialized (
@@ -34,11 +37,11 @@ async function claimDue({ db, clock }: Services): Promise<DueMessage[]> {
     )
     update notices set message_due_at = ${later(now, RETRY_AFTER_MS)}
     from due, users, meters
-    where notices.id = due.id and users.id = notices.user_id and meters.id = notices.meter_id
+    where notices.id = due.id and users.id = notices.user_id and meters.id = notices.supply_id
     returning notices.id, meters.serial, meters.balance,
       case when users.phone is null then 'email' else 'phone' end as kind,
       coalesce(users.phone, users.email) as value,
-      users.notify_on and notices.at > ${later(now, -GIVE_UP_AFTER_MS)} and ${stillTrue} as wanted`);
+      users.notify_on and notices.at > ${later(now, -GIVE_UP_AFTER_MS)} and ${stillTrue(calendar.dateOf(now))} as wanted`);
   return rows;
 }
 
@@ -79,8 +82,3 @@ export async function sendDueMessages(services: Services): Promise<void> {
     await Promise.all(due.map(message => send(services, message)));
   } while (due.length === AT_ONCE);
 }
-
-export const sendMessagesJob: Job<null> = {
-  name: 'send_notice_messages',
-  run: sendDueMessages,
-};

@@ -2,7 +2,7 @@ import { wholeMoney } from '@smart-gas-meter/domain/money';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
-import { users } from '../sign-in/tables';
+import { users } from '../users/tables';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
 import { postReadings } from '../testing/testReadings';

@@ -38,14 +38,14 @@ export async function notifyLinkedUsers(
 ): Promise<void> {
   if (news.length === 0) return;
   await tx.execute(sql`
-    insert into notices (user_id, meter_id, once_key, content, at)
-    select users.id, news.meter_id, news.once_key, news.content, ${now}::timestamptz
+    insert into notices (user_id, supply_id, once_key, content, at)
+    select users.id, news.supply_id, news.once_key, news.content, ${now}::timestamptz
     from unnest(
       ${sql.param(news.map(item => item.meterId))}::uuid[],
       ${sql.param(news.map(item => item.onceKey))}::text[],
       ${sql.param(news.map(item => JSON.stringify(item.content)))}::jsonb[]
-    ) as news (meter_id, once_key, content)
-    join meter_links using (meter_id)
+    ) as news (supply_id, once_key, content)
+    join meter_links using (supply_id)
     join users on users.id = meter_links.user_id and users.notify_on
     ${unlessBeingRemoved}
     on conflict do nothing`);

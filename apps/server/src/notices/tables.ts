@@ -10,8 +10,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
-import { meterLinks } from '../meters/tables';
-import { users } from '../sign-in/tables';
+import { meterLinks } from '../supplies/tables';
+import { users } from '../users/tables';
 
 type WithoutCurrency<Content> = Content extends unknown
   ? Omit<Content, 'currency'>
@@ -30,7 +30,7 @@ export const notices = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     /** Set on news of a meter, which goes when the link does. */
-    meterId: uuid(),
+    supplyId: uuid(),
     /** Names the event, so that recording it again adds nothing. */
     onceKey: text().notNull(),
     content: jsonb().$type<RecordedContent>().notNull(),
@@ -43,8 +43,8 @@ export const notices = pgTable(
     unique().on(table.userId, table.onceKey),
     foreignKey({
       name: 'notices_link_fk',
-      columns: [table.userId, table.meterId],
-      foreignColumns: [meterLinks.userId, meterLinks.meterId],
+      columns: [table.userId, table.supplyId],
+      foreignColumns: [meterLinks.userId, meterLinks.supplyId],
     }).onDelete('cascade'),
     index().on(table.at),
     index()

@@ -75,9 +75,9 @@ export function backOfficeRoutes(api: Api, services: Services): void {
         ...aboutOnePayment,
       },
     },
-    async ({ params: { reference }, body }) => {
+    async ({ params: { reference }, body, actor }) => {
       const { payment } = await findFile(db, reference);
-      await refundPayment(services, payment, body.note);
+      await refundPayment(services, payment, { ...body, by: actor });
       return fileOf(reference);
     },
   );
@@ -93,9 +93,9 @@ export function backOfficeRoutes(api: Api, services: Services): void {
         ...aboutOnePayment,
       },
     },
-    async ({ params: { reference }, body }) => {
+    async ({ params: { reference }, body, actor }) => {
       const { payment } = await findFile(db, reference);
-      await closeAsApplied(services, payment, body.note);
+      await closeAsApplied(services, payment, { ...body, by: actor });
       return fileOf(reference);
     },
   );
@@ -115,8 +115,8 @@ export function backOfficeRoutes(api: Api, services: Services): void {
       },
     },
     async ({ params, body }) => {
-      const meterId = await recordRemoval(services, params.serial, body);
-      const files = await undeliveredFiles(db, meterId);
+      const deviceId = await recordRemoval(services, params.serial, body);
+      const files = await undeliveredFiles(db, deviceId);
       return { undelivered: files.map(fileView) };
     },
   );

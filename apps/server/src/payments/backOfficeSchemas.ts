@@ -1,10 +1,16 @@
 import { MONEY_PLACES } from '@smart-gas-meter/domain/money';
 import { z } from 'zod';
 import { decimal, instantText } from '../http/schemas';
-import { decimalField } from '../registry/supplierFields';
+import { decimalField } from '../http/supplierFields';
 import { TOKEN_FAILURES } from '../tokens/tables';
 import { paymentRecordSchema } from './schemas';
 import { DISCREPANCY_KINDS, REFUND_STATES } from './tables';
+
+/** Which member of staff did something, and why. */
+export interface Decision {
+  by: string;
+  note: string;
+}
 
 export const creditFigure = decimalField(MONEY_PLACES, 0, 1_000_000_000);
 

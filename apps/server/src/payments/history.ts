@@ -6,6 +6,7 @@ import { meterParams, pageOf, toPage } from '../http/schemas';
 import type { Services } from '../services';
 import { newestFirstQuery } from '../tokens/schemas';
 import { creditTokens, type TokenRow } from '../tokens/tables';
+import { stateOnWire } from '../tokens/tokenView';
 import { paymentRecordSchema } from './schemas';
 import { payments, type PaymentRow } from './tables';
 
@@ -20,7 +21,7 @@ export const paymentRecord = (row: {
   createdAt: row.payment.createdAt.toISOString(),
   creditedAt: row.token?.deliveredAt?.toISOString() ?? null,
   credited: row.token && moneyText(row.token.credited),
-  tokenState: row.token?.state ?? null,
+  tokenState: row.token && stateOnWire(row.token),
 });
 
 /** A payment whose page never opened was refused on the spot, and is nobody's history. */
@@ -48,7 +49,7 @@ export function historyRoute(api: Api, { db }: Services): void {
         .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id))
         .where(
           and(
-            eq(payments.meterId, params.meterId),
+            eq(payments.supplyId, params.meterId),
             lt(payments.tid, cursor),
             wasOffered,
           ),

@@ -1,19 +1,19 @@
 import { moneyText, rateText } from '@smart-gas-meter/domain/money';
 import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
-import { asOneColumn } from '../adapters/oneColumn';
 import { meterNotFound, tooManyTries } from '../http/refusal';
 import { tryCounts } from '../limits/tables';
-import { rateInForce } from '../plans/rateInForce';
-import { creditMayBeDelayed } from '../registry/meterCondition';
-import { meters } from '../registry/tables';
+import { rateInForce } from '../supplies/planTerms';
+import { creditMayBeDelayed } from '../devices/condition';
+import { hasNumber } from '../supplies/meterRecords';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { maskedName } from './maskedName';
 
 const value = sql.placeholder;
-const isNumbered = eq(meters.consumerNumber, value('consumerNumber'));
+const isNumbered = hasNumber(value('consumerNumber'));
 /** The window for misses opens at the first miss, not at the first lookup. */
 const startsAfresh = sql`try_counts.resets_at <= ${value('now')} or try_counts.tries = 0`;
 
@@ -42,15 +42,15 @@ const lookupStatement = perDatabase(db => {
       resetsAt: counted.resetsAt,
       // A crash may forget the last half second's counts, which is not worth a wait for the disk.
       unhurried: sql`set_config('synchronous_commit', 'off', true)`,
-      meter: asOneColumn(meters.id, {
-        rate: rateInForce(value('today')),
+      meter: {
         id: meters.id,
         customerName: meters.customerName,
         serial: meters.serial,
         balance: meters.balance,
         lastReadingAt: meters.lastReadingAt,
         lastHeardAt: meters.lastHeardAt,
-      }),
+      },
+      rate: rateInForce(value('today')),
     })
     .from(counted)
     .leftJoin(meters, isNumbered)
@@ -88,7 +88,7 @@ export async function lookUpMeter(
   if (waitsMs.length > 0) throw tooManyTries(Math.max(...waitsMs));
   const [found] = rows;
   if (!found?.meter) throw meterNotFound();
-  const { meter } = found;
+  const { meter, rate } = found;
   return {
     meterId: meter.id,
     maskedName: maskedName(meter.customerName),
@@ -96,7 +96,7 @@ export async function lookUpMeter(
     balance: moneyText(meter.balance),
     balanceAt: meter.lastReadingAt.toISOString(),
     currency: settings.CURRENCY,
-    ratePerScm: rateText(meter.rate),
+    ratePerScm: rateText(rate),
     creditMayBeDelayed: creditMayBeDelayed(meter, now),
   };
 }

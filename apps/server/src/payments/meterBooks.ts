@@ -2,10 +2,10 @@ import { MONEY_PER_WHOLE, type Money } from '@smart-gas-meter/domain/money';
 import { eq, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { meterNotFound } from '../http/refusal';
-import { meters } from '../registry/tables';
-import { lifetimeTotal, unexplainedCredit } from '../tokens/evidence';
-import { creditAccounts } from '../tokens/tables';
-import { lockMeter } from './lockMeter';
+import { lifetimeTotal } from '../devices/condition';
+import { devices } from '../devices/tables';
+import { unexplainedCredit } from '../ledger/totals';
+import { lockMeter } from '../supplies/meterRecords';
 import { undeliveredFiles, type FileRow } from './paymentFiles';
 
 /** A person reads a meter's display, which rounds; tokens differ by whole units. */
@@ -13,14 +13,13 @@ const READING_SLACK = MONEY_PER_WHOLE / 2;
 
 /** Locks a meter, and gives its credit that nothing explains with the payments that could. */
 export async function lockMeterBooks(tx: Queryable, thisMeter: SQL) {
-  const meter = await lockMeter(tx, thisMeter);
+  const { meter } = await lockMeter(tx, thisMeter);
   const [totals] = await tx
     .select({ total: lifetimeTotal, unexplained: unexplainedCredit })
-    .from(meters)
-    .leftJoin(creditAccounts, eq(creditAccounts.meterId, meters.id))
-    .where(thisMeter);
+    .from(devices)
+    .where(eq(devices.id, meter.deviceId));
   if (!totals) throw meterNotFound();
-  const undelivered = (await undeliveredFiles(tx, meter.id)).filter(
+  const undelivered = (await undeliveredFiles(tx, meter.deviceId)).filter(
     ({ refund }) => refund === null || refund.state === 'Failed',
   );
   return { meter, ...totals, undelivered };

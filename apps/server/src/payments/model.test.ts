@@ -59,9 +59,9 @@ test('with the guard struck from the code, the schema alone still refuses a seco
 test('with the one-token rule struck from code and schema, both the model and the audit fail', async () => {
   removeGuardFromCode();
   await model.db.execute(sql`
-    alter table credit_tokens
-      drop constraint credit_tokens_one_for_each_payment,
-      drop constraint credit_tokens_only_for_paid`);
+    drop index credit_tokens_one_for_each_payment;
+    alter table credit_tokens drop constraint credit_tokens_only_for_paid;
+    alter table ledger_entries drop constraint ledger_entries_one_for_a_cause`);
 
   const { wrongs, faults } = await model.run({ seed: SEED, payments: 100 });
 

@@ -22,7 +22,7 @@ beforeEach(async () => {
   meter = await addMeter(server);
 });
 
-const countOf = table => server.db.$count(table, eq(table.meterId, meter.id));
+const countOf = table => server.db.$count(table, eq(table.supplyId, meter.id));
 
 test('acceptance 2: a guest pays 500 and gets a reference and a token that the meter takes', async () => {
   const payment = await server.startPayment(meter);
@@ -188,7 +188,7 @@ test.each([{ down: true }, { delayMs: 2_500 }])(
     const [row] = await server.db
       .select()
       .from(payments)
-      .where(eq(payments.meterId, meter.id));
+      .where(eq(payments.supplyId, meter.id));
     expect(row.status).toBe('Cancelled');
     expect(server.simulated.all().map(one => one.status)).not.toContain(
       'requires_payment_method',

@@ -2,14 +2,11 @@ import { moneyText } from '@smart-gas-meter/domain/money';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { toPage } from '../http/schemas';
-import { meters } from '../registry/tables';
-import {
-  isRemoved,
-  isStranded,
-  lifetimeTotal,
-  shownNeverApplied,
-} from '../tokens/evidence';
-import { creditAccounts, creditTokens } from '../tokens/tables';
+import { isRemoved, lifetimeTotal } from '../devices/condition';
+import { devices } from '../devices/tables';
+import { meters } from '../supplies/tables';
+import { isStranded, shownNeverApplied } from '../tokens/evidence';
+import { creditTokens } from '../tokens/tables';
 import type { PaymentFile } from './backOfficeSchemas';
 import { paymentRecord } from './history';
 import { paymentNotFound } from './receipt';
@@ -26,20 +23,26 @@ const selectFiles = (db: Queryable) =>
       payment: payments,
       token: creditTokens,
       refund: refunds,
-      serial: meters.serial,
+      serial: devices.serial,
       consumerNumber: meters.consumerNumber,
-      lastHeardAt: meters.lastHeardAt,
+      lastHeardAt: devices.lastHeardAt,
       meterCreditTotal: lifetimeTotal,
       removalNote: sql<
         string | null
-      >`case when ${isRemoved} then ${creditAccounts.removalNote} end`,
+      >`case when ${isRemoved} then ${devices.removalNote} end`,
       stranded: sql<boolean>`coalesce(${isUndelivered} and ${isStranded}, false)`,
       neverApplied: sql<boolean>`case when ${isUndelivered} then ${shownNeverApplied} else false end`,
     })
     .from(payments)
-    .innerJoin(meters, eq(meters.id, payments.meterId))
+    .innerJoin(meters, eq(meters.id, payments.supplyId))
     .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id))
-    .leftJoin(creditAccounts, eq(creditAccounts.meterId, payments.meterId))
+    .innerJoin(
+      devices,
+      eq(
+        devices.id,
+        sql`coalesce(${creditTokens.deviceId}, ${meters.deviceId})`,
+      ),
+    )
     .leftJoin(refunds, eq(refunds.paymentId, payments.id));
 
 export type FileRow = Awaited<ReturnType<typeof selectFiles>>[number];
@@ -77,9 +80,9 @@ export async function findFile(
   return row;
 }
 
-export const undeliveredFiles = (db: Queryable, meterId: string) =>
+export const undeliveredFiles = (db: Queryable, deviceId: string) =>
   selectFiles(db)
-    .where(and(eq(creditTokens.meterId, meterId), isUndelivered))
+    .where(and(eq(creditTokens.deviceId, deviceId), isUndelivered))
     .orderBy(creditTokens.tid);
 
 interface UndeliveredQuery {

@@ -5,8 +5,8 @@ import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { perDatabase, type Queryable } from '../adapters/database';
 import { Refusal } from '../http/refusal';
-import { creditMayBeDelayed } from '../registry/meterCondition';
-import { meters } from '../registry/tables';
+import { creditMayBeDelayed } from '../devices/condition';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { requireUser } from '../sign-in/sessions';
 import { creditTokens } from '../tokens/tables';
@@ -27,7 +27,7 @@ const selectReceipts = (db: Queryable) =>
       lastHeardAt: meters.lastHeardAt,
     })
     .from(payments)
-    .innerJoin(meters, eq(meters.id, payments.meterId))
+    .innerJoin(meters, eq(meters.id, payments.supplyId))
     .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id));
 
 type Receipt = Awaited<ReturnType<typeof selectReceipts>>[number];
@@ -78,14 +78,14 @@ export function paymentView(receipt: Receipt, now: Date): Payment {
   return {
     ...paymentRecord(receipt),
     id: payment.id,
-    meterId: payment.meterId,
+    meterId: payment.supplyId,
     serial,
     userId: payment.userId,
     guest: payment.guest,
     gatewayRef: payment.gatewayRef,
     checkoutUrl: canBePaid ? payment.checkoutUrl : null,
     paidAt: payment.paidAt?.toISOString() ?? null,
-    creditToken: token && tokenView({ token, payment, serial }),
+    creditToken: token && tokenView({ token, serial }),
     balanceAfterCredit: balanceAfter === null ? null : moneyText(balanceAfter),
     creditMayBeDelayed: creditMayBeDelayed(receipt, now),
   };

@@ -2,13 +2,15 @@ import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { and, eq, ne, sql } from 'drizzle-orm';
 import type { GatewayRefund } from '../adapters/gateway/paymentGateway';
 import { Refusal } from '../http/refusal';
-import { meters } from '../registry/tables';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { isIssued } from '../tokens/delivery';
-import { creditAccounts, creditTokens } from '../tokens/tables';
+import { withdrawToken } from '../tokens/endings';
+import { creditTokens } from '../tokens/tables';
+import type { Decision } from './backOfficeSchemas';
 import { noteDiscrepancy, noteEarlyReturn } from './discrepancies';
 import { unlessGatewayFails } from './inquiry';
-import { lockMeter } from './lockMeter';
+import { lockMeter } from '../supplies/meterRecords';
 import { findFile, type FileRow } from './paymentFiles';
 import { refundRefOf } from './references';
 import { payments, refunds, type PaymentRow } from './tables';
@@ -32,10 +34,10 @@ function checkRefundable({ token, stranded, neverApplied }: FileRow): void {
 const recordIntent = (
   { db, clock }: Services,
   payment: PaymentRow,
-  note: string,
+  decision: Decision,
 ) =>
   db.transaction(async tx => {
-    await lockMeter(tx, eq(meters.id, payment.meterId));
+    await lockMeter(tx, eq(meters.id, payment.supplyId));
     const file = await findFile(tx, payment.reference);
     if (file.payment.status === 'Refunded') return;
     checkRefundable(file);
@@ -45,7 +47,7 @@ const recordIntent = (
       .where(and(eq(creditTokens.paymentId, payment.id), isIssued));
     const startedAt = clock.now();
     const askAt = later(startedAt, MINUTE_MS);
-    const intent = { state: 'Started', note, startedAt, askAt } as const;
+    const intent = { state: 'Started', ...decision, startedAt, askAt } as const;
     await tx
       .insert(refunds)
       .values({ paymentId: payment.id, attempt: 1, ...intent })
@@ -65,27 +67,29 @@ const findRefund = async ({ db }: Services, gatewayRef: string) => {
   return found;
 };
 
-/** Only the call that moves the refund's row goes on, so the meter's account falls once. */
+/** Only the call that moves the refund's row goes on, so the credit is withdrawn once. */
 const recordRefunded = ({ db, clock }: Services, payment: PaymentRow) =>
   db.transaction(async tx => {
-    const moved = await tx
+    await lockMeter(tx, eq(meters.id, payment.supplyId));
+    const [refund] = await tx
       .update(refunds)
       .set({ state: 'Succeeded', askAt: null })
       .where(
         and(eq(refunds.paymentId, payment.id), ne(refunds.state, 'Succeeded')),
       )
-      .returning({ paymentId: refunds.paymentId });
-    if (moved.length === 0) return;
+      .returning({ by: refunds.by, note: refunds.note });
+    const { token } = await findFile(tx, payment.reference);
+    if (!refund || !token) return;
+    const at = clock.now();
     await tx
       .update(payments)
-      .set({ status: 'Refunded', endedAt: clock.now() })
+      .set({ status: 'Refunded', endedAt: at })
       .where(eq(payments.id, payment.id));
-    await tx
-      .update(creditAccounts)
-      .set({
-        issued: sql`issued - (select credited from credit_tokens where payment_id = ${payment.id})`,
-      })
-      .where(eq(creditAccounts.meterId, payment.meterId));
+    await withdrawToken(tx, token.id, 'Refunded', {
+      ...refund,
+      at,
+      cause: 'Refunded',
+    });
   });
 
 /** Acts on the gateway's word about a refund. One that we did not ask for leaves a live token unpaid, so it is listed. */
@@ -142,8 +146,8 @@ export async function completeRefund(
 export async function refundPayment(
   services: Services,
   payment: PaymentRow,
-  note: string,
+  decision: Decision,
 ): Promise<void> {
-  await recordIntent(services, payment, note);
+  await recordIntent(services, payment, decision);
   await completeRefund(services, payment.gatewayRef);
 }

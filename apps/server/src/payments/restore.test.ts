@@ -2,7 +2,7 @@ import { DAY_MS, later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { tidAt } from '@smart-gas-meter/sts/tid';
 import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { meters } from '../registry/tables';
+import { devices } from '../devices/tables';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
 import { addUser } from '../testing/testUsers';
@@ -23,7 +23,8 @@ async function takeBackup() {
   const { rows } = await run(`
     select table_name as name, string_agg(quote_ident(column_name), ',') as columns
     from information_schema.columns
-    where table_schema = 'public' and is_generated = 'NEVER' group by table_name`);
+    where table_schema = 'public' and is_generated = 'NEVER' and is_updatable = 'YES'
+    group by table_name`);
   const forEach = statement => rows.map(statement).join(';');
   await run(`create schema backup;
     ${forEach(({ name, columns }) => `create table backup.${name} as select ${columns} from ${name}`)}`);
@@ -74,7 +75,7 @@ test('a payment that was Pending in the backup gets the same digits again, and t
 test('a payment begun in a flood, with no TID in the backup, fails the audit if it is credited again', async () => {
   const floodUpToNow = () =>
     server.db
-      .update(meters)
+      .update(devices)
       .set({ lastTid: tidAt(later(server.clock.now(), DAY_MS)) });
   await floodUpToNow();
   const payment = await server.startPayment(meter);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { addressOf, bearerOf } from '../http/caller';
-import { typedConsumerNumber } from '../meters/schemas';
+import { typedConsumerNumber } from '../supplies/schemas';
 import {
   reportUploadResultSchema,
   reportUploadSchema,
@@ -121,7 +121,7 @@ export function customerRoutes(api: Api, services: Services): void {
     async request => {
       const { id } = request.params;
       const { payment } = await openReceipt(services, id, bearerOf(request));
-      return takeUpload(services, payment.meterId, request.body);
+      return takeUpload(services, payment.supplyId, request.body);
     },
   );
 }

@@ -1,7 +1,9 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
 import type { Services } from '../services';
-import { byGatewayRef } from './byGatewayRef';
+import { perDatabase } from '../adapters/database';
+import { devices } from '../devices/tables';
+import { installations, isLastInstallation } from '../supplies/tables';
 import { nextAsk } from './deadlines';
 import { noteDiscrepancy, noteEarlyReturn } from './discrepancies';
 import { recordSuccess } from './success';
@@ -11,6 +13,27 @@ import {
   type DiscrepancyKind,
   type PaymentRow,
 } from './tables';
+
+/** The payment that a gateway's word is about, with what its token would need. */
+const byGatewayRef = perDatabase(db =>
+  db
+    .select({
+      payment: payments,
+      device: {
+        id: devices.id,
+        serial: devices.serial,
+        sealedDecoderKey: devices.sealedDecoderKey,
+      },
+    })
+    .from(payments)
+    .innerJoin(
+      installations,
+      and(eq(installations.supplyId, payments.supplyId), isLastInstallation),
+    )
+    .innerJoin(devices, eq(devices.id, installations.deviceId))
+    .where(eq(payments.gatewayRef, sql.placeholder('gatewayRef')))
+    .prepare('payment_by_gateway_ref'),
+);
 
 /** The gateway's refusal or cancel ends an open payment, and nothing else: a Success stands. */
 export async function recordEnd(
@@ -66,13 +89,13 @@ export async function settle(
 ): Promise<void> {
   const { db, clock } = services;
   const { gatewayRef, state } = word;
-  const found = await byGatewayRef(db).load(gatewayRef);
-  if (!found?.payment) {
+  const [found] = await byGatewayRef(db).execute({ gatewayRef });
+  if (!found) {
     if (state === 'Paid' || state === 'Held')
       await noteDiscrepancy(db, clock.now(), 'UnknownPayment', word);
     return;
   }
-  const { payment, ...meter } = found;
+  const { payment, device } = found;
   const ours = { ...word, reference: payment.reference };
   if (payment.paidAt) {
     if (state === 'Voided')
@@ -83,7 +106,7 @@ export async function settle(
     case 'Paid':
       return word.amount === payment.amount &&
         word.currency === payment.currency
-        ? recordSuccess(services, payment, meter)
+        ? recordSuccess(services, payment, device)
         : recordHeldMoney(services, payment, 'WrongAmount', ours);
     case 'Held':
       return recordHeldMoney(services, payment, 'Held', ours);

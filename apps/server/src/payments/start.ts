@@ -5,12 +5,14 @@ import {
   CHECKOUT_RETURN_PATH,
   type PaymentRequest,
 } from '@smart-gas-meter/domain/wire/payments';
-import { and, eq, sql } from 'drizzle-orm';
-import { meterNotFound, Refusal } from '../http/refusal';
+import { and, eq } from 'drizzle-orm';
+import { Refusal } from '../http/refusal';
 import { countTry } from '../limits/tries';
-import { meters } from '../registry/tables';
+import { isRemoved } from '../devices/condition';
+import { devices } from '../devices/tables';
+import { lockMeter } from '../supplies/meterRecords';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
-import { isRemoved } from '../tokens/evidence';
 import { CHECKOUT_LIFE_MS } from './deadlines';
 import {
   askForCustomer,
@@ -51,21 +53,15 @@ async function findEarlier({ db }: Services, { requestId }: Order) {
 /** Writes the payment and reserves its TID. Gives nothing if a twin of the request got there first. */
 function record({ db, clock, settings }: Services, order: Order) {
   return db.transaction(async tx => {
-    const thisMeter = eq(meters.id, order.meterId);
-    const [meter] = await tx
-      .select({
-        lastTid: meters.lastTid,
-        creditTotal: meters.creditTotal,
-        removed: sql<boolean>`exists (select from credit_accounts where meter_id = meters.id and ${isRemoved})`,
-      })
-      .from(meters)
-      .where(thisMeter)
-      .for('no key update');
-    if (!meter) throw meterNotFound();
-    if (meter.removed)
+    const { device } = await lockMeter(tx, eq(meters.id, order.meterId));
+    const thisDevice = eq(devices.id, device.id);
+    if (
+      device.removedAt &&
+      (await tx.$count(devices, and(thisDevice, isRemoved)))
+    )
       throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
     const now = clock.now();
-    const tid = tidForUnpaid(meter.lastTid, now);
+    const tid = tidForUnpaid(device.lastTid, now);
     const expiresAt = later(now, CHECKOUT_LIFE_MS);
     const [payment] = await tx
       .insert(payments)
@@ -73,13 +69,13 @@ function record({ db, clock, settings }: Services, order: Order) {
         requestId: order.requestId,
         reference: newReference(),
         gatewayRef: newGatewayRef(),
-        meterId: order.meterId,
+        supplyId: order.meterId,
         userId: order.userId,
         guest: order.guest,
         amount: wholeMoney(order.amount),
         currency: settings.CURRENCY,
         tid,
-        creditTotalBefore: meter.creditTotal,
+        creditTotalBefore: device.creditTotal,
         status: 'Created',
         createdAt: now,
         expiresAt,
@@ -88,13 +84,13 @@ function record({ db, clock, settings }: Services, order: Order) {
       .onConflictDoNothing({ target: payments.requestId })
       .returning();
     if (payment && tid !== null)
-      await tx.update(meters).set({ lastTid: tid }).where(thisMeter);
+      await tx.update(devices).set({ lastTid: tid }).where(thisDevice);
     return payment;
   });
 }
 
 const isFor = (payment: PaymentRow, order: Order) =>
-  payment.meterId === order.meterId.toLowerCase() &&
+  payment.supplyId === order.meterId.toLowerCase() &&
   payment.amount === wholeMoney(order.amount) &&
   payment.guest === order.guest &&
   payment.userId === order.userId;

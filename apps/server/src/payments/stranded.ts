@@ -1,10 +1,13 @@
 import { moneyText, type Money } from '@smart-gas-meter/domain/money';
 import { eq } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
-import { creditMayBeDelayed } from '../registry/meterCondition';
-import { meters } from '../registry/tables';
+import { creditMayBeDelayed } from '../devices/condition';
+import { devices } from '../devices/tables';
+import { hasSerial } from '../supplies/meterRecords';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
-import { creditAccounts, creditTokens } from '../tokens/tables';
+import { closeToken } from '../tokens/endings';
+import type { Decision } from './backOfficeSchemas';
 import { creditMatching, lockMeterBooks } from './meterBooks';
 import type { PaymentRow } from './tables';
 
@@ -19,12 +22,12 @@ const notRemovable = (why: string) => new Refusal(409, 'NotRemovable', why);
 export const closeAsApplied = (
   { db, clock }: Services,
   payment: PaymentRow,
-  note: string,
+  decision: Decision,
 ): Promise<void> =>
   db.transaction(async tx => {
     const { unexplained, undelivered } = await lockMeterBooks(
       tx,
-      eq(meters.id, payment.meterId),
+      eq(meters.id, payment.supplyId),
     );
     const file = undelivered.find(one => one.payment.id === payment.id);
     if (!file?.token)
@@ -49,15 +52,7 @@ export const closeAsApplied = (
         `The meter's ${moneyText(unexplained)} of unexplained credit is not this token's. Close the payment that it matches, or accept credit that has no token here.`,
       );
     }
-    await tx
-      .update(creditTokens)
-      .set({
-        state: 'DeliveredRemote',
-        deliveredAt: clock.now(),
-        failure: null,
-        closingNote: note,
-      })
-      .where(eq(creditTokens.id, file.token.id));
+    await closeToken(tx, file.token.id, { ...decision, at: clock.now() });
   });
 
 export interface Removal {
@@ -78,7 +73,7 @@ export const recordRemoval = (
   db.transaction(async tx => {
     const { meter, total, unexplained, undelivered } = await lockMeterBooks(
       tx,
-      eq(meters.serial, serial),
+      hasSerial(serial),
     );
     const removedAt = clock.now();
     if (!creditMayBeDelayed(meter, removedAt))
@@ -95,9 +90,6 @@ export const recordRemoval = (
       finalCreditTotal: explained + keyedIn,
       removalNote: note,
     };
-    await tx
-      .insert(creditAccounts)
-      .values({ meterId: meter.id, issued: 0, ...removal })
-      .onConflictDoUpdate({ target: creditAccounts.meterId, set: removal });
-    return meter.id;
+    await tx.update(devices).set(removal).where(eq(devices.id, meter.deviceId));
+    return meter.deviceId;
   });

@@ -12,8 +12,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
-import { meters } from '../registry/tables';
-import { users } from '../sign-in/tables';
+import { supplyId } from '../supplies/tables';
+import { users } from '../users/tables';
 
 export const paymentStatus = pgEnum('payment_status', PAYMENT_STATUSES);
 
@@ -26,9 +26,7 @@ export const payments = pgTable(
     reference: text().notNull().unique(),
     /** The gateway's name for the payment. We choose it, so a lost reply leaves no orphan. */
     gatewayRef: text().notNull().unique(),
-    meterId: uuid()
-      .notNull()
-      .references(() => meters.id),
+    supplyId: supplyId(),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     guest: boolean().notNull(),
     amount: bigCount().notNull(),
@@ -51,13 +49,8 @@ export const payments = pgTable(
     promptedAt: instant(),
   },
   table => [
-    unique('payments_one_for_each_tid').on(table.meterId, table.tid),
-    unique('payments_as_paid').on(
-      table.id,
-      table.meterId,
-      table.tid,
-      table.paidAt,
-    ),
+    unique('payments_one_for_each_tid').on(table.supplyId, table.tid),
+    unique('payments_as_paid').on(table.id, table.paidAt),
     index()
       .on(table.askAt)
       .where(sql`${table.askAt} is not null`),
@@ -121,6 +114,7 @@ export const refunds = pgTable('refunds', {
   /** The gateway never reuses a refund's id, so one that failed is tried again under the next number. */
   attempt: integer().notNull(),
   state: text({ enum: REFUND_STATES }).notNull(),
+  by: text('actor').notNull(),
   note: text().notNull(),
   startedAt: instant().notNull(),
   askAt: instant(),

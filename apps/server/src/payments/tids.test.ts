@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { tidAt } from '@smart-gas-meter/sts/tid';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { meters } from '../registry/tables';
+import { devices } from '../devices/tables';
 import { addMeter, meterRow } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
 import { addUser } from '../testing/testUsers';
@@ -22,9 +22,9 @@ const aDayAhead = () => tidAt(server.clock.now()) + DAY_MS / MINUTE_MS;
 /** The last payments of a flood that has already reserved every TID up to `lastTid`. */
 async function abandonPaymentsAfter(lastTid) {
   await server.db
-    .update(meters)
+    .update(devices)
     .set({ lastTid })
-    .where(eq(meters.id, meter.id));
+    .where(eq(devices.id, meter.deviceId));
   for (let count = 0; count < 10; count++) await server.startPayment(meter);
 }
 

@@ -1,9 +1,10 @@
 import { DAY_MS, later } from '@smart-gas-meter/domain/time';
 import { nextTid, tidAt } from '@smart-gas-meter/sts/tid';
 import { eq } from 'drizzle-orm';
-import { meters } from '../registry/tables';
+import { devices } from '../devices/tables';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
-import { lockMeter } from './lockMeter';
+import { lockMeter } from '../supplies/meterRecords';
 import { payments, type PaymentRow } from './tables';
 
 /**
@@ -19,19 +20,21 @@ export function tidForUnpaid(lastTid: number, now: Date): number | null {
 /** For a payment that started with no TID and is now paid. Calls that race all get the same one. */
 export const reserveTid = (
   { db, clock }: Services,
-  { id, meterId }: Pick<PaymentRow, 'id' | 'meterId'>,
+  { id, supplyId }: Pick<PaymentRow, 'id' | 'supplyId'>,
 ): Promise<number> =>
   db.transaction(async tx => {
-    const thisMeter = eq(meters.id, meterId);
     const thisPayment = eq(payments.id, id);
-    const meter = await lockMeter(tx, thisMeter);
+    const { device } = await lockMeter(tx, eq(meters.id, supplyId));
     const [payment] = await tx
       .select({ tid: payments.tid })
       .from(payments)
       .where(thisPayment);
     if (payment?.tid) return payment.tid;
-    const tid = nextTid(meter.lastTid, clock.now());
-    await tx.update(meters).set({ lastTid: tid }).where(thisMeter);
+    const tid = nextTid(device.lastTid, clock.now());
+    await tx
+      .update(devices)
+      .set({ lastTid: tid })
+      .where(eq(devices.id, device.id));
     await tx.update(payments).set({ tid }).where(thisPayment);
     return tid;
   });

@@ -20,14 +20,28 @@ export async function readRateBook(db: Queryable): Promise<RateBook> {
   return book;
 }
 
-/** History from before a plan's first rate is priced at that rate. */
-export function rateOn(
-  book: RateBook,
-  planId: string,
-  date: CalendarDate,
-): PlanRate {
-  const rates = book.get(planId) ?? [];
-  const rate = rates.findLast(({ validFrom }) => validFrom <= date) ?? rates[0];
-  if (!rate) throw new Error('A plan has no rate');
-  return rate;
+/** A supply's plan from a date. */
+export interface PlanTerm {
+  validFrom: CalendarDate;
+  planId: string;
 }
+
+/** Of rows that are oldest first. History from before the first goes by that one. */
+function inForce<Row extends { validFrom: CalendarDate }>(
+  rows: Row[],
+  date: CalendarDate,
+): Row {
+  const row = rows.findLast(({ validFrom }) => validFrom <= date) ?? rows[0];
+  if (!row) throw new Error('A supply has no plan, or a plan no rate');
+  return row;
+}
+
+export const planOn = (terms: PlanTerm[], date: CalendarDate) =>
+  inForce(terms, date).planId;
+
+/** The prices on a date, for a supply with these plan terms. */
+export const rateOn = (
+  book: RateBook,
+  terms: PlanTerm[],
+  date: CalendarDate,
+): PlanRate => inForce(book.get(planOn(terms, date)) ?? [], date);

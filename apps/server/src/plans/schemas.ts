@@ -3,7 +3,7 @@ import type { SupplierPlan } from '@smart-gas-meter/domain/wire/supplierData';
 import type { Plan } from '@smart-gas-meter/domain/wire/usage';
 import { z } from 'zod';
 import { decimal, storableText } from '../http/schemas';
-import { decimalField } from '../registry/supplierFields';
+import { decimalField } from '../http/supplierFields';
 
 export const calendarDate = z.iso
   .date('must be a date such as 2027-01-31')

@@ -109,10 +109,10 @@ async function deliver(meter, events) {
 }
 
 async function everythingAbout(meter) {
-  const rowsOf = async (table, order) => {
+  const rowsOf = async (table, owner, id, order) => {
     const { rows } = await server.db.execute(sql`
-      select to_jsonb(stored) - 'meter_id' - 'tag' as row from ${sql.raw(table)} as stored
-      where meter_id = ${meter.id} order by ${sql.raw(order)}`);
+      select to_jsonb(stored) - ${owner}::text - 'tag' as row from ${sql.raw(table)} as stored
+      where ${sql.raw(owner)} = ${id} order by ${sql.raw(order)}`);
     return rows.map(({ row }) => row);
   };
   const row = await meterRow(server, meter);
@@ -120,8 +120,8 @@ async function everythingAbout(meter) {
     'balance creditTotal litres valveOpen reportCounter lastReadingAt lastHeardAt settledRank gasLitresTotal gasCostTotal';
   return {
     figures: figures.split(' ').map(name => [name, row[name]]),
-    readings: await rowsOf('readings', 'at, rank'),
-    days: await rowsOf('daily_usage', 'date'),
+    readings: await rowsOf('readings', 'device_id', meter.deviceId, 'at, rank'),
+    days: await rowsOf('daily_usage', 'supply_id', meter.id, 'date'),
   };
 }
 

@@ -1,7 +1,6 @@
 import { MOST_READINGS_IN_BATCH } from '@smart-gas-meter/domain/wire/supplierData';
 import type { Feature } from '../feature';
 import { meterParams } from '../http/schemas';
-import { reviewRoutes } from './review';
 import {
   readingsBatchSchema,
   readingsResultSchema,
@@ -14,8 +13,6 @@ import { readUsage } from './usage';
 export const readingsFeature: Feature = {
   name: 'readings',
   routes(api, services) {
-    reviewRoutes(api, services);
-
     api.get(
       '/meters/:meterId/usage',
       {

@@ -1,9 +1,8 @@
 import type { Money } from '@smart-gas-meter/domain/money';
 import { fixedChargeForDay, gasCost } from '@smart-gas-meter/domain/tariff';
-import { DAY_MS } from '@smart-gas-meter/domain/time';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
-import type { Calendar } from '../calendar';
-import { rateOn, type RateBook } from '../plans/rateBook';
+import { addDays, type Calendar } from '../calendar';
+import { rateOn, type PlanTerm, type RateBook } from '../plans/rateBook';
 import {
   accepts,
   isUnsigned,
@@ -18,7 +17,7 @@ export interface Prices {
 }
 
 export interface Account {
-  planId: string;
+  terms: PlanTerm[];
   /** Unix milliseconds. */
   openedAt: number;
   openingBalance: Money;
@@ -29,24 +28,21 @@ export interface Account {
 export const usageDateOf = (calendar: Calendar, at: number) =>
   calendar.dateOf(new Date(at - 1));
 
-export const addDays = (date: CalendarDate, days: number): CalendarDate =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
-
 /** As a meter takes it: each day's share when that day begins. */
 export function fixedChargeBetween(
   book: RateBook,
-  planId: string,
+  terms: PlanTerm[],
   after: CalendarDate,
   through: CalendarDate,
 ): Money {
   let charge = 0;
   for (let date = through; date > after; date = addDays(date, -1))
-    charge += fixedChargeForDay(rateOn(book, planId, date).fixedMonthly, date);
+    charge += fixedChargeForDay(rateOn(book, terms, date).fixedMonthly, date);
   return charge;
 }
 
 /** The figures at the last accepted reading, or the opening ones if none has come since. */
-export const standingAt = (account: Account, last: Reading | null) => ({
+export const figuresAt = (account: Account, last: Reading | null) => ({
   at: Math.max(last?.at ?? 0, account.openedAt),
   balance: last?.balance ?? account.openingBalance,
   creditTotal: last?.creditTotal ?? account.openingCreditTotal,
@@ -75,17 +71,17 @@ export function priceReading(
     isHistory: false,
   };
   if (last && verdict === 'Counted') {
-    const { rate } = rateOn(book, account.planId, usageDateOf(calendar, at));
+    const { rate } = rateOn(book, account.terms, usageDateOf(calendar, at));
     priced.usedLitres = litres - last.litres;
     priced.cost = gasCost(priced.usedLitres, rate);
     priced.isHistory = last.at < account.openedAt;
   }
   if (!accepts(verdict) || at < account.openedAt) return priced;
 
-  const before = standingAt(account, last);
+  const before = figuresAt(account, last);
   const fixedCharge = fixedChargeBetween(
     book,
-    account.planId,
+    account.terms,
     calendar.dateOf(new Date(before.at)),
     calendar.dateOf(new Date(at)),
   );

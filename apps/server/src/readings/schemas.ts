@@ -6,7 +6,7 @@ import { USAGE_PERIODS, type Usage } from '@smart-gas-meter/domain/wire/usage';
 import { z } from 'zod';
 import { decimal } from '../http/schemas';
 import { calendarDate } from '../plans/schemas';
-import { rejectedRowsSchema } from '../registry/supplierFields';
+import { rejectedRowsSchema } from '../http/supplierFields';
 
 /** Rows are checked one by one, so that a bad one is named and the rest are taken. */
 export const readingsBatchSchema = z.object({

@@ -2,21 +2,21 @@ import type { Queryable } from '../adapters/database';
 import { readRateBook } from '../plans/rateBook';
 import type { Services } from '../services';
 import { isUnbroken } from './judging';
-import type { LockedMeter } from './lockedMeters';
+import type { LockedDevice } from './lockedDevices';
 import { inSeriesOrder, type Reading } from './reading';
 import { revise, revisionFor, type Revision } from './revision';
 import { SeriesChanges } from './seriesChanges';
-import { readStretches, withoutStored } from './stretches';
+import { readExcerpts, withoutStored } from './excerpts';
 import { closeSeries, walk, type Rules } from './walk';
 
 /** Bounds memory, however much history a batch disturbs. */
 const MOST_READ_AT_ONCE = 10_000;
 
 /** The meter's newest reading, if its row says that nothing near it is in doubt. */
-function settledEndOf(meter: LockedMeter): Reading | null {
-  const { lastReadingAt: at, settledRank: rank, litres } = meter;
+function settledEndOf(device: LockedDevice): Reading | null {
+  const { lastReadingAt: at, settledRank: rank, litres } = device;
   if (rank === null || litres === null) return null;
-  const { balance, creditTotal } = meter;
+  const { balance, creditTotal } = device;
   return { at, rank, litres, balance, creditTotal };
 }
 
@@ -24,16 +24,16 @@ function settledEndOf(meter: LockedMeter): Reading | null {
 function append(
   rules: Rules,
   changes: SeriesChanges,
-  meter: LockedMeter,
+  device: LockedDevice,
   readings: Reading[],
 ): boolean {
-  const end = settledEndOf(meter);
+  const end = settledEndOf(device);
   const [first] = readings;
   if (!end || !first || inSeriesOrder(first, end) <= 0) return false;
   if (!isUnbroken(end, readings, rules.mostLitresPerHour)) return false;
-  const walked = walk(rules, meter, end, readings);
-  for (const reading of walked.judged) changes.record(meter, reading);
-  closeSeries(meter, walked);
+  const walked = walk(rules, device, end, readings);
+  for (const reading of walked.judged) changes.record(device, reading);
+  closeSeries(device, walked);
   return true;
 }
 
@@ -59,7 +59,7 @@ const withoutRepeats = (readings: Reading[]) =>
 export async function addToSeries(
   { settings, calendar }: Services,
   tx: Queryable,
-  arrivals: Map<LockedMeter, Reading[]>,
+  arrivals: Map<LockedDevice, Reading[]>,
 ): Promise<{ stored: number; setAside: number }> {
   const rules: Rules = {
     calendar,
@@ -67,25 +67,25 @@ export async function addToSeries(
     mostLitresPerHour: settings.MOST_SCM_PER_HOUR * 1_000,
   };
   const changes = new SeriesChanges(calendar);
-  const others = new Map<LockedMeter, Reading[]>();
-  for (const [meter, given] of arrivals) {
+  const others = new Map<LockedDevice, Reading[]>();
+  for (const [device, given] of arrivals) {
     const readings = given.length > 1 ? withoutRepeats(given) : given;
-    if (!append(rules, changes, meter, readings)) others.set(meter, readings);
+    if (!append(rules, changes, device, readings)) others.set(device, readings);
   }
   const queue: Revision[] = [];
-  for (const [meter, readings] of await withoutStored(tx, others)) {
-    if (append(rules, changes, meter, readings)) continue;
-    const revision = revisionFor(meter, readings);
+  for (const [device, readings] of await withoutStored(tx, others)) {
+    if (append(rules, changes, device, readings)) continue;
+    const revision = revisionFor(device, readings);
     if (revision) queue.push(revision);
   }
   await changes.write(tx);
 
   while (queue.length > 0) {
     const round = takeRound(queue);
-    const stretches = await readStretches(tx, round);
+    const excerpts = await readExcerpts(tx, round);
     for (const revision of round) {
-      const stretch = stretches.get(revision.meterId);
-      const left = revise(rules, changes, revision, stretch);
+      const excerpt = excerpts.get(revision.deviceId);
+      const left = revise(rules, changes, revision, excerpt);
       if (left) queue.push(left);
     }
     await changes.write(tx);

@@ -2,18 +2,18 @@ import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import type { Calendar } from '../calendar';
-import { givenRows, instantOf } from './bulk';
-import type { LockedMeter } from './lockedMeters';
+import { givenRows, instantOf } from '../adapters/givenRows';
+import type { LockedDevice } from './lockedDevices';
 import { usageDateOf } from './pricing';
 import { accepts, type JudgedReading } from './reading';
 
 interface Row {
-  meterId: string;
+  deviceId: string;
   reading: JudgedReading;
 }
 
 interface DayChange {
-  meterId: string;
+  supplyId: string;
   date: CalendarDate;
   litres: number;
   cost: number;
@@ -24,7 +24,7 @@ interface DayChange {
 
 const readingRows = (rows: Row[]) =>
   givenRows(rows, {
-    meter_id: ['uuid', row => row.meterId],
+    device_id: ['uuid', row => row.deviceId],
     at: ['bigint', row => row.reading.at],
     rank: ['bigint', row => row.reading.rank],
     litres: ['bigint', row => row.reading.litres],
@@ -39,9 +39,9 @@ const readingRows = (rows: Row[]) =>
   });
 
 const insertReadings = (rows: Row[]) => sql`
-  insert into readings (meter_id, at, rank, litres, used_litres, cost,
+  insert into readings (device_id, at, rank, litres, used_litres, cost,
     balance, credit_total, adjustment, is_history, verdict, tag)
-  select meter_id, ${instantOf('at')}, rank, litres, used_litres, cost,
+  select device_id, ${instantOf('at')}, rank, litres, used_litres, cost,
     balance, credit_total, adjustment, is_history, verdict::reading_verdict, decode(tag, 'hex')
   from ${readingRows(rows)}`;
 
@@ -50,12 +50,12 @@ const updateReadings = (rows: Row[]) => sql`
     balance = given.balance, credit_total = given.credit_total, adjustment = given.adjustment,
     is_history = given.is_history, verdict = given.verdict::reading_verdict
   from ${readingRows(rows)}
-  where (readings.meter_id, readings.at, readings.rank)
-    = (given.meter_id, ${instantOf('given.at')}, given.rank)`;
+  where (readings.device_id, readings.at, readings.rank)
+    = (given.device_id, ${instantOf('given.at')}, given.rank)`;
 
 const dayRows = (days: DayChange[]) =>
   givenRows(days, {
-    meter_id: ['uuid', day => day.meterId],
+    supply_id: ['uuid', day => day.supplyId],
     date: ['date', day => day.date],
     litres: ['bigint', day => day.litres],
     cost: ['bigint', day => day.cost],
@@ -65,9 +65,9 @@ const dayRows = (days: DayChange[]) =>
   });
 
 const addToDays = (days: DayChange[]) => sql`
-  insert into daily_usage as day (meter_id, date, litres, cost, history_litres, history_cost, readings)
+  insert into daily_usage as day (supply_id, date, litres, cost, history_litres, history_cost, readings)
   select * from ${dayRows(days)}
-  on conflict (meter_id, date) do update set
+  on conflict (supply_id, date) do update set
     litres = day.litres + excluded.litres, cost = day.cost + excluded.cost,
     history_litres = day.history_litres + excluded.history_litres,
     history_cost = day.history_cost + excluded.history_cost,
@@ -75,7 +75,7 @@ const addToDays = (days: DayChange[]) => sql`
 
 const dropEmptyDays = (days: DayChange[]) => sql`
   delete from daily_usage as day using ${dayRows(days)}
-  where (day.meter_id, day.date) = (given.meter_id, given.date) and day.readings = 0`;
+  where (day.supply_id, day.date) = (given.supply_id, given.date) and day.readings = 0`;
 
 const isSameJudgement = (a: JudgedReading, b: JudgedReading) =>
   a.verdict === b.verdict &&
@@ -98,22 +98,22 @@ export class SeriesChanges {
     this.#calendar = calendar;
   }
 
-  record(meter: LockedMeter, reading: JudgedReading, was?: JudgedReading) {
+  record(device: LockedDevice, reading: JudgedReading, was?: JudgedReading) {
     if (was && isSameJudgement(was, reading)) return;
-    (was ? this.#revised : this.#added).push({ meterId: meter.id, reading });
-    if (was) this.#count(meter, was, -1);
+    (was ? this.#revised : this.#added).push({ deviceId: device.id, reading });
+    if (was) this.#count(device, was, -1);
     else this.tally[accepts(reading.verdict) ? 'stored' : 'setAside']++;
-    this.#count(meter, reading, 1);
-    meter.isChanged = true;
+    this.#count(device, reading, 1);
+    device.isChanged = true;
   }
 
-  #count(meter: LockedMeter, reading: JudgedReading, sign: 1 | -1) {
+  #count(device: LockedDevice, reading: JudgedReading, sign: 1 | -1) {
     const { usedLitres, cost, isHistory } = reading;
     if (usedLitres === null || cost === null) return;
     const date = usageDateOf(this.#calendar, reading.at);
-    const key = meter.id + date;
+    const key = device.supplyId + date;
     const day = this.#days.get(key) ?? {
-      meterId: meter.id,
+      supplyId: device.supplyId,
       date,
       litres: 0,
       cost: 0,
@@ -129,8 +129,8 @@ export class SeriesChanges {
       day.historyLitres += sign * usedLitres;
       day.historyCost += sign * cost;
     } else {
-      meter.gasLitresTotal += sign * usedLitres;
-      meter.gasCostTotal += sign * cost;
+      device.gasLitresTotal += sign * usedLitres;
+      device.gasCostTotal += sign * cost;
     }
   }
 

@@ -25,14 +25,14 @@ export const isLargeAdjustment = sql.raw(
   `abs(adjustment) > ${MONEY_PER_WHOLE}`,
 );
 
-// These tables are written for every report, always with the meter's row
+// These tables are written for every report, always with the device's row
 // locked, so they do without the cost of a foreign key.
 
-/** Each meter's series: its opening register, its signed reports and the supplier's readings. */
+/** Each device's series: its opening register, its signed reports and the supplier's readings. */
 export const readings = pgTable(
   'readings',
   {
-    meterId: uuid().notNull(),
+    deviceId: uuid().notNull(),
     at: instant().notNull(),
     /** Orders readings of one instant; for a signed report, its counter. */
     rank: bigCount().notNull(),
@@ -52,18 +52,18 @@ export const readings = pgTable(
     tag: bytes(),
   },
   table => [
-    primaryKey({ columns: [table.meterId, table.at, table.rank] }),
+    primaryKey({ columns: [table.deviceId, table.at, table.rank] }),
     uniqueIndex('readings_counter')
-      .on(table.meterId, table.rank)
+      .on(table.deviceId, table.rank)
       .where(isTrusted),
     index('readings_set_aside')
-      .on(table.at, table.meterId, table.rank)
+      .on(table.at, table.deviceId, table.rank)
       .where(isSetAside),
     index('readings_steps')
-      .on(table.at, table.meterId, table.rank)
+      .on(table.at, table.deviceId, table.rank)
       .where(isStep),
     index('readings_adjustments')
-      .on(table.at, table.meterId, table.rank)
+      .on(table.at, table.deviceId, table.rank)
       .where(isLargeAdjustment),
   ],
 );
@@ -73,18 +73,18 @@ export const futureReadings = pgTable(
   'future_readings',
   {
     at: instant().notNull(),
-    meterId: uuid().notNull(),
+    deviceId: uuid().notNull(),
     rank: bigCount().notNull(),
     litres: bigCount().notNull(),
   },
-  table => [primaryKey({ columns: [table.at, table.meterId, table.rank] })],
+  table => [primaryKey({ columns: [table.at, table.deviceId, table.rank] })],
 );
 
 /** A day has a row only while it has a Counted reading. */
 export const dailyUsage = pgTable(
   'daily_usage',
   {
-    meterId: uuid().notNull(),
+    supplyId: uuid().notNull(),
     date: date().notNull(),
     litres: bigCount().notNull(),
     cost: bigCount().notNull(),
@@ -93,5 +93,5 @@ export const dailyUsage = pgTable(
     historyCost: bigCount().notNull().default(0),
     readings: integer().notNull().default(1),
   },
-  table => [primaryKey({ columns: [table.meterId, table.date] })],
+  table => [primaryKey({ columns: [table.supplyId, table.date] })],
 );

@@ -6,12 +6,13 @@ import {
   readRegister,
   readTime,
   RowProblem,
-} from '../registry/supplierFields';
+} from '../http/supplierFields';
 import type { Services } from '../services';
 import { sql } from 'drizzle-orm';
-import { givenRows, instantOf } from './bulk';
-import { groupBy, laneOf, looksLikeSerial } from './grouping';
-import { lockMeters, saveMeters, type LockedMeter } from './lockedMeters';
+import { givenRows, instantOf } from '../adapters/givenRows';
+import { groupBy } from '../groupBy';
+import { laneOf, looksLikeSerial } from './lanes';
+import { lockDevices, saveDevices, type LockedDevice } from './lockedDevices';
 import { unsignedReading, type Reading } from './reading';
 import { addToSeries } from './series';
 
@@ -46,13 +47,13 @@ function readRow(
 
 async function keepFutureReadings(
   tx: Queryable,
-  early: { meterId: string; reading: Reading }[],
+  early: { deviceId: string; reading: Reading }[],
 ): Promise<number> {
   if (early.length === 0) return 0;
   const { rowCount } = await tx.execute(sql`
-    insert into future_readings (meter_id, at, rank, litres)
-    select meter_id, ${instantOf('at')}, rank, litres from ${givenRows(early, {
-      meter_id: ['uuid', row => row.meterId],
+    insert into future_readings (device_id, at, rank, litres)
+    select device_id, ${instantOf('at')}, rank, litres from ${givenRows(early, {
+      device_id: ['uuid', row => row.deviceId],
       at: ['bigint', row => row.reading.at],
       rank: ['bigint', row => row.reading.rank],
       litres: ['bigint', row => row.reading.litres],
@@ -63,19 +64,20 @@ async function keepFutureReadings(
 async function storeRows(services: Services, tx: Queryable, rows: Row[]) {
   const now = services.clock.now();
   const bySerial = groupBy(rows, row => row.serial);
-  const locked = await lockMeters(tx, [...bySerial.keys()]);
-  const arrivals = new Map<LockedMeter, Reading[]>();
+  const locked = await lockDevices(tx, [...bySerial.keys()]);
+  const arrivals = new Map<LockedDevice, Reading[]>();
   const early = [];
-  for (const meter of locked.values()) {
+  for (const device of locked.values()) {
     const due: Reading[] = [];
-    for (const { reading } of bySerial.get(meter.serial) ?? []) {
-      if (isFuture(reading.at, now)) early.push({ meterId: meter.id, reading });
+    for (const { reading } of bySerial.get(device.serial) ?? []) {
+      if (isFuture(reading.at, now))
+        early.push({ deviceId: device.id, reading });
       else due.push(reading);
     }
-    arrivals.set(meter, due);
+    arrivals.set(device, due);
   }
   const { stored, setAside } = await addToSeries(services, tx, arrivals);
-  await saveMeters(tx, now, locked);
+  await saveDevices(services, tx, locked);
   return {
     stored,
     setAside: setAside + (await keepFutureReadings(tx, early)),

@@ -45,7 +45,7 @@ export async function readUsage(
     })
     .from(dailyUsage)
     .where(
-      and(eq(dailyUsage.meterId, meterId), between(dailyUsage.date, from, to)),
+      and(eq(dailyUsage.supplyId, meterId), between(dailyUsage.date, from, to)),
     )
     .groupBy(sql`1`)
     .orderBy(sql`1`);

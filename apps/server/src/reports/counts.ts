@@ -1,7 +1,7 @@
 import { Counter } from 'prom-client';
 import type { Services } from '../services';
 
-export type Fate =
+export type ReportResult =
   | 'Accepted'
   | 'Repeated'
   | 'Malformed'
@@ -15,7 +15,7 @@ const NAME = 'gas_meter_reports_total';
 export function countReports(
   { metrics }: Services,
   channel: string,
-  fate: Fate,
+  result: ReportResult,
   count = 1,
 ): void {
   const known = metrics.getSingleMetric(NAME);
@@ -25,8 +25,8 @@ export function countReports(
       : new Counter({
           name: NAME,
           help: 'Messages from meters, by channel and by what became of them',
-          labelNames: ['channel', 'fate'],
+          labelNames: ['channel', 'result'],
           registers: [metrics],
         });
-  counter.inc({ channel, fate }, count);
+  counter.inc({ channel, result }, count);
 }

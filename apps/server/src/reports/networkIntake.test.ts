@@ -42,7 +42,9 @@ test('bad messages are counted and dropped, and a stop stores what was heard', a
     .getSingleMetric('gas_meter_reports_total')
     .get();
   expect(
-    Object.fromEntries(values.map(({ labels, value }) => [labels.fate, value])),
+    Object.fromEntries(
+      values.map(({ labels, value }) => [labels.result, value]),
+    ),
   ).toEqual({
     Malformed: 4,
     UnknownMeter: 1,

@@ -3,7 +3,7 @@ import {
   COMMAND_BYTES,
   REPORT_BYTES,
 } from '@smart-gas-meter/domain/meterFrames';
-import { laneOf, LANES, looksLikeSerial } from '../readings/grouping';
+import { laneOf, LANES, looksLikeSerial } from '../readings/lanes';
 import type { Services } from '../services';
 import { countReports } from './counts';
 import { takeReports, type MeterMessage } from './takeReports';
@@ -72,8 +72,8 @@ export async function startNetworkIntake(
     const isWellSized = message.length === COMMAND_BYTES + REPORT_BYTES;
     if (isWellSized && looksLikeSerial(serial) && !stopping.signal.aborted)
       return lanes[laneOf(serial)]?.add({ serial, message });
-    const fate = stopping.signal.aborted ? 'NotStored' : 'Malformed';
-    countReports(services, 'network', fate);
+    const result = stopping.signal.aborted ? 'NotStored' : 'Malformed';
+    countReports(services, 'network', result);
     return undefined;
   });
   return async () => {

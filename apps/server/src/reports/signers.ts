@@ -2,8 +2,8 @@ import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { isSignedBy } from '@smart-gas-meter/sts/reportTag';
 import { sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
-import { openReceiptKey } from '../registry/meterKeys';
-import { meters } from '../registry/tables';
+import { openReceiptKey } from '../adapters/meterKeys';
+import { devices } from '../devices/tables';
 import type { Services } from '../services';
 
 export interface Signed {
@@ -25,17 +25,17 @@ async function readKeys({ db, vault }: Services, serials: string[]) {
   if (serials.length === 0) return new Map<string, string>();
   const rows = await db
     .select({
-      serial: meters.serial,
-      sealedReceiptKey: meters.sealedReceiptKey,
+      serial: devices.serial,
+      sealedReceiptKey: devices.sealedReceiptKey,
     })
-    .from(meters)
-    .where(sql`${meters.serial} = any(${sql.param(serials)}::text[])`);
+    .from(devices)
+    .where(sql`${devices.serial} = any(${sql.param(serials)}::text[])`);
   return new Map(
-    rows.map(meter => [
-      meter.serial,
+    rows.map(device => [
+      device.serial,
       Buffer.concat([
-        Buffer.from(panOf(meter.serial)),
-        openReceiptKey(vault, meter),
+        Buffer.from(panOf(device.serial)),
+        openReceiptKey(vault, device),
       ]).toString('latin1'),
     ]),
   );

@@ -5,18 +5,18 @@ import {
 } from '@smart-gas-meter/domain/meterFrames';
 import { HOUR_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Queryable } from '../adapters/database';
-import { groupBy } from '../readings/grouping';
+import { groupBy } from '../groupBy';
 import {
-  lockMeters,
-  saveMeters,
-  type LockedMeter,
-} from '../readings/lockedMeters';
+  lockDevices,
+  saveDevices,
+  type LockedDevice,
+} from '../readings/lockedDevices';
 import type { Reading } from '../readings/reading';
 import { addToSeries } from '../readings/series';
 import type { Services } from '../services';
 import type { MeterAnswer } from '../tokens/judgement';
 import { recordTokenOutcomes } from '../tokens/outcomes';
-import type { Fate } from './counts';
+import type { ReportResult } from './counts';
 import { readNeighbours, type Neighbours } from './neighbours';
 import type { Signed } from './signers';
 import { counterClashes } from './tables';
@@ -26,7 +26,7 @@ export type Channel = MeterAnswer['channel'];
 export interface Arrival extends Signed {
   command: Command;
   report: Report;
-  fate: Fate;
+  result: ReportResult;
   /** Looked up only if the meter has already reported this counter or a higher one. */
   neighbours?: Neighbours;
 }
@@ -50,22 +50,22 @@ function timeOf(
 }
 
 function noteReport(
-  meter: LockedMeter,
+  device: LockedDevice,
   channel: Channel,
   report: Report,
   at: number,
 ) {
-  meter.news[channel === 'network' ? 'heardAt' : 'syncAt'] = at;
-  if (report.counter < meter.reportCounter) return;
-  meter.reportCounter = report.counter;
-  meter.reportedAt = at;
-  meter.news.valveOpen = report.valveOpen;
-  meter.news.tamper = report.tamper;
+  device.news[channel === 'network' ? 'heardAt' : 'syncAt'] = at;
+  if (report.counter < device.reportCounter) return;
+  device.reportCounter = report.counter;
+  device.reportedAt = at;
+  device.news.valveOpen = report.valveOpen;
+  device.news.tamper = report.tamper;
 }
 
-/** Gives each of one meter's reports its fate, and turns the fresh ones into readings. */
+/** Gives each of one meter's reports its result, and turns the fresh ones into readings. */
 function admit(
-  meter: LockedMeter,
+  device: LockedDevice,
   channel: Channel,
   arrivals: Arrival[],
   now: number,
@@ -79,32 +79,32 @@ function admit(
     const previous = readings.at(-1);
     const knownTag = previous?.rank === rank ? previous.tag : neighbours?.tag;
     if (knownTag) {
-      arrival.fate = knownTag === tag ? 'Repeated' : 'CounterClash';
+      arrival.result = knownTag === tag ? 'Repeated' : 'CounterClash';
       continue;
     }
     const earliest = Math.max(
-      meter.openedAt,
+      device.openedAt,
       previous?.at ?? 0,
-      (neighbours ? neighbours.previousAt : meter.reportedAt) ?? 0,
+      (neighbours ? neighbours.previousAt : device.reportedAt) ?? 0,
     );
     const at = timeOf(arrival, channel, earliest, now);
     readings.push({ at, rank, litres, balance, creditTotal, tag });
-    noteReport(meter, channel, report, at);
-    arrival.fate = 'Accepted';
+    noteReport(device, channel, report, at);
+    arrival.result = 'Accepted';
   }
   return readings;
 }
 
-type Placed = { meter: LockedMeter; arrival: Arrival }[];
+type Placed = { device: LockedDevice; arrival: Arrival }[];
 
 async function findNeighbours(tx: Queryable, placed: Placed) {
   const late = placed.filter(
-    ({ meter, arrival }) => arrival.report.counter <= meter.reportCounter,
+    ({ device, arrival }) => arrival.report.counter <= device.reportCounter,
   );
   const found = await readNeighbours(
     tx,
-    late.map(({ meter, arrival }) => ({
-      meterId: meter.id,
+    late.map(({ device, arrival }) => ({
+      deviceId: device.id,
       counter: arrival.report.counter,
     })),
   );
@@ -113,9 +113,9 @@ async function findNeighbours(tx: Queryable, placed: Placed) {
 
 async function raiseAlarms(tx: Queryable, now: Date, placed: Placed) {
   const clashes = placed
-    .filter(({ arrival }) => arrival.fate === 'CounterClash')
-    .map(({ meter, arrival }) => ({
-      meterId: meter.id,
+    .filter(({ arrival }) => arrival.result === 'CounterClash')
+    .map(({ device, arrival }) => ({
+      deviceId: device.id,
       counter: arrival.report.counter,
       at: now,
       message: Buffer.concat([arrival.commandBytes, arrival.reportBytes]),
@@ -124,7 +124,7 @@ async function raiseAlarms(tx: Queryable, now: Date, placed: Placed) {
     await tx.insert(counterClashes).values(clashes).onConflictDoNothing();
 }
 
-/** Records reports whose signatures have been checked, and sets each one's fate. */
+/** Records reports whose signatures have been checked, and sets each one's result. */
 export async function storeReports(
   services: Services,
   tx: Queryable,
@@ -132,30 +132,31 @@ export async function storeReports(
   genuine: Arrival[],
 ): Promise<void> {
   const bySerial = groupBy(genuine, arrival => arrival.serial);
-  const locked = await lockMeters(tx, [...bySerial.keys()]);
+  const locked = await lockDevices(tx, [...bySerial.keys()]);
   const now = services.clock.now();
   const placed: Placed = [];
   for (const arrival of genuine) {
-    const meter = locked.get(arrival.serial);
-    if (meter) placed.push({ meter, arrival });
+    const device = locked.get(arrival.serial);
+    if (device) placed.push({ device, arrival });
   }
   await findNeighbours(tx, placed);
 
-  const readings = new Map<LockedMeter, Reading[]>();
-  for (const meter of locked.values()) {
-    const arrivals = bySerial.get(meter.serial) ?? [];
-    readings.set(meter, admit(meter, channel, arrivals, now.getTime()));
+  const readings = new Map<LockedDevice, Reading[]>();
+  for (const device of locked.values()) {
+    const arrivals = bySerial.get(device.serial) ?? [];
+    readings.set(device, admit(device, channel, arrivals, now.getTime()));
   }
   await addToSeries(services, tx, readings);
-  await saveMeters(tx, now, locked);
+  await saveDevices(services, tx, locked);
   await raiseAlarms(tx, now, placed);
   await recordTokenOutcomes(
+    services,
     tx,
-    now,
     placed
-      .filter(({ arrival }) => arrival.fate === 'Accepted')
-      .map(({ meter, arrival: { command, report } }) => ({
-        meterId: meter.id,
+      .filter(({ arrival }) => arrival.result === 'Accepted')
+      .map(({ device, arrival: { command, report } }) => ({
+        deviceId: device.id,
+        serial: device.serial,
         channel,
         command,
         report,

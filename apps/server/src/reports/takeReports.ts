@@ -4,7 +4,8 @@ import {
   decodeReport,
 } from '@smart-gas-meter/domain/meterFrames';
 import type { ReportVerdict } from '@smart-gas-meter/domain/wire/tokens';
-import { groupBy, looksLikeSerial } from '../readings/grouping';
+import { groupBy } from '../groupBy';
+import { looksLikeSerial } from '../readings/lanes';
 import { OPENING_RANK } from '../readings/reading';
 import type { Services } from '../services';
 import { countReports } from './counts';
@@ -30,7 +31,7 @@ function decode({ serial, message }: MeterMessage): Arrival | null {
     reportBytes,
     command,
     report,
-    fate: 'NotStored',
+    result: 'NotStored',
     neighbours: undefined,
   };
 }
@@ -52,7 +53,7 @@ export async function takeReports(
   wellFormed.forEach((arrival, index) => {
     const signature = signatures[index] ?? 'BadTag';
     if (signature === 'Genuine') genuine.push(arrival);
-    else arrival.fate = signature;
+    else arrival.result = signature;
   });
   if (genuine.length > 0) {
     await services.db.transaction(tx =>
@@ -60,12 +61,12 @@ export async function takeReports(
     );
   }
 
-  const fates = arrivals.map(arrival => arrival?.fate ?? 'Malformed');
-  for (const [fate, { length }] of groupBy(fates, each => each))
-    countReports(services, channel, fate, length);
-  if (fates.includes('CounterClash'))
+  const results = arrivals.map(arrival => arrival?.result ?? 'Malformed');
+  for (const [result, { length }] of groupBy(results, each => each))
+    countReports(services, channel, result, length);
+  if (results.includes('CounterClash'))
     services.log.warn('A meter signed two reports under one counter');
-  return fates.map(fate =>
-    fate === 'Accepted' || fate === 'Repeated' ? fate : 'Rejected',
+  return results.map(result =>
+    result === 'Accepted' || result === 'Repeated' ? result : 'Rejected',
   );
 }

@@ -6,8 +6,8 @@ import {
 } from '@smart-gas-meter/domain/wire/tokens';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { meterNotFound } from '../http/refusal';
-import { meters } from '../registry/tables';
+import { requireMeter } from '../supplies/meterRecords';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { takeReports } from './takeReports';
 
@@ -28,11 +28,7 @@ export async function takeUpload(
   meterId: string,
   { exchanges }: ReportUpload,
 ): Promise<ReportUploadResult> {
-  const [meter] = await services.db
-    .select({ serial: meters.serial })
-    .from(meters)
-    .where(eq(meters.id, meterId));
-  if (!meter) throw meterNotFound();
+  const meter = await requireMeter(services.db, eq(meters.id, meterId));
   const messages = exchanges.map(({ command, report }) => ({
     serial: meter.serial,
     message: Buffer.concat([

@@ -1,17 +1,19 @@
 import { later } from '@smart-gas-meter/domain/time';
 import { eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
-import { userOnWire } from '../account/users';
+import { userOnWire } from '../users/views';
 import type { Queryable } from '../adapters/database';
 import type { Feature } from '../feature';
 import { addressOf, bearerOf } from '../http/caller';
 import type { Services } from '../services';
 import { redeemCode, sendCode, type CodePurpose } from './codes';
-import { requireContact, type Contact } from './identifier';
-import { signedInSchema, typedCode, typedIdentifier } from './schemas';
+import { requireContact, type Contact } from '../users/identifier';
+import { signedInSchema, typedCode } from './schemas';
+import { typedIdentifier } from '../users/schemas';
 import { addressLimit, burstLimit, dailyLimit } from './sendingLimits';
 import { hashOfSession, openSession, SESSION_LIFE_MS } from './sessions';
-import { oneTimeCodes, sessions, users } from './tables';
+import { oneTimeCodes, sessions } from './tables';
+import { users } from '../users/tables';
 
 function signingIn(
   services: Services,

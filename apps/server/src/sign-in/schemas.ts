@@ -4,12 +4,7 @@ import {
   type SignedIn,
 } from '@smart-gas-meter/domain/wire/account';
 import { z } from 'zod';
-import { userSchema } from '../account/schemas';
-
-export const typedIdentifier = z
-  .string()
-  .max(300)
-  .meta({ description: 'A mobile number or an e-mail address' });
+import { userSchema } from '../users/schemas';
 
 export const typedCode = z
   .string()

@@ -4,7 +4,7 @@ import { getCountryCallingCode } from 'libphonenumber-js/mobile';
 import { tryCounts } from '../limits/tables';
 import { countTry, type TryLimit } from '../limits/tries';
 import type { Services } from '../services';
-import type { Contact } from './identifier';
+import type { Contact } from '../users/identifier';
 
 const UNUSED_IN_TEN_MINUTES = 6;
 const UNUSED_IN_A_DAY = 30;

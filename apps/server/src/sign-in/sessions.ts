@@ -4,7 +4,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { perDatabase, type Queryable } from '../adapters/database';
 import { meterNotFound, notSignedIn } from '../http/refusal';
-import { meterLinks } from '../meters/tables';
+import { meterLinks } from '../supplies/tables';
 import type { Services } from '../services';
 import { sessions } from './tables';
 
@@ -17,7 +17,7 @@ export const hashOfSession = (token: string) => hash('sha256', token, 'buffer');
 const anyId = z.guid();
 
 /** Null matches no row, where text that is not an id would fail the query. */
-export const idOrNull = (text: string) => anyId.safeParse(text).data ?? null;
+const idOrNull = (text: string) => anyId.safeParse(text).data ?? null;
 
 export async function openSession(
   db: Queryable,
@@ -36,14 +36,14 @@ const findSession = perDatabase(db =>
     .select({
       userId: sessions.userId,
       lastUsedAt: sessions.lastUsedAt,
-      linkedMeterId: meterLinks.meterId,
+      linkedMeterId: meterLinks.supplyId,
     })
     .from(sessions)
     .leftJoin(
       meterLinks,
       and(
         eq(meterLinks.userId, sessions.userId),
-        eq(meterLinks.meterId, sql.placeholder('meterId')),
+        eq(meterLinks.supplyId, sql.placeholder('meterId')),
       ),
     )
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
@@ -51,16 +51,21 @@ const findSession = perDatabase(db =>
 );
 
 /** Refuses a session that is missing or has lapsed, and renews one that is in use. */
-export async function keepSession<Session extends { lastUsedAt: Date }>(
+async function requireSession(
   { db, clock }: Services,
-  tokenHash: Buffer,
-  session: Session | undefined,
-): Promise<Session> {
+  token: string,
+  meterId: string | null,
+) {
+  if (!token) throw notSignedIn();
+  const tokenHash = hashOfSession(token);
+  const [session] = await findSession(db).execute({
+    tokenHash,
+    meterId,
+  });
+  if (!session) throw notSignedIn();
   const now = clock.now();
-  const idleMs = session
-    ? now.getTime() - session.lastUsedAt.getTime()
-    : Infinity;
-  if (!session || idleMs >= SESSION_LIFE_MS) throw notSignedIn();
+  const idleMs = now.getTime() - session.lastUsedAt.getTime();
+  if (idleMs >= SESSION_LIFE_MS) throw notSignedIn();
   if (idleMs >= RENEW_AFTER_MS) {
     await db
       .update(sessions)
@@ -68,20 +73,6 @@ export async function keepSession<Session extends { lastUsedAt: Date }>(
       .where(eq(sessions.tokenHash, tokenHash));
   }
   return session;
-}
-
-async function requireSession(
-  services: Services,
-  token: string,
-  meterId: string | null,
-) {
-  if (!token) throw notSignedIn();
-  const tokenHash = hashOfSession(token);
-  const [session] = await findSession(services.db).execute({
-    tokenHash,
-    meterId,
-  });
-  return keepSession(services, tokenHash, session);
 }
 
 /** The id of the user who holds this session token. */

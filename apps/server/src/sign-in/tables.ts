@@ -1,25 +1,6 @@
-import { isNotNull } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { bigCount, bytes, instant } from '../adapters/columns';
-
-export const users = pgTable(
-  'users',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    phone: text().unique(),
-    email: text().unique(),
-    name: text().notNull().default(''),
-    createdAt: instant().notNull(),
-    notifyOn: boolean().notNull().default(true),
-    /** Null follows each meter's plan. */
-    lowBalanceThreshold: bigCount(),
-  },
-  table => [
-    index()
-      .on(table.lowBalanceThreshold)
-      .where(isNotNull(table.lowBalanceThreshold)),
-  ],
-);
+import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant } from '../adapters/columns';
+import { users } from '../users/tables';
 
 export const sessions = pgTable(
   'sessions',

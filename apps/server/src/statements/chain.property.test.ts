@@ -10,7 +10,7 @@ import { addMeter, meterRow, testPlan } from '../testing/testMeters';
 import { postReadings } from '../testing/testReadings';
 import { startTestServer } from '../testing/testServer';
 import { statementsOf, sweepAt } from '../testing/testStatements';
-import { amountOf, consumptionOf } from './standing';
+import { amountOf, consumptionOf } from './amounts';
 
 const OPENED = Date.parse('2027-01-06T12:00:00+05:30');
 const SPAN_HOURS = 83 * 24;

@@ -31,11 +31,11 @@ function gasLinesOf(days: BilledDay[]): GasLine[] {
 }
 
 /** Where the meter's account stood when the last statement closed, or when it was opened. */
-const broughtForward = ({ meter, previous }: DueMonth) =>
+const broughtForward = ({ installation, previous }: DueMonth) =>
   previous ?? {
-    closingLitres: meter.openingLitres,
-    closingBalance: roundMoney(meter.openingBalance),
-    creditTotal: meter.openingCreditTotal,
+    closingLitres: installation.startLitres,
+    closingBalance: roundMoney(installation.startBalance),
+    creditTotal: installation.startCreditTotal,
     gasLitresTotal: 0,
     gasCostTotal: 0,
   };
@@ -44,38 +44,44 @@ export function composeStatement(
   facts: DueMonth & MonthFacts,
   { calendar, book, now }: { calendar: Calendar; book: RateBook; now: Date },
 ): typeof statements.$inferInsert {
-  const { meter, month, previous, days } = facts;
+  const { supply, installation, device, terms, month, previous, days } = facts;
   const before = broughtForward(facts);
-  const openedOn = calendar.dateOf(meter.openedAt);
+  const openedOn = calendar.dateOf(supply.openedAt);
   const lastDay = lastDayOf(month);
   const fixedBetween = (after: CalendarDate, through: CalendarDate): Money =>
-    fixedChargeBetween(book, meter.planId, after, through);
+    fixedChargeBetween(book, terms, after, through);
 
   const closing = facts.atEnd ?? {
-    at: meter.openedAt.getTime(),
-    litres: meter.openingLitres,
-    balance: meter.openingBalance,
-    creditTotal: meter.openingCreditTotal,
+    at: supply.openedAt.getTime(),
+    litres: installation.startLitres,
+    balance: installation.startBalance,
+    creditTotal: installation.startCreditTotal,
   };
+  // Digits that were keyed in are in the meter's total before the ledger learns which they were.
+  const creditTotal = Math.max(facts.creditByEnd, closing.creditTotal);
+  const earlierCredit = Math.max(
+    facts.creditByStart,
+    facts.atStart?.creditTotal ?? 0,
+  );
   // A silent meter still takes its fixed charge; one read at midnight has taken next month's first.
   const readOn = calendar.dateOf(new Date(closing.at));
   const closingBalance = roundMoney(
-    closing.balance -
+    closing.balance +
+      (creditTotal - closing.creditTotal) -
       fixedBetween(readOn, lastDay) +
       fixedBetween(lastDay, readOn),
   );
 
   // What is neither stated yet nor from this month on has arrived late.
   const lateLitres =
-    meter.gasLitresTotal - before.gasLitresTotal - facts.litresSince;
-  const lateCost = meter.gasCostTotal - before.gasCostTotal - facts.costSince;
-  const earlierCredit = facts.atStart?.creditTotal ?? meter.openingCreditTotal;
+    device.gasLitresTotal - before.gasLitresTotal - facts.litresSince;
+  const lateCost = device.gasCostTotal - before.gasCostTotal - facts.costSince;
   const litres = total(days, day => day.litres);
   const gasLines = gasLinesOf(days);
 
   const money = {
     openingBalance: before.closingBalance,
-    credit: roundMoney(closing.creditTotal - earlierCredit),
+    credit: roundMoney(creditTotal - earlierCredit),
     lateCredit: roundMoney(earlierCredit - before.creditTotal),
     gasCharge: total(gasLines, line => line.charge),
     lateGasCharge: roundMoney(lateCost),
@@ -92,10 +98,10 @@ export function composeStatement(
     money.fixedCharge;
 
   return {
-    meterId: meter.id,
+    supplyId: supply.id,
     month,
     issuedAt: now,
-    customerName: meter.customerName,
+    customerName: supply.customerName,
     planName: facts.planName,
     openingLitres:
       before.closingLitres ??
@@ -112,7 +118,7 @@ export function composeStatement(
     ...money,
     adjustment: closingBalance - expected,
     closingBalance,
-    creditTotal: closing.creditTotal,
+    creditTotal,
     gasLitresTotal: before.gasLitresTotal + lateLitres + litres,
     gasCostTotal: before.gasCostTotal + lateCost + total(days, day => day.cost),
   };

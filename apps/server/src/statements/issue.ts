@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import type { Calendar } from '../calendar';
 import { readRateBook } from '../plans/rateBook';
-import { givenRows, instantOf } from '../readings/bulk';
+import { givenRows, instantOf } from '../adapters/givenRows';
 import type { Services } from '../services';
 import { composeStatement } from './compose';
 import { anyDue, takeDueMonths } from './dueMonths';
@@ -22,15 +22,15 @@ async function issuePage(tx: Queryable, calendar: Calendar, now: Date) {
       months.map(month => composeStatement(month, { calendar, book, now })),
     );
   await tx.execute(sql`
-    update meters set statement_due_at = ${instantOf('given.due_at')}
+    update supplies set statement_due_at = ${instantOf('given.due_at')}
     from ${givenRows(due, {
-      id: ['uuid', ({ meter }) => meter.id],
+      id: ['uuid', ({ supply }) => supply.id],
       due_at: [
         'bigint',
         ({ month }) => endOf(calendar, monthAfter(month)).getTime(),
       ],
     })}
-    where meters.id = given.id`);
+    where supplies.id = given.id`);
 }
 
 /** Issues every statement that is due, a page of meters and one month of each at a time. */

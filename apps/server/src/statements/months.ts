@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
-import { addDays } from '../readings/pricing';
+import { addDays } from '../calendar';
 
 /** YYYY-MM in the supplier's zone. */
 export type Month = string;

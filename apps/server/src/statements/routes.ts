@@ -6,10 +6,10 @@ import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { meterParams, pageLimit, toPage } from '../http/schemas';
 import { countTry } from '../limits/tries';
-import { meters } from '../registry/tables';
+import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { monthText, statementPageSchema } from './schemas';
-import { amountOf, consumptionOf, statusOf, stillDue } from './standing';
+import { amountOf, consumptionOf, statusOf, stillDue } from './amounts';
 import { statements } from './tables';
 
 /** Drawing a PDF holds the process for far longer than any other request does. */
@@ -30,8 +30,8 @@ export function statementRoutes(api: Api, services: Services): void {
         },
       })
       .from(statements)
-      .innerJoin(meters, eq(meters.id, statements.meterId))
-      .where(and(eq(statements.meterId, meterId), months))
+      .innerJoin(meters, eq(meters.id, statements.supplyId))
+      .where(and(eq(statements.supplyId, meterId), months))
       .orderBy(desc(statements.month));
 
   api.get(
@@ -55,13 +55,13 @@ export function statementRoutes(api: Api, services: Services): void {
         limit,
         ({ statement, meter }) => ({
           id: statement.id,
-          meterId: statement.meterId,
+          meterId: statement.supplyId,
           month: statement.month,
           consumptionScm: scmText(consumptionOf(statement)),
           amount: moneyText(amountOf(statement)),
           currency: settings.CURRENCY,
           status: statusOf(stillDue(statement, meter)),
-          pdfUrl: `/meters/${statement.meterId}/statements/${statement.month}/pdf`,
+          pdfUrl: `/meters/${statement.supplyId}/statements/${statement.month}/pdf`,
         }),
         ({ statement }) => statement.month,
       );

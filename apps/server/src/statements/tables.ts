@@ -3,7 +3,7 @@ import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { sql } from 'drizzle-orm';
 import { check, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
-import { meters } from '../registry/tables';
+import { supplyId } from '../supplies/tables';
 
 /** The gas of a run of days that shared one rate. */
 export interface GasLine {
@@ -22,9 +22,7 @@ export const statements = pgTable(
   'statements',
   {
     id: uuid().primaryKey().defaultRandom(),
-    meterId: uuid()
-      .notNull()
-      .references(() => meters.id),
+    supplyId: supplyId(),
     /** YYYY-MM */
     month: text().notNull(),
     issuedAt: instant().notNull(),
@@ -56,7 +54,7 @@ export const statements = pgTable(
     gasCostTotal: bigCount().notNull(),
   },
   table => [
-    unique().on(table.meterId, table.month),
+    unique().on(table.supplyId, table.month),
     check(
       'statements_add_up',
       sql`${table.openingBalance} + ${table.credit} + ${table.lateCredit} - ${table.gasCharge} - ${table.lateGasCharge} - ${table.fixedCharge} + ${table.adjustment} = ${table.closingBalance}`,

@@ -3,7 +3,8 @@ import { factoryState } from '@smart-gas-meter/sandbox/meters/meterState';
 import { SimulatedMeter } from '@smart-gas-meter/sandbox/meters/simulatedMeter';
 import { withLuhnDigit } from '@smart-gas-meter/sts/meterNumber';
 import { eq } from 'drizzle-orm';
-import { meters } from '../registry/tables';
+import { devices } from '../devices/tables';
+import { findMeter, hasSerial } from '../supplies/meterRecords';
 
 export const testPlan = {
   id: 'home',
@@ -28,9 +29,13 @@ export function newRegistration(fields = {}) {
   };
 }
 
+/** A device's row, under the id and details of the supply that it is on. */
 export async function meterRow({ db }, { serial }) {
-  const [row] = await db.select().from(meters).where(eq(meters.serial, serial));
-  return row;
+  const [device] = await db
+    .select()
+    .from(devices)
+    .where(eq(devices.serial, serial));
+  return device && { ...device, ...(await findMeter(db, hasSerial(serial))) };
 }
 
 /**

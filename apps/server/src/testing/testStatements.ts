@@ -12,5 +12,5 @@ export const statementsOf = ({ db }, meter) =>
   db
     .select()
     .from(statements)
-    .where(eq(statements.meterId, meter.id))
+    .where(eq(statements.supplyId, meter.id))
     .orderBy(statements.month);

@@ -1,6 +1,6 @@
-import { meterLinks } from '../meters/tables';
+import { meterLinks } from '../supplies/tables';
 import { openSession } from '../sign-in/sessions';
-import { users } from '../sign-in/tables';
+import { users } from '../users/tables';
 
 let usersMade = 0;
 
@@ -15,7 +15,7 @@ export async function addUser({ db, clock }, { meters = [], ...fields } = {}) {
   for (const meter of meters) {
     await db
       .insert(meterLinks)
-      .values({ userId: user.id, meterId: meter.id, linkedAt: now });
+      .values({ userId: user.id, supplyId: meter.id, linkedAt: now });
   }
   return { ...user, token: await openSession(db, user.id, now) };
 }

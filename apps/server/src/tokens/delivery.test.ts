@@ -1,11 +1,9 @@
 import { wholeMoney } from '@smart-gas-meter/domain/money';
 import { HOUR_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
-import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, expect, test, vi } from 'vitest';
 import { addMeter, meterRow } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
 import { addUser } from '../testing/testUsers';
-import { deliveryJob } from './delivery';
 
 let server;
 let meter;
@@ -25,14 +23,10 @@ const stateOf = async payment =>
 const textsTo = ({ mobile }) =>
   server.messages.filter(({ to }) => to === mobile).map(({ text }) => text);
 
-/** Runs the deliveries that reports have prompted, and gives what they sent to `target`. */
-async function promptedSends(target = meter) {
+/** Has the server hear a meter's answer, and gives the digits that it sent back. */
+async function sentAfter(target, token) {
   const before = server.sentTo(target).length;
-  const { rows } = await server.db.execute(
-    sql`delete from graphile_worker._private_jobs returning payload`,
-  );
-  for (const { payload } of rows)
-    if (payload?.meterIds) await deliveryJob.run(server.services, payload);
+  await server.enter(target, token);
   return server.sentTo(target).slice(before);
 }
 
@@ -40,7 +34,7 @@ test('acceptance 5: the token is sent at once, and delivered when the meter sign
   const payment = await server.pay(meter);
   expect(server.sentTo(meter)).toEqual([digitsOf(payment)]);
 
-  await server.enter(meter, digitsOf(payment));
+  expect(await sentAfter(meter, digitsOf(payment))).toEqual([]);
 
   expect(await server.receipt(payment)).toMatchObject({
     creditedAt: server.clock.now().toISOString(),
@@ -50,7 +44,6 @@ test('acceptance 5: the token is sent at once, and delivered when the meter sign
   expect(await server.noticesOf(user)).toMatchObject([
     { kind: 'CreditArrived', credited: '500.02624' },
   ]);
-  expect(await promptedSends()).toEqual([]);
 });
 
 test('T1: credit for a meter that never answers stays waiting, with the balance unchanged', async () => {
@@ -70,12 +63,12 @@ test('tokens go oldest first, one at a time, as soon as the meter is heard again
     tokens.push(digitsOf(await server.pay(meter, { amount })));
   expect(server.sentTo(meter)).toEqual(Array(3).fill(tokens[0]));
 
-  await server.enter(meter, null);
+  let answered = null;
   for (const token of tokens) {
-    expect(await promptedSends()).toEqual([token]);
-    await server.enter(meter, token);
+    expect(await sentAfter(meter, answered)).toEqual([token]);
+    answered = token;
   }
-  expect(await promptedSends()).toEqual([]);
+  expect(await sentAfter(meter, answered)).toEqual([]);
 });
 
 test('a lost command is sent again by the sweep, less often as the wait grows', async () => {
@@ -96,13 +89,11 @@ test('a meter too full for a token keeps it Issued, is not pestered, and takes i
   });
   const payment = await server.pay(full);
   await server.pay(full, { amount: 100 });
-  await server.enter(full, digitsOf(payment));
+  expect(await sentAfter(full, digitsOf(payment))).toEqual([]);
   expect(await stateOf(payment)).toBe('Issued');
-  expect(await promptedSends(full)).toEqual([]);
 
   full.device.burn(3_000, server.clock.now());
-  await server.enter(full, null);
-  expect(await promptedSends(full)).toEqual([digitsOf(payment)]);
+  expect(await sentAfter(full, null)).toEqual([digitsOf(payment)]);
   await server.enter(full, digitsOf(payment));
   expect(await stateOf(payment)).toBe('DeliveredRemote');
 });
@@ -123,9 +114,8 @@ test('T6: keyed-in credit never shows twice, is not texted, and ends as delivere
   const payment = await server.pay(meter);
   meter.device.keyIn(digitsOf(payment), server.clock.now());
 
-  await server.enter(meter, null);
+  expect(await sentAfter(meter, null)).toEqual([digitsOf(payment)]);
   expect(await server.waitingOn(meter, user)).toBe('0.00');
-  expect(await promptedSends()).toEqual([digitsOf(payment)]);
   await server.sweepAfter(2 * MINUTE_MS);
   expect(textsTo(meter)).toEqual([]);
 

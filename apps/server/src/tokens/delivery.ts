@@ -3,8 +3,7 @@ import { encodeCommand } from '@smart-gas-meter/domain/meterFrames';
 import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
-import type { Job } from '../feature';
-import { meters } from '../registry/tables';
+import { devices } from '../devices/tables';
 import type { Services } from '../services';
 import { creditTokens } from './tables';
 
@@ -30,19 +29,19 @@ export function sendToken(
 
 const oldestIssued = perDatabase(db =>
   db
-    .selectDistinctOn([creditTokens.meterId], {
-      serial: meters.serial,
+    .selectDistinctOn([creditTokens.deviceId], {
+      serial: devices.serial,
       token: creditTokens.token,
     })
     .from(creditTokens)
-    .innerJoin(meters, eq(meters.id, creditTokens.meterId))
+    .innerJoin(devices, eq(devices.id, creditTokens.deviceId))
     .where(
       and(
         isIssued,
-        sql`${creditTokens.meterId} = any(${sql.placeholder('meterIds')})`,
+        sql`${creditTokens.deviceId} = any(${sql.placeholder('deviceIds')})`,
       ),
     )
-    .orderBy(creditTokens.meterId, creditTokens.tid)
+    .orderBy(creditTokens.deviceId, creditTokens.tid)
     .prepare('oldest_issued_tokens'),
 );
 
@@ -52,13 +51,8 @@ const oldestIssued = perDatabase(db =>
  */
 export async function deliverOldest(
   services: Services,
-  meterIds: string[],
+  deviceIds: string[],
 ): Promise<void> {
-  const oldest = await oldestIssued(services.db).execute({ meterIds });
+  const oldest = await oldestIssued(services.db).execute({ deviceIds });
   for (const { serial, token } of oldest) sendToken(services, serial, token);
 }
-
-export const deliveryJob: Job<{ meterIds: string[] }> = {
-  name: 'deliver-tokens',
-  run: (services, { meterIds }) => deliverOldest(services, meterIds),
-};

@@ -6,7 +6,8 @@ export type Channel = 'network' | 'bluetooth';
 
 /** A command and the answer to it, whose signature has been checked. */
 export interface MeterAnswer {
-  meterId: string;
+  deviceId: string;
+  serial: string;
   channel: Channel;
   command: Command;
   report: Report;

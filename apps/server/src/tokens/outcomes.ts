@@ -5,74 +5,72 @@ import {
 import { moneyText } from '@smart-gas-meter/domain/money';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
-import { enqueue } from '../adapters/jobs';
+import { afterCommit, perDatabase, type Queryable } from '../adapters/database';
+import { givenRows } from '../adapters/givenRows';
+import { recordEntries } from '../ledger/recordEntries';
 import { notifyLinkedUsers } from '../notices/record';
-import { payments } from '../payments/tables';
-import { deliveryJob } from './delivery';
+import type { Services } from '../services';
+import { sendToken } from './delivery';
+import { deliveryEntry } from './entries';
 import { judgeToken, type Judgement, type MeterAnswer } from './judgement';
-import { creditTokens } from './tables';
+import { creditTokens, type TokenRow } from './tables';
 
-const undeliveredTokens = (tx: Queryable, meterIds: string[]) =>
-  tx
-    .select({
-      id: creditTokens.id,
-      meterId: creditTokens.meterId,
-      token: creditTokens.token,
-      credited: creditTokens.credited,
-      state: creditTokens.state,
-      currency: payments.currency,
-      creditTotalBefore: payments.creditTotalBefore,
-    })
+const undeliveredTokens = perDatabase(db =>
+  db
+    .select()
     .from(creditTokens)
-    .innerJoin(payments, eq(payments.id, creditTokens.paymentId))
     .where(
       and(
         isNull(creditTokens.deliveredAt),
-        sql`${creditTokens.meterId} = any(${sql.placeholder('meterIds')})`,
+        sql`${creditTokens.deviceId} = any(${sql.placeholder('deviceIds')})`,
       ),
     )
-    .prepare('undelivered_tokens')
-    .execute({ meterIds });
+    .orderBy(creditTokens.tid)
+    .prepare('undelivered_tokens'),
+);
 
-type UndeliveredToken = Awaited<ReturnType<typeof undeliveredTokens>>[number];
-
-interface Judged {
-  token: UndeliveredToken;
-  judgement: Judgement;
-}
-
-function changeFor({ token, judgement }: Judged) {
+function asJudged(token: TokenRow, judgement: Judgement, now: Date): TokenRow {
   if (judgement.kind === 'Failed')
-    return { id: token.id, state: 'Failed', failure: judgement.failure };
+    return { ...token, state: 'Failed', failure: judgement.failure };
   const { channel, report } = judgement.answer;
+  // A phone may carry proof for days, so the time is the meter's, kept within what is possible.
+  const claimed = Math.min(report.meterTime * SECOND_MS, now.getTime());
   return {
-    id: token.id,
+    ...token,
     state: channel === 'network' ? 'DeliveredRemote' : 'DeliveredBle',
-    at: new Date(report.meterTime * SECOND_MS),
-    balance: report.balance,
+    failure: null,
+    deliveredAt: new Date(Math.max(token.issuedAt.getTime(), claimed)),
+    balanceAfter: report.balance,
   };
 }
 
-async function writeJudgements(tx: Queryable, now: Date, judged: Judged[]) {
+async function writeJudgements(tx: Queryable, now: Date, judged: TokenRow[]) {
   if (judged.length === 0) return;
-  // A phone may carry proof for days, so the time is the meter's, kept within what is possible.
   await tx.execute(sql`
-    update credit_tokens set
-      state = change.state,
-      failure = change.failure,
-      balance_after = change.balance,
-      delivered_at = case when change.at is not null
-        then greatest(issued_at, least(change.at, ${now}::timestamptz)) end
-    from json_to_recordset(${JSON.stringify(judged.map(changeFor))}::json) as change
-      (id uuid, state token_state, failure text, at timestamptz, balance bigint)
-    where credit_tokens.id = change.id and delivered_at is null`);
+    update credit_tokens set state = given.state, failure = given.failure,
+      balance_after = given.balance_after, delivered_at = given.delivered_at
+    from ${givenRows(judged, {
+      id: ['uuid', token => token.id],
+      state: ['text', token => token.state],
+      failure: ['text', token => token.failure],
+      balance_after: ['bigint', token => token.balanceAfter],
+      delivered_at: ['timestamptz', token => token.deliveredAt],
+    })}
+    where credit_tokens.id = given.id`);
+  const delivered = judged.flatMap(token =>
+    token.deliveredAt ? { token, at: token.deliveredAt } : [],
+  );
+  await recordEntries(
+    tx,
+    delivered.map(({ token, at }) =>
+      deliveryEntry(token, { at, cause: 'Delivered', by: 'meter' }),
+    ),
+  );
   await notifyLinkedUsers(
     tx,
     now,
-    judged
-      .filter(({ judgement }) => judgement.kind === 'Delivered')
-      .map(({ token: { id, meterId, credited, currency } }) => ({
+    delivered.map(
+      ({ token: { id, supplyId: meterId, credited, currency } }) => ({
         meterId,
         onceKey: `credit:${id}`,
         content: {
@@ -81,7 +79,8 @@ async function writeJudgements(tx: Queryable, now: Date, judged: Judged[]) {
           credited: moneyText(credited),
           currency,
         },
-      })),
+      }),
+    ),
   );
 }
 
@@ -89,14 +88,14 @@ async function writeJudgements(tx: Queryable, now: Date, judged: Judged[]) {
 async function learnTids(tx: Queryable, answers: MeterAnswer[]) {
   if (answers.length === 0) return;
   await tx.execute(sql`
-    update meters set last_tid = seen.tid
+    update devices set last_tid = seen.tid
     from (
-      select id, max(tid) as tid from unnest(
-        ${sql.param(answers.map(answer => answer.meterId))}::uuid[],
-        ${sql.param(answers.map(answer => answer.report.tid))}::integer[]
-      ) as answer (id, tid) group by id
+      select id, max(tid) as tid from ${givenRows(answers, {
+        id: ['uuid', answer => answer.deviceId],
+        tid: ['integer', answer => answer.report.tid],
+      })} group by id
     ) as seen
-    where meters.id = seen.id and last_tid < seen.tid`);
+    where devices.id = seen.id and last_tid < seen.tid`);
 }
 
 /** The meter is listening, and has not just asked us to wait: to answer that at once would be a loop. */
@@ -105,37 +104,39 @@ const invitesNextToken = ({ channel, command, report }: MeterAnswer) =>
   !asksToRetry(report.outcome) &&
   (command.token === null || report.outcome !== 'Read');
 
-const keyOf = (meterId: string, digits: string | null) =>
-  `${meterId} ${digits}`;
+const keyOf = (deviceId: string, digits: string | null) =>
+  `${deviceId} ${digits}`;
 
 /**
- * Marks tokens delivered or failed by what their meters signed, and prompts
- * the next delivery. A token is found by its digits among its own meter's,
- * never by an id that a phone sent. The caller holds the meters' rows locked,
+ * Marks tokens delivered or failed by what their meters signed, and sends
+ * the next that waits. A token is found by its digits among its own meter's,
+ * never by an id that a phone sent. The caller holds the devices' rows locked,
  * so two reports about one token take turns.
  */
 export async function recordTokenOutcomes(
+  services: Services,
   tx: Queryable,
-  now: Date,
   answers: MeterAnswer[],
 ): Promise<void> {
   if (answers.length === 0) return;
   const unclaimed = new Map<string, MeterAnswer[]>();
   for (const answer of answers) {
     if (answer.command.token === null) continue;
-    const key = keyOf(answer.meterId, answer.command.token);
+    const key = keyOf(answer.deviceId, answer.command.token);
     unclaimed.set(key, [...(unclaimed.get(key) ?? []), answer]);
   }
 
-  const judged: Judged[] = [];
-  const stillWaiting = new Set<string>();
-  const meterIds = answers.map(answer => answer.meterId);
-  for (const token of await undeliveredTokens(tx, meterIds)) {
-    const key = keyOf(token.meterId, token.token);
+  const judged: TokenRow[] = [];
+  const oldestWaiting = new Map<string, string>();
+  const now = services.clock.now();
+  const deviceIds = answers.map(answer => answer.deviceId);
+  for (const token of await undeliveredTokens(tx).execute({ deviceIds })) {
+    const key = keyOf(token.deviceId, token.token);
     const judgement = judgeToken(token, unclaimed.get(key) ?? []);
     unclaimed.delete(key);
-    if (judgement) judged.push({ token, judgement });
-    else if (token.state === 'Issued') stillWaiting.add(token.meterId);
+    if (judgement) judged.push(asJudged(token, judgement, now));
+    else if (token.state === 'Issued' && !oldestWaiting.has(token.deviceId))
+      oldestWaiting.set(token.deviceId, token.token);
   }
 
   await writeJudgements(tx, now, judged);
@@ -145,9 +146,9 @@ export async function recordTokenOutcomes(
       .flat()
       .filter(({ report }) => provesDelivery(report.outcome)),
   );
-  const ready = answers
-    .filter(answer => stillWaiting.has(answer.meterId))
-    .filter(invitesNextToken)
-    .map(answer => answer.meterId);
-  if (ready.length > 0) await enqueue(tx, deliveryJob, { meterIds: ready });
+  for (const { deviceId, serial } of answers.filter(invitesNextToken)) {
+    const next = oldestWaiting.get(deviceId);
+    oldestWaiting.delete(deviceId);
+    if (next) afterCommit(tx, () => sendToken(services, serial, next));
+  }
 }

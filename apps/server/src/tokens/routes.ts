@@ -2,9 +2,8 @@ import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import type { Api } from '../http/api';
 import { meterParams, pageOf, toPage } from '../http/schemas';
-import { meterLinks } from '../meters/tables';
-import { payments } from '../payments/tables';
-import { meters } from '../registry/tables';
+import { meterLinks, meters } from '../supplies/tables';
+import { devices } from '../devices/tables';
 import type { Services } from '../services';
 import { isIssued } from './delivery';
 import {
@@ -17,19 +16,9 @@ import { tokenView } from './tokenView';
 
 const selectTokens = (db: Queryable) =>
   db
-    .select({
-      token: creditTokens,
-      payment: {
-        reference: payments.reference,
-        amount: payments.amount,
-        currency: payments.currency,
-        status: payments.status,
-      },
-      serial: meters.serial,
-    })
+    .select({ token: creditTokens, serial: devices.serial })
     .from(creditTokens)
-    .innerJoin(payments, eq(payments.id, creditTokens.paymentId))
-    .innerJoin(meters, eq(meters.id, creditTokens.meterId));
+    .innerJoin(devices, eq(devices.id, creditTokens.deviceId));
 
 export function tokenRoutes(api: Api, { db }: Services): void {
   api.get(
@@ -43,7 +32,14 @@ export function tokenRoutes(api: Api, { db }: Services): void {
     },
     async ({ userId }) => {
       const rows = await selectTokens(db)
-        .innerJoin(meterLinks, eq(meterLinks.meterId, creditTokens.meterId))
+        .innerJoin(
+          meters,
+          and(
+            eq(meters.id, creditTokens.supplyId),
+            eq(meters.deviceId, creditTokens.deviceId),
+          ),
+        )
+        .innerJoin(meterLinks, eq(meterLinks.supplyId, meters.id))
         .where(and(eq(meterLinks.userId, userId), isIssued))
         .orderBy(creditTokens.tid);
       return { tokens: rows.map(tokenView) };
@@ -65,7 +61,7 @@ export function tokenRoutes(api: Api, { db }: Services): void {
       const rows = await selectTokens(db)
         .where(
           and(
-            eq(creditTokens.meterId, params.meterId),
+            eq(creditTokens.supplyId, params.meterId),
             lt(creditTokens.tid, cursor),
           ),
         )

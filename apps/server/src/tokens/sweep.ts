@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../services';
 import { deliverOldest, isIssued } from './delivery';
 import { creditTokens } from './tables';
-import { waitingCredit } from './waitingCredit';
+import { waitingCredit } from '../ledger/totals';
 
 const RESENDS_AT_ONCE = 1_000;
 const TEXTS_AT_ONCE = 10;
@@ -18,7 +18,7 @@ export async function resendDueTokens(services: Services): Promise<void> {
   const { db, clock, meterNetwork } = services;
   while (meterNetwork.isConnected()) {
     const now = sql`${clock.now()}::timestamptz`;
-    const { rows } = await db.execute<{ meterId: string }>(sql`
+    const { rows } = await db.execute<{ deviceId: string }>(sql`
       with due as materialized (
         select id from credit_tokens where ${isIssued} and send_at <= ${now}
         limit ${RESENDS_AT_ONCE} for no key update skip locked
@@ -26,10 +26,10 @@ export async function resendDueTokens(services: Services): Promise<void> {
       update credit_tokens set send_at = ${now} + least(
         interval '1 hour', greatest(interval '30 seconds', (${now} - issued_at) / 4))
       from due where credit_tokens.id = due.id
-      returning meter_id as "meterId"`);
+      returning device_id as "deviceId"`);
     await deliverOldest(
       services,
-      rows.map(row => row.meterId),
+      rows.map(row => row.deviceId),
     );
     if (rows.length < RESENDS_AT_ONCE) return;
   }
@@ -55,8 +55,8 @@ async function claimDueTexts({ db, clock }: Services): Promise<DueText[]> {
       order by tid limit ${TEXTS_AT_ONCE} for no key update skip locked
     )
     update credit_tokens set text_at = ${later(now, TEXT_RETRY_MS)}
-    from due, payments, meters
-    where credit_tokens.id = due.id and payments.id = payment_id and meters.id = payments.meter_id
+    from due, meters
+    where credit_tokens.id = due.id and meters.id = credit_tokens.supply_id
     returning credit_tokens.id, token, serial, mobile, reference, amount, currency,
       ${waitingCredit} as waiting`);
   return rows;

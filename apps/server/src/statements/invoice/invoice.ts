@@ -15,7 +15,7 @@ import {
   statusOf,
   stillDue,
   type MeterNow,
-} from '../standing';
+} from '../amounts';
 import type { StatementRow } from '../tables';
 import { typefaceFor } from './fonts';
 

@@ -1,0 +1,15 @@
+import type { Feature } from '../feature';
+import { ledgerRoute } from './ledger';
+import { linkRoutes } from './links';
+import { reviewRoutes } from './readingReview';
+import { registrationRoutes } from './registration/routes';
+
+export const backOfficeFeature: Feature = {
+  name: 'back-office',
+  routes(api, services) {
+    registrationRoutes(api, services);
+    linkRoutes(api, services);
+    ledgerRoute(api, services);
+    reviewRoutes(api, services);
+  },
+};

@@ -1,0 +1,113 @@
+import { meterStatus } from '@smart-gas-meter/domain/meterStatus';
+import { moneyText, rateText, scmText } from '@smart-gas-meter/domain/money';
+import type { Meter } from '@smart-gas-meter/domain/wire/meters';
+import { panOf } from '@smart-gas-meter/sts/meterNumber';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { perDatabase, type Queryable } from '../adapters/database';
+import { creditMayBeDelayed } from '../devices/condition';
+import { meterNotFound } from '../http/refusal';
+import { waitingCredit } from '../ledger/totals';
+import type { Services } from '../services';
+import {
+  planInForce,
+  rateInForce,
+  thresholdOfViewer,
+} from '../supplies/planTerms';
+import { meterLinks, meters } from '../supplies/tables';
+import { users } from '../users/tables';
+
+const value = sql.placeholder;
+
+const litresToday = sql<number | null>`(
+  select litres from daily_usage
+  where daily_usage.supply_id = meters.id and daily_usage.date = ${value('today')}
+)`;
+
+const selectLinked = (db: Queryable, which?: SQL) =>
+  db
+    .select({
+      userId: meterLinks.userId,
+      nickname: meterLinks.nickname,
+      id: meters.id,
+      serial: meters.serial,
+      consumerNumber: meters.consumerNumber,
+      balance: meters.balance,
+      valveOpen: meters.valveOpen,
+      tamper: meters.tamper,
+      reportCounter: meters.reportCounter,
+      lastReadingAt: meters.lastReadingAt,
+      lastHeardAt: meters.lastHeardAt,
+      lastSyncAt: meters.lastSyncAt,
+      planId: planInForce(value('today')),
+      rate: rateInForce(value('today')),
+      threshold: thresholdOfViewer(value('today')),
+      waitingCredit,
+      litresToday,
+    })
+    .from(meterLinks)
+    .innerJoin(users, eq(users.id, meterLinks.userId))
+    .innerJoin(meters, eq(meters.id, meterLinks.supplyId))
+    .where(and(eq(meterLinks.userId, value('userId')), which));
+
+const allLinked = perDatabase(db =>
+  selectLinked(db)
+    .orderBy(meterLinks.linkedAt, meters.serial)
+    .prepare('linked_meters'),
+);
+
+const oneLinked = perDatabase(db =>
+  selectLinked(db, eq(meters.id, value('meterId'))).prepare('linked_meter'),
+);
+
+const meterOnWire = (
+  meter: Awaited<ReturnType<typeof selectLinked>>[number],
+  currency: string,
+  now: Date,
+): Meter => ({
+  id: meter.id,
+  serial: meter.serial,
+  consumerNumber: meter.consumerNumber,
+  nickname: meter.nickname,
+  userId: meter.userId,
+  planId: meter.planId,
+  balance: moneyText(meter.balance),
+  currency,
+  status: meterStatus(meter, meter.threshold, now),
+  valveOpen: meter.valveOpen,
+  lastReadingAt: meter.lastReadingAt.toISOString(),
+  lastSyncAt: meter.lastSyncAt?.toISOString() ?? null,
+  bleId: panOf(meter.serial),
+  waitingCredit: moneyText(meter.waitingCredit),
+  creditMayBeDelayed: creditMayBeDelayed(meter, now),
+  todayScm: scmText(meter.litresToday ?? 0),
+  ratePerScm: rateText(meter.rate),
+  lowBalanceThreshold: moneyText(meter.threshold),
+  reportCounter: meter.reportCounter,
+  asOf: now.toISOString(),
+});
+
+/** An account's meters in the order linked, or just the one named. */
+export async function readLinkedMeters(
+  { db, clock, calendar, settings }: Services,
+  userId: string,
+  meterId?: string,
+): Promise<Meter[]> {
+  const now = clock.now();
+  const statement = meterId ? oneLinked(db) : allLinked(db);
+  const rows = await statement.execute({
+    userId,
+    meterId,
+    today: calendar.dateOf(now),
+  });
+  return rows.map(row => meterOnWire(row, settings.CURRENCY, now));
+}
+
+export async function readLinkedMeter(
+  services: Services,
+  userId: string,
+  meterId: string,
+): Promise<Meter> {
+  const [meter] = await readLinkedMeters(services, userId, meterId);
+  if (!meter) throw meterNotFound();
+  return meter;
+}

@@ -1,0 +1,42 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Api } from '../http/api';
+import { meterNotFound } from '../http/refusal';
+import { meterParams } from '../http/schemas';
+import { rateOn, readRateBook } from '../plans/rateBook';
+import { planSchema } from '../plans/schemas';
+import { plans } from '../plans/tables';
+import { planOnWire, pricesOnWire } from '../plans/views';
+import type { Services } from '../services';
+import { planInForce, planTermsOf } from '../supplies/planTerms';
+import { meters } from '../supplies/tables';
+
+export function planRoute(
+  api: Api,
+  { db, calendar, clock, settings }: Services,
+): void {
+  api.get(
+    '/meters/:meterId/plan',
+    {
+      config: { access: 'linkedMeter' },
+      schema: {
+        summary: "A meter's plan, with the prices in force today",
+        params: meterParams,
+        response: { 200: planSchema },
+      },
+    },
+    async ({ params }) => {
+      const today = calendar.dateOf(clock.now());
+      const [found] = await db
+        .select({ plan: plans, terms: planTermsOf(sql`meters.id`) })
+        .from(meters)
+        .innerJoin(plans, eq(plans.id, planInForce(today)))
+        .where(eq(meters.id, params.meterId));
+      if (!found) throw meterNotFound();
+      return {
+        ...planOnWire(found.plan),
+        ...pricesOnWire(rateOn(await readRateBook(db), found.terms, today)),
+        currency: settings.CURRENCY,
+      };
+    },
+  );
+}

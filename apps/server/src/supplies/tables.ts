@@ -1,0 +1,156 @@
+import { isNull, sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  pgTable,
+  pgView,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { bigCount, instant } from '../adapters/columns';
+import { devices } from '../devices/tables';
+import { plans } from '../plans/tables';
+import { users } from '../users/tables';
+
+/** One customer's time at one consumer number. Its id is the API's `meterId`. */
+export const supplies = pgTable(
+  'supplies',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    consumerNumber: text().notNull(),
+    customerName: text().notNull(),
+    /** The registered mobile, in E.164 form. */
+    mobile: text().notNull(),
+    address: text().notNull().default(''),
+    language: text().notNull().default('en'),
+    openedAt: instant().notNull(),
+    closedAt: instant(),
+    statementDueAt: instant().notNull(),
+  },
+  table => [
+    uniqueIndex('supplies_one_open_for_a_number')
+      .on(table.consumerNumber)
+      .where(isNull(table.closedAt)),
+    index().on(table.statementDueAt),
+    check('supplies_close_after_opening', sql`closed_at >= opened_at`),
+  ],
+);
+
+export const supplyId = () =>
+  uuid()
+    .notNull()
+    .references(() => supplies.id);
+
+export const deviceId = () =>
+  uuid()
+    .notNull()
+    .references(() => devices.id);
+
+/** The installation that a supply has now, or that it closed with. */
+export const isLastInstallation = sql`ended_by is distinct from 'Replacement'`;
+
+/** A device on a supply, with its figures at both ends. */
+export const installations = pgTable(
+  'installations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    supplyId: supplyId(),
+    deviceId: deviceId(),
+
+    startedAt: instant().notNull(),
+    /** Null if the supplier gave none; use then counts from the first reading. */
+    startLitres: bigCount(),
+    startBalance: bigCount().notNull(),
+    startCreditTotal: bigCount().notNull(),
+
+    endedAt: instant(),
+    endedBy: text({ enum: ['Move', 'Replacement'] }),
+    endLitres: bigCount(),
+    endBalance: bigCount(),
+    endCreditTotal: bigCount(),
+  },
+  table => [
+    uniqueIndex('installations_one_place_for_a_device')
+      .on(table.deviceId)
+      .where(isNull(table.endedAt)),
+    uniqueIndex('installations_one_device_for_a_supply')
+      .on(table.supplyId)
+      .where(isLastInstallation),
+    check(
+      'installations_end_whole',
+      sql`num_nulls(ended_at, ended_by, end_balance, end_credit_total) in (0, 4)`,
+    ),
+    check('installations_end_after_start', sql`ended_at >= started_at`),
+  ],
+);
+
+/** A supply's plan, from one day until the next row's. */
+export const planTerms = pgTable(
+  'plan_terms',
+  {
+    supplyId: supplyId(),
+    validFrom: date().notNull(),
+    planId: text()
+      .notNull()
+      .references(() => plans.id),
+  },
+  table => [primaryKey({ columns: [table.supplyId, table.validFrom] })],
+);
+
+export const meterLinks = pgTable(
+  'meter_links',
+  {
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    supplyId: supplyId(),
+    nickname: text(),
+    linkedAt: instant().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.supplyId] }),
+    index().on(table.supplyId),
+  ],
+);
+
+/**
+ * The API's Meter: a supply with its present device. A closed supply keeps the
+ * figures that it closed with, and shows nothing of what the device did later.
+ */
+export const meters = pgView('meters', {
+  id: uuid().notNull(),
+  consumerNumber: text().notNull(),
+  customerName: text().notNull(),
+  mobile: text().notNull(),
+  address: text().notNull(),
+  language: text().notNull(),
+  openedAt: instant().notNull(),
+  closedAt: instant(),
+  deviceId: uuid().notNull(),
+  serial: text().notNull(),
+  balance: bigCount().notNull(),
+  creditTotal: bigCount().notNull(),
+  lastReadingAt: instant().notNull(),
+  valveOpen: boolean().notNull(),
+  tamper: boolean().notNull(),
+  reportCounter: bigCount().notNull(),
+  lastHeardAt: instant(),
+  lastSyncAt: instant(),
+}).as(sql`
+  select supplies.id, consumer_number, customer_name, mobile, address, language,
+    supplies.opened_at, closed_at, device_id, serial,
+    coalesce(end_balance, balance) as balance,
+    coalesce(end_credit_total, credit_total) as credit_total,
+    coalesce(ended_at, last_reading_at) as last_reading_at,
+    ended_at is null and valve_open as valve_open,
+    ended_at is null and tamper as tamper,
+    case when ended_at is null then report_counter else 0 end as report_counter,
+    case when ended_at is null then last_heard_at end as last_heard_at,
+    case when ended_at is null then last_sync_at end as last_sync_at
+  from supplies
+  join installations on supply_id = supplies.id and ${isLastInstallation}
+  join devices on devices.id = device_id`);

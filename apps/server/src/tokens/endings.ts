@@ -1,0 +1,56 @@
+import type { LedgerPlace } from '@smart-gas-meter/domain/wire/ledger';
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import { recordEntries } from '../ledger/recordEntries';
+import { creditOf, deliveryEntry, type Reason } from './entries';
+import { creditTokens } from './tables';
+
+// The ways in which a token ends without its meter's signature.
+
+/** Counts a token as on its meter, on the word of a member of staff. */
+export async function closeToken(
+  tx: Queryable,
+  tokenId: string,
+  reason: Omit<Reason, 'cause'>,
+): Promise<void> {
+  const closed = await tx
+    .update(creditTokens)
+    .set({
+      state: 'ClosedByStaff',
+      deliveredAt: reason.at,
+      failure: null,
+      closingNote: reason.note,
+    })
+    .where(and(eq(creditTokens.id, tokenId), isNull(creditTokens.deliveredAt)))
+    .returning();
+  await recordEntries(
+    tx,
+    closed.map(token =>
+      deliveryEntry(token, { ...reason, cause: 'ClosedByStaff' }),
+    ),
+  );
+}
+
+/** Sends a token's credit elsewhere, once. If the token has reached its meter meanwhile, the supplier bears the loss. */
+export async function withdrawToken(
+  tx: Queryable,
+  tokenId: string,
+  to: LedgerPlace,
+  reason: Reason,
+): Promise<void> {
+  const withdrawn = await tx
+    .update(creditTokens)
+    .set({ withdrawnTo: to })
+    .where(and(eq(creditTokens.id, tokenId), isNull(creditTokens.withdrawnTo)))
+    .returning();
+  await recordEntries(
+    tx,
+    withdrawn.map(token => ({
+      ...creditOf(token),
+      ...reason,
+      from: token.deliveredAt ? 'WrittenOff' : 'Waiting',
+      to,
+      causeKey: `withdrawn:${token.id}`,
+    })),
+  );
+}

@@ -1,0 +1,27 @@
+import type { NewEntry } from '../ledger/recordEntries';
+import type { TokenRow } from './tables';
+
+/** What the ledger says of why a token's credit moved. */
+export type Reason = Pick<NewEntry, 'at' | 'cause' | 'by' | 'note'>;
+
+export const creditOf = (
+  token: Pick<
+    TokenRow,
+    'supplyId' | 'deviceId' | 'reference' | 'credited' | 'amount'
+  >,
+) => ({
+  supplyId: token.supplyId,
+  deviceId: token.deviceId,
+  reference: token.reference,
+  amount: token.credited,
+  rounding: token.credited - token.amount,
+});
+
+/** A token that reaches the meter after its credit went elsewhere is the supplier's loss. */
+export const deliveryEntry = (token: TokenRow, reason: Reason): NewEntry => ({
+  ...creditOf(token),
+  ...reason,
+  from: token.withdrawnTo ? 'WrittenOff' : 'Waiting',
+  to: 'Meter',
+  causeKey: `delivered:${token.id}`,
+});

@@ -1,0 +1,48 @@
+import type { Decimal, Instant } from './common';
+
+/** Where credit comes from, waits and ends. */
+export const LEDGER_PLACES = [
+  'Gateway',
+  'Cash',
+  'Goodwill',
+  /** Another supply or device. What leaves one for here comes from here to the other. */
+  'Transfer',
+  'Waiting',
+  'Meter',
+  'Refunded',
+  /** To a customer who has left; credit that comes from here is their debt. */
+  'Owed',
+  /** Credit that comes from here is the supplier's loss. */
+  'WrittenOff',
+] as const;
+export type LedgerPlace = (typeof LEDGER_PLACES)[number];
+
+/** Causes that put a token's credit on a meter, and so raise its lifetime total. */
+export const DELIVERY_CAUSES = [
+  /** The meter signed for the token. */
+  'Delivered',
+  /** Staff found the token in the meter's lifetime total. */
+  'ClosedByStaff',
+  /** Staff accepted credit on the meter that has no token here. */
+  'AcceptedByStaff',
+] as const;
+
+export const LEDGER_CAUSES = ['Paid', ...DELIVERY_CAUSES, 'Refunded'] as const;
+export type LedgerCause = (typeof LEDGER_CAUSES)[number];
+
+/** One movement of credit. */
+export interface LedgerEntry {
+  at: Instant;
+  amount: Decimal;
+  /** The part of the amount that nobody paid: the token format rounds up. */
+  rounding: Decimal;
+  from: LedgerPlace;
+  to: LedgerPlace;
+  cause: LedgerCause;
+  /** The payment's, if it concerns one. */
+  reference: string | null;
+  serial: string;
+  /** `gateway`, `meter`, `key`, or a member of staff's e-mail address. */
+  by: string;
+  note: string | null;
+}
