@@ -25,44 +25,57 @@ export async function runSweeps(services: Services): Promise<void> {
  * Each feature sweeps on a timer of its own, so that a month's statements
  * never hold up a payment, and never overlaps itself on one instance.
  */
-function startSweep(feature: Feature, services: Services): () => Promise<void> {
+function startSweep(feature: Feature, services: Services) {
   const stopping = new AbortController();
-  let running: Promise<void> | undefined;
-  let isWanted = false;
-  async function sweepWhileWanted() {
-    do {
-      isWanted = false;
-      await sweep(feature, services, stopping.signal);
-    } while (isWanted && !stopping.signal.aborted);
-    running = undefined;
+  let last = Promise.resolve();
+  let isQueued = false;
+  /** Resolves when a sweep that began after the call has ended. */
+  function wake(): Promise<void> {
+    if (isQueued) return last;
+    isQueued = true;
+    last = last.then(async () => {
+      isQueued = false;
+      if (!stopping.signal.aborted)
+        await sweep(feature, services, stopping.signal);
+    });
+    return last;
   }
-  const wake = () => {
-    isWanted = true;
-    running ??= sweepWhileWanted();
-  };
   const timer = setInterval(wake, services.settings.SWEEP_SECONDS * SECOND_MS);
   services.wakeUps.on(feature.name, wake);
   wake();
-  return async () => {
-    clearInterval(timer);
-    services.wakeUps.off(feature.name, wake);
-    stopping.abort();
-    await running;
+  return {
+    wake,
+    async stop() {
+      clearInterval(timer);
+      services.wakeUps.off(feature.name, wake);
+      stopping.abort();
+      await last;
+    },
   };
 }
 
-/** Starts the sweeps and each feature's lasting work; gives the way to stop them all. */
-export async function startBackground(
-  services: Services,
-): Promise<() => Promise<void>> {
+export interface Background {
+  /** Does everything that has fallen due, and waits for what is already under way. */
+  runSweeps(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Starts the sweeps and each feature's lasting work. */
+export async function startBackground(services: Services): Promise<Background> {
   const stops: (() => Promise<void>)[] = [];
   for (const feature of features) {
     if (feature.start) stops.push(await feature.start(services));
   }
-  for (const feature of features) {
-    if (feature.sweep) stops.push(startSweep(feature, services));
-  }
-  return async () => {
-    await Promise.all(stops.map(stop => stop()));
+  const sweeps = features
+    .filter(feature => feature.sweep)
+    .map(feature => startSweep(feature, services));
+  stops.push(...sweeps.map(({ stop }) => stop));
+  return {
+    async runSweeps() {
+      for (const { wake } of sweeps) await wake();
+    },
+    async stop() {
+      await Promise.all(stops.map(stop => stop()));
+    },
   };
 }

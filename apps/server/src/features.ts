@@ -6,6 +6,7 @@ import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
 import { limitsFeature } from './limits/feature';
 import { myMetersFeature } from './my-meters/feature';
+import { messageFeatures } from './messages/feature';
 import { metricsFeature } from './metrics/feature';
 import { noticesFeature } from './notices/feature';
 import { paymentsFeature } from './payments/feature';
@@ -17,7 +18,7 @@ import { statementsFeature } from './statements/feature';
 import { supplierFeature } from './supplier/feature';
 import { tokensFeature } from './tokens/feature';
 
-/** Sweeps run in this order: payments before tokens, and both before notices go out. */
+/** Sweeps run in this order: payments before tokens, and messages last. */
 export const features: Feature[] = [
   healthFeature,
   metricsFeature,
@@ -36,4 +37,5 @@ export const features: Feature[] = [
   statementsFeature,
   complaintsFeature,
   noticesFeature,
+  ...messageFeatures,
 ];

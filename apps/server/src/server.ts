@@ -9,12 +9,13 @@ import { connectMeterNetwork } from './adapters/meterNetwork';
 import { migrateDatabase } from './adapters/migrations';
 import { createKannelSms } from './adapters/sms';
 import { createVault } from './adapters/vault';
-import { runSweeps, startBackground } from './background';
+import { runSweeps, startBackground, type Background } from './background';
 import { createCalendar } from './calendar';
 import { features } from './features';
 import { guardsFor } from './guards';
 import { buildApp } from './http/app';
 import { createLog } from './log';
+import { checkRegistration } from './messages/registration';
 import type { Adapters, Services } from './services';
 import type { Settings } from './settings';
 import { createStsIssuer } from './adapters/tokenIssuer';
@@ -37,6 +38,7 @@ export async function createServer(
   settings: Settings,
   given: Partial<Adapters> = {},
 ): Promise<Server> {
+  checkRegistration(settings);
   const log = given.log ?? createLog(settings.LOG_LEVEL);
   await migrateDatabase(settings.DATABASE_URL, log);
   const vault = createVault(settings.MASTER_KEY);
@@ -58,19 +60,19 @@ export async function createServer(
   const app = buildApp(services, guardsFor(services), api => {
     for (const feature of features) feature.routes?.(api, services);
   });
-  let stopBackground: (() => Promise<void>) | undefined;
+  let background: Background | undefined;
   return {
     app,
     services,
     async startBackground() {
-      stopBackground = await startBackground(services);
+      background = await startBackground(services);
     },
-    runSweeps: () => runSweeps(services),
+    runSweeps: () => background?.runSweeps() ?? runSweeps(services),
     reportProcessMetrics: () =>
       collectDefaultMetrics({ register: services.metrics }),
     async close() {
       await app.close();
-      await stopBackground?.();
+      await background?.stop();
       await services.meterNetwork.close();
       await services.db.$client.end();
     },

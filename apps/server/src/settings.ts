@@ -19,6 +19,16 @@ const address = (protocol: RegExp, example: string) =>
 const webAddress = address(/^https?$/, 'https://gas.example').transform(url =>
   url.replace(/\/+$/, ''),
 );
+const templateIds = text
+  .regex(
+    /^([\w.]+=\d+([\s,]+|$))+$/,
+    'must be a list such as SignInCode.en=1107001,SignInCode.hi=1107002',
+  )
+  .transform((list): Record<string, string> =>
+    Object.fromEntries(
+      (list.match(/[^\s,]+/g) ?? []).map(pair => pair.split('=')),
+    ),
+  );
 
 /** Keyed by the environment's own names; docs/production.md explains each. */
 const settingsSchema = z.object({
@@ -42,6 +52,8 @@ const settingsSchema = z.object({
     /^https?$/,
     'http://host:13013/cgi-bin/sendsms?username=u&password=p&from=GAS',
   ),
+  SMS_ENTITY_ID: text.regex(/^\d+$/, 'must be digits').optional(),
+  SMS_TEMPLATE_IDS: templateIds.optional(),
 
   GATEWAY_URL: webAddress,
   GATEWAY_API_KEY: text,

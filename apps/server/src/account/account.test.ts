@@ -20,6 +20,7 @@ test('each setting changes by itself', async () => {
   expect(await read()).toEqual({
     userId: user.id,
     notifyOn: true,
+    language: null,
     lowBalanceThreshold: null,
   });
   await change(user, { lowBalanceThreshold: 150 });
@@ -40,7 +41,7 @@ test.each([
   [{ lowBalanceThreshold: '100001' }, /lowBalanceThreshold.*0 to 100000/],
   [{ lowBalanceThreshold: '' }, /lowBalanceThreshold/],
   [{ notifyOn: 'no' }, /notifyOn/],
-  [{ name: 'Someone' }, /must hold notifyOn or lowBalanceThreshold/],
+  [{ name: 'Someone' }, /must hold notifyOn, lowBalanceThreshold or language/],
 ])('%j is refused with its cause', async (body, cause) => {
   const reply = await change(await addUser(server), body);
   expect([reply.status, reply.body.message]).toEqual([

@@ -48,7 +48,8 @@ export async function sendOwnershipCode(
     services,
     claiming(services, claimant, consumerNumber, meter),
     { kind: 'phone', value: meter.mobile },
-    `add your meter ending ${meter.serial.slice(-4)} to an account`,
+    code => ({ kind: 'LinkCode', code, serial: meter.serial }),
+    meter.language,
   );
   return { mobileEnding: meter.mobile.slice(-2) };
 }

@@ -1,14 +1,9 @@
-import {
-  moneyText,
-  roundMoney,
-  type Money,
-} from '@smart-gas-meter/domain/money';
+import type { Money } from '@smart-gas-meter/domain/money';
 import { DAY_MS, later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../services';
-import { sendTo } from '../messages/sendTo';
+import { sendNow } from '../messages/send';
 import type { Contact } from '../users/identifier';
-import type { Settings } from '../settings';
 import { stillTrue } from './stillTrue';
 import { notices } from './tables';
 
@@ -45,25 +40,14 @@ async function claimDue({
   return rows;
 }
 
-/** It leaves out the nickname, which would let anyone's words go out under the supplier's name. */
-function lowBalanceMessage(
-  { SUPPLIER_NAME, CURRENCY }: Settings,
-  { serial, balance }: DueMessage,
-) {
-  const advice =
-    balance > 0
-      ? 'Recharge soon to keep your gas on.'
-      : 'Recharge to get your gas back on.';
-  return {
-    subject: 'Your gas balance is low',
-    text: `${SUPPLIER_NAME}: low balance. Your meter ending ${serial.slice(-4)} has ${CURRENCY} ${moneyText(roundMoney(balance))} left. ${advice}`,
-  };
-}
-
 async function send(services: Services, due: DueMessage): Promise<void> {
   try {
     if (due.wanted)
-      await sendTo(services, due, lowBalanceMessage(services.settings, due));
+      await sendNow(services, due, {
+        kind: 'LowBalance',
+        serial: due.serial,
+        balance: due.balance,
+      });
   } catch (err) {
     services.log.warn({ err }, 'A low-balance message will be tried again');
     return;

@@ -9,7 +9,8 @@ import type { Queryable } from '../adapters/database';
 import { Refusal } from '../http/refusal';
 import { countTry, type TryLimit } from '../limits/tries';
 import type { Services } from '../services';
-import { sendTo } from '../messages/sendTo';
+import type { MessageContent } from '../messages/kinds';
+import { sendNow } from '../messages/send';
 import type { Contact } from '../users/identifier';
 import { countGuess, forgetGuesses } from './lockout';
 import { countIfForeign, giveBackTurns } from './sendingLimits';
@@ -32,12 +33,12 @@ function storedForm({ vault }: Services, subject: string, code: string) {
   return { row, ofSubject, isThisCode };
 }
 
-/** `use` ends the sentence "123456 is your code to …", and must hold no long number. */
 export async function sendCode(
   services: Services,
   { subject, limits }: CodePurpose,
   to: Contact,
-  use: string,
+  messageWith: (code: string) => MessageContent,
+  language?: string | null,
 ): Promise<void> {
   const { db, clock, settings, log } = services;
   for (const limit of limits) await countTry(services, limit);
@@ -49,10 +50,7 @@ export async function sendCode(
     expiresAt: later(clock.now(), CODE_LIFE_MINUTES * MINUTE_MS),
   });
   try {
-    await sendTo(services, to, {
-      subject: `Your ${settings.SUPPLIER_NAME} code`,
-      text: `${code} is your ${settings.SUPPLIER_NAME} code to ${use}. It works for ${CODE_LIFE_MINUTES} minutes. We will never call to ask for it.`,
-    });
+    await sendNow(services, to, messageWith(code), language);
   } catch (err) {
     log.error({ err }, 'A code could not be sent');
     await db.delete(oneTimeCodes).where(isThisCode);

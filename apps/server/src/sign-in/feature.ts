@@ -13,6 +13,7 @@ import { typedIdentifier } from '../users/schemas';
 import { addressLimit, burstLimit, dailyLimit } from './sendingLimits';
 import { hashOfSession, openSession, SESSION_LIFE_MS } from './sessions';
 import { oneTimeCodes, sessions } from './tables';
+import { languageOf } from '../users/language';
 import { users } from '../users/tables';
 
 function signingIn(
@@ -61,7 +62,13 @@ export const signInFeature: Feature = {
           request.body.identifier,
         );
         const purpose = signingIn(services, contact, addressOf(request));
-        await sendCode(services, purpose, contact, 'sign in');
+        await sendCode(
+          services,
+          purpose,
+          contact,
+          code => ({ kind: 'SignInCode', code }),
+          await languageOf(services.db, contact),
+        );
         return {};
       },
     );

@@ -135,7 +135,7 @@ test('the digits of a token still waiting after 2 minutes go to the registered m
 
   const digits = digitsOf(payment).match(/.{4}/g).join(' ');
   expect(textsTo(meter)).toEqual([
-    `Test Gas: INR 500.00 is paid but not yet on your meter ending ${meter.serial.slice(-4)}. Key in ${digits} or sync by Bluetooth in the app. Ref ${payment.reference}`,
+    `Test Gas: INR 500.00 is paid but not yet on your meter ending ${meter.serial.slice(-4)}. Key in ${digits} or sync in the app. Ref ${payment.reference}`,
   ]);
 });
 

@@ -4,6 +4,7 @@ import type { Queryable } from '../adapters/database';
 import { recordEntries } from '../ledger/recordEntries';
 import { creditOf, deliveryEntry, type Reason } from './entries';
 import { creditTokens } from './tables';
+import { withdrawTexts } from './texts';
 
 // The ways in which a token ends without its meter's signature.
 
@@ -23,6 +24,7 @@ export async function closeToken(
     })
     .where(and(eq(creditTokens.id, tokenId), isNull(creditTokens.deliveredAt)))
     .returning();
+  await withdrawTexts(tx, closed);
   await recordEntries(
     tx,
     closed.map(token =>
@@ -43,6 +45,7 @@ export async function withdrawToken(
     .set({ withdrawnTo: to })
     .where(and(eq(creditTokens.id, tokenId), isNull(creditTokens.withdrawnTo)))
     .returning();
+  await withdrawTexts(tx, withdrawn);
   await recordEntries(
     tx,
     withdrawn.map(token => ({

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { tokenRoutes } from './routes';
-import { resendDueTokens, textWaitingTokens } from './sweep';
+import { resendDueTokens } from './sweep';
+import { textWaitingTokens } from './texts';
 
 export const tokensFeature: Feature = {
   name: 'tokens',

@@ -14,6 +14,7 @@ import { sendToken } from './delivery';
 import { deliveryEntry } from './entries';
 import { judgeToken, type Judgement, type MeterAnswer } from './judgement';
 import { creditTokens, type TokenRow } from './tables';
+import { withdrawTexts } from './texts';
 
 const undeliveredTokens = perDatabase(db =>
   db
@@ -46,7 +47,7 @@ function asJudged(token: TokenRow, judgement: Judgement, now: Date): TokenRow {
 
 async function writeJudgements(tx: Queryable, now: Date, judged: TokenRow[]) {
   if (judged.length === 0) return;
-  await tx.execute(sql`
+  const { rows } = await tx.execute<Pick<TokenRow, 'id' | 'textAt'>>(sql`
     update credit_tokens set state = given.state, failure = given.failure,
       balance_after = given.balance_after, delivered_at = given.delivered_at
     from ${givenRows(judged, {
@@ -56,7 +57,9 @@ async function writeJudgements(tx: Queryable, now: Date, judged: TokenRow[]) {
       balance_after: ['bigint', token => token.balanceAfter],
       delivered_at: ['timestamptz', token => token.deliveredAt],
     })}
-    where credit_tokens.id = given.id`);
+    where credit_tokens.id = given.id
+    returning credit_tokens.id, text_at as "textAt"`);
+  await withdrawTexts(tx, rows);
   const delivered = judged.flatMap(token =>
     token.deliveredAt ? { token, at: token.deliveredAt } : [],
   );

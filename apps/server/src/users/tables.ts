@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@smart-gas-meter/domain/wire/account';
 import { isNotNull } from 'drizzle-orm';
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
@@ -13,6 +14,8 @@ export const users = pgTable(
     notifyOn: boolean().notNull().default(true),
     /** Null follows each meter's plan. */
     lowBalanceThreshold: bigCount(),
+    /** Null follows each supply's. */
+    language: text({ enum: LANGUAGES }),
   },
   table => [
     index()

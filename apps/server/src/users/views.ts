@@ -25,6 +25,7 @@ export const userOnWire = (user: UserRow): User => ({
 export const settingsOnWire = (user: UserRow): AccountSettings => ({
   userId: user.id,
   notifyOn: user.notifyOn,
+  language: user.language,
   lowBalanceThreshold:
     user.lowBalanceThreshold === null
       ? null

@@ -4,6 +4,9 @@ export const CODE_DIGITS = 6;
 export const CODE_LIFE_MINUTES = 5;
 export const HIGHEST_THRESHOLD = 100_000;
 
+export const LANGUAGES = ['en', 'hi'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
 /** GET /account */
 export interface User {
   id: string;
@@ -25,6 +28,8 @@ export interface AccountSettings {
   notifyOn: boolean;
   /** Null follows each meter's plan. */
   lowBalanceThreshold: Decimal | null;
+  /** Of SMS and e-mail. Null follows the supply's, or else is English. */
+  language: Language | null;
 }
 
 export type SettingsChange = Partial<Omit<AccountSettings, 'userId'>>;
