@@ -7,7 +7,7 @@ import {
 } from '@smart-gas-meter/domain/wire/payments';
 import { and, eq } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
-import { countTry } from '../limits/tries';
+import { countStart } from './startLimits';
 import { isRemoved } from '../devices/condition';
 import { devices } from '../devices/tables';
 import { lockMeter } from '../supplies/meterRecords';
@@ -126,13 +126,8 @@ export async function startPayment(
   checkAmount(order.amount);
   let payment = await findEarlier(services, order);
   // Asking again about a payment that is open costs nothing, and must never be refused.
-  if (!payment || payment.status === 'Created') {
-    await countTry(services, {
-      key: `payments:${order.address}`,
-      most: services.settings.PAYMENTS_PER_MINUTE,
-      windowMs: MINUTE_MS,
-    });
-  }
+  if (!payment || payment.status === 'Created')
+    await countStart(services, order);
   payment ??=
     (await record(services, order)) ?? (await findEarlier(services, order));
   if (!payment || !isFor(payment, order)) {
