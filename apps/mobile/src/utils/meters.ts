@@ -32,5 +32,10 @@ export const rechargeMeterOf = (meter: Meter): RechargeMeter => ({
   currency: meter.currency,
   ratePerScm: meter.ratePerScm,
   creditMayBeDelayed: meter.creditMayBeDelayed,
+  bleId: meter.bleId,
+  reportCounter: meter.reportCounter,
+  waitingCredit: meter.waitingCredit,
+  needsSupplier: meter.needsSupplier,
+  asOf: meter.asOf,
   tampered: meter.status === 'Tamper',
 });

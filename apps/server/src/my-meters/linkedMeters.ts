@@ -4,9 +4,8 @@ import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { perDatabase, type Queryable } from '../adapters/database';
-import { creditMayBeDelayed } from '../devices/condition';
 import { meterNotFound } from '../http/refusal';
-import { waitingCredit } from '../ledger/totals';
+import { creditColumns, creditView } from '../ledger/creditView';
 import type { Services } from '../services';
 import {
   planInForce,
@@ -23,26 +22,26 @@ const litresToday = sql<number | null>`(
   where daily_usage.supply_id = meters.id and daily_usage.date = ${value('today')}
 )`;
 
+const register = sql<number | null>`(
+  select litres from devices where devices.id = meters.device_id and meters.closed_at is null
+)`;
+
 const selectLinked = (db: Queryable, which?: SQL) =>
   db
     .select({
       userId: meterLinks.userId,
       nickname: meterLinks.nickname,
       id: meters.id,
-      serial: meters.serial,
       consumerNumber: meters.consumerNumber,
-      balance: meters.balance,
       valveOpen: meters.valveOpen,
       tamper: meters.tamper,
-      reportCounter: meters.reportCounter,
-      lastReadingAt: meters.lastReadingAt,
-      lastHeardAt: meters.lastHeardAt,
       lastSyncAt: meters.lastSyncAt,
       planId: planInForce(value('today')),
       rate: rateInForce(value('today')),
       threshold: thresholdOfViewer(value('today')),
-      waitingCredit,
+      ...creditColumns,
       litresToday,
+      register,
     })
     .from(meterLinks)
     .innerJoin(users, eq(users.id, meterLinks.userId))
@@ -65,25 +64,21 @@ const meterOnWire = (
   now: Date,
 ): Meter => ({
   id: meter.id,
-  serial: meter.serial,
+  ...creditView(meter, now),
   consumerNumber: meter.consumerNumber,
   nickname: meter.nickname,
   userId: meter.userId,
   planId: meter.planId,
-  balance: moneyText(meter.balance),
   currency,
   status: meterStatus(meter, meter.threshold, now),
   valveOpen: meter.valveOpen,
   lastReadingAt: meter.lastReadingAt.toISOString(),
   lastSyncAt: meter.lastSyncAt?.toISOString() ?? null,
   bleId: panOf(meter.serial),
-  waitingCredit: moneyText(meter.waitingCredit),
-  creditMayBeDelayed: creditMayBeDelayed(meter, now),
   todayScm: scmText(meter.litresToday ?? 0),
+  cumulativeScm: meter.register === null ? null : scmText(meter.register),
   ratePerScm: rateText(meter.rate),
   lowBalanceThreshold: moneyText(meter.threshold),
-  reportCounter: meter.reportCounter,
-  asOf: now.toISOString(),
 });
 
 /** An account's meters in the order linked, or just the one named. */
@@ -99,7 +94,7 @@ export async function readLinkedMeters(
     meterId,
     today: calendar.dateOf(now),
   });
-  return rows.map(row => meterOnWire(row, settings.CURRENCY, now));
+  return rows.map(row => meterOnWire(row, settings.CURRENCY, clock.now()));
 }
 
 export async function readLinkedMeter(

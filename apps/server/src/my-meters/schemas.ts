@@ -11,28 +11,29 @@ import {
 } from '@smart-gas-meter/domain/wire/meters';
 import { z } from 'zod';
 import { decimal, instantText, storableText } from '../http/schemas';
+import {
+  creditDetailsSchema,
+  guestCreditViewSchema,
+} from '../ledger/creditView';
 
 export const meterSchema = z.object({
   id: z.string(),
-  serial: z.string(),
+  ...guestCreditViewSchema.shape,
+  ...creditDetailsSchema.partial().shape,
   consumerNumber: z.string(),
   nickname: z.string().nullable(),
   userId: z.string(),
   planId: z.string(),
-  balance: decimal,
   currency: z.string(),
   status: z.enum(METER_STATUSES),
   valveOpen: z.boolean(),
   lastReadingAt: instantText,
   lastSyncAt: instantText.nullable(),
   bleId: z.string(),
-  waitingCredit: decimal,
-  creditMayBeDelayed: z.boolean(),
   todayScm: decimal,
+  cumulativeScm: decimal.nullable(),
   ratePerScm: decimal,
   lowBalanceThreshold: decimal,
-  reportCounter: z.number(),
-  asOf: instantText,
 }) satisfies z.ZodType<Meter>;
 
 export const meterListSchema = z.object({

@@ -58,6 +58,11 @@ test('a guest learns these facts and no others', async () => {
     currency: 'INR',
     ratePerScm: '50.00',
     creditMayBeDelayed: true,
+    waitingCredit: '0.00',
+    needsSupplier: false,
+    bleId: meter.device.pan,
+    reportCounter: 0,
+    asOf: server.clock.now().toISOString(),
   });
 });
 

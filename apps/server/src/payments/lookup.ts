@@ -1,12 +1,13 @@
-import { moneyText, rateText } from '@smart-gas-meter/domain/money';
+import { rateText } from '@smart-gas-meter/domain/money';
 import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
+import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
-import { meterNotFound, tooManyTries } from '../http/refusal';
+import { meterNotFound, Refusal, tooManyTries } from '../http/refusal';
 import { tryCounts } from '../limits/tables';
 import { rateInForce } from '../supplies/planTerms';
-import { creditMayBeDelayed } from '../devices/condition';
+import { creditColumns, guestCreditView } from '../ledger/creditView';
 import { hasNumber } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
 import type { Services } from '../services';
@@ -45,10 +46,7 @@ const lookupStatement = perDatabase(db => {
       meter: {
         id: meters.id,
         customerName: meters.customerName,
-        serial: meters.serial,
-        balance: meters.balance,
-        lastReadingAt: meters.lastReadingAt,
-        lastHeardAt: meters.lastHeardAt,
+        ...creditColumns,
       },
       rate: rateInForce(value('today')),
     })
@@ -89,14 +87,14 @@ export async function lookUpMeter(
   const [found] = rows;
   if (!found?.meter) throw meterNotFound();
   const { meter, rate } = found;
+  if (meter.supplierReason === 'MeterRemoved')
+    throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
   return {
     meterId: meter.id,
     maskedName: maskedName(meter.customerName),
-    serial: meter.serial,
-    balance: moneyText(meter.balance),
-    balanceAt: meter.lastReadingAt.toISOString(),
+    bleId: panOf(meter.serial),
     currency: settings.CURRENCY,
     ratePerScm: rateText(rate),
-    creditMayBeDelayed: creditMayBeDelayed(meter, now),
+    ...guestCreditView(meter, clock.now()),
   };
 }

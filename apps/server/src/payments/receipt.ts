@@ -5,7 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { perDatabase, type Queryable } from '../adapters/database';
 import { Refusal } from '../http/refusal';
-import { creditMayBeDelayed } from '../devices/condition';
+import { creditColumns, guestCreditView } from '../ledger/creditView';
 import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { requireUser } from '../sign-in/sessions';
@@ -24,7 +24,7 @@ const selectReceipts = (db: Queryable) =>
       payment: payments,
       token: creditTokens,
       serial: meters.serial,
-      lastHeardAt: meters.lastHeardAt,
+      meter: creditColumns,
     })
     .from(payments)
     .innerJoin(meters, eq(meters.id, payments.supplyId))
@@ -75,6 +75,7 @@ export function paymentView(receipt: Receipt, now: Date): Payment {
   const { payment, token, serial } = receipt;
   const canBePaid = payment.status === 'Pending' && now < payment.expiresAt;
   const balanceAfter = token?.balanceAfter ?? null;
+  const meter = guestCreditView(receipt.meter, now);
   return {
     ...paymentRecord(receipt),
     id: payment.id,
@@ -87,6 +88,11 @@ export function paymentView(receipt: Receipt, now: Date): Payment {
     paidAt: payment.paidAt?.toISOString() ?? null,
     creditToken: token && tokenView({ token, serial }),
     balanceAfterCredit: balanceAfter === null ? null : moneyText(balanceAfter),
-    creditMayBeDelayed: creditMayBeDelayed(receipt, now),
+    creditMayBeDelayed: meter.creditMayBeDelayed,
+    // The total lets a phone with no connection tell, from a sync, how much has arrived since.
+    meter:
+      token?.state === 'Issued'
+        ? { ...meter, creditTotal: moneyText(receipt.meter.creditTotal) }
+        : meter,
   };
 }

@@ -8,17 +8,16 @@ import {
 import { TOKEN_STATES } from '@smart-gas-meter/domain/wire/tokens';
 import { z } from 'zod';
 import { decimal, instantText } from '../http/schemas';
+import { guestCreditViewSchema } from '../ledger/creditView';
 import { creditTokenSchema } from '../tokens/schemas';
 
 export const quickPayMeterSchema = z.object({
   meterId: z.string(),
   maskedName: z.string(),
-  serial: z.string(),
-  balance: decimal,
-  balanceAt: instantText,
+  bleId: z.string(),
   currency: z.string(),
   ratePerScm: decimal,
-  creditMayBeDelayed: z.boolean(),
+  ...guestCreditViewSchema.shape,
 }) satisfies z.ZodType<QuickPayMeter>;
 
 export const paymentRequestSchema = z.object({
@@ -50,6 +49,7 @@ export const paymentSchema = z.object({
   creditToken: creditTokenSchema.nullable(),
   balanceAfterCredit: decimal.nullable(),
   creditMayBeDelayed: z.boolean(),
+  meter: guestCreditViewSchema.extend({ creditTotal: decimal.optional() }),
 }) satisfies z.ZodType<Payment>;
 
 export const paymentRecordSchema = z.object({

@@ -1,4 +1,5 @@
 import type { Decimal, Instant } from './common';
+import type { CreditView } from './creditView';
 
 export const METER_STATUSES = [
   'Active',
@@ -13,14 +14,12 @@ export const MOST_LINKED_METERS = 10;
 export const LONGEST_NICKNAME = 30;
 
 /** A meter as one linked account sees it: GET /meters/{id}, POST /meters, PATCH /meters/{id}. */
-export interface Meter {
+export interface Meter extends CreditView {
   id: string;
-  serial: string;
   consumerNumber: string;
   nickname: string | null;
   userId: string;
   planId: string;
-  balance: Decimal;
   currency: string;
   status: MeterStatus;
   valveOpen: boolean;
@@ -29,16 +28,11 @@ export interface Meter {
   lastSyncAt: Instant | null;
   /** The 18-digit PAN that the meter advertises; a device id differs from phone to phone. */
   bleId: string;
-  /** Paid for, and not yet in `balance`. */
-  waitingCredit: Decimal;
-  creditMayBeDelayed: boolean;
   todayScm: Decimal;
+  /** The register at `lastReadingAt`; null before the first reading. */
+  cumulativeScm: Decimal | null;
   ratePerScm: Decimal;
   lowBalanceThreshold: Decimal;
-  /** The counter of the signed report behind `balance`; a higher one is newer. */
-  reportCounter: number;
-  /** When the server read this, so that an older reply never replaces a newer one. */
-  asOf: Instant;
 }
 
 /** GET /meters */

@@ -1,4 +1,5 @@
 import type { Decimal, Instant } from './common';
+import type { CreditView, GuestCreditView } from './creditView';
 import type { CreditToken, TokenState } from './tokens';
 
 export const PAYMENT_STATUSES = [
@@ -15,16 +16,13 @@ export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 export const CHECKOUT_RETURN_PATH = '/checkout/return';
 
 /** POST /quickpay/lookup: all that a guest learns, and all that Recharge Amount needs. */
-export interface QuickPayMeter {
+export interface QuickPayMeter extends GuestCreditView {
   meterId: string;
   maskedName: string;
-  serial: string;
-  balance: Decimal;
-  /** When the meter showed that balance. */
-  balanceAt: Instant;
+  /** As in `Meter`, so that a guest can find the meter to sync it. It follows from the serial. */
+  bleId: string;
   currency: string;
   ratePerScm: Decimal;
-  creditMayBeDelayed: boolean;
 }
 
 /** POST /payments */
@@ -57,6 +55,8 @@ export interface Payment {
   /** The meter's balance in the report that proved delivery. */
   balanceAfterCredit: Decimal | null;
   creditMayBeDelayed: boolean;
+  /** The meter now, as a guest may know it; with its lifetime total while this payment's token waits. */
+  meter: CreditView;
 }
 
 /** A row of GET /meters/{id}/payments, newest first. It does not say who paid. */
