@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { CrashGuard, ToastHost } from 'src/components/common';
+import { CrashGuard, TapGuard, ToastHost } from 'src/components/common';
 import { buildSettings } from 'src/config/buildSettings';
 import { startCrashReports } from 'src/device/crashReports';
 import { useConnectionWatch, useSupplierRefresh } from 'src/hooks';
@@ -39,6 +39,7 @@ const App = () => {
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
         <CrashGuard>{restored && <Restored />}</CrashGuard>
         <ToastHost />
+        <TapGuard />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

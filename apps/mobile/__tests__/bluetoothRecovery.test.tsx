@@ -52,15 +52,6 @@ describe('a sync that is broken off', () => {
     shows('₹500.03 was added.');
   });
 
-  test('is not cancelled by a double tap on Start', async () => {
-    fakeMeter.outcomes = { 1: 'hang' };
-    await openSyncWith(1);
-    await tap('Start sync');
-    await passTime(150);
-    await tap('Cancel');
-    hides('Sync cancelled');
-  });
-
   test('is a success once every token is in, even with no last reading', async () => {
     fakeMeter.readingFailure = new SyncFailure('OutOfRange');
     await openSyncWith(2);

@@ -207,10 +207,12 @@ describe('P9: links to payment apps', () => {
     expect(webView()).not.toBeNull();
   });
 
-  test("a bank's new window opens in the sheet", async () => {
-    await webViewTells('onOpenWindow', {
-      nativeEvent: { targetUrl: 'https://bank.example/otp' },
-    });
-    expect(webView().props.source).toEqual({ uri: 'https://bank.example/otp' });
+  test("a bank's new window is left to the web view, which alone has the body of its POST", async () => {
+    const { props } = webView();
+    expect(props.onOpenWindow).toBeUndefined();
+    expect(props.setSupportMultipleWindows).toBe(false);
+    expect(props.javaScriptCanOpenWindowsAutomatically).toBe(true);
+    expect(await pageOpens('https://bank.example/otp')).toBe(true);
+    expect(webView().props.source).toEqual(props.source);
   });
 });

@@ -34,7 +34,6 @@ const CheckoutPage = ({
   onBroken,
 }: CheckoutPageProps) => {
   const webView = useRef<WebView>(null);
-  const [uri, setUri] = useState(url);
   const marginBottom = useKeyboardRoom();
 
   /** Says whether the web view may load the address itself. */
@@ -59,7 +58,7 @@ const CheckoutPage = ({
   return (
     <WebView
       ref={webView}
-      source={{ uri }}
+      source={{ uri: url }}
       aria-label={title}
       containerStyle={{ marginBottom }}
       originWhitelist={EVERY_ORIGIN}
@@ -67,11 +66,10 @@ const CheckoutPage = ({
       incognito
       autoManageStatusBarEnabled={false}
       onShouldStartLoadWithRequest={request => follow(request.url)}
-      // Some banks open their step in a new window, which has nowhere to go but here.
-      onOpenWindow={({ nativeEvent: { targetUrl } }) => {
-        if (follow(targetUrl) && targetUrl.startsWith('http'))
-          setUri(targetUrl);
-      }}
+      // Some banks open their step in a new window, by POST. `onOpenWindow` would give
+      // only its address; without it, both systems load the whole request in this view.
+      setSupportMultipleWindows={false}
+      javaScriptCanOpenWindowsAutomatically
       // Android does not ask before it loads a POST.
       onNavigationStateChange={page => {
         if (linkOf(page.url).kind === 'return') follow(page.url);

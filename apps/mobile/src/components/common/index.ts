@@ -41,6 +41,7 @@ export { default as StaleNotice } from './StaleNotice';
 export { default as StateTag } from './StateTag';
 export { default as StepTimeline } from './StepTimeline';
 export { default as SwitchLine } from './SwitchLine';
+export { default as TapGuard } from './TapGuard';
 export { default as Tappable } from './Tappable';
 export { default as ToastHost } from './ToastHost';
 export { default as TokenDigits } from './TokenDigits';

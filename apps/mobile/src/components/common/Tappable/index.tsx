@@ -12,6 +12,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { sizes } from 'src/theme';
+import { admitTap } from '../TapGuard/lastTap';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS_SPRING = { damping: 18, stiffness: 240, mass: 0.8 };
@@ -21,6 +22,8 @@ interface TappableProps extends Omit<
   'style' | 'children' | 'onPress'
 > {
   onPress(): void;
+  /** Each of a run of quick taps counts, as on a stepper. */
+  repeats?: boolean;
   /** Wide things shrink less, so that their edges move about as far. */
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;
@@ -30,6 +33,7 @@ interface TappableProps extends Omit<
 /** The base of every control: a full-size target that shrinks under the finger. */
 const Tappable = ({
   onPress,
+  repeats,
   pressedScale = 0.97,
   style,
   ...pressable
@@ -42,7 +46,9 @@ const Tappable = ({
     <AnimatedPressable
       role="button"
       {...pressable}
-      onPress={() => onPress()}
+      onPress={event => {
+        if (repeats || admitTap(event)) onPress();
+      }}
       onPressIn={() => scale.set(withSpring(pressedScale, PRESS_SPRING))}
       onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
       style={[styles.target, style, shrink]}

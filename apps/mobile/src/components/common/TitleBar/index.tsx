@@ -7,6 +7,7 @@ import Across from '../Across';
 import Down from '../Down';
 import Label from '../Label';
 import RoundButton from '../RoundButton';
+import { useToastRoom } from '../ToastHost/toastState';
 
 export interface TitleBarProps {
   title?: string;
@@ -38,29 +39,39 @@ const TitleBar = ({
   subtitle,
   leading = <BackButton />,
   trailing,
-}: TitleBarProps) => (
-  <Across gap={gaps.tiny} style={styles.bar}>
-    {leading}
-    <Down gap={0} grow style={leading === null && styles.unled}>
-      {title !== undefined && (
-        <Label size="title" role="heading" {...BAR_TEXT}>
-          {title}
-        </Label>
-      )}
-      {typeof subtitle === 'string' ? (
-        <Label size="note" ink="soft" {...BAR_TEXT}>
-          {subtitle}
-        </Label>
-      ) : (
-        subtitle
-      )}
-    </Down>
-    {trailing}
-  </Across>
-);
+}: TitleBarProps) => {
+  const { height } = useToastRoom();
+  return (
+    <Across gap={gaps.tiny} style={styles.bar}>
+      {leading}
+      <Down
+        gap={0}
+        grow
+        style={[
+          leading === null && styles.unled,
+          height > 0 && [styles.underToast, { minHeight: height }],
+        ]}>
+        {title !== undefined && (
+          <Label size="title" role="heading" {...BAR_TEXT}>
+            {title}
+          </Label>
+        )}
+        {typeof subtitle === 'string' ? (
+          <Label size="note" ink="soft" {...BAR_TEXT}>
+            {subtitle}
+          </Label>
+        ) : (
+          subtitle
+        )}
+      </Down>
+      {trailing}
+    </Across>
+  );
+};
 
 const styles = StyleSheet.create({
   bar: { minHeight: sizes.control + gaps.tiny, padding: gaps.tiny },
+  underToast: { opacity: 0 },
   unled: { paddingLeft: gaps.medium },
 });
 

@@ -1,9 +1,10 @@
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import {
   corners,
   gaps,
-  PANEL_SHADOW,
+  MOST_BAR_FONT_SCALE,
   paletteStyles,
   sizes,
   type Tone,
@@ -11,17 +12,28 @@ import {
 import Across from '../Across';
 import IconDisc from '../IconDisc';
 import Label from '../Label';
+import { useToastRoom } from './toastState';
 
 const Slip = ({ tone, message }: { tone: Tone; message?: string }) => {
   const styles = useStyles();
+  useEffect(() => () => useToastRoom.setState({ height: 0 }), []);
   return (
-    <Across role="status" style={styles.slip}>
+    <Across
+      onLayout={({ nativeEvent }) =>
+        useToastRoom.setState({ height: nativeEvent.layout.height })
+      }
+      role="status"
+      style={styles.slip}>
       <IconDisc
         icon={tone === 'good' ? 'check' : 'info'}
         tone={tone}
         size={28}
       />
-      <Label weight="medium" style={styles.message}>
+      <Label
+        size="small"
+        maxFontSizeMultiplier={MOST_BAR_FONT_SCALE}
+        weight="medium"
+        style={styles.message}>
         {message}
       </Label>
     </Across>
@@ -41,25 +53,27 @@ const SLIPS = {
   neutral: slipIn('neutral'),
 };
 
-/** Draws what `flashMessage` is given, under the title bar so that Back stays in reach. */
+/** Draws what `flashMessage` is given, between the title bar's buttons, where it covers no content. */
 const ToastHost = () => (
   <Toast
     type="good"
+    swipeable={false}
     config={SLIPS}
-    topOffset={useSafeAreaInsets().top + sizes.control + gaps.small}
+    topOffset={useSafeAreaInsets().top + gaps.tiny}
   />
 );
 
 const useStyles = paletteStyles(palette => ({
   slip: {
-    maxWidth: '92%',
+    marginHorizontal: sizes.target + gaps.small,
+    minHeight: sizes.target,
+    pointerEvents: 'none',
     padding: gaps.small,
     paddingRight: gaps.gutter,
     borderRadius: corners.sheet,
     borderWidth: 1,
     borderColor: palette.outline,
     backgroundColor: palette.lifted,
-    boxShadow: PANEL_SHADOW,
   },
   message: { flexShrink: 1 },
 }));

@@ -7,11 +7,7 @@ import { meterLink } from 'src/sync/phoneLink';
 import { syncMeter } from 'src/sync/syncMeter';
 import { NOT_STARTED, type SyncRun } from './syncRun';
 
-/** Cancel takes the place of Start, so the second half of a double tap would land on it. */
-const DOUBLE_TAP_MS = 400;
-
 interface UnderWay {
-  startedAt: number;
   stop: AbortController;
   appWasLeft: boolean;
 }
@@ -59,7 +55,7 @@ export function useSyncRun(scope: SyncScope, bleId: string) {
   async function start() {
     if (underWay.current) return;
     const stop = new AbortController();
-    underWay.current = { startedAt: Date.now(), stop, appWasLeft: false };
+    underWay.current = { stop, appWasLeft: false };
     const amend = (change: Partial<SyncRun>) =>
       setRun(now => ({ ...now, ...change }));
     setRun({ ...NOT_STARTED, stage: 'running' });
@@ -78,10 +74,7 @@ export function useSyncRun(scope: SyncScope, bleId: string) {
     });
   }
 
-  function cancel() {
-    const sync = underWay.current;
-    if (sync && Date.now() - sync.startedAt >= DOUBLE_TAP_MS) sync.stop.abort();
-  }
+  const cancel = () => underWay.current?.stop.abort();
 
   return { run, start: () => void start(), cancel };
 }

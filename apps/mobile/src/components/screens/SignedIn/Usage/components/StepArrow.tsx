@@ -15,6 +15,7 @@ const StepArrow = ({ way, label, disabled, onPress }: StepArrowProps) => (
     aria-label={label}
     disabled={disabled}
     onPress={onPress}
+    repeats
     pressedScale={0.9}
     style={[styles.arrow, disabled && styles.spent]}>
     <Icon name={ICONS[way]} ink="accent" size={24} />
