@@ -1,4 +1,4 @@
-import { standingOf } from '@smart-gas-meter/domain/standing';
+import { creditPosition } from '@smart-gas-meter/domain/creditPosition';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
@@ -25,7 +25,7 @@ const lookUp = async () =>
 const detail = async () =>
   (await server.call('GET', `/meters/${meter.id}`, { token: owner.token }))
     .body;
-const nextStep = view => standingOf({ views: [view] }).nextStep;
+const nextStep = view => creditPosition({ views: [view] }).nextStep;
 
 test('credit that waits is told to a second payer, the owner and the receipt alike', async () => {
   expect(nextStep(await lookUp())).toBe('Pay');

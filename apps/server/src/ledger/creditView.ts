@@ -1,5 +1,5 @@
 import { moneyText, type Money } from '@smart-gas-meter/domain/money';
-import { LASTING_REFUSALS } from '@smart-gas-meter/domain/standing';
+import { LASTING_REFUSALS } from '@smart-gas-meter/domain/creditPosition';
 import {
   SUPPLIER_REASONS,
   type CreditDetails,
@@ -31,7 +31,7 @@ const supplierReason = sql<SupplierReason | null>`case
     limit 1) then 'RefusesCredit'
   when meters.tamper then 'Tamper' end`;
 
-/** Selected from `meters`, these are all that the server gives `standingOf`. */
+/** Selected from `meters`, these are all that the server gives `creditPosition`. */
 export const creditColumns = {
   serial: meters.serial,
   balance: meters.balance,

@@ -54,7 +54,7 @@ export type NextStep =
 export type TokenPlace =
   'Waiting' | 'OnMeter' | 'Refused' | 'Refunded' | 'Void';
 
-export interface Standing {
+export interface CreditPosition {
   /** The device that is on the wall. */
   serial: string;
   balance: Money;
@@ -151,7 +151,7 @@ function reasonFor(
   view: CreditView,
   { latest }: Evidence,
   refusesCredit: boolean,
-): Standing['supplierReason'] {
+): CreditPosition['supplierReason'] {
   const told = view.needsSupplier ? (view.supplierReason ?? 'Untold') : null;
   if (told && told !== 'Tamper' && told !== 'Untold') return told;
   if (refusesCredit) return 'RefusesCredit';
@@ -159,7 +159,7 @@ function reasonFor(
   return latest && told === 'Tamper' ? null : told;
 }
 
-type Figures = Omit<Standing, 'nextStep' | 'places'>;
+type Figures = Omit<CreditPosition, 'nextStep' | 'places'>;
 
 function nextStepFor(figures: Figures, threshold: Money): NextStep {
   const { supplierReason, waiting, leastToPay } = figures;
@@ -192,7 +192,7 @@ function placeOf(
 }
 
 /** Where a supply's money is, and what to do next. Every screen, notice and SMS words this answer. */
-export function standingOf(known: Knowledge): Standing {
+export function creditPosition(known: Knowledge): CreditPosition {
   const view = newestView(known);
   const held = evidenceOf(view, known);
   const { waiting, refused, refusesCredit } = creditOffMeter(view, known, held);
