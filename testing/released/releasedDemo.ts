@@ -18,10 +18,20 @@ import { joinSandbox } from '../../cli/src/demo/joinSandbox';
 import { BEHIND_PROXY, demoClient } from '../demoClient';
 import cases from './cases.json';
 
-const unpack = name =>
-  JSON.parse(gunzipSync(readFileSync(new URL(name, import.meta.url))));
+const unpack = (name, reviver) =>
+  JSON.parse(gunzipSync(readFileSync(new URL(name, import.meta.url))), reviver);
 
-export const savedReads = unpack('replies.json.gz');
+/** As the changelog says: a complaint shows its latest words, and its history those that they replaced. */
+function withCorrections(_key, value) {
+  for (const entry of value?.history ?? []) {
+    if (entry.kind !== 'Revision' || !entry.note) continue;
+    entry.before = { description: value.description };
+    value.description = entry.note;
+  }
+  return value;
+}
+
+export const savedReads = unpack('replies.json.gz', withCorrections);
 
 const RELEASED_MIGRATIONS = 3;
 const folder = {

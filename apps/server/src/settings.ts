@@ -1,5 +1,9 @@
 import { IANAZone } from 'luxon';
-import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/mobile';
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 
 const text = z.string().trim().min(1);
@@ -29,6 +33,28 @@ const templateIds = text
       (list.match(/[^\s,]+/g) ?? []).map(pair => pair.split('=')),
     ),
   );
+
+const contact = z.union([
+  z.email().transform(value => ({ kind: 'email' as const, value })),
+  z
+    .string()
+    .transform(typed => parsePhoneNumberFromString(typed, { extract: false }))
+    .refine(mobile => mobile?.isValid())
+    .transform(mobile => ({
+      kind: 'phone' as const,
+      value: String(mobile?.number),
+    })),
+]);
+const contacts = text.transform((list, { issues }) => {
+  const read = contact
+    .array()
+    .min(1)
+    .safeParse(list.split(/\s*[,;]\s*/).filter(Boolean));
+  if (read.success) return read.data;
+  const message = 'must be a list such as +919000000099, duty@gas.example';
+  issues.push({ code: 'custom', input: list, message });
+  return z.NEVER;
+});
 
 /** Keyed by the environment's own names; docs/production.md explains each. */
 const settingsSchema = z.object({
@@ -70,6 +96,7 @@ const settingsSchema = z.object({
   SUPPLIER_NAME: text,
   HELPLINE: text,
   ESCALATION_CONTACT: text,
+  LEAK_CONTACTS: contacts,
   CURRENCY: z.string().regex(/^[A-Z]{3}$/, 'must be a code such as INR'),
   TIME_ZONE: text.refine(
     zone => IANAZone.isValidZone(zone),

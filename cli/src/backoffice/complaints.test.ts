@@ -84,3 +84,17 @@ test('photos are saved as files', async () => {
   );
   await rm(folder, { recursive: true });
 });
+
+test('the queue shows corrected words and who has taken a complaint', async () => {
+  const { body } = await asha.raise({ description: 'No gas in flat 12.' });
+  await asha.call('POST', `/complaints/${body.id}/revisions`, {
+    description: 'No gas in flat 21.',
+  });
+  await run('take', body.reference);
+  expect((await run('list')).out).toMatch(
+    / key .*\(corrected\) No gas in flat 21/,
+  );
+  expect((await run('show', body.reference)).out).toContain(
+    'The description before:\n  | No gas in flat 12.',
+  );
+});

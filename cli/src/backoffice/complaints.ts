@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import {
   COMPLAINT_CATEGORIES,
   COMPLAINT_STATUSES,
-  type ComplaintEntry,
   type QueuedComplaint,
 } from '@smart-gas-meter/domain/wire/complaints';
 import { InvalidArgumentError, type Command } from 'commander';
@@ -12,39 +11,17 @@ import {
   backOfficeResponse,
   callBackOffice,
   listFromBackOffice,
-  printable,
   printJson,
-  printTable,
 } from './client';
+import { printComplaint, printQueue } from './complaintPrinting';
 
 const QUEUE = '/backoffice/complaints';
-const EXCERPT_LENGTH = 48;
 const STATUS_SETS = [...COMPLAINT_STATUSES, 'All'];
 
 const pathOf = (reference: string) =>
   `${QUEUE}/${encodeURIComponent(reference)}`;
 const fetchComplaint = (reference: string) =>
   callBackOffice<QueuedComplaint>('GET', pathOf(reference));
-
-/** Every line is marked, so that no one's words can pass for a line of ours. */
-const quoted = (text: string) =>
-  text
-    .split(/\r?\n/)
-    .map(line => `  | ${printable(line)}`)
-    .join('\n');
-
-function excerpt(text: string) {
-  const characters = Array.from(text);
-  return characters.length > EXCERPT_LENGTH
-    ? `${characters.slice(0, EXCERPT_LENGTH - 1).join('')}…`
-    : text;
-}
-
-const dueText = ({ answerBy, overdue }: QueuedComplaint) =>
-  overdue ? `${answerBy} OVERDUE` : answerBy;
-
-const entryText = ({ kind, status, by }: ComplaintEntry) =>
-  `${kind === 'Change' ? status : kind} (${by})`;
 
 /** Reads "in progress" and "no-gas" as InProgress and NoGas. */
 const oneOf = (choices: readonly string[]) => (typed: string) => {
@@ -62,48 +39,13 @@ interface QueueOptions {
   json?: boolean;
 }
 
-async function printQueue({ json, overdue = false, ...filters }: QueueOptions) {
+async function listQueue({ json, overdue = false, ...filters }: QueueOptions) {
   const queue = await listFromBackOffice<QueuedComplaint>(QUEUE, {
     ...filters,
     overdue: String(overdue),
   });
   if (json) return printJson(queue);
-  printTable(
-    queue.map(complaint => ({
-      'reference': complaint.reference,
-      'category': complaint.category,
-      'status': complaint.status,
-      'answer by': dueText(complaint),
-      'consumer': complaint.consumerNumber,
-      'last entry': complaint.history.map(entryText).at(-1),
-      'description': excerpt(complaint.description),
-    })),
-    'No complaint matches.',
-  );
-}
-
-function printComplaint(complaint: QueuedComplaint) {
-  console.log(
-    `${complaint.reference}  ${complaint.category}  ${complaint.status}`,
-  );
-  const facts = {
-    'Answer by': dueText(complaint),
-    'Customer': `${complaint.customerName}, ${complaint.consumerNumber}`,
-    'Meter': complaint.serial,
-    'Contact': complaint.contact ?? 'the account was deleted',
-    'Payment': complaint.paymentReference,
-    'Follows': complaint.followUpOf?.reference,
-    'Follow-up': complaint.followUp?.reference,
-    'Photos': complaint.photoUrls.length,
-  };
-  for (const [name, value] of Object.entries(facts)) {
-    if (value) console.log(name.padEnd(11) + printable(String(value)));
-  }
-  console.log(`\n${quoted(complaint.description)}\n`);
-  for (const entry of complaint.history) {
-    console.log(`${entry.at}  ${entryText(entry)}`);
-    if (entry.note) console.log(quoted(entry.note));
-  }
+  printQueue(queue);
 }
 
 async function savePhotos(reference: string, folder: string) {
@@ -153,12 +95,23 @@ export function addComplaintCommands(program: Command): void {
     .option('--consumer-number <digits>', "only one consumer's")
     .option('--overdue', 'only those past their answer time')
     .option('--json', 'print every field as JSON')
-    .action(printQueue);
+    .action(listQueue);
 
   aboutOne('show', 'show a complaint and its history').action(
     async (reference: string) =>
       printComplaint(await fetchComplaint(reference)),
   );
+
+  aboutOne('take', "start work on a complaint, which ends a leak's pages")
+    .option('--from <colleague>', 'take it over from whoever has it')
+    .action(async (reference: string, { from }: { from?: string }) => {
+      const taken = await callBackOffice<QueuedComplaint>(
+        'POST',
+        `${pathOf(reference)}/take`,
+        { from },
+      );
+      console.log(`${taken.reference} is now yours.`);
+    });
 
   aboutOne('status', 'move a complaint on; its author is told')
     .argument('<status>', 'InProgress or Resolved', oneOf(COMPLAINT_STATUSES))

@@ -3,15 +3,15 @@ import { DAY_MS, later } from '@smart-gas-meter/domain/time';
 import { and, eq, lte } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { moveComplaint } from './moving';
 import { complaints } from './tables';
-import { moveComplaint } from './timeline';
 
 const PAGE_SIZE = 200;
 
 async function close(services: Services, id: string) {
   try {
     await moveComplaint(services, eq(complaints.id, id), {
-      to: 'Closed',
+      status: 'Closed',
       by: 'System',
     });
   } catch (error) {

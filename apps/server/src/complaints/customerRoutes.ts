@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { pageLimit, pageOf, toPage } from '../http/schemas';
 import type { Services } from '../services';
+import { moveComplaint } from './moving';
 import { raiseComplaint } from './raising';
 import { reviseComplaint } from './revising';
 import {
@@ -14,7 +15,7 @@ import {
   revisionRequestSchema,
 } from './schemas';
 import { complaints } from './tables';
-import { addComment, markSeen, moveComplaint } from './timeline';
+import { addComment, markSeen } from './timeline';
 import {
   byAuthor,
   forAuthor,
@@ -106,16 +107,16 @@ export function customerRoutes(api: Api, services: Services): void {
       schema: {
         summary: 'Reopen a complaint: once, within 7 days of its resolution',
         params,
-        body: z.object({ note: optionalNote }),
+        body: z.object({ requestId: anyId.optional(), note: optionalNote }),
         response,
       },
     },
-    async ({ userId, params: { id }, body: { note } }) =>
+    async ({ userId, params: { id }, body }) =>
       forAuthor(
         await moveComplaint(services, byAuthor(userId, id), {
-          to: 'Reopened',
+          ...body,
+          status: 'Reopened',
           by: 'Customer',
-          note,
         }),
       ),
   );
@@ -145,7 +146,7 @@ export function customerRoutes(api: Api, services: Services): void {
     {
       config,
       schema: {
-        summary: 'Give an open complaint later words, photos or a payment',
+        summary: 'Correct an open complaint; the timeline keeps what it said',
         params,
         body: revisionRequestSchema,
         response,

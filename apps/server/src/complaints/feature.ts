@@ -1,9 +1,24 @@
+import { and, eq, isNull, not } from 'drizzle-orm';
 import type { Feature } from '../feature';
+import type { Services } from '../services';
 import { backOfficeRoutes } from './backOfficeRoutes';
 import { closeDueComplaints } from './closing';
 import { customerRoutes } from './customerRoutes';
 import { photoRoutes } from './photos/routes';
 import { dropUnusedPhotos } from './photos/store';
+import { complaints, STAGES } from './tables';
+import { changeComplaint } from './timeline';
+
+/** LEAK_CONTACTS may name someone who has not been paged about a leak that still waits. */
+async function pageNewContacts(services: Services) {
+  const { id, stage, canWait, takenBy } = complaints;
+  const waiting = await services.db
+    .select({ id })
+    .from(complaints)
+    .where(and(eq(stage, STAGES.open), not(canWait), isNull(takenBy)));
+  for (const leak of waiting)
+    await changeComplaint(services, eq(id, leak.id), {}, async () => {});
+}
 
 export const complaintsFeature: Feature = {
   name: 'complaints',
@@ -11,6 +26,10 @@ export const complaintsFeature: Feature = {
     customerRoutes(api, services);
     backOfficeRoutes(api, services);
     photoRoutes(api, services);
+  },
+  async start(services) {
+    await pageNewContacts(services);
+    return async () => {};
   },
   async sweep(services) {
     await closeDueComplaints(services);

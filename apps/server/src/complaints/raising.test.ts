@@ -160,7 +160,12 @@ test("a complaint can name one of its meter's payments, and no other's", async (
     category: 'RechargeNotCredited',
     paymentReference: 'GAS-7K2M9Q',
   };
-  expect((await asha.raise(about)).body.paymentReference).toBe('GAS-7K2M9Q');
+  const { body } = await asha.raise(about);
+  expect(body.paymentReference).toBe('GAS-7K2M9Q');
+  expect(
+    (await server.backOffice('GET', `/backoffice/complaints/${body.id}`)).body
+      .payment,
+  ).toMatchObject({ amount: '500.00', status: 'Failed' });
   const stranger = await addComplainant(server);
   expect(refusalOf(await stranger.raise(about))).toEqual([
     404,

@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { needsFollowUp } from '@smart-gas-meter/domain/complaintStates';
 import { DAY_MS, later } from '@smart-gas-meter/domain/time';
 import type { ComplaintRequest } from '@smart-gas-meter/domain/wire/complaints';
@@ -10,6 +9,7 @@ import { payments } from '../payments/tables';
 import type { Services } from '../services';
 import { users } from '../users/tables';
 import { answerByFor } from './answerTime';
+import { pageStaff } from './paging';
 import { attachPhotos } from './photos/store';
 import { refuse } from './refusals';
 import { complaintEntries, complaints } from './tables';
@@ -22,14 +22,23 @@ import {
 
 type AuthoredRequest = ComplaintRequest & { userId: string };
 
-const detailsOf = (complaint: ComplaintRequest | FullComplaint) => [
-  complaint.meterId,
-  complaint.category,
-  complaint.description,
-  complaint.photoIds ?? [],
-  complaint.paymentReference ?? null,
-  complaint.followUpOf ?? null,
-];
+/** Photos may have followed the request, and corrections replaced what it said. */
+function wasRaisedBy(raised: FullComplaint, request: ComplaintRequest) {
+  const { photoIds = [], paymentReference = null, followUpOf = null } = request;
+  const first = raised.history.reduceRight(
+    (details, { before }) => ({ ...details, ...before }),
+    raised,
+  );
+  return (
+    first.category === request.category &&
+    first.description === request.description &&
+    first.paymentReference === paymentReference &&
+    first.followUpOf === followUpOf &&
+    (raised.correctedAt !== null ||
+      (raised.meterId === request.meterId &&
+        photoIds.every(id => raised.photoIds.includes(id))))
+  );
+}
 
 /** One author's requests take turns, so a repeat always finds the first and no limit is outrun. */
 async function takeAuthorsTurn(tx: Queryable, userId: string) {
@@ -39,6 +48,18 @@ async function takeAuthorsTurn(tx: Queryable, userId: string) {
     .where(eq(users.id, userId))
     .for('no key update');
   if (!author) throw notSignedIn();
+}
+
+export async function checkLink(
+  tx: Queryable,
+  userId: string,
+  meterId: string,
+) {
+  const link = and(
+    eq(meterLinks.userId, userId),
+    eq(meterLinks.supplyId, meterId),
+  );
+  if (!(await tx.$count(meterLinks, link))) throw meterNotFound();
 }
 
 export async function checkPayment(
@@ -70,11 +91,7 @@ async function checkSubject(
     )
       throw refuse('FollowUpNotAllowed');
   } else {
-    const link = and(
-      eq(meterLinks.userId, userId),
-      eq(meterLinks.supplyId, meterId),
-    );
-    if (!(await tx.$count(meterLinks, link))) throw meterNotFound();
+    await checkLink(tx, userId, meterId);
   }
   await checkPayment(tx, meterId, paymentReference);
 }
@@ -106,17 +123,17 @@ async function checkDailyLimit(
 
 /** The same request gives the same complaint, however often it is sent. */
 export function raiseComplaint(
-  { db, clock, settings }: Services,
+  services: Services,
   request: AuthoredRequest,
 ): Promise<FullComplaint> {
+  const { db, clock, settings } = services;
   const { photoIds = [], ...fields } = request;
   const ofRequest = sql`${complaints.userId} = ${request.userId} and ${complaints.requestId} = ${request.requestId}`;
   return db.transaction(async tx => {
     await takeAuthorsTurn(tx, request.userId);
     const [raised] = await selectComplaints(tx).where(ofRequest);
     if (raised) {
-      if (isDeepStrictEqual(detailsOf(raised), detailsOf(request)))
-        return raised;
+      if (wasRaisedBy(raised, request)) return raised;
       throw refuse('RequestIdReused');
     }
 
@@ -145,6 +162,8 @@ export function raiseComplaint(
       { userId: request.userId, complaintId: id, photoIds },
       now,
     );
-    return requireComplaint(tx, ofRequest);
+    const complaint = await requireComplaint(tx, ofRequest);
+    await pageStaff(services, tx, complaint);
+    return complaint;
   });
 }

@@ -24,11 +24,20 @@ const REFUSALS: Record<ComplaintRefusalCode, [number, string]> = {
     409,
     `A complaint can be reopened only within ${REOPEN_DAYS} days of being resolved.`,
   ],
-  ComplaintNotOpen: [409, 'This complaint is no longer open for comments.'],
+  ComplaintNotOpen: [
+    409,
+    'This complaint is no longer open for comments or corrections.',
+  ],
   TooManyComments: [
     409,
     `A complaint takes up to ${MOST_COMMENTS} comments from each side.`,
   ],
+  TooManyPhotos: [409, `A complaint takes up to ${PHOTO_LIMITS.count} photos.`],
+  ComplaintChanged: [
+    409,
+    'The complaint has changed since you opened it. Read what is new, then try again.',
+  ],
+  AlreadyTaken: [409, 'Someone else has taken this complaint.'],
   FollowUpNotAllowed: [
     409,
     'A complaint takes one follow-up, about the same meter, once it can no longer be reopened.',

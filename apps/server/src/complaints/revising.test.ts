@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { MOST_COMMENTS } from '@smart-gas-meter/domain/complaintInput';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { meterLinks } from '../supplies/tables';
 import {
   addComplainant,
   refusalOf,
   setStatus,
 } from '../testing/testComplaints';
+import { addMeter } from '../testing/testMeters';
 import { startTestServer } from '../testing/testServer';
 import { keepPhoto } from './photos/store';
 
@@ -35,10 +38,17 @@ test('C5: later words and photos join the complaint once, however often they are
   const replies = await Promise.all([1, 2, 3].map(() => revise(first, later)));
   expect(replies.map(reply => reply.status)).toEqual([200, 200, 200]);
   expect(await asha.read(first)).toMatchObject({
-    description: first.description,
+    description: LATER_WORDS,
     answerBy: first.answerBy,
     photoUrls: [urlOf(kept), urlOf(added)],
-    history: [{ status: 'Open' }, { kind: 'Revision', note: LATER_WORDS }],
+    history: [
+      { status: 'Open' },
+      {
+        kind: 'Revision',
+        note: LATER_WORDS,
+        before: { description: first.description },
+      },
+    ],
     unread: false,
   });
   expect((await asha.call('GET', urlOf(removed))).status).toBe(404);
@@ -79,4 +89,83 @@ test('revisions stop at their limit, and at the answer', async () => {
   await setStatus(server, first, 'Resolved');
   expect(refusalOf(await reword(0))).toEqual([409, 'ComplaintNotOpen']);
   expect((await reword(MOST_COMMENTS)).status).toBe(200);
+});
+
+test("a correction shows in the author's list and the staff's, marked as one", async () => {
+  const { body: first } = await asha.raise({
+    description: 'No gas in flat 12.',
+  });
+  await revise(first, { description: 'No gas in flat 21.' });
+  const lists = [
+    await asha.call('GET', '/complaints'),
+    await server.backOffice(
+      'GET',
+      `/backoffice/complaints?consumerNumber=${asha.meter.consumerNumber}`,
+    ),
+  ];
+  for (const { body } of lists)
+    expect(body.items).toMatchObject([
+      {
+        description: 'No gas in flat 21.',
+        correctedAt: server.clock.now().toISOString(),
+      },
+    ]);
+});
+
+test('another category or meter is the same complaint, and its answer is never put off', async () => {
+  const shop = await addMeter(server);
+  const { body: first } = await asha.raise({ category: 'Billing' });
+  const moved = { category: 'NoGas', meterId: shop.id };
+  expect(refusalOf(await revise(first, moved))).toEqual([404, 'MeterNotFound']);
+  await server.db.insert(meterLinks).values({
+    userId: asha.user.id,
+    supplyId: shop.id,
+    linkedAt: server.clock.now(),
+  });
+  const { body: urgent } = await revise(first, moved);
+  expect(urgent).toMatchObject({
+    ...moved,
+    id: first.id,
+    history: [{}, { before: { category: 'Billing', serial: first.serial } }],
+  });
+  expect(Date.parse(urgent.answerBy)).toBeLessThan(Date.parse(first.answerBy));
+  expect((await revise(first, { category: 'Other' })).body.answerBy).toBe(
+    urgent.answerBy,
+  );
+});
+
+test('a request that is delayed past a later correction undoes nothing', async () => {
+  const { body: first } = await asha.raise();
+  const early = { requestId: randomUUID(), category: 'Billing' };
+  await revise(first, early);
+  const { body: latest } = await revise(first, {
+    category: 'Other',
+    description: LATER_WORDS,
+  });
+  expect((await revise(first, early)).body).toEqual(latest);
+  expect((await asha.raise({ requestId: first.requestId })).body).toEqual(
+    latest,
+  );
+});
+
+test('photos follow a complaint once each, even after the answer, up to the limit', async () => {
+  const first = await asha.complaintThatIs('Resolved');
+  const follow = (photoId, author = asha) =>
+    author.call('POST', `/complaints/${first.id}/photos`, { photoId });
+  const housemate = await addComplainant(server, asha.meter);
+  const [theirs, extra, ...ids] = await Promise.all(
+    [housemate, asha, asha, asha, asha].map(aPhotoOf),
+  );
+  expect(refusalOf(await follow(theirs))).toEqual([404, 'PhotoNotFound']);
+  expect(refusalOf(await follow(theirs, housemate))).toEqual([
+    404,
+    'ComplaintNotFound',
+  ]);
+  for (const id of [...ids, ...ids])
+    expect((await follow(id)).status).toBe(200);
+  expect(refusalOf(await follow(extra))).toEqual([409, 'TooManyPhotos']);
+  expect((await asha.raise({ requestId: first.requestId })).body).toEqual({
+    ...first,
+    photoUrls: ids.map(urlOf),
+  });
 });

@@ -1,15 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
-import { latestWords } from '@smart-gas-meter/domain/complaintInput';
-import type { RevisionRequest } from '@smart-gas-meter/domain/wire/complaints';
+import type {
+  ReplacedDetails,
+  RevisionRequest,
+} from '@smart-gas-meter/domain/wire/complaints';
 import type { Services } from '../services';
+import { answerByFor } from './answerTime';
 import { replacePhotos } from './photos/store';
-import { checkPayment } from './raising';
+import { checkLink, checkPayment } from './raising';
+import { refuse } from './refusals';
+import { UNTAKEN } from './tables';
 import { addEntry, changeComplaint, checkRoomFor } from './timeline';
 import { byAuthor, requireComplaint } from './views';
 
 /**
- * Brings a complaint up to a later state of its draft. The first description
- * stays, since the supplier may have acted on it, and a repeat changes nothing.
+ * Corrects a complaint. What it replaces stays on the timeline, since the
+ * supplier may have acted on it.
  */
 export function reviseComplaint(
   services: Services,
@@ -17,38 +22,54 @@ export function reviseComplaint(
   revision: RevisionRequest,
 ) {
   const which = byAuthor(userId, id);
-  return changeComplaint(services, which, async (tx, complaint, now) => {
+  return changeComplaint(services, which, revision, async (tx, row, now) => {
     const held = await requireComplaint(tx, which);
-    const heldWords = latestWords(held);
     const {
-      description = heldWords,
+      requestId,
+      meterId = held.meterId,
+      category = held.category,
+      description = held.description,
       photoIds = held.photoIds,
       paymentReference = held.paymentReference,
     } = revision;
-    if (
-      description === heldWords &&
-      paymentReference === held.paymentReference &&
-      isDeepStrictEqual(photoIds, held.photoIds)
-    )
-      return;
+    const before: ReplacedDetails = {
+      ...(meterId !== held.meterId && { serial: held.serial }),
+      ...(category !== held.category && { category: held.category }),
+      ...(description !== held.description && {
+        description: held.description,
+      }),
+      ...(paymentReference !== held.paymentReference && {
+        paymentReference: held.paymentReference,
+      }),
+    };
+    const hasNewPhotos = !isDeepStrictEqual(photoIds, held.photoIds);
+    if (Object.keys(before).length === 0 && !hasNewPhotos) return;
 
-    checkRoomFor(
-      complaint,
-      held.history.filter(({ kind }) => kind === 'Revision'),
-    );
-    await checkPayment(tx, complaint.supplyId, paymentReference);
-    await replacePhotos(tx, { userId, complaintId: id, photoIds }, now);
+    const entry = { kind: 'Revision', by: 'Customer', at: now } as const;
+    await checkRoomFor(tx, row, entry);
+    if (before.serial && held.followUpOf) throw refuse('FollowUpNotAllowed');
+    if (before.serial) await checkLink(tx, userId, meterId);
+    await checkPayment(tx, meterId, paymentReference);
+    if (hasNewPhotos)
+      await replacePhotos(tx, { userId, complaintId: id, photoIds }, now);
+
+    // Whoever took it does not know of a leak, or is going to the wrong address.
+    const isNewLeak = category === 'Leak' && (before.category ?? before.serial);
+    const answerBy = answerByFor(services.settings, category, now);
+    const note = before.description ? description : null;
     await addEntry(
       tx,
-      complaint,
+      row,
+      { ...entry, status: row.status, requestId, before, note },
       {
-        kind: 'Revision',
-        status: complaint.status,
-        by: 'Customer',
-        at: now,
-        note: description === heldWords ? null : description,
+        supplyId: meterId,
+        category,
+        description,
+        paymentReference,
+        correctedAt: now,
+        ...(before.category && answerBy < row.answerBy && { answerBy }),
+        ...(isNewLeak && UNTAKEN),
       },
-      { paymentReference },
     );
   });
 }

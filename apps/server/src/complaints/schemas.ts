@@ -18,8 +18,9 @@ import {
   type RevisionRequest,
   type UploadedPhoto,
 } from '@smart-gas-meter/domain/wire/complaints';
+import { PAYMENT_STATUSES } from '@smart-gas-meter/domain/wire/payments';
 import { z } from 'zod';
-import { instantText, storableText } from '../http/schemas';
+import { decimal, instantText, storableText } from '../http/schemas';
 
 /** Some platforms write UUIDs in capitals; PostgreSQL gives them back small. */
 export const anyId = z.guid().toLowerCase();
@@ -58,6 +59,9 @@ export const complaintRequestSchema = z.object({
 }) satisfies z.ZodType<ComplaintRequest>;
 
 export const revisionRequestSchema = z.object({
+  requestId: anyId.optional(),
+  meterId: anyId.optional(),
+  category: category.optional(),
   description: description.optional(),
   photoIds: photoIds.optional(),
   paymentReference: paymentReference.nullish(),
@@ -70,6 +74,24 @@ export const commentRequestSchema = z.object({
 
 const link = z.object({ id: z.string(), reference: z.string() }).nullable();
 
+const entry = z.object({
+  kind: z.enum(ENTRY_KINDS),
+  status,
+  at: instantText,
+  note: z.string().nullable(),
+  by: z.enum(COMPLAINT_ACTORS),
+  requestId: z.string().nullable(),
+  before: z
+    .object({
+      description: z.string(),
+      category,
+      serial: z.string(),
+      paymentReference: z.string().nullable(),
+    })
+    .partial()
+    .nullable(),
+});
+
 export const complaintSchema = z.object({
   id: z.string(),
   reference: z.string(),
@@ -79,6 +101,7 @@ export const complaintSchema = z.object({
   userId: z.string().nullable(),
   category,
   description: z.string(),
+  correctedAt: instantText.nullable(),
   photoUrls: z.array(z.string()),
   paymentReference: z.string().nullable(),
   status,
@@ -86,15 +109,7 @@ export const complaintSchema = z.object({
   answerBy: instantText,
   resolvedAt: instantText.nullable(),
   reopenedAt: instantText.nullable(),
-  history: z.array(
-    z.object({
-      kind: z.enum(ENTRY_KINDS),
-      status,
-      at: instantText,
-      note: z.string().nullable(),
-      by: z.enum(COMPLAINT_ACTORS),
-    }),
-  ),
+  history: z.array(entry),
   unread: z.boolean(),
   followUpOf: link,
   followUp: link,
@@ -104,7 +119,21 @@ export const queuedComplaintSchema = complaintSchema.extend({
   consumerNumber: z.string(),
   customerName: z.string(),
   contact: z.string().nullable(),
+  registeredMobile: z.string(),
+  address: z.string(),
   overdue: z.boolean(),
+  takenBy: z.string().nullable(),
+  takenAt: instantText.nullable(),
+  payment: z
+    .object({
+      reference: z.string(),
+      amount: decimal,
+      currency: z.string(),
+      status: z.enum(PAYMENT_STATUSES),
+      createdAt: instantText,
+    })
+    .nullable(),
+  history: z.array(entry.extend({ staff: z.string().nullable() })),
 }) satisfies z.ZodType<QueuedComplaint>;
 
 export const uploadedPhotoSchema = z.object({

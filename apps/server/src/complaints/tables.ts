@@ -3,6 +3,7 @@ import {
   COMPLAINT_CATEGORIES,
   COMPLAINT_STATUSES,
   ENTRY_KINDS,
+  type ReplacedDetails,
 } from '@smart-gas-meter/domain/wire/complaints';
 import { sql } from 'drizzle-orm';
 import {
@@ -10,6 +11,7 @@ import {
   check,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   smallint,
@@ -26,6 +28,8 @@ import { users } from '../users/tables';
 /** Lists run in this order. */
 export const STAGES = { open: 0, resolved: 1, closed: 2 } as const;
 
+export const UNTAKEN = { takenBy: null, takenAt: null };
+
 export const complaints = pgTable(
   'complaints',
   {
@@ -39,7 +43,9 @@ export const complaints = pgTable(
     requestId: uuid().notNull(),
     supplyId: supplyId(),
     category: text({ enum: COMPLAINT_CATEGORIES }).notNull(),
+    /** As last corrected. */
     description: text().notNull(),
+    correctedAt: instant(),
     paymentReference: text(),
     followUpOf: uuid()
       .unique()
@@ -49,6 +55,9 @@ export const complaints = pgTable(
     answerBy: instant().notNull(),
     resolvedAt: instant(),
     reopenedAt: instant(),
+
+    takenBy: text(),
+    takenAt: instant(),
 
     entryCount: integer().notNull().default(1),
     /** The position of the last entry that the author did not make. */
@@ -101,6 +110,8 @@ export const complaintEntries = pgTable(
     at: instant().notNull(),
     note: text(),
     requestId: uuid(),
+    staff: text(),
+    before: jsonb().$type<ReplacedDetails>(),
   },
   table => [
     primaryKey({ columns: [table.complaintId, table.position] }),

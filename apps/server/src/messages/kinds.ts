@@ -48,6 +48,7 @@ interface Facts {
   };
   ComplaintAnswered: { reference: string };
   ComplaintResolved: Reopenable;
+  ComplaintResolvedAgain: { reference: string };
   ComplaintClosing: Reopenable;
 }
 

@@ -27,6 +27,7 @@ export const noticeListSchema = z.object({
         complaintId: z.string(),
         reference: z.string(),
         status: z.enum(COMPLAINT_STATUSES),
+        replied: z.boolean().optional(),
       }),
     ]),
   ),

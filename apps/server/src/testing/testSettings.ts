@@ -16,6 +16,7 @@ export const testEnvironment = {
   SUPPLIER_NAME: 'Test Gas',
   HELPLINE: '0000 000 000',
   ESCALATION_CONTACT: 'grievances@gas.example',
+  LEAK_CONTACTS: '+919000000099',
   CURRENCY: 'INR',
   TIME_ZONE: 'Asia/Kolkata',
   PHONE_COUNTRY: 'IN',

@@ -1,4 +1,5 @@
-import type { Instant } from './common';
+import type { Decimal, Instant } from './common';
+import type { PaymentStatus } from './payments';
 
 export const COMPLAINT_CATEGORIES = [
   'NoGas',
@@ -40,7 +41,15 @@ export type ComplaintRefusalCode =
   | 'ReopenTimeOver'
   | 'ComplaintNotOpen'
   | 'TooManyComments'
-  | 'FollowUpNotAllowed';
+  | 'TooManyPhotos'
+  | 'FollowUpNotAllowed'
+  | 'ComplaintChanged'
+  | 'AlreadyTaken';
+
+/** What a correction replaced. What it left alone is left out. */
+export type ReplacedDetails = Partial<
+  Pick<Complaint, 'description' | 'category' | 'serial' | 'paymentReference'>
+>;
 
 /** A line of the timeline. A comment or a revision carries the status that it was made in. */
 export interface ComplaintEntry {
@@ -49,6 +58,9 @@ export interface ComplaintEntry {
   at: Instant;
   note: string | null;
   by: ComplaintActor;
+  /** Of the author's own entries, so that a phone knows one whose reply it never heard. */
+  requestId: string | null;
+  before: ReplacedDetails | null;
 }
 
 export interface ComplaintLink {
@@ -61,14 +73,16 @@ export interface Complaint {
   id: string;
   /** What people quote, such as "C-100042". */
   reference: string;
-  /** Lets a phone that never heard the reply know its draft again. */
+  /** Lets a phone that never heard the reply know its report again. */
   requestId: string;
   meterId: string;
   serial: string;
   /** Null once the author's account is deleted. */
   userId: string | null;
   category: ComplaintCategory;
+  /** As last corrected. Earlier words are in the history. */
   description: string;
+  correctedAt: Instant | null;
   /** Paths on this server, which need the same bearer as the complaint. */
   photoUrls: string[];
   paymentReference: string | null;
@@ -97,8 +111,11 @@ export interface ComplaintRequest {
   followUpOf?: string;
 }
 
-/** POST /complaints/{id}/revisions. What is left out stays as it is. */
+/** POST /complaints/{id}/revisions: a correction. What is left out stays as it is. */
 export interface RevisionRequest {
+  requestId?: string;
+  meterId?: string;
+  category?: ComplaintCategory;
   description?: string;
   /** All that the complaint should have, those that it has already included. */
   photoIds?: string[];
@@ -125,5 +142,19 @@ export interface QueuedComplaint extends Complaint {
   customerName: string;
   /** The author's mobile or e-mail, until the account is deleted. */
   contact: string | null;
+  registeredMobile: string;
+  address: string;
   overdue: boolean;
+  /** The member of staff who is dealing with it, or `key`. A reopening frees it. */
+  takenBy: string | null;
+  takenAt: Instant | null;
+  payment: {
+    reference: string;
+    amount: Decimal;
+    currency: string;
+    status: PaymentStatus;
+    createdAt: Instant;
+  } | null;
+  /** `staff` wrote the entry. The author is never told who. */
+  history: (ComplaintEntry & { staff: string | null })[];
 }

@@ -22,6 +22,8 @@ export type NoticeContent =
       complaintId: string;
       reference: string;
       status: ComplaintStatus;
+      /** Staff wrote something for the author to read. */
+      replied?: boolean;
     };
 
 export type Notice = NoticeContent & { id: string; at: Instant };

@@ -6,9 +6,10 @@ import { z } from 'zod';
 import type { Api } from '../../http/api';
 import { countTry } from '../../limits/tries';
 import type { Services } from '../../services';
-import { anyId, uploadedPhotoSchema } from '../schemas';
-import { BACK_OFFICE_PHOTOS_PATH, PHOTOS_PATH } from '../views';
+import { anyId, complaintSchema, uploadedPhotoSchema } from '../schemas';
+import { BACK_OFFICE_PHOTOS_PATH, forAuthor, PHOTOS_PATH } from '../views';
 import { createConverter } from './converter';
+import { addPhoto } from './following';
 import { receivePhoto } from './receive';
 import { keepPhoto, readPhoto } from './store';
 
@@ -50,6 +51,21 @@ function uploadRoute(api: Api, services: Services): void {
 
 export function photoRoutes(api: Api, services: Services): void {
   api.register(async (ownParsers: Api) => uploadRoute(ownParsers, services));
+
+  api.post(
+    '/complaints/:id/photos',
+    {
+      config: { access: 'signedIn' },
+      schema: {
+        summary: 'Add an uploaded photo to a complaint; a repeat adds nothing',
+        params,
+        body: z.object({ photoId: anyId }),
+        response: { 200: complaintSchema },
+      },
+    },
+    async ({ userId, params: { id }, body }) =>
+      forAuthor(await addPhoto(services, { userId, id }, body.photoId)),
+  );
 
   api.get(
     `${PHOTOS_PATH}/:id`,

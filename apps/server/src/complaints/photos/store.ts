@@ -29,8 +29,10 @@ export async function attachPhotos(
   tx: Queryable,
   { userId, complaintId, photoIds }: Attachment,
   now: Date,
+  firstPosition = 0,
 ): Promise<void> {
-  for (const [position, id] of photoIds.entries()) {
+  for (const [index, id] of photoIds.entries()) {
+    const position = firstPosition + index;
     const { rowCount } = await tx
       .update(complaintPhotos)
       .set({ complaintId, position, uploadedBy: null, expiresAt: null })

@@ -88,6 +88,10 @@ export const templates: Templates = {
     subject: `Complaint ${reference} is resolved`,
     text: `${supplier}: your complaint ${reference} is resolved. If the problem remains, reopen it in the app before ${until}.`,
   }),
+  ComplaintResolvedAgain: ({ supplier, reference }) => ({
+    subject: `Complaint ${reference} is resolved`,
+    text: `${supplier}: your reopened complaint ${reference} is resolved. If it is still not fixed, raise a follow-up in the app.`,
+  }),
   ComplaintClosing: ({ supplier, reference, until }) => ({
     subject: `Last day to reopen complaint ${reference}`,
     text: `${supplier}: last day to reopen your complaint ${reference}. If the problem remains, reopen it in the app before ${until}.`,

@@ -84,6 +84,10 @@ export const templates: Templates = {
     subject: `शिकायत ${reference} हल हो गई`,
     text: `${supplier}: आपकी शिकायत ${reference} हल कर दी गई है। समस्या बनी रहे तो ${until} से पहले उसे ऐप में दोबारा खोलें।`,
   }),
+  ComplaintResolvedAgain: ({ supplier, reference }) => ({
+    subject: `शिकायत ${reference} का समाधान हो गया है`,
+    text: `${supplier}: आपकी दोबारा खोली गई शिकायत ${reference} का समाधान हो गया है। समस्या बनी रहे तो ऐप में आगे की शिकायत दर्ज करें।`,
+  }),
   ComplaintClosing: ({ supplier, reference, until }) => ({
     subject: `शिकायत ${reference} दोबारा खोलने का आख़िरी दिन`,
     text: `${supplier}: शिकायत ${reference} दोबारा खोलने का आख़िरी दिन है। समस्या बनी हो तो ${until} से पहले उसे ऐप में खोलें।`,
