@@ -14,6 +14,7 @@ import { plansFeature } from './plans/feature';
 import { readingsFeature } from './readings/feature';
 import { reportsFeature } from './reports/feature';
 import { signInFeature } from './sign-in/feature';
+import { staffFeature } from './staff/feature';
 import { statementsFeature } from './statements/feature';
 import { supplierFeature } from './supplier/feature';
 import { tokensFeature } from './tokens/feature';
@@ -32,6 +33,7 @@ export const features: Feature[] = [
   readingsFeature,
   reportsFeature,
   signInFeature,
+  staffFeature,
   accountFeature,
   myMetersFeature,
   statementsFeature,

@@ -18,6 +18,7 @@ import { createLog } from './log';
 import { checkRegistration } from './messages/registration';
 import type { Adapters, Services } from './services';
 import type { Settings } from './settings';
+import { logActions } from './staff/actionLog';
 import { createStsIssuer } from './adapters/tokenIssuer';
 
 export interface Server {
@@ -58,6 +59,7 @@ export async function createServer(
     mail: given.mail ?? createSmtpMail(settings),
   };
   const app = buildApp(services, guardsFor(services), api => {
+    logActions(api, services);
     for (const feature of features) feature.routes?.(api, services);
   });
   let background: Background | undefined;

@@ -1,7 +1,15 @@
 import type { Page, RefusalBody } from '@smart-gas-meter/domain/wire/common';
+import { REASON_HEADER } from '@smart-gas-meter/domain/wire/staff';
 import { CommandError } from '../commandError';
 
 const REPLY_TIMEOUT_MS = 300_000;
+
+let reason = '';
+
+/** Goes with every later call, for the action log. */
+export function giveReason(why: string): void {
+  reason = why;
+}
 
 function connection() {
   const { SERVER_URL, PORT, BACKOFFICE_KEY } = process.env;
@@ -28,6 +36,7 @@ export async function backOfficeResponse(
     headers: {
       'authorization': `Bearer ${key}`,
       'content-type': 'application/json',
+      [REASON_HEADER]: encodeURIComponent(reason),
     },
     body: body === undefined ? undefined : JSON.stringify(body),
     redirect: 'error',

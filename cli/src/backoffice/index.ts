@@ -6,6 +6,7 @@ import { addLinkCommands } from './links';
 import { addPaymentCommands } from './payments';
 import { addPlanCommands } from './plans';
 import { addReadingCommands } from './readings';
+import { addStaffCommands } from './staff';
 
 /** Each adds its commands to the program. They reach the server only through its API. */
 export const backOfficeCommands: ((program: Command) => void)[] = [
@@ -16,4 +17,5 @@ export const backOfficeCommands: ((program: Command) => void)[] = [
   addPaymentCommands,
   addComplaintCommands,
   addLinkCommands,
+  addStaffCommands,
 ];

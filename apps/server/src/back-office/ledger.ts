@@ -41,7 +41,7 @@ export function ledgerRoute(api: Api, { db }: Services): void {
   api.get(
     '/backoffice/consumers/:consumerNumber/ledger',
     {
-      config: { access: 'backOffice' },
+      config: { access: 'backOffice', role: 'Agent' },
       schema: {
         summary:
           "Each movement of credit on a consumer number's open supply, newest first",

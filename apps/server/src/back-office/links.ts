@@ -12,7 +12,7 @@ import { hasNumber, requireMeter } from '../supplies/meterRecords';
 import { consumerParams } from '../supplies/schemas';
 import { meterLinks } from '../supplies/tables';
 
-const config = { access: 'backOffice' } as const;
+const config = { access: 'backOffice', role: 'Agent' } as const;
 
 const linkListSchema = z.object({
   links: z.array(z.object({ user: userSchema, linkedAt: instantText })),

@@ -153,7 +153,7 @@ function serve<Extra extends Record<string, unknown>, Item>(
   api.get(
     review.path,
     {
-      config: { access: 'backOffice' },
+      config: { access: 'backOffice', role: 'Agent' },
       schema: {
         summary: review.summary,
         querystring: reviewQuery,

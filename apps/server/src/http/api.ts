@@ -1,3 +1,4 @@
+import type { StaffRole } from '@smart-gas-meter/domain/wire/staff';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -23,18 +24,24 @@ export interface DeclaredRoute {
   method: string;
   url: string;
   access: Access;
+  role?: StaffRole;
 }
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** The server refuses to start if an API route leaves this out. */
     access?: Access;
+    /** The least role for a `backOffice` route. One that names none is for Admins. */
+    role?: StaffRole;
+    /** Keeps a `backOffice` POST, such as a preview, out of the action log. */
+    changesNothing?: true;
   }
   interface FastifyRequest {
     /** Set on `signedIn` and `linkedMeter` routes. */
     userId: string;
     /** Set on `backOffice` routes: who is acting, as records name them. */
     actor: string;
+    actorRole: StaffRole;
   }
   interface FastifyInstance {
     declaredRoutes: DeclaredRoute[];

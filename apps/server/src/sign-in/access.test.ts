@@ -94,6 +94,7 @@ function signedUpload({ meter }) {
 }
 
 function ruleOf({ method, url }) {
+  if (url.startsWith('/backoffice/auth/otp/')) return anyone;
   if (url.startsWith('/backoffice/')) return { rule: 'backOffice' };
   if (url.startsWith('/meters/:meterId')) return { rule: 'linkedAccount' };
   return RULES[`${method} ${url}`];

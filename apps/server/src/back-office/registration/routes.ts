@@ -80,7 +80,7 @@ export function registrationRoutes(api: Api, services: Services): void {
   api.post(
     '/backoffice/meters',
     {
-      config: { access: 'backOffice' },
+      config: { access: 'backOffice', role: 'Admin' },
       bodyLimit: MOST_METERS_IN_BATCH * 2_000,
       schema: {
         summary: "Register meters, or update their customers' details",
@@ -96,7 +96,7 @@ export function registrationRoutes(api: Api, services: Services): void {
   api.get(
     '/backoffice/meters/:serial',
     {
-      config: { access: 'backOffice' },
+      config: { access: 'backOffice', role: 'Agent' },
       schema: {
         summary: 'One meter as the server knows it',
         params: z.object({ serial: storableText }),
