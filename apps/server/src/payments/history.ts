@@ -1,14 +1,14 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
 import type { PaymentRecord } from '@smart-gas-meter/domain/wire/payments';
-import { and, desc, eq, isNotNull, lt, or } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, sql } from 'drizzle-orm';
+import { z } from 'zod';
 import type { Api } from '../http/api';
-import { meterParams, pageOf, toPage } from '../http/schemas';
+import { meterParams, pageLimit, pageOf, toPage } from '../http/schemas';
 import type { Services } from '../services';
-import { newestFirstQuery } from '../tokens/schemas';
 import { creditTokens, type TokenRow } from '../tokens/tables';
-import { stateOnWire } from '../tokens/tokenView';
+import { isShown, routeOnWire, stateOnWire } from '../tokens/tokenView';
 import { paymentRecordSchema } from './schemas';
-import { payments, type PaymentRow } from './tables';
+import { isTokenOfPayment, payments, type PaymentRow } from './tables';
 
 export const paymentRecord = (row: {
   payment: PaymentRow;
@@ -22,6 +22,12 @@ export const paymentRecord = (row: {
   creditedAt: row.token?.deliveredAt?.toISOString() ?? null,
   credited: row.token && moneyText(row.token.credited),
   tokenState: row.token && stateOnWire(row.token),
+  route: row.token && routeOnWire(row.token),
+  method: row.payment.method,
+  abandoned: !row.payment.attempted,
+  owed:
+    row.payment.status === 'Success' &&
+    (!row.token || row.token.withdrawnTo === 'Owed'),
 });
 
 /** A payment whose page never opened was refused on the spot, and is nobody's history. */
@@ -30,15 +36,35 @@ const wasOffered = or(
   isNotNull(payments.paidAt),
 );
 
+/** Anyone can start payments for a meter, so those that nobody attempted come last. */
+const ORDER = [payments.attempted, payments.createdAt, payments.sequence];
+
+const cursorOf = ({ attempted, createdAt, sequence }: PaymentRow) =>
+  [Number(attempted), createdAt.getTime(), sequence].join('-');
+
+function isAfter(cursor: string) {
+  const [attempted, ms = 0, sequence] = cursor.split('-').map(Number);
+  return sql`${ORDER} < ${[attempted === 1, new Date(ms), sequence]}`;
+}
+
+const historyQuery = z.object({
+  limit: pageLimit,
+  cursor: z
+    .string()
+    .regex(/^[01]-\d{1,13}-\d{1,15}$/, 'is not one that we gave')
+    .optional(),
+});
+
 export function historyRoute(api: Api, { db }: Services): void {
   api.get(
     '/meters/:meterId/payments',
     {
       config: { access: 'linkedMeter' },
       schema: {
-        summary: "A meter's payments, newest first, without who paid",
+        summary:
+          "A meter's payments, newest first and abandoned ones last, without who paid",
         params: meterParams,
-        querystring: newestFirstQuery,
+        querystring: historyQuery,
         response: { 200: pageOf(paymentRecordSchema) },
       },
     },
@@ -46,17 +72,17 @@ export function historyRoute(api: Api, { db }: Services): void {
       const rows = await db
         .select({ payment: payments, token: creditTokens })
         .from(payments)
-        .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id))
+        .leftJoin(creditTokens, and(isTokenOfPayment, isShown))
         .where(
           and(
             eq(payments.supplyId, params.meterId),
-            lt(payments.tid, cursor),
+            cursor ? isAfter(cursor) : undefined,
             wasOffered,
           ),
         )
-        .orderBy(desc(payments.tid))
+        .orderBy(...ORDER.map(desc))
         .limit(limit + 1);
-      return toPage(rows, limit, paymentRecord, row => String(row.payment.tid));
+      return toPage(rows, limit, paymentRecord, row => cursorOf(row.payment));
     },
   );
 }

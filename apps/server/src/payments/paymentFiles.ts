@@ -10,7 +10,7 @@ import { creditTokens } from '../tokens/tables';
 import type { PaymentFile } from './backOfficeSchemas';
 import { paymentRecord } from './history';
 import { paymentNotFound } from './receipt';
-import { payments, refunds } from './tables';
+import { isTokenOfPayment, payments, refunds } from './tables';
 
 const isUndelivered = and(
   eq(payments.status, 'Success'),
@@ -35,7 +35,7 @@ const selectFiles = (db: Queryable) =>
     })
     .from(payments)
     .innerJoin(meters, eq(meters.id, payments.supplyId))
-    .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id))
+    .leftJoin(creditTokens, isTokenOfPayment)
     .innerJoin(
       devices,
       eq(

@@ -92,8 +92,8 @@ test('linked users see payments and tokens newest first, a page at a time, and n
   const rest = await listFor(housemate, `payments?cursor=${first.nextCursor}`);
   expect([...first.items, ...rest.items]).toMatchObject([
     { amount: '300.00', status: 'Success', tokenState: 'Issued' },
-    { amount: '200.00', status: 'Cancelled', tokenState: null },
     { amount: '100.00', credited: '100.00624' },
+    { amount: '200.00', status: 'Cancelled', tokenState: null },
   ]);
   expect(rest.nextCursor).toBeNull();
 
@@ -107,6 +107,27 @@ test('linked users see payments and tokens newest first, a page at a time, and n
   const shown = JSON.stringify([first, rest, newest, older]);
   for (const secret of [user.id, 'guest', ...made.map(({ id }) => id)])
     expect(shown).not.toContain(secret);
+});
+
+test('45 abandoned payments do not bury a paid one, or one that is at the bank', async () => {
+  const paid = await server.pay(meter);
+  const atBank = await server.startPayment(meter);
+  await server.gatewaySays(atBank, 'Pending');
+  for (let count = 0; count < 45; count++) await server.startPayment(meter);
+
+  const first = await listFor(user, 'payments');
+  const rest = await listFor(user, `payments?cursor=${first.nextCursor}`);
+
+  expect(first.items.slice(0, 3)).toMatchObject([
+    { reference: atBank.reference, abandoned: false },
+    { reference: paid.reference, abandoned: false },
+    { abandoned: true },
+  ]);
+  const references = [...first.items, ...rest.items].map(
+    item => item.reference,
+  );
+  expect([references.length, new Set(references).size]).toEqual([47, 47]);
+  expect((await listFor(user, 'payments?cursor=7')).code).toBe('InvalidInput');
 });
 
 test("a stranger sees none of a meter's payments or tokens", async () => {

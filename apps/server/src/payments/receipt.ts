@@ -1,7 +1,7 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
 import { later } from '@smart-gas-meter/domain/time';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { perDatabase, type Queryable } from '../adapters/database';
 import { Refusal } from '../http/refusal';
@@ -10,10 +10,10 @@ import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { requireUser } from '../sign-in/sessions';
 import { creditTokens } from '../tokens/tables';
-import { tokenView } from '../tokens/tokenView';
+import { isShown, tokenView } from '../tokens/tokenView';
 import { GUEST_RECEIPT_MS } from './deadlines';
 import { paymentRecord } from './history';
-import { payments } from './tables';
+import { isTokenOfPayment, payments } from './tables';
 
 export const paymentNotFound = () =>
   new Refusal(404, 'PaymentNotFound', 'We could not find that payment.');
@@ -28,7 +28,7 @@ const selectReceipts = (db: Queryable) =>
     })
     .from(payments)
     .innerJoin(meters, eq(meters.id, payments.supplyId))
-    .leftJoin(creditTokens, eq(creditTokens.paymentId, payments.id));
+    .leftJoin(creditTokens, and(isTokenOfPayment, isShown));
 
 type Receipt = Awaited<ReturnType<typeof selectReceipts>>[number];
 

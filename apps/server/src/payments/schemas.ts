@@ -1,11 +1,15 @@
 import {
+  PAYMENT_METHODS,
   PAYMENT_STATUSES,
   type Payment,
   type PaymentRecord,
   type PaymentRequest,
   type QuickPayMeter,
 } from '@smart-gas-meter/domain/wire/payments';
-import { TOKEN_STATES } from '@smart-gas-meter/domain/wire/tokens';
+import {
+  TOKEN_ROUTES,
+  TOKEN_STATES,
+} from '@smart-gas-meter/domain/wire/tokens';
 import { z } from 'zod';
 import { decimal, instantText } from '../http/schemas';
 import { guestCreditViewSchema } from '../ledger/creditView';
@@ -34,6 +38,7 @@ const sharedPaymentFields = {
   status: z.enum(PAYMENT_STATUSES),
   createdAt: instantText,
   creditedAt: instantText.nullable(),
+  owed: z.boolean(),
 };
 
 export const paymentSchema = z.object({
@@ -56,4 +61,7 @@ export const paymentRecordSchema = z.object({
   ...sharedPaymentFields,
   credited: decimal.nullable(),
   tokenState: z.enum(TOKEN_STATES).nullable(),
+  route: z.enum(TOKEN_ROUTES).nullable(),
+  method: z.enum(PAYMENT_METHODS),
+  abandoned: z.boolean(),
 }) satisfies z.ZodType<PaymentRecord>;

@@ -102,12 +102,19 @@ export async function settle(
       await noteDiscrepancy(db, clock.now(), 'TakenBack', ours);
     return;
   }
+  const isAsAsked =
+    word.amount === payment.amount && word.currency === payment.currency;
+  if (state === 'Paid' && isAsAsked)
+    return recordSuccess(services, payment, device);
+  if (!payment.attempted && state !== 'Unpaid' && state !== 'Cancelled') {
+    await db
+      .update(payments)
+      .set({ attempted: true })
+      .where(eq(payments.id, payment.id));
+  }
   switch (state) {
     case 'Paid':
-      return word.amount === payment.amount &&
-        word.currency === payment.currency
-        ? recordSuccess(services, payment, device)
-        : recordHeldMoney(services, payment, 'WrongAmount', ours);
+      return recordHeldMoney(services, payment, 'WrongAmount', ours);
     case 'Held':
       return recordHeldMoney(services, payment, 'Held', ours);
     case 'Failed':

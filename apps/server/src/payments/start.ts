@@ -75,6 +75,7 @@ function record({ db, clock, settings }: Services, order: Order) {
         amount: wholeMoney(order.amount),
         currency: settings.CURRENCY,
         tid,
+        deviceId: tid === null ? null : device.id,
         creditTotalBefore: device.creditTotal,
         status: 'Created',
         createdAt: now,

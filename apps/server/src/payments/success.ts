@@ -14,6 +14,7 @@ const markPaid = perDatabase(db =>
     .update(payments)
     .set({
       status: 'Success',
+      attempted: true,
       paidAt: sql`${sql.placeholder('now')}`,
       endedAt: null,
       askAt: null,

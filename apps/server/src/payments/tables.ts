@@ -1,4 +1,7 @@
-import { PAYMENT_STATUSES } from '@smart-gas-meter/domain/wire/payments';
+import {
+  PAYMENT_METHODS,
+  PAYMENT_STATUSES,
+} from '@smart-gas-meter/domain/wire/payments';
 import { inArray, sql } from 'drizzle-orm';
 import {
   boolean,
@@ -7,12 +10,14 @@ import {
   integer,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
 import { supplyId } from '../supplies/tables';
+import { creditTokens, hasNoSuccessor } from '../tokens/tables';
 import { users } from '../users/tables';
 
 export const paymentStatus = pgEnum('payment_status', PAYMENT_STATUSES);
@@ -29,15 +34,23 @@ export const payments = pgTable(
     supplyId: supplyId(),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     guest: boolean().notNull(),
+    method: text({ enum: PAYMENT_METHODS }).notNull().default('Gateway'),
     amount: bigCount().notNull(),
     currency: text().notNull(),
-    /** Reserved at the start, so that settling again always gives the same digits. In a flood, only once it is paid. */
+    /** The TID reserved for it, and on which device: see tids.ts. */
     tid: integer(),
+    deviceId: uuid(),
+    /** The TID was reserved after the gateway got its copy of the payment. */
+    isTidLate: boolean().notNull().default(false),
     /** The meter's lifetime credit as known at the start; none of it can be this payment's. */
     creditTotalBefore: bigCount().notNull(),
     status: paymentStatus().notNull(),
+    /** The gateway has said that somebody tried to pay. */
+    attempted: boolean().notNull().default(false),
     checkoutUrl: text(),
     createdAt: instant().notNull(),
+    /** Orders payments that began in one millisecond. */
+    sequence: bigCount().generatedAlwaysAsIdentity(),
     /** From then on it is cancelled if found unattempted. A customer's cancel brings this forward. */
     expiresAt: instant().notNull(),
     paidAt: instant(),
@@ -49,8 +62,19 @@ export const payments = pgTable(
     promptedAt: instant(),
   },
   table => [
-    unique('payments_one_for_each_tid').on(table.supplyId, table.tid),
+    index('payments_history').on(
+      table.supplyId,
+      table.attempted,
+      table.createdAt,
+      table.sequence,
+    ),
+    index('payments_reserved_tids')
+      .on(table.deviceId, table.tid)
+      .where(sql`${table.deviceId} is not null`),
     unique('payments_as_paid').on(table.id, table.paidAt),
+    index('payments_by_time_paid')
+      .on(table.paidAt)
+      .where(sql`${table.paidAt} is not null`),
     index()
       .on(table.askAt)
       .where(sql`${table.askAt} is not null`),
@@ -67,10 +91,6 @@ export const payments = pgTable(
       sql`(${table.paidAt} is not null) = (${table.status} in ('Success', 'Refunded'))`,
     ),
     check(
-      'payments_paid_has_tid',
-      sql`${table.paidAt} is null or ${table.tid} is not null`,
-    ),
-    check(
       'payments_open_is_watched',
       sql`${table.status} not in ('Created', 'Pending') or ${table.askAt} is not null`,
     ),
@@ -81,11 +101,20 @@ export type PaymentRow = typeof payments.$inferSelect;
 
 export const isStillOpen = inArray(payments.status, ['Created', 'Pending']);
 
+/** Joins a payment to its present token. */
+export const isTokenOfPayment = sql`${creditTokens.paymentId} = ${payments.id} and ${hasNoSuccessor}`;
+
 export const DISCREPANCY_KINDS = [
   'WrongAmount',
   'Held',
   'UnknownPayment',
   'TakenBack',
+  /** Paid for a meter that is on no supply here, as when a restore forgot its registration. */
+  'UnknownMeter',
+  /** A settlement file shows it paid, and the gateway does not. */
+  'NotCredited',
+  /** Cash or goodwill that a restore forgot. */
+  'LostCredit',
 ] as const;
 export type DiscrepancyKind = (typeof DISCREPANCY_KINDS)[number];
 
@@ -95,6 +124,8 @@ export const discrepancies = pgTable('discrepancies', {
   kind: text({ enum: DISCREPANCY_KINDS }).notNull(),
   /** Ours, or the gateway's copy of it for a payment that we do not know. */
   reference: text(),
+  /** Of a payment that we do not know, from the gateway's copy. */
+  serial: text(),
   /** The next three are as the gateway gave them. */
   gatewayStatus: text().notNull(),
   amount: bigCount().notNull(),
@@ -102,6 +133,9 @@ export const discrepancies = pgTable('discrepancies', {
   noticedAt: instant().notNull(),
   resolvedAt: instant(),
   resolution: text(),
+  /** Who is refunding it. While that is under way nobody can credit it. */
+  refundingBy: text(),
+  failedRefunds: integer().notNull().default(0),
 });
 
 export const REFUND_STATES = ['Started', 'Succeeded', 'Failed'] as const;
@@ -119,3 +153,26 @@ export const refunds = pgTable('refunds', {
   startedAt: instant().notNull(),
   askAt: instant(),
 });
+
+/** How far the gateway's list has been read. Its one row goes back with a restore, which is how we notice. */
+export const gatewayList = pgTable('gateway_list', {
+  isTheRow: boolean().primaryKey().default(true),
+  /** By the gateway's clock. We hold every payment that began before it. */
+  readTo: instant().notNull(),
+  /** When the past week was last read again. */
+  reviewedAt: instant().notNull(),
+});
+
+/** A processor's settlement file, kept while it is sent in batches and compared. */
+export const settlementRows = pgTable(
+  'settlement_rows',
+  {
+    settlementId: uuid().notNull(),
+    position: integer().notNull(),
+    reference: text().notNull(),
+    /** Negative for a refund. */
+    amount: bigCount().notNull(),
+    receivedAt: instant().notNull(),
+  },
+  table => [primaryKey({ columns: [table.settlementId, table.position] })],
+);

@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { meterParams } from '../http/schemas';
 import { startNetworkIntake } from './networkIntake';
+import { syncRoutes } from './sync';
 import {
   reportUploadResultSchema,
   reportUploadSchema,
@@ -11,6 +12,7 @@ export const reportsFeature: Feature = {
   name: 'reports',
   start: startNetworkIntake,
   routes(api, services) {
+    syncRoutes(api, services);
     api.post(
       '/meters/:meterId/reports',
       {

@@ -3,6 +3,7 @@ import {
   REPORT_VERDICTS,
   type ReportUpload,
   type ReportUploadResult,
+  type SignedExchange,
 } from '@smart-gas-meter/domain/wire/tokens';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -22,19 +23,29 @@ export const reportUploadResultSchema = z.object({
   verdicts: z.array(z.enum(REPORT_VERDICTS)),
 }) satisfies z.ZodType<ReportUploadResult>;
 
+export const takeExchanges = (
+  services: Services,
+  serial: string,
+  exchanges: SignedExchange[],
+) =>
+  takeReports(
+    services,
+    'bluetooth',
+    exchanges.map(({ command, report }) => ({
+      serial,
+      message: Buffer.concat([
+        Buffer.from(command, 'base64'),
+        Buffer.from(report, 'base64'),
+      ]),
+    })),
+  );
+
 /** Takes what a phone carried from a meter. The caller has checked that the phone may speak for it. */
 export async function takeUpload(
   services: Services,
   meterId: string,
   { exchanges }: ReportUpload,
 ): Promise<ReportUploadResult> {
-  const meter = await requireMeter(services.db, eq(meters.id, meterId));
-  const messages = exchanges.map(({ command, report }) => ({
-    serial: meter.serial,
-    message: Buffer.concat([
-      Buffer.from(command, 'base64'),
-      Buffer.from(report, 'base64'),
-    ]),
-  }));
-  return { verdicts: await takeReports(services, 'bluetooth', messages) };
+  const { serial } = await requireMeter(services.db, eq(meters.id, meterId));
+  return { verdicts: await takeExchanges(services, serial, exchanges) };
 }

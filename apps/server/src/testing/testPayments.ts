@@ -78,8 +78,8 @@ export async function startPaymentServer({ environment, ...options } = {}) {
     ).body;
 
   /** The meter's answer to a command to enter these digits, or to read its register. */
-  function exchangeWith(meter, token = null) {
-    const command = encodeCommand({ seq: 1, nonce: randomBytes(8), token });
+  function exchangeWith(meter, token = null, nonce = randomBytes(8)) {
+    const command = encodeCommand({ seq: 1, nonce, token });
     return {
       command,
       report: meter.device.answer(command, server.clock.now()),

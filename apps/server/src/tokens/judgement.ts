@@ -1,6 +1,7 @@
 import type { Command, Report } from '@smart-gas-meter/domain/meterFrames';
 import type { Money } from '@smart-gas-meter/domain/money';
-import type { TokenFailure } from './tables';
+import { tokensMaking } from './evidence';
+import type { TokenRow } from './tables';
 
 export type Channel = 'network' | 'bluetooth';
 
@@ -13,49 +14,47 @@ export interface MeterAnswer {
   report: Report;
 }
 
-export type Judgement =
-  | { kind: 'Delivered'; answer: MeterAnswer }
-  | { kind: 'Failed'; failure: TokenFailure };
+type Weighed = Pick<
+  TokenRow,
+  'tid' | 'credited' | 'creditTotalBefore' | 'withdrawnTo'
+>;
 
-interface Expectation {
-  credited: Money;
-  creditTotalBefore: Money;
+/** What is known of a device's lifetime total while one of its tokens is judged. */
+export interface TotalFacts {
+  /** In the report that raised the question. */
+  total: Money;
+  /** The part of its newest total that the ledger does not explain. */
+  unexplained: Money;
+  /** Its other undelivered tokens, any of which may have been keyed in. */
+  others: Weighed[];
+  /** Tokens delivered since this one was issued, or under the same TID. */
+  delivered: Weighed[];
 }
 
-function judgeAnswer(
-  token: Expectation,
-  answer: MeterAnswer,
-): Judgement | null {
-  const { outcome, creditTotal } = answer.report;
-  switch (outcome) {
-    case 'Applied':
-      return { kind: 'Delivered', answer };
-    case 'Used':
-      // "Used" speaks of a TID, and a restored backup can hand one out twice. If
-      // the meter has gained too little since the payment began, it was not ours.
-      return creditTotal >= token.creditTotalBefore + token.credited
-        ? { kind: 'Delivered', answer }
-        : { kind: 'Failed', failure: 'TidTaken' };
-    case 'Read':
-    case 'Overflow':
-    case 'LockedOut':
-      return null;
-    default:
-      return { kind: 'Failed', failure: outcome };
-  }
-}
-
-/** What a meter's answers say of one undelivered token. Its earliest proof of delivery beats any refusal. */
-export function judgeToken(
-  token: Expectation,
-  answers: MeterAnswer[],
-): Judgement | null {
-  const judgements = answers
-    .toSorted((a, b) => a.report.counter - b.report.counter)
-    .flatMap(answer => judgeAnswer(token, answer) ?? []);
-  return (
-    judgements.find(({ kind }) => kind === 'Delivered') ??
-    judgements.at(-1) ??
-    null
+/**
+ * Whether a token is on its meter, by the lifetime total. "Used" cannot say: it
+ * speaks of a TID, and a restored backup can hand one out twice.
+ */
+export function judgeByTotal(
+  token: Weighed,
+  { total, unexplained, others, delivered }: TotalFacts,
+): 'OnMeter' | 'TidTaken' | 'Unexplained' {
+  const gained = total - token.creditTotalBefore;
+  if (gained < token.credited) return 'TidTaken';
+  const isPartOf = (sum: Money, rest: Weighed[]) =>
+    tokensMaking(sum - token.credited, rest);
+  // Such a token should not be on the meter, so every other explanation comes first.
+  const isUnlikely =
+    token.withdrawnTo !== null ||
+    delivered.some(({ tid }) => tid === token.tid);
+  const likelier = others.filter(
+    other => !other.withdrawnTo && other.tid !== token.tid,
   );
+  const isOnMeter = isUnlikely
+    ? isPartOf(unexplained, others) && !tokensMaking(unexplained, likelier)
+    : // The second holds even if the total was in doubt before the payment began.
+      (isPartOf(unexplained, others) ??
+      isPartOf(gained, [...delivered, ...others]));
+  if (isOnMeter) return 'OnMeter';
+  return unexplained < token.credited ? 'TidTaken' : 'Unexplained';
 }

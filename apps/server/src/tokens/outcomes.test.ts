@@ -169,3 +169,27 @@ test.each([
   expect(await stateOf(payment)).toBe('DeliveredBle');
   await expectOneCreditEach(3);
 });
+
+test('a token that was keyed in has no known route, and claims no new balance', async () => {
+  meter.device.keyIn(digits, server.clock.now());
+  meter.device.burn(1_000, server.clock.now());
+  await server.enter(meter, digits);
+  expect(await server.receipt(payment)).toMatchObject({
+    creditToken: { route: 'Unknown' },
+    balanceAfterCredit: null,
+  });
+  await expectOneCreditEach(1);
+});
+
+test('a sync whose proof arrives after the network heard "used" is by Bluetooth, once', async () => {
+  const user = await addUser(server, { meters: [meter] });
+  const proof = server.exchangeWith(meter, digits);
+  await server.enter(meter, digits);
+  await upload(proof);
+  expect(await server.receipt(payment)).toMatchObject({
+    creditToken: { state: 'DeliveredBle', route: 'Bluetooth' },
+    balanceAfterCredit: '1000.02624',
+  });
+  expect(await server.noticesOf(user)).toHaveLength(1);
+  await expectOneCreditEach(1);
+});

@@ -3,64 +3,62 @@ import {
   provesDelivery,
 } from '@smart-gas-meter/domain/meterFrames';
 import { moneyText } from '@smart-gas-meter/domain/money';
-import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, isNull, or, sql } from 'drizzle-orm';
 import { afterCommit, perDatabase, type Queryable } from '../adapters/database';
 import { givenRows } from '../adapters/givenRows';
+import { groupBy } from '../groupBy';
 import { recordEntries } from '../ledger/recordEntries';
 import { notifyLinkedUsers } from '../notices/record';
 import type { Services } from '../services';
+import { judgeAnswers } from './answers';
 import { sendToken } from './delivery';
 import { deliveryEntry } from './entries';
-import { judgeToken, type Judgement, type MeterAnswer } from './judgement';
-import { creditTokens, type TokenRow } from './tables';
+import type { MeterAnswer } from './judgement';
+import { creditTokens, isRouteUnknown, type TokenRow } from './tables';
 import { withdrawTexts } from './texts';
 
-const undeliveredTokens = perDatabase(db =>
+/** Those that are undelivered, after any delivered ones whose route these answers may prove. */
+const tokensInQuestion = perDatabase(db =>
   db
     .select()
     .from(creditTokens)
     .where(
       and(
-        isNull(creditTokens.deliveredAt),
         sql`${creditTokens.deviceId} = any(${sql.placeholder('deviceIds')})`,
+        or(
+          isNull(creditTokens.deliveredAt),
+          sql`${isRouteUnknown} and ${creditTokens.token} = any(${sql.placeholder('applied')})`,
+        ),
       ),
     )
-    .orderBy(creditTokens.tid)
-    .prepare('undelivered_tokens'),
+    .orderBy(
+      creditTokens.deliveredAt,
+      creditTokens.tid,
+      desc(creditTokens.failure),
+    )
+    .prepare('tokens_in_question'),
 );
 
-function asJudged(token: TokenRow, judgement: Judgement, now: Date): TokenRow {
-  if (judgement.kind === 'Failed')
-    return { ...token, state: 'Failed', failure: judgement.failure };
-  const { channel, report } = judgement.answer;
-  // A phone may carry proof for days, so the time is the meter's, kept within what is possible.
-  const claimed = Math.min(report.meterTime * SECOND_MS, now.getTime());
-  return {
-    ...token,
-    state: channel === 'network' ? 'DeliveredRemote' : 'DeliveredBle',
-    failure: null,
-    deliveredAt: new Date(Math.max(token.issuedAt.getTime(), claimed)),
-    balanceAfter: report.balance,
-  };
-}
-
-async function writeJudgements(tx: Queryable, now: Date, judged: TokenRow[]) {
+async function writeJudgements(tx: Queryable, judged: TokenRow[]) {
   if (judged.length === 0) return;
   const { rows } = await tx.execute<Pick<TokenRow, 'id' | 'textAt'>>(sql`
-    update credit_tokens set state = given.state, failure = given.failure,
+    update credit_tokens set state = given.state, failure = given.failure, route = given.route,
       balance_after = given.balance_after, delivered_at = given.delivered_at
     from ${givenRows(judged, {
       id: ['uuid', token => token.id],
       state: ['text', token => token.state],
       failure: ['text', token => token.failure],
+      route: ['text', token => token.route],
       balance_after: ['bigint', token => token.balanceAfter],
       delivered_at: ['timestamptz', token => token.deliveredAt],
     })}
     where credit_tokens.id = given.id
     returning credit_tokens.id, text_at as "textAt"`);
   await withdrawTexts(tx, rows);
-  const delivered = judged.flatMap(token =>
+}
+
+async function recordArrivals(tx: Queryable, now: Date, tokens: TokenRow[]) {
+  const delivered = tokens.flatMap(token =>
     token.deliveredAt ? { token, at: token.deliveredAt } : [],
   );
   await recordEntries(
@@ -72,8 +70,9 @@ async function writeJudgements(tx: Queryable, now: Date, judged: TokenRow[]) {
   await notifyLinkedUsers(
     tx,
     now,
-    delivered.map(
-      ({ token: { id, supplyId: meterId, credited, currency } }) => ({
+    delivered
+      .filter(({ token }) => !token.withdrawnTo)
+      .map(({ token: { id, supplyId: meterId, credited, currency } }) => ({
         meterId,
         onceKey: `credit:${id}`,
         content: {
@@ -82,8 +81,7 @@ async function writeJudgements(tx: Queryable, now: Date, judged: TokenRow[]) {
           credited: moneyText(credited),
           currency,
         },
-      }),
-    ),
+      })),
   );
 }
 
@@ -107,14 +105,10 @@ const invitesNextToken = ({ channel, command, report }: MeterAnswer) =>
   !asksToRetry(report.outcome) &&
   (command.token === null || report.outcome !== 'Read');
 
-const keyOf = (deviceId: string, digits: string | null) =>
-  `${deviceId} ${digits}`;
-
 /**
  * Marks tokens delivered or failed by what their meters signed, and sends
- * the next that waits. A token is found by its digits among its own meter's,
- * never by an id that a phone sent. The caller holds the devices' rows locked,
- * so two reports about one token take turns.
+ * the next that waits. The caller holds the devices' rows locked, so two
+ * reports about one token take turns.
  */
 export async function recordTokenOutcomes(
   services: Services,
@@ -122,36 +116,45 @@ export async function recordTokenOutcomes(
   answers: MeterAnswer[],
 ): Promise<void> {
   if (answers.length === 0) return;
-  const unclaimed = new Map<string, MeterAnswer[]>();
-  for (const answer of answers) {
-    if (answer.command.token === null) continue;
-    const key = keyOf(answer.deviceId, answer.command.token);
-    unclaimed.set(key, [...(unclaimed.get(key) ?? []), answer]);
-  }
+  const now = services.clock.now();
+  const answersOf = groupBy(answers, answer => answer.deviceId);
+  const found = await tokensInQuestion(tx).execute({
+    deviceIds: [...answersOf.keys()],
+    applied: answers
+      .filter(({ report }) => report.outcome === 'Applied')
+      .map(({ command }) => command.token),
+  });
 
   const judged: TokenRow[] = [];
-  const oldestWaiting = new Map<string, string>();
-  const now = services.clock.now();
-  const deviceIds = answers.map(answer => answer.deviceId);
-  for (const token of await undeliveredTokens(tx).execute({ deviceIds })) {
-    const key = keyOf(token.deviceId, token.token);
-    const judgement = judgeToken(token, unclaimed.get(key) ?? []);
-    unclaimed.delete(key);
-    if (judgement) judged.push(asJudged(token, judgement, now));
-    else if (token.state === 'Issued' && !oldestWaiting.has(token.deviceId))
-      oldestWaiting.set(token.deviceId, token.token);
+  for (const [deviceId, tokens] of groupBy(found, token => token.deviceId)) {
+    const own = answersOf.get(deviceId) ?? [];
+    const changed = await judgeAnswers(tx, now, tokens, own);
+    judged.push(...changed.values());
+    const listening = own.find(invitesNextToken);
+    const next = tokens.find(
+      ({ id, state }) => state === 'Issued' && !changed.has(id),
+    );
+    if (listening && next)
+      afterCommit(tx, () => sendToken(services, listening.serial, next.token));
   }
 
-  await writeJudgements(tx, now, judged);
+  await writeJudgements(tx, judged);
+  const counted = new Set(
+    found.filter(token => token.deliveredAt).map(({ id }) => id),
+  );
+  await recordArrivals(
+    tx,
+    now,
+    judged.filter(({ id }) => !counted.has(id)),
+  );
+  const known = new Set<string | null>(found.map(({ token }) => token));
   await learnTids(
     tx,
-    [...unclaimed.values()]
-      .flat()
-      .filter(({ report }) => provesDelivery(report.outcome)),
+    answers.filter(
+      ({ command, report }) =>
+        provesDelivery(report.outcome) && !known.has(command.token),
+    ),
   );
-  for (const { deviceId, serial } of answers.filter(invitesNextToken)) {
-    const next = oldestWaiting.get(deviceId);
-    oldestWaiting.delete(deviceId);
-    if (next) afterCommit(tx, () => sendToken(services, serial, next));
-  }
+  if (judged.some(({ failure }) => failure === 'TidTaken'))
+    afterCommit(tx, () => services.wakeUps.emit('gateway-list'));
 }

@@ -12,9 +12,9 @@ import {
   waitingTokensSchema,
 } from './schemas';
 import { creditTokens } from './tables';
-import { tokenView } from './tokenView';
+import { isShown, tokenView } from './tokenView';
 
-const selectTokens = (db: Queryable) =>
+export const selectTokens = (db: Queryable) =>
   db
     .select({ token: creditTokens, serial: devices.serial })
     .from(creditTokens)
@@ -63,6 +63,7 @@ export function tokenRoutes(api: Api, { db }: Services): void {
           and(
             eq(creditTokens.supplyId, params.meterId),
             lt(creditTokens.tid, cursor),
+            isShown,
           ),
         )
         .orderBy(desc(creditTokens.tid))

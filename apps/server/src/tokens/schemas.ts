@@ -1,4 +1,5 @@
 import {
+  TOKEN_ROUTES,
   TOKEN_STATES,
   type CreditToken,
   type WaitingTokens,
@@ -16,6 +17,7 @@ export const creditTokenSchema = z.object({
   token: z.string(),
   tid: z.number(),
   state: z.enum(TOKEN_STATES),
+  route: z.enum(TOKEN_ROUTES).nullable(),
   refunded: z.boolean().optional(),
   amount: decimal,
   credited: decimal,
@@ -30,7 +32,7 @@ export const waitingTokensSchema = z.object({
 
 const PAST_EVERY_TID = LARGEST_TID + 1;
 
-/** A meter's TIDs rise with each payment, so they order its payments and tokens alike. */
+/** A supply's TIDs rise with each token, across a change of device too. */
 export const newestFirstQuery = z.object({
   limit: pageLimit,
   cursor: z.coerce

@@ -13,18 +13,25 @@ import {
 import { bigCount, instant } from '../adapters/columns';
 
 /**
- * Why a token will never be delivered. `TidTaken`: the meter says "used", but
- * its lifetime total has not risen. `MeterRemoved`: withdrawn for its refund.
+ * Why a token is no longer sent. The first four are the meter's own refusals.
  */
 export const TOKEN_FAILURES = [
   'Old',
   'KeyExpired',
   'NotAuthentic',
   'Unsupported',
+  /** The meter says "used", and its lifetime total has no room for this token. */
   'TidTaken',
+  /** The meter says "used", and no set of our tokens makes its lifetime total. */
+  'Unexplained',
   'MeterRemoved',
+  /** Its money is refunded, or owed to a customer who has left. */
+  'Withdrawn',
 ] as const;
 export type TokenFailure = (typeof TOKEN_FAILURES)[number];
+
+export const hasNoSuccessor = sql`withdrawn_to is distinct from 'Transfer'`;
+export const isRouteUnknown = sql`delivered_at is not null and route is null`;
 
 /** Twenty digits for one device, bought for one supply. Its ledger entries vouch for both ids. */
 export const creditTokens = pgTable(
@@ -37,9 +44,10 @@ export const creditTokens = pgTable(
      * With `paidAt`, the foreign key `credit_tokens_only_for_paid`, which only the
      * migrations declare, since payments are a floor above. An unpaid payment has
      * no `paid_at`, so it can have no token; nor can one with a token be made unpaid.
+     * Both are null for a token that brings a balance from another device.
      */
-    paymentId: uuid().notNull(),
-    paidAt: instant().notNull(),
+    paymentId: uuid(),
+    paidAt: instant(),
     reference: text().notNull(),
     amount: bigCount().notNull(),
     currency: text().notNull(),
@@ -53,10 +61,11 @@ export const creditTokens = pgTable(
     state: text({ enum: [...TOKEN_STATES, 'ClosedByStaff'] }).notNull(),
     issuedAt: instant().notNull(),
     deliveredAt: instant(),
-    /** The meter's balance in the report that proved delivery. */
+    /** The next two are from the report in which the meter applied it, if we have seen that. */
+    route: text({ enum: ['Network', 'Bluetooth'] }),
     balanceAfter: bigCount(),
     failure: text({ enum: TOKEN_FAILURES }),
-    /** Where its credit went, if not to the meter. */
+    /** Where its credit went, if not to the meter. `Transfer` is to its successor. */
     withdrawnTo: text({ enum: LEDGER_PLACES }),
     /** When the sweep next sends it, while it is Issued. */
     sendAt: instant().notNull(),
@@ -66,11 +75,14 @@ export const creditTokens = pgTable(
     closingNote: text(),
   },
   table => [
-    uniqueIndex('credit_tokens_one_for_each_payment').on(table.paymentId),
+    uniqueIndex('credit_tokens_one_for_each_payment')
+      .on(table.paymentId)
+      .where(hasNoSuccessor),
     index('credit_tokens_of_supply').on(table.supplyId, table.tid),
     index('credit_tokens_undelivered')
       .on(table.deviceId, table.tid)
       .where(isNull(table.deliveredAt)),
+    index('credit_tokens_route_unknown').on(table.token).where(isRouteUnknown),
     check('credit_tokens_digits', sql`${table.token} ~ '^[0-9]{20}$'`),
     check(
       'credit_tokens_delivery',

@@ -1,9 +1,11 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
 import type {
   CreditToken,
+  TokenRoute,
   TokenState,
 } from '@smart-gas-meter/domain/wire/tokens';
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
+import { sql } from 'drizzle-orm';
 import type { TokenRow } from './tables';
 
 export interface TokenFacts {
@@ -15,6 +17,12 @@ export interface TokenFacts {
 export const stateOnWire = ({ state }: TokenRow): TokenState =>
   state === 'ClosedByStaff' ? 'DeliveredRemote' : state;
 
+export const routeOnWire = (token: TokenRow): TokenRoute | null =>
+  token.deliveredAt && (token.route ?? 'Unknown');
+
+/** A token that has a successor, or whose customer has left, is shown to no customer. */
+export const isShown = sql`coalesce(withdrawn_to, '') not in ('Transfer', 'Owed')`;
+
 export const tokenView = ({ token, serial }: TokenFacts): CreditToken => ({
   id: token.id,
   paymentReference: token.reference,
@@ -24,6 +32,7 @@ export const tokenView = ({ token, serial }: TokenFacts): CreditToken => ({
   token: token.token,
   tid: token.tid,
   state: stateOnWire(token),
+  route: routeOnWire(token),
   refunded: token.withdrawnTo === 'Refunded',
   amount: moneyText(token.amount),
   credited: moneyText(token.credited),

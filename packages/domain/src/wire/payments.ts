@@ -1,6 +1,6 @@
 import type { Decimal, Instant } from './common';
 import type { CreditView, GuestCreditView } from './creditView';
-import type { CreditToken, TokenState } from './tokens';
+import type { CreditToken, TokenRoute, TokenState } from './tokens';
 
 export const PAYMENT_STATUSES = [
   'Created',
@@ -11,6 +11,9 @@ export const PAYMENT_STATUSES = [
   'Refunded',
 ] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
+
+export const PAYMENT_METHODS = ['Gateway', 'Cash', 'Goodwill'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 /** The server's page that the gateway returns to. Reaching it is only a cue to ask. */
 export const CHECKOUT_RETURN_PATH = '/checkout/return';
@@ -51,15 +54,18 @@ export interface Payment {
   createdAt: Instant;
   paidAt: Instant | null;
   creditedAt: Instant | null;
+  /** One that is proved dead is replaced by another, with a new id. */
   creditToken: CreditToken | null;
-  /** The meter's balance in the report that proved delivery. */
+  /** The supply closed before the credit arrived, so the supplier owes it and there is no token. */
+  owed: boolean;
+  /** The meter's balance as it applied the token. Null if the meter only said "used". */
   balanceAfterCredit: Decimal | null;
   creditMayBeDelayed: boolean;
   /** The meter now, as a guest may know it; with its lifetime total while this payment's token waits. */
   meter: CreditView;
 }
 
-/** A row of GET /meters/{id}/payments, newest first. It does not say who paid. */
+/** A row of GET /meters/{id}/payments: newest first, but abandoned ones after all others. It does not say who paid. */
 export interface PaymentRecord {
   reference: string;
   amount: Decimal;
@@ -69,4 +75,9 @@ export interface PaymentRecord {
   creditedAt: Instant | null;
   credited: Decimal | null;
   tokenState: TokenState | null;
+  route: TokenRoute | null;
+  method: PaymentMethod;
+  /** Nobody is known to have tried to pay it. */
+  abandoned: boolean;
+  owed: boolean;
 }

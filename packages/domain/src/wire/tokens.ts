@@ -1,4 +1,5 @@
 import type { Decimal, Instant } from './common';
+import type { GuestCreditView } from './creditView';
 
 export const TOKEN_STATES = [
   'Issued',
@@ -7,6 +8,10 @@ export const TOKEN_STATES = [
   'Failed',
 ] as const;
 export type TokenState = (typeof TOKEN_STATES)[number];
+
+/** How a token reached its meter. A meter that answers "used" does not say. */
+export const TOKEN_ROUTES = ['Network', 'Bluetooth', 'Unknown'] as const;
+export type TokenRoute = (typeof TOKEN_ROUTES)[number];
 
 export const MOST_REPORTS_IN_UPLOAD = 100;
 
@@ -26,6 +31,8 @@ export interface CreditToken {
   /** Tokens go to a meter in rising order of this. */
   tid: number;
   state: TokenState;
+  /** Null until it is delivered. */
+  route: TokenRoute | null;
   /** True for a Failed token whose money has gone back to the payer. */
   refunded?: boolean;
   /** What was paid. */
@@ -59,4 +66,28 @@ export type ReportVerdict = (typeof REPORT_VERDICTS)[number];
 export interface ReportUploadResult {
   /** In the order sent. Each is final, so the phone can drop the exchange. */
   verdicts: ReportVerdict[];
+}
+
+/** POST /quickpay/challenge */
+export interface SyncChallenge {
+  /** 8 bytes in base64, to be the nonce of a command to that meter within 30 minutes. */
+  nonce: string;
+}
+
+/** POST /quickpay/sync, which needs no session. */
+export interface SyncRequest extends ReportUpload {
+  meterId: string;
+}
+
+/** A waiting token, with nothing of its payment. */
+export type TokenToDeliver = Omit<
+  CreditToken,
+  'paymentReference' | 'route' | 'refunded' | 'deliveredAt'
+>;
+
+export interface SyncReply extends ReportUploadResult {
+  /** All that wait, oldest first. Null unless a report not seen before answers a challenge. */
+  tokens: TokenToDeliver[] | null;
+  /** With these reports stored. Null unless the present device signed one of them. */
+  meter: (GuestCreditView & { creditTotal: Decimal }) | null;
 }
