@@ -55,7 +55,8 @@ export async function addHousehold(server) {
   const air = new Airwaves(() => [
     {
       pan: meter.device.pan,
-      answer: command => meter.device.answer(command, server.clock.now()),
+      isManaged: meter.device.isManaged,
+      hear: command => meter.device.hear(command, server.clock.now()),
     },
   ]);
   const phones = [

@@ -28,6 +28,10 @@ export function makeMeter(number, spec = {}) {
     const tid = tidAt(NOW) + minute;
     return { tid, token: gasCreditToken(decoderKey, tid, PAID) };
   };
-  const onAir = { pan: meter.pan, answer: bytes => meter.answer(bytes, NOW) };
+  const onAir = {
+    pan: meter.pan,
+    isManaged: meter.isManaged,
+    hear: bytes => meter.hear(bytes, NOW),
+  };
   return { meter, issue, onAir };
 }

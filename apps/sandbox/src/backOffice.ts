@@ -3,9 +3,9 @@ import { moneyText, rateText, scmText } from '@smart-gas-meter/domain/money';
 import type { RefusalBody } from '@smart-gas-meter/domain/wire/common';
 import type {
   MeterRegistration,
-  RegisteredMeter,
   RegistrationResult,
 } from '@smart-gas-meter/domain/wire/supplierData';
+import type { ManagementState } from '@smart-gas-meter/domain/wire/management';
 import { PLAN, TARIFF } from './demoTerms';
 import type { FleetMeter, StoredMeter } from './meters/fleetMeter';
 import { SandboxRefusal } from './refusal';
@@ -70,16 +70,13 @@ export class BackOffice {
       throw new SandboxRefusal(400, 'InvalidInput', rejected[0].message);
   }
 
-  /** Waits until the server has taken in all that these meters have sent so far. */
+  /** Waits until the server has taken in all that these meters have sent, and wants nothing more of them. */
   async untilHeard(meters: FleetMeter[]) {
     const giveUpAt = Date.now() + LONGEST_WAIT_MS;
-    for (const { serial, lastSent } of meters) {
-      while (
-        lastSent &&
-        (await this.#reportCounter(serial)) < lastSent.counter
-      ) {
+    for (const meter of meters) {
+      while (!(await this.#isInStep(meter))) {
         if (Date.now() > giveUpAt) {
-          const message = `The server has not taken in the report of meter ${serial}.`;
+          const message = `The server has not taken in the report of meter ${meter.serial}.`;
           throw new SandboxRefusal(504, 'ReportNotTaken', message);
         }
         await pause(LOOK_EVERY_MS);
@@ -87,9 +84,13 @@ export class BackOffice {
     }
   }
 
-  async #reportCounter(serial: string) {
-    const meter = await this.#call<RegisteredMeter>('GET', `/meters/${serial}`);
-    return meter.reportCounter;
+  async #isInStep({ serial, lastSent, premises, isManaged }: FleetMeter) {
+    if (!lastSent) return true;
+    const { reportCounter, settingsAwaited, logAwaited } =
+      await this.#call<ManagementState>('GET', `/meters/${serial}/management`);
+    const owesAnswer =
+      premises.online && isManaged && (settingsAwaited || logAwaited);
+    return reportCounter >= lastSent.counter && !owesAnswer;
   }
 
   async #call<Reply>(

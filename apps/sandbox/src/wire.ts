@@ -12,6 +12,8 @@ export interface MeterView {
   balance: Decimal;
   creditTotal: Decimal;
   cumulativeScm: Decimal;
+  /** What it charges today. */
+  ratePerScm: Decimal;
   valveOpen: boolean;
   online: boolean;
   inRange: boolean;

@@ -7,6 +7,7 @@ import { healthFeature } from './health/feature';
 import { limitsFeature } from './limits/feature';
 import { myMetersFeature } from './my-meters/feature';
 import { messageFeatures } from './messages/feature';
+import { meterSettingsFeature } from './meter-settings/feature';
 import { metricsFeature } from './metrics/feature';
 import { noticesFeature } from './notices/feature';
 import { paymentsFeature } from './payments/feature';
@@ -29,6 +30,7 @@ export const features: Feature[] = [
   tokensFeature,
   auditFeature,
   plansFeature,
+  meterSettingsFeature,
   backOfficeFeature,
   readingsFeature,
   reportsFeature,

@@ -8,6 +8,8 @@ export const GATT = {
   identity: uuid('0002'),
   command: uuid('0003'),
   reportPages: [uuid('0004'), uuid('0005'), uuid('0006')],
+  settings: uuid('0007'),
+  receipt: uuid('0008'),
 } as const;
 
 /** What one write or read holds when no larger MTU is negotiated. */
@@ -60,3 +62,16 @@ export function decodeReportPage(bytes: Uint8Array): ReportPage | null {
   if (bytes.length !== 1 + REPORT_BYTES_IN_PAGE) return null;
   return { seq: bytes[0] ?? 0, part: bytes.subarray(1) };
 }
+
+const BYTES_IN_PART = MOST_VALUE_BYTES - 1;
+
+/** A long value as numbered parts. The last is short, if need be empty, which marks the end. */
+export const partsOf = (value: Uint8Array): Uint8Array[] =>
+  Array.from(
+    { length: Math.floor(value.length / BYTES_IN_PART) + 1 },
+    (_, index) =>
+      Uint8Array.of(
+        index,
+        ...value.subarray(index * BYTES_IN_PART, (index + 1) * BYTES_IN_PART),
+      ),
+  );

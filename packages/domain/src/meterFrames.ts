@@ -7,15 +7,28 @@ export const REPORT_BODY_BYTES = 35;
 export const REPORT_BYTES = 51;
 export const TOKEN_DIGITS = 20;
 
-const Op = { ReadRegister: 1, EnterToken: 2 } as const;
+const Op = {
+  ReadRegister: 1,
+  EnterToken: 2,
+  ReadLog: 3,
+  TakeSettings: 4,
+} as const;
 
 export interface Command {
   /** 1 to 255. */
   seq: number;
   nonce: Uint8Array;
-  /** 20 digits to enter, or null to read the register. */
+  /** 20 digits to enter, or null. A command that asks for nothing reads the register. */
   token: string | null;
+  /** Asks for the log's first entry with a higher counter. */
+  logAfter?: number;
+  /** Asks the meter to take the settings message that comes with the command. */
+  takeSettings?: boolean;
 }
+
+/** Settings and the log, which a meter need not know. */
+export const isManagement = ({ logAfter, takeSettings }: Command) =>
+  logAfter !== undefined || takeSettings === true;
 
 /** Each outcome's status and detail bytes. */
 const OUTCOME_BYTES = {
@@ -54,17 +67,31 @@ export interface Report {
   creditTotal: Money;
   /** 0 if the command held no authentic token. */
   tid: number;
+  /** The meter takes settings and keeps a log. */
+  isManaged?: boolean;
+  /** An entry of the log: the registers as they were at a midnight, or once settings were taken. */
+  logged?: keyof typeof LOGGED_FLAGS;
 }
 
-const viewOf = (bytes: Uint8Array) =>
+const UPKEEP_FLAG = 8;
+const LOGGED_FLAGS = { Midnight: 16, Settings: 32 } as const;
+
+export const viewOf = (bytes: Uint8Array) =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
 export const nextSeq = (seq: number) => (seq % 255) + 1;
 
-export function encodeCommand({ seq, nonce, token }: Command): Uint8Array {
+function opOf({ token, logAfter, takeSettings }: Command) {
+  if (token !== null) return Op.EnterToken;
+  if (logAfter !== undefined) return Op.ReadLog;
+  return takeSettings ? Op.TakeSettings : Op.ReadRegister;
+}
+
+export function encodeCommand(command: Command): Uint8Array {
+  const { seq, nonce, token, logAfter } = command;
   const bytes = new Uint8Array(COMMAND_BYTES);
-  const value = BigInt(token ?? 0);
-  bytes[0] = token === null ? Op.ReadRegister : Op.EnterToken;
+  const value = BigInt(token ?? logAfter ?? 0);
+  bytes[0] = opOf(command);
   bytes[1] = seq;
   bytes.set(nonce.subarray(0, 8), 2);
   bytes[10] = Number(value >> 64n);
@@ -81,6 +108,10 @@ export function decodeCommand(bytes: Uint8Array): Command | null {
   if (seq === 0) return null;
   const nonce = bytes.subarray(2, 10);
   if (op === Op.ReadRegister) return { seq, nonce, token: null };
+  if (op === Op.ReadLog)
+    return { seq, nonce, token: null, logAfter: view.getUint32(15) };
+  if (op === Op.TakeSettings)
+    return { seq, nonce, token: null, takeSettings: true };
   if (op !== Op.EnterToken) return null;
   const value = (BigInt(view.getUint8(10)) << 64n) | view.getBigUint64(11);
   return { seq, nonce, token: value.toString().padStart(TOKEN_DIGITS, '0') };
@@ -93,7 +124,9 @@ export function encodeReportBody(report: Report): Uint8Array {
   const flags =
     (report.valveOpen ? 1 : 0) |
     (report.tamper ? 2 : 0) |
-    (report.lowBattery ? 4 : 0);
+    (report.lowBattery ? 4 : 0) |
+    (report.isManaged ? UPKEEP_FLAG : 0) |
+    (report.logged ? LOGGED_FLAGS[report.logged] : 0);
   bytes.set([PROTOCOL_VERSION, ...OUTCOME_BYTES[report.outcome], flags]);
   view.setUint32(4, report.counter);
   view.setUint32(8, report.meterTime);
@@ -125,7 +158,7 @@ export function decodeReport(bytes: Uint8Array): Report | null {
     return null;
   }
   const flags = view.getUint8(3);
-  return {
+  const report: Report = {
     outcome,
     valveOpen: (flags & 1) !== 0,
     tamper: (flags & 2) !== 0,
@@ -137,4 +170,8 @@ export function decodeReport(bytes: Uint8Array): Report | null {
     creditTotal,
     tid: (view.getUint8(32) << 16) | view.getUint16(33),
   };
+  if (flags & UPKEEP_FLAG) report.isManaged = true;
+  if (flags & LOGGED_FLAGS.Midnight) report.logged = 'Midnight';
+  if (flags & LOGGED_FLAGS.Settings) report.logged = 'Settings';
+  return report;
 }

@@ -20,6 +20,7 @@ const newMeter = z.object({
   mobile: z.string(),
   balance: decimalInput(MONEY_PLACES, -9_999_999, 9_999_999),
   online: z.boolean().default(true),
+  tokensOnly: z.boolean().default(false),
 });
 
 const switches = z
@@ -68,11 +69,14 @@ export const meterControls =
     }));
 
     app.post('/meters', { schema: { body: newMeter } }, async ({ body }) => {
-      const { balance, ...customer } = body;
+      const { balance, tokensOnly, ...customer } = body;
       const now = clock.now();
       const serial = withLuhnDigit(tenRandomDigits());
       const made = {
-        state: factoryState({ serial, balance, tariff: TARIFF }, now),
+        state: factoryState(
+          { serial, balance, tokensOnly, tariff: TARIFF },
+          now,
+        ),
         premises: {
           ...customer,
           consumerNumber: `8${tenRandomDigits()}`,

@@ -1,5 +1,10 @@
 import { meterStatus } from '@smart-gas-meter/domain/meterStatus';
-import { decimalText, moneyText, scmText } from '@smart-gas-meter/domain/money';
+import {
+  decimalText,
+  moneyText,
+  rateText,
+  scmText,
+} from '@smart-gas-meter/domain/money';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { PLAN } from '../demoTerms';
 import { moneyTaken, type GatewayPayment } from '../gateway/records';
@@ -13,8 +18,15 @@ export const MINOR_UNIT_PLACES = 2;
 export function meterView(meter: FleetMeter, now: Date): MeterView {
   const { consumerNumber, customerName, mobile, online, inRange } =
     meter.premises;
-  const { balance, creditTotal, litres, valveOpen, tamper, keyExpiryNumber } =
-    meter.display;
+  const {
+    balance,
+    creditTotal,
+    litres,
+    valveOpen,
+    tamper,
+    keyExpiryNumber,
+    price,
+  } = meter.display;
   // The meter knows at once that it has no network; the server finds out by its silence.
   const lastReadingAt = online ? now : new Date(0);
   return {
@@ -30,6 +42,7 @@ export function meterView(meter: FleetMeter, now: Date): MeterView {
     balance: moneyText(balance),
     creditTotal: moneyText(creditTotal),
     cumulativeScm: scmText(litres),
+    ratePerScm: rateText(price.rate),
     valveOpen,
     online,
     inRange,

@@ -2,6 +2,8 @@ import { later, SECOND_MS } from '@smart-gas-meter/domain/time';
 import { LARGEST_TID, tidAt } from '@smart-gas-meter/sts/tid';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
+import { TARIFF } from '../demoTerms';
+import { dateIn } from '../meters/calendar';
 import type { FleetMeter } from '../meters/fleetMeter';
 import { SandboxRefusal } from '../refusal';
 import type { Sandbox } from '../sandbox';
@@ -25,6 +27,11 @@ export const worldControls =
     runSweeps: () => Promise<void>,
   ): FastifyPluginAsyncZod =>
   async app => {
+    async function hearEveryMeter() {
+      await fleet.reportAll();
+      await backOffice.untilHeard(fleet.all());
+    }
+
     app.get(
       '/inbox',
       { schema: { querystring: recipient } },
@@ -47,11 +54,15 @@ export const worldControls =
           'The clock cannot pass November 2045, when token identifiers run out.';
         throw new SandboxRefusal(400, 'InvalidInput', message);
       }
+      const dayOf = (at: Date) => dateIn(TARIFF.timeZone, at);
+      const passesMidnight = dayOf(later(clock.now(), ms)) > dayOf(clock.now());
+      // In the time that is skipped, each online meter would have been sent any new price.
+      if (passesMidnight) await hearEveryMeter();
       await clock.advance(ms);
-      await fleet.reportAll();
-      await backOffice.untilHeard(fleet.all());
+      await hearEveryMeter();
       await gateway.webhooks.retryDue();
       await runSweeps();
+      if (passesMidnight) await backOffice.untilHeard(fleet.all());
       return clockView(clock);
     });
 

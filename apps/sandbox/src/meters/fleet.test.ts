@@ -66,7 +66,7 @@ test('offline, it answers only by Bluetooth, and reports what it missed on its r
   const meter = await addMeter({ online: false });
   await meter.hearFromNetwork(READ);
   await meter.burn(250);
-  expect(decodeReport(await meter.answer(READ)).counter).toBe(1);
+  expect(decodeReport((await meter.hear(READ)).report).counter).toBe(1);
   await meter.set({ online: true });
   await untilHeard(1);
   expect(heard).toMatchObject([{ counter: 2, litres: 250 }]);

@@ -3,6 +3,7 @@ import {
   commandTopic,
   reportTopic,
   serialOfTopic,
+  managementTopic,
 } from '@smart-gas-meter/domain/meterTopics';
 import type { Clock } from '@smart-gas-meter/domain/time';
 import { connectAsync } from 'mqtt';
@@ -75,7 +76,9 @@ export async function connectFleet({
   client.on('message', (topic, command) => {
     meters.get(serialOfTopic(topic))?.hearFromNetwork(command).catch(onError);
   });
-  await client.subscribeAsync(commandTopic('+'), { qos: 1 });
+  await client.subscribeAsync([commandTopic('+'), managementTopic('+')], {
+    qos: 1,
+  });
 
   return {
     all,

@@ -1,4 +1,5 @@
 import type { Outcome } from '@smart-gas-meter/domain/meterFrames';
+import type { Price } from '@smart-gas-meter/domain/meterSettings';
 import type { Litres, Money } from '@smart-gas-meter/domain/money';
 import type { Clock } from '@smart-gas-meter/domain/time';
 import type { Shelf } from '../store';
@@ -34,6 +35,8 @@ export class FleetMeter {
   readonly pan: string;
   /** The last report sent over the network since this process began. */
   lastSent: { counter: number; at: Date } | null = null;
+  /** Entries of the log up to this counter are sent, or must be asked for. */
+  #loggedUpTo: number;
   #premises: Premises;
   readonly #firmware: SimulatedMeter;
   readonly #around: Surroundings;
@@ -42,6 +45,7 @@ export class FleetMeter {
     this.#premises = premises;
     this.#firmware = new SimulatedMeter(state);
     this.#around = around;
+    this.#loggedUpTo = state.counter;
     this.serial = state.serial;
     this.pan = this.#firmware.pan;
   }
@@ -50,23 +54,28 @@ export class FleetMeter {
     return this.#premises;
   }
 
+  get isManaged(): boolean {
+    return this.#firmware.isManaged;
+  }
+
   /** What the meter's own display shows now. */
-  get display(): MeterState & { valveOpen: boolean } {
+  get display(): MeterState & { valveOpen: boolean; price: Price } {
     this.#firmware.passTime(this.#now);
-    return { ...this.#firmware.state, valveOpen: this.#firmware.valveOpen };
+    const { state, valveOpen, price } = this.#firmware;
+    return { ...state, valveOpen, price };
   }
 
   /** Runs a command that came by Bluetooth; the answer goes only to the caller. */
-  async answer(command: Uint8Array): Promise<Uint8Array | null> {
-    const report = this.#firmware.answer(command, this.#now);
-    if (report) await this.save();
-    return report;
+  async hear(message: Uint8Array): Promise<Exchange | null> {
+    const exchange = this.#firmware.hear(message, this.#now);
+    if (exchange) await this.save();
+    return exchange;
   }
 
-  async hearFromNetwork(command: Uint8Array) {
+  async hearFromNetwork(message: Uint8Array) {
     if (!this.#premises.online) return;
-    const report = this.#firmware.answer(command, this.#now);
-    if (report) await this.#send({ command, report });
+    const exchange = this.#firmware.hear(message, this.#now);
+    if (exchange) await this.#send(exchange);
   }
 
   /** Stores the state and, if the meter is online, sends a reading. */
@@ -89,6 +98,8 @@ export class FleetMeter {
   }
 
   async set({ online, inRange, tamper, keyExpired }: MeterSwitches) {
+    this.#firmware.passTime(this.#now);
+    if (!this.#premises.online) this.#loggedUpTo = this.#firmware.state.counter;
     this.#premises = {
       ...this.#premises,
       online: online ?? this.#premises.online,
@@ -112,8 +123,11 @@ export class FleetMeter {
 
   async #send(exchange: Exchange) {
     const sent = { counter: this.#firmware.state.counter, at: this.#now };
+    const midnights = this.#firmware.midnightsAfter(this.#loggedUpTo);
+    this.#loggedUpTo = sent.counter;
     await this.save();
-    this.#around.publish(this.serial, exchange);
+    for (const each of [...midnights, exchange])
+      this.#around.publish(this.serial, each);
     this.lastSent = sent;
   }
 }

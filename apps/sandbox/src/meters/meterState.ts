@@ -1,4 +1,9 @@
 import { randomBytes } from 'node:crypto';
+import type { Report } from '@smart-gas-meter/domain/meterFrames';
+import type {
+  MeterSettings,
+  SettingsReceipt,
+} from '@smart-gas-meter/domain/meterSettings';
 import {
   wholeMoney,
   type Litres,
@@ -17,6 +22,11 @@ export interface Tariff {
   timeZone: string;
 }
 
+export interface LogEntry {
+  report: Report;
+  receipt?: SettingsReceipt;
+}
+
 /** All that a meter remembers, as plain JSON. */
 export interface MeterState {
   serial: string;
@@ -27,7 +37,13 @@ export interface MeterState {
   /** Tokens whose TID's top 8 bits exceed this are refused. */
   keyExpiryNumber: number;
   mostBalance: Money;
+  /** The factory's prices, which stand until it takes settings. */
   tariff: Tariff;
+  settings?: MeterSettings;
+  /** Oldest first. */
+  log?: LogEntry[];
+  /** It knows only tokens and readings: it takes no settings and keeps no log. */
+  tokensOnly?: boolean;
   chargedThrough: CalendarDate;
   balance: Money;
   litres: Litres;
@@ -53,6 +69,7 @@ export interface MeterSpec
         | 'mostBalance'
         | 'litres'
         | 'tamper'
+        | 'tokensOnly'
       >
     > {
   tidMemorySize?: number;
@@ -72,6 +89,7 @@ export function factoryState(spec: MeterSpec, madeAt: Date): MeterState {
     keyExpiryNumber: spec.keyExpiryNumber ?? KEY_EXPIRY.never,
     mostBalance: spec.mostBalance ?? wholeMoney(9_999_999),
     tariff: spec.tariff,
+    tokensOnly: spec.tokensOnly ?? false,
     chargedThrough: dateIn(spec.tariff.timeZone, madeAt),
     balance: spec.balance,
     litres: spec.litres ?? 0,

@@ -4,17 +4,22 @@ import {
   encodeReportPage,
   GATT,
   MOST_VALUE_BYTES,
+  partsOf,
 } from '@smart-gas-meter/domain/gattProfile';
 import {
+  COMMAND_BYTES,
   decodeCommand,
+  isManagement,
   REPORT_BYTES,
 } from '@smart-gas-meter/domain/meterFrames';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { Exchange } from '../meters/simulatedMeter';
 
 export interface RadioMeter {
   readonly pan: string;
-  /** The signed report, once the meter has saved its state. */
-  answer(command: Uint8Array): Uint8Array | null | Promise<Uint8Array | null>;
+  readonly isManaged: boolean;
+  /** The signed answer, once the meter has saved its state. */
+  hear(message: Uint8Array): Exchange | null | Promise<Exchange | null>;
 }
 
 /** A phone that has said nothing for this long loses the meter to the next one. */
@@ -26,6 +31,9 @@ interface Link {
   pan: string;
   lastUsedAt: number;
   answer: { seq: number; report: Uint8Array };
+  /** The parts of a settings message that have been written, and of a receipt that are yet to be read. */
+  settings: Uint8Array[];
+  receipt: Uint8Array[];
 }
 
 export class AirFault extends Error {
@@ -61,13 +69,21 @@ export class Airwaves {
       this.disconnect(linkId);
     }
     const linkId = randomUUID();
-    this.links.set(linkId, { pan, lastUsedAt: Date.now(), answer: NO_ANSWER });
+    this.links.set(linkId, {
+      pan,
+      lastUsedAt: Date.now(),
+      answer: NO_ANSWER,
+      settings: [],
+      receipt: [],
+    });
     return linkId;
   }
 
   read(linkId: string, characteristic: string): Uint8Array {
-    const { link } = this.use(linkId);
+    const { link, meter } = this.use(linkId);
     if (characteristic === GATT.identity) return encodeIdentity(link.pan);
+    if (characteristic === GATT.receipt && meter.isManaged)
+      return link.receipt.shift() ?? new Uint8Array();
     const page = GATT.reportPages.indexOf(characteristic);
     if (page < 0) {
       throw new AirFault('UnsupportedMeter', 'That value cannot be read.');
@@ -78,13 +94,20 @@ export class Airwaves {
   async write(linkId: string, characteristic: string, value: Uint8Array) {
     const { link, meter } = this.use(linkId);
     const bytes = value.subarray(0, MOST_VALUE_BYTES);
+    if (characteristic === GATT.settings && meter.isManaged) {
+      link.settings = [...link.settings.slice(0, bytes[0]), bytes.subarray(1)];
+      return;
+    }
     const command = characteristic === GATT.command && decodeCommand(bytes);
-    if (!command) {
+    if (!command || (isManagement(command) && !meter.isManaged)) {
       throw new AirFault('UnsupportedMeter', 'That is not a command.');
     }
     link.answer = NO_ANSWER;
-    const report = await meter.answer(bytes);
-    if (report) link.answer = { seq: command.seq, report };
+    const settings = command.takeSettings ? link.settings : [];
+    const exchange = await meter.hear(Buffer.concat([bytes, ...settings]));
+    if (!exchange) return;
+    link.answer = { seq: command.seq, report: exchange.report };
+    link.receipt = partsOf(exchange.command.subarray(COMMAND_BYTES));
   }
 
   disconnect(linkId: string) {

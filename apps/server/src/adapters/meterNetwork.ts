@@ -4,6 +4,7 @@ import {
   commandTopic,
   reportTopic,
   serialOfTopic,
+  managementTopic,
 } from '@smart-gas-meter/domain/meterTopics';
 import mqtt from 'mqtt';
 import type { Logger } from 'pino';
@@ -18,6 +19,8 @@ export type MessageListener = (
 export interface MeterNetwork {
   /** Best effort: a command is repeated until a signed report proves it. */
   send(serial: string, command: Uint8Array): void;
+  /** The same for settings, or a request for the log. */
+  sendManagement(serial: string, message: Uint8Array): void;
   /** Resolves once reports are flowing. */
   listen(onMessage: MessageListener): Promise<void>;
   isConnected(): boolean;
@@ -65,12 +68,15 @@ export function connectMeterNetwork(
     });
   }
 
+  function publish(to: string, message: Uint8Array) {
+    // Queued while the broker is away, commands would pile up and arrive stale.
+    if (client.connected) client.publish(to, Buffer.from(message), { qos: 1 });
+  }
+
   return {
-    send(serial, command) {
-      // Queued while the broker is away, commands would pile up and arrive stale.
-      if (client.connected)
-        client.publish(commandTopic(serial), Buffer.from(command), { qos: 1 });
-    },
+    send: (serial, command) => publish(commandTopic(serial), command),
+    sendManagement: (serial, message) =>
+      publish(managementTopic(serial), message),
     async listen(onMessage) {
       // Until `done`, the client reads no more, so a backlog waits at the broker.
       client.handleMessage = ({ topic: from, payload }, done) => {

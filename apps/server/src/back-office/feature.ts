@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { ledgerRoute } from './ledger';
 import { linkRoutes } from './links';
+import { managementRoutes } from './management/routes';
 import { reviewRoutes } from './readingReview';
 import { registrationRoutes } from './registration/routes';
 
@@ -11,5 +12,6 @@ export const backOfficeFeature: Feature = {
     linkRoutes(api, services);
     ledgerRoute(api, services);
     reviewRoutes(api, services);
+    managementRoutes(api, services);
   },
 };

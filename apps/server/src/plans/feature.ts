@@ -19,7 +19,7 @@ async function listPlans(db: Queryable): Promise<SupplierPlan[]> {
 
 export const plansFeature: Feature = {
   name: 'plans',
-  routes(api, { db, calendar, clock }) {
+  routes(api, { db, calendar, clock, wakeUps }) {
     const today = () => calendar.dateOf(clock.now());
 
     api.get(
@@ -46,6 +46,7 @@ export const plansFeature: Feature = {
       },
       async ({ body }) => {
         await db.transaction(tx => savePlan(tx, body, today()));
+        wakeUps.emit('meter-settings');
         return (await listPlans(db)).find(plan => plan.id === body.id);
       },
     );

@@ -2,21 +2,22 @@ import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import type { Queryable } from '../adapters/database';
 import { planRates } from './tables';
 
-export type PlanRate = typeof planRates.$inferSelect;
+export type PlanRate = Omit<typeof planRates.$inferSelect, 'setAt'>;
 
 /** Every plan's rates, oldest first. A supplier has few enough to read them whole. */
 export type RateBook = Map<string, PlanRate[]>;
 
 export async function readRateBook(db: Queryable): Promise<RateBook> {
-  const rates = await db
-    .select()
+  const { planId, validFrom, rate, fixedMonthly } = planRates;
+  const rows = await db
+    .select({ planId, validFrom, rate, fixedMonthly })
     .from(planRates)
     .orderBy(planRates.validFrom)
     .prepare('rate_book')
     .execute();
   const book: RateBook = new Map();
-  for (const rate of rates)
-    book.set(rate.planId, [...(book.get(rate.planId) ?? []), rate]);
+  for (const row of rows)
+    book.set(row.planId, [...(book.get(row.planId) ?? []), row]);
   return book;
 }
 

@@ -69,6 +69,8 @@ export async function savePlan(
       set: {
         rate: sql`excluded.rate`,
         fixedMonthly: sql`excluded.fixed_monthly`,
+        setAt: sql`excluded.set_at`,
       },
+      setWhere: sql`(plan_rates.rate, plan_rates.fixed_monthly) <> (excluded.rate, excluded.fixed_monthly)`,
     });
 }

@@ -41,6 +41,8 @@ const datedRate = {
   ratePerScm: decimal,
   fixedMonthly: decimal,
 };
+export const datedRateSchema = z.object(datedRate);
+
 const terms = {
   id: z.string(),
   name: z.string(),
@@ -50,7 +52,7 @@ const terms = {
 
 export const supplierPlanSchema = z.object({
   ...terms,
-  rates: z.array(z.object(datedRate)),
+  rates: z.array(datedRateSchema),
 }) satisfies z.ZodType<SupplierPlan>;
 
 export const planSchema = z.object({

@@ -7,7 +7,7 @@ import {
   primaryKey,
   text,
 } from 'drizzle-orm/pg-core';
-import { bigCount } from '../adapters/columns';
+import { bigCount, instant } from '../adapters/columns';
 
 export const plans = pgTable('plans', {
   /** The supplier's own code for the plan. */
@@ -27,6 +27,8 @@ export const planRates = pgTable(
     validFrom: date().notNull(),
     rate: integer().notNull(),
     fixedMonthly: bigCount().notNull(),
+    /** By the database's clock; it numbers the settings that carry these prices. */
+    setAt: instant().notNull().defaultNow(),
   },
   table => [
     primaryKey({ columns: [table.planId, table.validFrom] }),

@@ -1,5 +1,5 @@
+import type { DatedPrice } from '@smart-gas-meter/domain/meterSettings';
 import { moneyText, rateText } from '@smart-gas-meter/domain/money';
-import type { PlanRate } from './rateBook';
 import type { plans } from './tables';
 
 export const planOnWire = (plan: typeof plans.$inferSelect) => ({
@@ -7,7 +7,11 @@ export const planOnWire = (plan: typeof plans.$inferSelect) => ({
   lowBalanceDefault: moneyText(plan.lowBalanceDefault),
 });
 
-export const pricesOnWire = ({ validFrom, rate, fixedMonthly }: PlanRate) => ({
+export const pricesOnWire = ({
+  validFrom,
+  rate,
+  fixedMonthly,
+}: DatedPrice) => ({
   validFrom,
   ratePerScm: rateText(rate),
   fixedMonthly: moneyText(fixedMonthly),

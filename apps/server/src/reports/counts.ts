@@ -8,6 +8,7 @@ export type ReportResult =
   | 'UnknownMeter'
   | 'BadTag'
   | 'CounterClash'
+  | 'BeforeRestart'
   | 'NotStored';
 
 const NAME = 'gas_meter_reports_total';

@@ -3,6 +3,7 @@ import {
   COMMAND_BYTES,
   REPORT_BYTES,
 } from '@smart-gas-meter/domain/meterFrames';
+import { MOST_RECEIPT_BYTES } from '@smart-gas-meter/domain/meterSettings';
 import { laneOf, LANES, looksLikeSerial } from '../readings/lanes';
 import type { Services } from '../services';
 import { countReports } from './counts';
@@ -69,7 +70,8 @@ export async function startNetworkIntake(
     () => new Lane(services, stopping.signal),
   );
   await services.meterNetwork.listen((serial, message) => {
-    const isWellSized = message.length === COMMAND_BYTES + REPORT_BYTES;
+    const receiptBytes = message.length - COMMAND_BYTES - REPORT_BYTES;
+    const isWellSized = receiptBytes >= 0 && receiptBytes <= MOST_RECEIPT_BYTES;
     if (isWellSized && looksLikeSerial(serial) && !stopping.signal.aborted)
       return lanes[laneOf(serial)]?.add({ serial, message });
     const result = stopping.signal.aborted ? 'NotStored' : 'Malformed';

@@ -1,101 +1,20 @@
-import {
-  REPORT_BODY_BYTES,
-  type Command,
-  type Report,
-} from '@smart-gas-meter/domain/meterFrames';
-import { HOUR_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
-import type { Queryable } from '../adapters/database';
+import { afterCommit, type Queryable } from '../adapters/database';
 import { groupBy } from '../groupBy';
-import {
-  lockDevices,
-  saveDevices,
-  type LockedDevice,
-} from '../readings/lockedDevices';
-import type { Reading } from '../readings/reading';
+import { sendSettings, managementCommand } from '../meter-settings/delivery';
+import { recordReceipts } from '../meter-settings/receipts';
+import { refreshPrices } from '../meter-settings/refresh';
+import { lockDevices, saveDevices } from '../readings/lockedDevices';
 import { addToSeries } from '../readings/series';
 import type { Services } from '../services';
-import type { MeterAnswer } from '../tokens/judgement';
+import type { Channel } from '../tokens/judgement';
 import { recordTokenOutcomes } from '../tokens/outcomes';
-import type { ReportResult } from './counts';
-import { readNeighbours, type Neighbours } from './neighbours';
-import type { Signed } from './signers';
+import { admit, fingerprintOf, type Arrival, type Hearing } from './admit';
+import { formerRanksOf, rankOf } from './counters';
+import { readNeighbours } from './neighbours';
+import { haveChanged, readNotes, saveNotes } from './notes';
 import { counterClashes } from './tables';
 
-export type Channel = MeterAnswer['channel'];
-
-export interface Arrival extends Signed {
-  command: Command;
-  report: Report;
-  result: ReportResult;
-  /** Looked up only if the meter has already reported this counter or a higher one. */
-  neighbours?: Neighbours;
-}
-
-/**
- * The meter's own time, so that a withheld report cannot look fresh; but never
- * after now, and always in the order of the counters, which the balance follows.
- */
-function timeOf(
-  { report, neighbours }: Arrival,
-  channel: Channel,
-  earliest: number,
-  now: number,
-): number {
-  const claimed = report.meterTime * SECOND_MS;
-  // A clock that was reset would otherwise hold a live meter at one instant for good.
-  const isClockLost =
-    channel === 'network' && !neighbours && claimed < earliest - HOUR_MS;
-  const latest = neighbours?.nextAt ?? now;
-  return Math.max(earliest, Math.min(isClockLost ? now : claimed, latest));
-}
-
-function noteReport(
-  device: LockedDevice,
-  channel: Channel,
-  report: Report,
-  at: number,
-) {
-  device.news[channel === 'network' ? 'heardAt' : 'syncAt'] = at;
-  if (report.counter < device.reportCounter) return;
-  device.reportCounter = report.counter;
-  device.reportedAt = at;
-  device.news.valveOpen = report.valveOpen;
-  device.news.tamper = report.tamper;
-}
-
-/** Gives each of one meter's reports its result, and turns the fresh ones into readings. */
-function admit(
-  device: LockedDevice,
-  channel: Channel,
-  arrivals: Arrival[],
-  now: number,
-): Reading[] {
-  const readings: Reading[] = [];
-  arrivals.sort((a, b) => a.report.counter - b.report.counter);
-  for (const arrival of arrivals) {
-    const { report, neighbours } = arrival;
-    const { counter: rank, litres, balance, creditTotal } = report;
-    const tag = arrival.reportBytes.toString('hex', REPORT_BODY_BYTES);
-    const previous = readings.at(-1);
-    const knownTag = previous?.rank === rank ? previous.tag : neighbours?.tag;
-    if (knownTag) {
-      arrival.result = knownTag === tag ? 'Repeated' : 'CounterClash';
-      continue;
-    }
-    const earliest = Math.max(
-      device.openedAt,
-      previous?.at ?? 0,
-      (neighbours ? neighbours.previousAt : device.reportedAt) ?? 0,
-    );
-    const at = timeOf(arrival, channel, earliest, now);
-    readings.push({ at, rank, litres, balance, creditTotal, tag });
-    noteReport(device, channel, report, at);
-    arrival.result = 'Accepted';
-  }
-  return readings;
-}
-
-type Placed = { device: LockedDevice; arrival: Arrival }[];
+type Placed = (Pick<Hearing, 'device' | 'notes'> & { arrival: Arrival })[];
 
 async function findNeighbours(tx: Queryable, placed: Placed) {
   const late = placed.filter(
@@ -103,12 +22,28 @@ async function findNeighbours(tx: Queryable, placed: Placed) {
   );
   const found = await readNeighbours(
     tx,
-    late.map(({ device, arrival }) => ({
+    late.map(({ device, notes, arrival }) => ({
       deviceId: device.id,
-      counter: arrival.report.counter,
+      counter: rankOf(notes, arrival.report.counter),
     })),
   );
   late.forEach(({ arrival }, index) => (arrival.neighbours = found[index]));
+}
+
+/** Marks the reports that were stored before their meter's counter started again. */
+async function findReplays(tx: Queryable, placed: Placed) {
+  const places = placed.flatMap(({ device, notes, arrival }) =>
+    formerRanksOf(notes, arrival.report.counter).map(counter => ({
+      deviceId: device.id,
+      counter,
+      arrival,
+    })),
+  );
+  const found = await readNeighbours(tx, places);
+  places.forEach(({ arrival }, index) => {
+    if (found[index]?.tag === fingerprintOf(arrival))
+      arrival.result = 'BeforeRestart';
+  });
 }
 
 async function raiseAlarms(tx: Queryable, now: Date, placed: Placed) {
@@ -124,6 +59,41 @@ async function raiseAlarms(tx: Queryable, now: Date, placed: Placed) {
     await tx.insert(counterClashes).values(clashes).onConflictDoNothing();
 }
 
+/** Notes what the meters have signed for, and sends settings to those that are listening and may lack them. */
+async function keepSettings(
+  services: Services,
+  tx: Queryable,
+  hearings: Hearing[],
+) {
+  const deviceIds = hearings.map(({ device }) => device.id);
+  const awaited = new Set(await refreshPrices(services, tx, deviceIds));
+  await recordReceipts(
+    tx,
+    hearings.flatMap(({ receipts }) => receipts),
+  );
+  const due = hearings.filter(
+    ({ device, invitesManagement, hasSkipped }) =>
+      invitesManagement && (hasSkipped || awaited.has(device.id)),
+  );
+  await sendSettings(
+    services,
+    tx,
+    due.map(({ device }) => device.id),
+  );
+}
+
+/** One entry at a time: each answer prompts the next request, and any later report takes up a broken run. */
+function askForLog(
+  { meterNetwork }: Services,
+  tx: Queryable,
+  { device, notes: { logAfter } }: Hearing,
+) {
+  if (logAfter === null) return;
+  afterCommit(tx, () =>
+    meterNetwork.sendManagement(device.serial, managementCommand({ logAfter })),
+  );
+}
+
 /** Records reports whose signatures have been checked, and sets each one's result. */
 export async function storeReports(
   services: Services,
@@ -134,19 +104,34 @@ export async function storeReports(
   const bySerial = groupBy(genuine, arrival => arrival.serial);
   const locked = await lockDevices(tx, [...bySerial.keys()]);
   const now = services.clock.now();
-  const placed: Placed = [];
-  for (const arrival of genuine) {
-    const device = locked.get(arrival.serial);
-    if (device) placed.push({ device, arrival });
-  }
+  const devices = [...locked.values()];
+  const storedNotes = await readNotes(
+    tx,
+    devices.map(({ id }) => id),
+  );
+  const hearings = devices.map((device): Hearing => ({
+    device,
+    notes: storedNotes(device.id),
+    arrivals: bySerial.get(device.serial) ?? [],
+    readings: [],
+    receipts: [],
+    hasSkipped: false,
+    invitesManagement: false,
+  }));
+  const placed = hearings.flatMap(({ device, notes, arrivals }) =>
+    arrivals.map(arrival => ({ device, notes, arrival })),
+  );
   await findNeighbours(tx, placed);
+  await findReplays(tx, placed);
+  for (const hearing of hearings) admit(hearing, channel, now.getTime());
 
-  const readings = new Map<LockedDevice, Reading[]>();
-  for (const device of locked.values()) {
-    const arrivals = bySerial.get(device.serial) ?? [];
-    readings.set(device, admit(device, channel, arrivals, now.getTime()));
-  }
-  await addToSeries(services, tx, readings);
+  // What goes out follows this order: settings, then credit, then the request for the log.
+  await keepSettings(services, tx, hearings);
+  await addToSeries(
+    services,
+    tx,
+    new Map(hearings.map(({ device, readings }) => [device, readings])),
+  );
   await saveDevices(services, tx, locked);
   await raiseAlarms(tx, now, placed);
   await recordTokenOutcomes(
@@ -162,4 +147,17 @@ export async function storeReports(
         report,
       })),
   );
+  const noted = hearings.filter(({ notes }) =>
+    haveChanged(notes, storedNotes(notes.deviceId)),
+  );
+  await saveNotes(
+    tx,
+    noted.map(({ notes }) => notes),
+  );
+  if (channel !== 'network') return;
+  const listening = hearings.filter(
+    ({ invitesManagement }) => invitesManagement,
+  );
+  for (const hearing of new Set([...noted, ...listening]))
+    askForLog(services, tx, hearing);
 }

@@ -2,35 +2,46 @@ import {
   COMMAND_BYTES,
   decodeCommand,
   decodeReport,
+  REPORT_BYTES,
 } from '@smart-gas-meter/domain/meterFrames';
+import { decodeReceipt } from '@smart-gas-meter/domain/meterSettings';
 import type { ReportVerdict } from '@smart-gas-meter/domain/wire/tokens';
 import { groupBy } from '../groupBy';
 import { looksLikeSerial } from '../readings/lanes';
 import { OPENING_RANK } from '../readings/reading';
 import type { Services } from '../services';
+import type { Channel } from '../tokens/judgement';
+import type { Arrival } from './admit';
 import { countReports } from './counts';
 import { checkSignatures } from './signers';
-import { storeReports, type Arrival, type Channel } from './storeReports';
+import { storeReports } from './storeReports';
 
 export interface MeterMessage {
   serial: string;
-  /** A command followed by its report. */
+  /** A command, a receipt if the report is of settings, and the report. */
   message: Buffer;
 }
 
-function decode({ serial, message }: MeterMessage): Arrival | null {
-  const commandBytes = message.subarray(0, COMMAND_BYTES);
-  const reportBytes = message.subarray(COMMAND_BYTES);
-  const command = decodeCommand(commandBytes);
+export function decodeMessage({
+  serial,
+  message,
+}: MeterMessage): Arrival | null {
+  const commandBytes = message.subarray(0, -REPORT_BYTES);
+  const reportBytes = message.subarray(-REPORT_BYTES);
+  const command = decodeCommand(commandBytes.subarray(0, COMMAND_BYTES));
   const report = decodeReport(reportBytes);
   if (!command || !report || !looksLikeSerial(serial)) return null;
   if (report.counter === OPENING_RANK) return null;
+  const rest = commandBytes.subarray(COMMAND_BYTES);
+  const receipt = decodeReceipt(rest);
+  if (report.logged === 'Settings' ? !receipt : rest.length > 0) return null;
   return {
     serial,
     commandBytes,
     reportBytes,
     command,
     report,
+    receipt,
     result: 'NotStored',
     neighbours: undefined,
   };
@@ -46,7 +57,7 @@ export async function takeReports(
   channel: Channel,
   messages: MeterMessage[],
 ): Promise<ReportVerdict[]> {
-  const arrivals = messages.map(decode);
+  const arrivals = messages.map(decodeMessage);
   const wellFormed = arrivals.filter(arrival => arrival !== null);
   const signatures = await checkSignatures(services, wellFormed);
   const genuine: Arrival[] = [];

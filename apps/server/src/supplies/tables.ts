@@ -97,6 +97,8 @@ export const planTerms = pgTable(
     planId: text()
       .notNull()
       .references(() => plans.id),
+    /** As `plan_rates.set_at`; null for the term that a meter is registered with. */
+    setAt: instant().defaultNow(),
   },
   table => [primaryKey({ columns: [table.supplyId, table.validFrom] })],
 );

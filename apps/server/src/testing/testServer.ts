@@ -18,10 +18,13 @@ function stoppedClock(start) {
 function recordedNetwork() {
   const network = {
     sent: [],
+    management: [],
     hear: () => {
       throw new Error('Call startBackground() before speaking as a meter');
     },
     send: (serial, command) => void network.sent.push({ serial, command }),
+    sendManagement: (serial, message) =>
+      void network.management.push({ serial, message }),
     listen: async onMessage => void (network.hear = onMessage),
     isConnected: () => true,
     close: async () => {},

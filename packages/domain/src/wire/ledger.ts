@@ -27,7 +27,13 @@ export const DELIVERY_CAUSES = [
   'AcceptedByStaff',
 ] as const;
 
-export const LEDGER_CAUSES = ['Paid', ...DELIVERY_CAUSES, 'Refunded'] as const;
+export const LEDGER_CAUSES = [
+  'Paid',
+  ...DELIVERY_CAUSES,
+  'Refunded',
+  /** Staff entered an adjustment that a meter holds and a restore had lost. */
+  'AdjustmentFound',
+] as const;
 export type LedgerCause = (typeof LEDGER_CAUSES)[number];
 
 /** One movement of credit. */

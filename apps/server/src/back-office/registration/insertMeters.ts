@@ -31,7 +31,7 @@ export async function insertMeters(
   const newSupplies = added.map(meter => meter.supply);
   const newInstallations = added.map(meter => meter.installation);
   const newTerms = added.flatMap(({ supply, terms }) =>
-    terms.map(term => ({ ...term, supplyId: supply.id })),
+    terms.map(term => ({ ...term, supplyId: supply.id, setAt: null })),
   );
   await insertAll(tx, devices, newDevices);
   await insertAll(tx, supplies, newSupplies);

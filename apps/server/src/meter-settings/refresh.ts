@@ -1,0 +1,115 @@
+import type { DatedPrice } from '@smart-gas-meter/domain/meterSettings';
+import { sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import { givenRows, millisecondsOf } from '../adapters/givenRows';
+import { rateOn, readRateBook, type PlanTerm } from '../plans/rateBook';
+import type { Services } from '../services';
+import { planTermsOf } from '../supplies/planTerms';
+import { firstDifference, firstDisagreement, pricesFrom } from './prices';
+import { isAwaited } from './tables';
+
+/** A device with its settings, and the plan terms of the supply that it is on. */
+type InstalledDevice = {
+  id: string;
+  supplyId: string;
+  terms: PlanTerm[];
+  /** Unix milliseconds. */
+  openedAt: number;
+  prices: DatedPrice[] | null;
+  heldPrices: DatedPrice[] | null;
+  isAwaited: boolean | null;
+};
+
+interface NewPrices {
+  device: InstalledDevice;
+  prices: DatedPrice[];
+  heldPrices: DatedPrice[];
+}
+
+/**
+ * Which devices' settings no longer say what their plans do, and which others
+ * are still to arrive.
+ */
+export async function reviewPrices(
+  { calendar, clock }: Services,
+  db: Queryable,
+  deviceIds: string[],
+) {
+  const { rows: devices } = await db.execute<InstalledDevice>(sql`
+    select devices.id, supply_id as "supplyId", ${millisecondsOf('opened_at')} as "openedAt",
+      ${planTermsOf(sql`installations.supply_id`)} as terms,
+      prices, held_prices as "heldPrices", ${isAwaited} as "isAwaited"
+    from devices
+    join installations on installations.device_id = devices.id and ended_at is null
+    left join device_settings on device_settings.device_id = devices.id
+    where ${isAmong(deviceIds)}`);
+  const book = await readRateBook(db);
+  const today = calendar.dateOf(clock.now());
+  function pricesAtOpening({ terms, openedAt }: InstalledDevice) {
+    const validFrom = calendar.dateOf(new Date(openedAt));
+    const { rate, fixedMonthly } = rateOn(book, terms, validFrom);
+    return [{ validFrom, rate, fixedMonthly }];
+  }
+
+  const outdated: NewPrices[] = [];
+  const awaited: string[] = [];
+  for (const device of devices) {
+    const prices = pricesFrom(book, device.terms, today);
+    if (!device.prices || firstDifference(device.prices, prices, today)) {
+      const heldPrices = device.heldPrices ?? pricesAtOpening(device);
+      outdated.push({ device, prices, heldPrices });
+    } else if (device.isAwaited) awaited.push(device.id);
+  }
+  return { outdated, awaited };
+}
+
+const isAmong = (deviceIds: string[]) =>
+  sql`devices.id = any(${sql.param(deviceIds)}::uuid[])`;
+
+/**
+ * A number is the time when the supplier last decided anything about the
+ * prices. So what a restored backup remembers never beats what it has
+ * forgotten, and what is decided afterwards beats both.
+ */
+const decidedAt = sql`(
+  select ${millisecondsOf('max(greatest(plan_terms.set_at, plan_rates.set_at))')}
+  from plan_terms join plan_rates using (plan_id) where supply_id = given.supply_id)`;
+
+/** Brings locked devices' settings up to their plans. Gives the ids of those that have yet to sign for theirs. */
+export async function refreshPrices(
+  services: Services,
+  tx: Queryable,
+  deviceIds: string[],
+): Promise<string[]> {
+  const { outdated, awaited } = await reviewPrices(services, tx, deviceIds);
+  if (outdated.length === 0) return awaited;
+  await tx.execute(sql`
+    insert into device_settings as stored (device_id, number, prices, held_prices, differs_from)
+    select device_id, ${decidedAt}, prices, held_prices, differs_from
+    from ${givenRows(outdated, {
+      device_id: ['uuid', row => row.device.id],
+      supply_id: ['uuid', row => row.device.supplyId],
+      prices: ['jsonb', row => JSON.stringify(row.prices)],
+      held_prices: ['jsonb', row => JSON.stringify(row.heldPrices)],
+      differs_from: [
+        'date',
+        row => firstDisagreement(row.prices, row.heldPrices),
+      ],
+    })}
+    on conflict (device_id) do update set
+      number = greatest(excluded.number, stored.number + 1, stored.held_number + 1),
+      prices = excluded.prices, differs_from = excluded.differs_from`);
+  return [...awaited, ...outdated.map(row => row.device.id)];
+}
+
+/** The same for devices that the caller may not have locked. */
+export async function lockAndRefresh(
+  services: Services,
+  tx: Queryable,
+  deviceIds: string[],
+): Promise<string[]> {
+  await tx.execute(
+    sql`select from devices where ${isAmong(deviceIds)} order by id for no key update`,
+  );
+  return refreshPrices(services, tx, deviceIds);
+}
