@@ -32,7 +32,15 @@ const appProcedures = ['topUp', 'sync', 'notices', 'account'];
 module.exports = {
   forbidden: [
     ...floors('apps/server/src', [
-      ['back-office', 'audit', 'health', 'metrics', 'supplier'],
+      [
+        'back-office',
+        'audit',
+        'health',
+        'metrics',
+        'supplier',
+        'clock',
+        'keys',
+      ],
       ['complaints', 'statements', 'my-meters', 'account'],
       ['payments', 'reports'],
       ['tokens', 'readings', 'meter-settings'],

@@ -22,6 +22,7 @@ export async function prepareInstance(environment, clock) {
         PORT: port,
         PUBLIC_URL: url,
         CLOCK_AHEAD_MS: clock.aheadMs,
+        TIME_CONFIRMED: clock.now().toISOString(),
       };
       program = await startProgram(process.execPath, words, { port, env });
     },

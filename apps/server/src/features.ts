@@ -1,9 +1,11 @@
 import { accountFeature } from './account/feature';
 import { auditFeature } from './audit/feature';
 import { backOfficeFeature } from './back-office/feature';
+import { clockFeature } from './clock/feature';
 import { complaintsFeature } from './complaints/feature';
 import type { Feature } from './feature';
 import { healthFeature } from './health/feature';
+import { keysFeature } from './keys/masterKeys';
 import { limitsFeature } from './limits/feature';
 import { myMetersFeature } from './my-meters/feature';
 import { messageFeatures } from './messages/feature';
@@ -22,6 +24,8 @@ import { tokensFeature } from './tokens/feature';
 
 /** Sweeps run in this order: payments before tokens, and messages last. */
 export const features: Feature[] = [
+  clockFeature,
+  keysFeature,
   healthFeature,
   metricsFeature,
   supplierFeature,

@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { systemClock } from '@smart-gas-meter/domain/time';
 import type { FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Registry } from 'prom-client';
 import { openDatabase } from './adapters/database';
@@ -11,9 +10,11 @@ import { createKannelSms } from './adapters/sms';
 import { createVault } from './adapters/vault';
 import { runSweeps, startBackground, type Background } from './background';
 import { createCalendar } from './calendar';
+import { SteadyClock } from './clock/steadyClock';
 import { features } from './features';
 import { guardsFor } from './guards';
 import { buildApp } from './http/app';
+import { requireMasterKeys } from './keys/masterKeys';
 import { createLog } from './log';
 import { checkRegistration } from './messages/registration';
 import type { Adapters, Services } from './services';
@@ -42,16 +43,27 @@ export async function createServer(
   checkRegistration(settings);
   const log = given.log ?? createLog(settings.LOG_LEVEL);
   await migrateDatabase(settings.DATABASE_URL, log);
-  const vault = createVault(settings.MASTER_KEY);
+  const vault = createVault(settings);
+  const db = openDatabase(settings, log);
+  const clock = await requireMasterKeys({ db, vault })
+    .then(
+      () =>
+        given.clock ??
+        new SteadyClock(db, log, settings.TIME_CONFIRMED).start(),
+    )
+    .catch(async (refusal: unknown) => {
+      await db.$client.end();
+      throw refusal;
+    });
   const services: Services = {
     settings,
     log,
-    db: openDatabase(settings, log),
+    db,
     calendar: createCalendar(settings.TIME_ZONE),
     vault,
     metrics: new Registry(),
     wakeUps: new EventEmitter(),
-    clock: given.clock ?? systemClock,
+    clock,
     gateway: given.gateway ?? createHyperswitchGateway(settings),
     tokenIssuer: given.tokenIssuer ?? createStsIssuer(vault),
     meterNetwork: given.meterNetwork ?? connectMeterNetwork(settings, log),

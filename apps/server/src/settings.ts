@@ -1,4 +1,4 @@
-import { IANAZone } from 'luxon';
+import { DateTime, IANAZone } from 'luxon';
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
@@ -55,6 +55,18 @@ const contacts = text.transform((list, { issues }) => {
   issues.push({ code: 'custom', input: list, message });
   return z.NEVER;
 });
+const keyList = text
+  .transform(list => list.split(/[\s,]+/))
+  .pipe(z.array(hexKey(32)));
+const moment = text
+  .transform(typed => DateTime.fromISO(typed.replace(' ', 'T')).toJSDate())
+  .pipe(z.date('must be a time such as 2030-01-31T09:30+05:30'));
+const reviewerSignIn = text
+  .regex(
+    /^\d{6} until \d{4}-(0[1-9]|1[0-2])-[0-3]\d$/,
+    'must be 6 digits and a last day, such as "123456 until 2030-01-31"',
+  )
+  .transform(typed => ({ code: typed.slice(0, 6), lastDay: typed.slice(-10) }));
 
 /** Keyed by the environment's own names; docs/production.md explains each. */
 const settingsSchema = z.object({
@@ -67,6 +79,7 @@ const settingsSchema = z.object({
     .default('info'),
 
   SWEEP_SECONDS: whole(60),
+  TIME_CONFIRMED: moment.optional(),
 
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/gas'),
   DATABASE_CONNECTIONS: whole(16),
@@ -90,6 +103,8 @@ const settingsSchema = z.object({
   BACKOFFICE_KEY: text,
   METRICS_KEY: text.optional(),
   MASTER_KEY: hexKey(32),
+  OTHER_MASTER_KEYS: keyList.default([]),
+  REVIEWER_SIGN_IN: reviewerSignIn.optional(),
   VENDING_KEY: hexKey(20),
   SUPPLY_GROUP_CODE: z.string().regex(/^\d{6}$/, 'must be 6 digits'),
 
@@ -110,13 +125,14 @@ const settingsSchema = z.object({
   ORDINARY_ANSWER_HOURS: whole(168),
   MOST_SCM_PER_HOUR: z.coerce.number().positive().default(10),
 
-  REQUESTS_PER_MINUTE: whole(6_000),
-  LOOKUPS_PER_MINUTE: whole(60),
+  REQUESTS_PER_MINUTE: whole(30_000),
+  LOOKUPS_PER_MINUTE: whole(600),
   MISSED_LOOKUPS_PER_TEN_MINUTES: whole(10),
   PAYMENTS_PER_MINUTE: whole(60),
   COMPLAINTS_PER_DAY: whole(50),
   PHOTOS_PER_HOUR: whole(60),
-  UNUSED_CODES_PER_HOUR: whole(200),
+  UNUSED_CODES_PER_HOUR: whole(400),
+  STRANGER_SMS_PER_DAY: whole(2_000),
   FOREIGN_CODES_PER_HOUR: whole(30),
 });
 

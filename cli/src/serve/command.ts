@@ -15,4 +15,15 @@ export function addServeCommand(program: Command): void {
       const { runServer } = await import('./runServer');
       await runServer(process.env);
     });
+
+  program
+    .command('rotate-key')
+    .description(
+      "Seal every meter's keys with MASTER_KEY, so that OTHER_MASTER_KEYS can go",
+    )
+    .addHelpText('after', SETTINGS_HELP)
+    .action(async () => {
+      const { rotateKey } = await import('./rotateKey');
+      await rotateKey(process.env);
+    });
 }

@@ -44,3 +44,14 @@ export function productionSettings(environment: NodeJS.ProcessEnv): Settings {
   }
   throw new CommandError([heading, ...weaknesses].join('\n'));
 }
+
+/** For what fails once the settings meet the database. */
+export function explainFailure(cause: unknown): never {
+  const reason = cause instanceof Error ? cause.message : String(cause);
+  throw new CommandError(
+    cause instanceof SettingsError
+      ? reason
+      : `The database at DATABASE_URL could not be made ready: ${reason}`,
+    { cause },
+  );
+}

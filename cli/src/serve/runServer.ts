@@ -1,28 +1,17 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import { createServer, type Server } from '@smart-gas-meter/server/server';
-import type { Settings } from '@smart-gas-meter/server/settings';
+import { createServer } from '@smart-gas-meter/server/server';
 import { CommandError } from '../commandError';
 import { keepHeapLean, stopSignal, whyNotListening } from '../running';
-import { productionSettings } from './productionSettings';
+import { explainFailure, productionSettings } from './productionSettings';
 
 /** Inside the 30 s that most supervisors allow. Whatever is cut short, a sweep finishes. */
 const GRACE_MS = 25 * SECOND_MS;
-
-function openServer(settings: Settings): Promise<Server> {
-  return createServer(settings).catch((cause: unknown) => {
-    const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new CommandError(
-      `The database at DATABASE_URL could not be made ready: ${reason}`,
-      { cause },
-    );
-  });
-}
 
 export async function runServer(environment: NodeJS.ProcessEnv): Promise<void> {
   const settings = productionSettings(environment);
   keepHeapLean();
   const stopAsked = stopSignal();
-  const server = await openServer(settings);
+  const server = await createServer(settings).catch(explainFailure);
   const { log } = server.services;
   try {
     server.reportProcessMetrics();

@@ -21,3 +21,19 @@ export function readConsumerNumber(typed: string): ConsumerNumberReading {
   }
   return { ok: true, consumerNumber: digits };
 }
+
+export const SERIAL_END_DIGITS = 4;
+
+/** How a customer names a meter. The refusal `SerialNeeded` asks for `serialEnd`. */
+export interface MeterQuery {
+  consumerNumber: string;
+  serialEnd?: string;
+}
+
+/** The last digits of a serial, typed alone or as the whole of it; null if it is neither. */
+export function readSerialEnd(typed: string): string | null {
+  const digits = ungroupedDigits(typed);
+  return /^\d+$/.test(digits) && digits.length >= SERIAL_END_DIGITS
+    ? digits.slice(-SERIAL_END_DIGITS)
+    : null;
+}

@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Feature } from '../feature';
+import type { Api } from '../http/api';
+import { deletionRoutes } from './deletionRoutes';
 import { users } from '../users/tables';
 import { accountSettingsSchema, settingsChangeSchema } from './schemas';
 import { userSchema } from '../users/schemas';
@@ -10,7 +12,9 @@ const config = { access: 'signedIn' } as const;
 
 export const accountFeature: Feature = {
   name: 'account',
-  routes(api, { db }) {
+  routes(api, services) {
+    const { db } = services;
+    api.register(async (scope: Api) => deletionRoutes(scope, services));
     const readUser = async (userId: string) =>
       stillThere(await db.select().from(users).where(eq(users.id, userId)));
 

@@ -5,6 +5,7 @@ import {
   hkdfSync,
   randomBytes,
 } from 'node:crypto';
+import type { Settings } from '../settings';
 
 /** Keeps what the database holds useless without MASTER_KEY. */
 export interface Vault {
@@ -13,13 +14,16 @@ export interface Vault {
   open(sealed: Buffer, owner: string): Buffer;
   /** A keyed hash, for values so few that a plain one could be reversed by trying them all. */
   fingerprint(text: string): Buffer;
+  /** One for each key held, since during a rotation another instance may use another. */
+  fingerprints(text: string): Buffer[];
+  matches(fingerprint: Buffer, text: string): boolean;
 }
 
 const FORMAT = 1;
 const IV_END = 13;
 const TAG_END = IV_END + 16;
 
-export function createVault(masterKey: Buffer): Vault {
+function withKey(masterKey: Buffer): Omit<Vault, 'fingerprints' | 'matches'> {
   const keyFor = (use: string) =>
     Buffer.from(hkdfSync('sha256', masterKey, '', use, 32));
   const sealingKey = keyFor('seal');
@@ -53,5 +57,29 @@ export function createVault(masterKey: Buffer): Vault {
     },
     fingerprint: text =>
       createHmac('sha256', fingerprintKey).update(text).digest(),
+  };
+}
+
+/** Seals with MASTER_KEY, and opens with that or any of OTHER_MASTER_KEYS. */
+export function createVault(settings: Settings): Vault {
+  const own = withKey(settings.MASTER_KEY);
+  const all = [own, ...settings.OTHER_MASTER_KEYS.map(withKey)];
+  const fingerprints = (text: string) => all.map(key => key.fingerprint(text));
+  return {
+    ...own,
+    open(sealed, owner) {
+      let cause: unknown;
+      for (const key of all) {
+        try {
+          return key.open(sealed, owner);
+        } catch (error) {
+          cause = error;
+        }
+      }
+      throw new Error('No master key opens this secret', { cause });
+    },
+    fingerprints,
+    matches: (fingerprint, text) =>
+      fingerprints(text).some(made => made.equals(fingerprint)),
   };
 }

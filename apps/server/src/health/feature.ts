@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import type { Feature } from '../feature';
 import { Refusal } from '../http/refusal';
+import { openProbe } from './probe';
 
 export const healthFeature: Feature = {
   name: 'health',
-  routes(api, { db, meterNetwork }) {
+  routes(api, services) {
+    const probe = openProbe(services);
+    api.addHook('onClose', probe.close);
     api.route({
       method: ['GET', 'HEAD'],
       url: '/health',
@@ -16,17 +19,17 @@ export const healthFeature: Feature = {
         },
       },
       async handler() {
-        await db.$client.query('select 1').catch(() => {
+        if (!(await probe.canWrite())) {
           throw new Refusal(
             503,
             'ServerFault',
-            'The database is out of reach.',
+            'The database is out of reach, or cannot be written to.',
           );
-        });
+        }
         // Without the broker, payments still work and credit goes by Bluetooth or keypad.
         return {
           status: 'ok' as const,
-          meterNetwork: meterNetwork.isConnected(),
+          meterNetwork: services.meterNetwork.isConnected(),
         };
       },
     });

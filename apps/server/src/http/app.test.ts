@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { countTry } from '../limits/tries';
 import { startTestServer } from '../testing/testServer';
 
@@ -78,3 +78,36 @@ test('tries made at once share one limit, which lapses by the clock', async () =
   server.clock.advance(1);
   await expect(attempt()).resolves.toBeUndefined();
 });
+
+test('a flood made while the clock was months ahead is forgotten a minute later', async () => {
+  const ask = () => server.call('GET', '/config', { address: '127.0.0.10' });
+  vi.setSystemTime(Date.now() + 1e10);
+  await Promise.all(Array.from({ length: 21 }, ask));
+  vi.useRealTimers();
+  const aMinuteOn = performance.now() + 60_000;
+  const timer = vi.spyOn(performance, 'now').mockReturnValue(aMinuteOn);
+  onTestFinished(() => timer.mockRestore());
+  expect((await ask()).status).toBe(200);
+});
+
+test.each([
+  ['', 1, 3],
+  ['127.0.0.2', 1, 3],
+  ['127.0.0.1', 0, 0],
+])(
+  'behind a proxy, TRUSTED_PROXIES=%j is named %i times',
+  async (TRUSTED_PROXIES, lines, counted) => {
+    const proxied = await startTestServer({ environment: { TRUSTED_PROXIES } });
+    onTestFinished(proxied.close);
+    for (const customer of [1, 2, 3])
+      await proxied.call('GET', '/config', {
+        headers: { 'x-forwarded-for': `127.0.1.${customer}` },
+      });
+    expect(
+      proxied.logLines.filter(line => line.includes('TRUSTED_PROXIES')),
+    ).toHaveLength(lines);
+    expect(
+      String((await proxied.backOffice('GET', '/metrics')).body),
+    ).toContain(`gas_untrusted_proxy_requests_total ${counted}`);
+  },
+);

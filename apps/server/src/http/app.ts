@@ -13,11 +13,13 @@ import {
 import type { Services } from '../services';
 import { guardRoutes, type Guards } from './access';
 import type { Api } from './api';
+import { readBodies } from './bodies';
 import { answerError, answerUnknownPath } from './errors';
 import { guardAgainstFloods } from './floodGuard';
+import { watchForProxies } from './proxyWatch';
 import { replySerializer } from './replies';
 
-type Surroundings = Pick<Services, 'clock' | 'log' | 'settings'>;
+type Surroundings = Pick<Services, 'clock' | 'log' | 'metrics' | 'settings'>;
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
@@ -31,16 +33,8 @@ const SAFE_HEADERS = {
   'x-content-type-options': 'nosniff',
 };
 
-/** Clients often label an empty POST as JSON, and mean no body by it. */
-function acceptEmptyJson(api: Api): void {
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.removeContentTypeParser(['application/json', 'text/plain']);
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) =>
-      body ? parseJson(request, body, done) : done(null, undefined),
-  );
+function acceptOnlyJson(api: Api): void {
+  api.removeContentTypeParser('text/plain');
   api.addHook('preValidation', (request, _reply, done) => {
     request.body ??= {};
     done();
@@ -54,7 +48,8 @@ async function prepareApi(
 ): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(replySerializer);
-  acceptEmptyJson(api);
+  acceptOnlyJson(api);
+  watchForProxies(api, services);
   api.addHook('onRequest', (_request, reply, done) => {
     reply
       .headers(SAFE_HEADERS)
@@ -105,6 +100,7 @@ export function buildApp(
   });
   app.decorate('declaredRoutes', []);
   dropConnectionsOnceIdle(app);
+  readBodies(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerUnknownPath);
   app.register(async (api: Api) => {

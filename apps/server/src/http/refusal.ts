@@ -32,10 +32,12 @@ export const meterNotFound = () =>
 
 export function tooManyTries(waitMs: number): Refusal {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
+  const wait =
+    seconds > 90 ? `${Math.ceil(seconds / 60)} minutes` : `${seconds} seconds`;
   return new Refusal(
     429,
     'TooManyTries',
-    `Too many tries. Try again in ${seconds} seconds.`,
+    `Too many tries. Try again in ${wait}.`,
     seconds,
   );
 }

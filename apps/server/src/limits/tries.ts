@@ -1,6 +1,6 @@
 import { later } from '@smart-gas-meter/domain/time';
-import { sql } from 'drizzle-orm';
-import { perDatabase } from '../adapters/database';
+import { eq, sql } from 'drizzle-orm';
+import { perDatabase, type Queryable } from '../adapters/database';
 import { tooManyTries } from '../http/refusal';
 import type { Services } from '../services';
 import { tryCounts } from './tables';
@@ -19,13 +19,13 @@ const countStatement = perDatabase(db =>
     .insert(tryCounts)
     .values({
       key: sql.placeholder('key'),
-      tries: 1,
+      tries: sql.placeholder('tries'),
       resetsAt: sql.placeholder('resetsAt'),
     })
     .onConflictDoUpdate({
       target: tryCounts.key,
       set: {
-        tries: sql`case when ${lapsed} then 1 else ${tryCounts.tries} + 1 end`,
+        tries: sql`case when ${lapsed} then 0 else ${tryCounts.tries} end + excluded.tries`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${tryCounts.resetsAt} end`,
       },
     })
@@ -33,17 +33,47 @@ const countStatement = perDatabase(db =>
     .prepare('count_try'),
 );
 
-/** Counts one try and refuses it past the limit. One statement, so tries made at once cannot share a turn. */
-export async function countTry(
-  { db, clock }: Services,
-  { key, most, windowMs }: TryLimit,
-): Promise<void> {
+type Counting = Pick<Services, 'clock'> & { db: Queryable };
+
+/** Gives the window's count and what is left of it. One statement, so tries made at once cannot share a turn. */
+export async function addTries(
+  { db, clock }: Counting,
+  { key, windowMs }: Omit<TryLimit, 'most'>,
+  tries = 1,
+) {
   const now = clock.now();
   const [count] = await countStatement(db).execute({
     key,
+    tries,
     now,
     resetsAt: later(now, windowMs),
   });
-  if (count && count.tries > most)
-    throw tooManyTries(count.resetsAt.getTime() - now.getTime());
+  if (!count) throw new Error('An upsert gave no row');
+  return {
+    tries: count.tries,
+    waitMs: count.resetsAt.getTime() - now.getTime(),
+  };
+}
+
+/** Counts one try and refuses it past the limit. */
+export async function countTry(
+  counting: Counting,
+  limit: TryLimit,
+): Promise<void> {
+  const { tries, waitMs } = await addTries(counting, limit);
+  if (tries > limit.most) throw tooManyTries(waitMs);
+}
+
+/** For tries that proved honest. */
+export async function giveBackTries(
+  db: Queryable,
+  keys: string[],
+  tries = 1,
+): Promise<void> {
+  for (const key of keys) {
+    await db
+      .update(tryCounts)
+      .set({ tries: sql`greatest(${tryCounts.tries} - ${tries}, 0)` })
+      .where(eq(tryCounts.key, key));
+  }
 }

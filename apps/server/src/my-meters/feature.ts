@@ -1,14 +1,14 @@
-import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Feature } from '../feature';
 import { addressOf } from '../http/caller';
 import { meterParams } from '../http/schemas';
 import { typedCode } from '../sign-in/schemas';
-import { typedConsumerNumber } from '../supplies/schemas';
+import { meterQuerySchema, typedConsumerNumber } from '../supplies/schemas';
+import { offeredRoute } from './offered';
 import { planRoute } from './plan';
 import { readLinkedMeter, readLinkedMeters } from './linkedMeters';
-import { linkMeter, sendOwnershipCode, type Claimant } from './links';
+import { isLink, linkMeter, sendOwnershipCode, type Claimant } from './links';
 import {
   meterListSchema,
   meterSchema,
@@ -21,9 +21,6 @@ const claimantOf = (request: FastifyRequest): Claimant => ({
   userId: request.userId,
   address: addressOf(request),
 });
-
-const isLink = (userId: string, meterId: string) =>
-  and(eq(meterLinks.userId, userId), eq(meterLinks.supplyId, meterId));
 
 export const myMetersFeature: Feature = {
   name: 'my-meters',
@@ -62,16 +59,11 @@ export const myMetersFeature: Feature = {
         config: { access: 'signedIn' },
         schema: {
           summary: "Sends a code to a meter's registered mobile",
-          body: z.object({ consumerNumber: typedConsumerNumber }),
+          body: meterQuerySchema,
           response: { 200: ownershipCodeSentSchema },
         },
       },
-      request =>
-        sendOwnershipCode(
-          services,
-          claimantOf(request),
-          request.body.consumerNumber,
-        ),
+      request => sendOwnershipCode(services, claimantOf(request), request.body),
     );
 
     api.post(
@@ -133,6 +125,7 @@ export const myMetersFeature: Feature = {
       },
     );
 
+    offeredRoute(api, services);
     planRoute(api, services);
   },
 };

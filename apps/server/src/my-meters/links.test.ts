@@ -94,6 +94,42 @@ test('a duplicate is refused as already linked', async () => {
   });
 });
 
+test('a link whose reply was lost succeeds again, but its code does not bring back a removed link', async () => {
+  const code = await codeFor(user, meter);
+  const first = await tryLink(server, user, meter, code);
+  expect(await tryLink(server, user, meter, code)).toMatchObject({
+    status: 200,
+    body: first.body,
+  });
+  await server.call('DELETE', `/meters/${meter.id}`, user);
+  expect((await tryLink(server, user, meter, code)).body.code).toBe(
+    'CodeIncorrect',
+  );
+});
+
+test('a meter is offered to its registered mobile alone, until it is linked', async () => {
+  const offeredTo = async who =>
+    (await server.call('GET', '/offered-meters', who)).body.meters;
+  const holder = await addUser(server, { phone: meter.mobile });
+  expect(await offeredTo(user)).toEqual([]);
+  await linkWithCode(server, user, meter);
+  expect(await offeredTo(holder)).toEqual([
+    { consumerNumber: meter.consumerNumber, serialEnd: meter.serial.slice(-4) },
+  ]);
+  await linkWithCode(server, holder, meter);
+  expect(await offeredTo(holder)).toEqual([]);
+});
+
+test.each([
+  ['\u200b', null],
+  [' \u200d\u2060 \u3164\ufe0f', null],
+  ['👩\u200d🍳', '👩\u200d🍳'],
+])('the nickname %j is kept as %j', async (typed, kept) => {
+  expect((await linkWithCode(server, user, meter, typed)).body.nickname).toBe(
+    kept,
+  );
+});
+
 test('the limit of 10 holds when links are made at once, and a refused code can be used later', async () => {
   const others = await several(14, () => addMeter(server));
   const codes = [];
@@ -153,25 +189,33 @@ test('an account takes its name only from a meter on its own mobile', async () =
   ]);
 });
 
-test('many accounts at many addresses cannot flood the registered mobile', async () => {
+test('many accounts at many addresses cannot flood the registered mobile, or keep its holder out', async () => {
   const replies = await several(20, async n =>
     askForOwnershipCode(server, await addUser(server), meter, {
       address: `127.0.3.${n + 1}`,
     }),
   );
-  expect(tally(replies)).toEqual({ ok: 6, TooManyTries: 14 });
+  expect(tally(replies)).toEqual({ ok: 8, TooManyTries: 12 });
+
+  const holder = await addUser(server, { phone: meter.mobile });
+  expect((await linkWithCode(server, holder, meter)).status).toBe(200);
 });
 
 test('after ten misses an address learns nothing more, here or through Quick Pay', async () => {
   const misses = await several(15, n =>
     askForOwnershipCode(server, user, unknown(n)),
   );
-  expect(tally(misses)).toEqual({ MeterNotFound: 10, TooManyTries: 5 });
+  expect(tally(misses)).toEqual({ MeterNotFound: 10, SerialNeeded: 5 });
   const lookup = { body: { consumerNumber: meter.consumerNumber } };
   expect((await askForOwnershipCode(server, user, meter)).status).toBe(429);
   expect((await server.call('POST', '/quickpay/lookup', lookup)).status).toBe(
     429,
   );
+  const body = { ...lookup.body, serialEnd: meter.serial.slice(-4) };
+  expect(
+    (await server.call('POST', '/meters/ownership-code', { ...user, body }))
+      .status,
+  ).toBe(200);
   server.clock.advance(10 * MINUTE_MS);
   expect((await askForOwnershipCode(server, user, meter)).status).toBe(200);
 });

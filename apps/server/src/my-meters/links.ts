@@ -3,56 +3,74 @@ import {
   type LinkRequest,
   type OwnershipCodeSent,
 } from '@smart-gas-meter/domain/wire/meters';
-import { eq } from 'drizzle-orm';
+import type { MeterQuery } from '@smart-gas-meter/domain/consumerNumber';
+import { and, eq } from 'drizzle-orm';
 import { stillThere } from '../users/views';
 import type { Queryable } from '../adapters/database';
 import { meterNotFound, Refusal } from '../http/refusal';
-import { findMeter, hasNumber, type MeterRow } from '../supplies/meterRecords';
+import { findMeter, hasNumber, requireMeter } from '../supplies/meterRecords';
 import type { Services } from '../services';
-import { redeemCode, sendCode, type CodePurpose } from '../sign-in/codes';
-import { addressLimit, burstLimit, dailyLimit } from '../sign-in/sendingLimits';
+import { redeemCode, sendCode, wasRedeemed } from '../sign-in/codes';
+import type { CodePurpose } from '../sign-in/purposes';
+import { allowancesFor, dailyLimit } from '../sign-in/sendingLimits';
 import { users } from '../users/tables';
-import { judgeLookup } from '../limits/missedLookups';
-import { meterLinks } from '../supplies/tables';
+import { lookUpMeter } from '../payments/lookup';
+import { meterLinks, meters } from '../supplies/tables';
 
 export interface Claimant {
   userId: string;
   address: string;
 }
 
+const UNUSED_CODES_OF_AN_ACCOUNT = 30;
+
 /** A code serves only the account that asked for it, so a stranger's guesses lock nobody else out. */
-const claiming = (
+async function claiming(
   services: Services,
   { userId, address }: Claimant,
   consumerNumber: string,
-  meter: MeterRow | undefined,
-): CodePurpose => ({
-  subject: `link:${userId}:${consumerNumber}`,
-  limits: [
-    addressLimit(services, address),
-    dailyLimit(services, `linkBy:${userId}`),
-    burstLimit(services, `linkTo:${consumerNumber}`),
-    dailyLimit(services, `linkTo:${meter?.mobile}`),
-  ],
-});
+  mobile = '',
+): Promise<CodePurpose> {
+  const target = `linkTo:${mobile}`;
+  const holdsMobile = await services.db.$count(
+    users,
+    and(eq(users.id, userId), eq(users.phone, mobile)),
+  );
+  const byAccount = dailyLimit(
+    services,
+    `linkBy:${userId}`,
+    UNUSED_CODES_OF_AN_ACCOUNT,
+  );
+  return {
+    subject: `link:${userId}:${consumerNumber}`,
+    target,
+    caller: userId,
+    allowances: allowancesFor(services, target, address, holdsMobile > 0).map(
+      allowance => [byAccount, ...allowance],
+    ),
+  };
+}
 
 export async function sendOwnershipCode(
   services: Services,
   claimant: Claimant,
-  consumerNumber: string,
+  query: MeterQuery,
 ): Promise<OwnershipCodeSent> {
-  const meter = await findMeter(services.db, hasNumber(consumerNumber));
-  await judgeLookup(services, claimant.address, meter !== undefined);
-  if (!meter) throw meterNotFound();
+  // Quick Pay's own lookup, so that a walker has one set of limits, not two.
+  const { meterId } = await lookUpMeter(services, claimant.address, query);
+  const meter = await requireMeter(services.db, eq(meters.id, meterId));
   await sendCode(
     services,
-    claiming(services, claimant, consumerNumber, meter),
+    await claiming(services, claimant, query.consumerNumber, meter.mobile),
     { kind: 'phone', value: meter.mobile },
     code => ({ kind: 'LinkCode', code, serial: meter.serial }),
     meter.language,
   );
   return { mobileEnding: meter.mobile.slice(-2) };
 }
+
+export const isLink = (userId: string, meterId: string) =>
+  and(eq(meterLinks.userId, userId), eq(meterLinks.supplyId, meterId));
 
 async function requireRoom(
   db: Queryable,
@@ -75,8 +93,9 @@ async function requireRoom(
 }
 
 /**
- * Gives the linked meter's id. An unknown number is answered like a wrong
- * code, so this call tells nobody which numbers exist.
+ * Gives the linked meter's id, also when asked again after a lost reply. An
+ * unknown number is answered like a wrong code, so this call tells nobody
+ * which numbers exist.
  */
 export async function linkMeter(
   services: Services,
@@ -85,8 +104,18 @@ export async function linkMeter(
 ): Promise<string> {
   const { userId } = claimant;
   const meter = await findMeter(services.db, hasNumber(consumerNumber));
+  const purpose = await claiming(
+    services,
+    claimant,
+    consumerNumber,
+    meter?.mobile,
+  );
+  const isRepeat =
+    meter &&
+    (await wasRedeemed(services, purpose, code)) &&
+    (await services.db.$count(meterLinks, isLink(userId, meter.id)));
+  if (isRepeat) return meter.id;
   await requireRoom(services.db, userId, meter?.id);
-  const purpose = claiming(services, claimant, consumerNumber, meter);
   return redeemCode(services, purpose, code, async tx => {
     if (!meter) throw meterNotFound();
     // One account's links are added in turn, so requests sent together cannot pass the limit.

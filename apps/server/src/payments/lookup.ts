@@ -1,10 +1,12 @@
+import type { MeterQuery } from '@smart-gas-meter/domain/consumerNumber';
 import { rateText } from '@smart-gas-meter/domain/money';
 import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
-import { meterNotFound, Refusal, tooManyTries } from '../http/refusal';
+import { meterNotFound, Refusal } from '../http/refusal';
+import { requireSerialEnd } from '../limits/lookups';
 import { tryCounts } from '../limits/tables';
 import { rateInForce } from '../supplies/planTerms';
 import { creditColumns, guestCreditView } from '../ledger/creditView';
@@ -14,7 +16,7 @@ import type { Services } from '../services';
 import { maskedName } from './maskedName';
 
 const value = sql.placeholder;
-const isNumbered = hasNumber(value('consumerNumber'));
+const isNumbered = sql`${hasNumber(value('consumerNumber'))} and ${meters.serial} like '%' || ${value('serialEnd')}`;
 /** The window for misses opens at the first miss, not at the first lookup. */
 const startsAfresh = sql`try_counts.resets_at <= ${value('now')} or try_counts.tries = 0`;
 
@@ -58,17 +60,19 @@ const lookupStatement = perDatabase(db => {
 /**
  * A street that shares one address mostly types numbers that exist, and
  * someone walking the numbers mostly does not, so misses are limited apart.
- * Once they are spent, hits are refused too: the refusal must tell nothing.
+ * Past either limit, hits and misses alike are asked for the serial's end.
  */
 export async function lookUpMeter(
-  { db, clock, calendar, settings }: Services,
+  services: Services,
   address: string,
-  consumerNumber: string,
+  query: MeterQuery,
 ): Promise<QuickPayMeter> {
+  const { db, clock, calendar, settings } = services;
   const now = clock.now();
   const missesKey = `missedLookups:${address}`;
   const rows = await lookupStatement(db).execute({
-    consumerNumber,
+    consumerNumber: query.consumerNumber,
+    serialEnd: query.serialEnd ?? '',
     now,
     today: calendar.dateOf(now),
     lookupsKey: `lookups:${address}`,
@@ -83,8 +87,13 @@ export async function lookUpMeter(
         : tries > settings.LOOKUPS_PER_MINUTE,
     )
     .map(({ resetsAt }) => resetsAt.getTime() - now.getTime());
-  if (waitsMs.length > 0) throw tooManyTries(Math.max(...waitsMs));
   const [found] = rows;
+  if (waitsMs.length > 0) {
+    await requireSerialEnd(services, address, query, {
+      isMatch: !!found?.meter,
+      waitMs: Math.max(...waitsMs),
+    });
+  }
   if (!found?.meter) throw meterNotFound();
   const { meter, rate } = found;
   if (meter.supplierReason === 'MeterRemoved')

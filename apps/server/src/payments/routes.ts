@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { addressOf, bearerOf } from '../http/caller';
-import { typedConsumerNumber } from '../supplies/schemas';
+import { meterQuerySchema } from '../supplies/schemas';
 import {
   reportUploadResultSchema,
   reportUploadSchema,
@@ -34,12 +34,11 @@ export function customerRoutes(api: Api, services: Services): void {
       config,
       schema: {
         summary: 'What a guest may know of a meter, by its consumer number',
-        body: z.object({ consumerNumber: typedConsumerNumber }),
+        body: meterQuerySchema,
         response: { 200: quickPayMeterSchema },
       },
     },
-    request =>
-      lookUpMeter(services, addressOf(request), request.body.consumerNumber),
+    request => lookUpMeter(services, addressOf(request), request.body),
   );
 
   api.post(

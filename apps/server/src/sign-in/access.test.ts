@@ -32,6 +32,8 @@ const RULES = {
   'POST /auth/otp/request': anyone,
   'POST /auth/otp/verify': anyone,
   'POST /quickpay/lookup': anyone,
+  'GET /delete-account': anyone,
+  'POST /delete-account': anyone,
   'POST /webhooks/gateway': anyone,
   'GET,POST /checkout/return': anyone,
 
@@ -43,6 +45,7 @@ const RULES = {
   'GET /settings': anyAccount,
   'PATCH /settings': anyAccount,
   'GET /meters': anyAccount,
+  'GET /offered-meters': anyAccount,
   'POST /meters': anyAccount,
   'POST /meters/ownership-code': anyAccount,
   'GET /notices': anyAccount,

@@ -1,4 +1,4 @@
-import { later } from '@smart-gas-meter/domain/time';
+import { DAY_MS, later } from '@smart-gas-meter/domain/time';
 import { eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import { userOnWire } from '../users/views';
@@ -6,29 +6,32 @@ import type { Queryable } from '../adapters/database';
 import type { Feature } from '../feature';
 import { addressOf, bearerOf } from '../http/caller';
 import type { Services } from '../services';
-import { redeemCode, sendCode, type CodePurpose } from './codes';
+import { redeemCode, sendCode } from './codes';
 import { requireContact, type Contact } from '../users/identifier';
-import { signedInSchema, typedCode } from './schemas';
-import { typedIdentifier } from '../users/schemas';
-import { addressLimit, burstLimit, dailyLimit } from './sendingLimits';
+import {
+  codeRequestSchema,
+  codeSentSchema,
+  signedInSchema,
+  typedCode,
+} from './schemas';
+import { noteAddress, provingAccount } from './purposes';
+import { signOutFinishedReviewer } from './reviewer';
+import { addCeilingGauge } from './textCeiling';
 import { hashOfSession, openSession, SESSION_LIFE_MS } from './sessions';
 import { oneTimeCodes, sessions } from './tables';
 import { languageOf } from '../users/language';
 import { users } from '../users/tables';
 
-function signingIn(
+async function readRequest(
   services: Services,
-  { value }: Contact,
   address: string,
-): CodePurpose {
-  const subject = `signIn:${value}`;
+  { identifier, callerId }: z.output<typeof codeRequestSchema>,
+) {
+  const contact = requireContact(services.settings, identifier);
+  const caller = { address, callerId };
   return {
-    subject,
-    limits: [
-      addressLimit(services, address),
-      burstLimit(services, subject),
-      dailyLimit(services, subject),
-    ],
+    contact,
+    purpose: await provingAccount(services, 'signIn', contact, caller),
   };
 }
 
@@ -46,30 +49,30 @@ async function signIn(tx: Queryable, { kind, value }: Contact, now: Date) {
 export const signInFeature: Feature = {
   name: 'sign-in',
   routes(api, services) {
+    addCeilingGauge(services);
     api.post(
       '/auth/otp/request',
       {
         config: { access: 'public' },
         schema: {
           summary: 'Sends a sign-in code, whether or not the account exists',
-          body: z.object({ identifier: typedIdentifier }),
-          response: { 200: z.object({}) },
+          body: codeRequestSchema,
+          response: { 200: codeSentSchema },
         },
       },
       async request => {
-        const contact = requireContact(
-          services.settings,
-          request.body.identifier,
+        const { contact, purpose } = await readRequest(
+          services,
+          addressOf(request),
+          request.body,
         );
-        const purpose = signingIn(services, contact, addressOf(request));
-        await sendCode(
+        return sendCode(
           services,
           purpose,
           contact,
           code => ({ kind: 'SignInCode', code }),
           await languageOf(services.db, contact),
         );
-        return {};
       },
     );
 
@@ -79,19 +82,22 @@ export const signInFeature: Feature = {
         config: { access: 'public' },
         schema: {
           summary: 'Exchanges a code for a session',
-          body: z.object({ identifier: typedIdentifier, code: typedCode }),
+          body: codeRequestSchema.extend({ code: typedCode }),
           response: { 200: signedInSchema },
         },
       },
-      request => {
-        const contact = requireContact(
-          services.settings,
-          request.body.identifier,
+      async request => {
+        const address = addressOf(request);
+        const { contact, purpose } = await readRequest(
+          services,
+          address,
+          request.body,
         );
-        const purpose = signingIn(services, contact, addressOf(request));
-        return redeemCode(services, purpose, request.body.code, tx =>
-          signIn(tx, contact, services.clock.now()),
-        );
+        return redeemCode(services, purpose, request.body.code, async tx => {
+          const session = await signIn(tx, contact, services.clock.now());
+          await noteAddress(services, tx, session.user.id, address);
+          return session;
+        });
       },
     );
 
@@ -112,9 +118,14 @@ export const signInFeature: Feature = {
       },
     );
   },
-  async sweep({ db, clock }) {
+  async sweep(services) {
+    const { db, clock } = services;
     const now = clock.now();
-    await db.delete(oneTimeCodes).where(lte(oneTimeCodes.expiresAt, now));
+    await signOutFinishedReviewer(services);
+    // Kept for a day, so that an expired code is not called incorrect.
+    await db
+      .delete(oneTimeCodes)
+      .where(lte(oneTimeCodes.expiresAt, later(now, -DAY_MS)));
     await db
       .delete(sessions)
       .where(lte(sessions.lastUsedAt, later(now, -SESSION_LIFE_MS)));

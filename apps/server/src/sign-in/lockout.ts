@@ -3,13 +3,36 @@ import { eq, sql } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
 import { tryCounts } from '../limits/tables';
 import type { Services } from '../services';
+import type { CodePurpose } from './purposes';
 import { privateKey } from './sendingLimits';
 
 const MOST_GUESSES = 5;
 const LOCKOUT_MS = 10 * MINUTE_MS;
 
-const keyOf = (services: Services, subject: string) =>
-  privateKey(services, 'guesses', subject);
+const keyOf = (services: Services, { subject, caller }: CodePurpose) =>
+  privateKey(services, 'guesses', `${subject}:${caller}`);
+
+const lockedOut = (waitMs: number) =>
+  new Refusal(
+    429,
+    'CodeLockedOut',
+    `Too many wrong codes. Try again in ${Math.ceil(waitMs / MINUTE_MS)} min.`,
+    Math.ceil(waitMs / SECOND_MS),
+  );
+
+/** A code sent during the wait could not be used. */
+export async function refuseDuringWait(
+  services: Services,
+  purpose: CodePurpose,
+): Promise<void> {
+  const [count] = await services.db
+    .select()
+    .from(tryCounts)
+    .where(eq(tryCounts.key, keyOf(services, purpose)));
+  if (!count || count.tries < MOST_GUESSES) return;
+  const waitMs = count.resetsAt.getTime() - services.clock.now().getTime();
+  if (waitMs > 0) throw lockedOut(waitMs);
+}
 
 /**
  * Counts a guess before it is looked at, so guesses sent together cannot share
@@ -18,7 +41,7 @@ const keyOf = (services: Services, subject: string) =>
  */
 export async function countGuess(
   services: Services,
-  subject: string,
+  purpose: CodePurpose,
 ): Promise<Refusal> {
   const now = services.clock.now();
   const { tries, resetsAt } = tryCounts;
@@ -26,7 +49,7 @@ export async function countGuess(
   const [count = { tries: Infinity, resetsAt: now }] = await services.db
     .insert(tryCounts)
     .values({
-      key: keyOf(services, subject),
+      key: keyOf(services, purpose),
       tries: 1,
       resetsAt: later(now, LOCKOUT_MS),
     })
@@ -40,14 +63,7 @@ export async function countGuess(
     .returning({ tries, resetsAt });
   const waitMs = count.resetsAt.getTime() - now.getTime();
   const waitSeconds = Math.ceil(waitMs / SECOND_MS);
-  if (count.tries > MOST_GUESSES) {
-    throw new Refusal(
-      429,
-      'CodeLockedOut',
-      `Too many wrong codes. Try again in ${Math.ceil(waitMs / MINUTE_MS)} min.`,
-      waitSeconds,
-    );
-  }
+  if (count.tries > MOST_GUESSES) throw lockedOut(waitMs);
   return new Refusal(
     400,
     'CodeIncorrect',
@@ -58,9 +74,9 @@ export async function countGuess(
 
 export async function forgetGuesses(
   services: Services,
-  subject: string,
+  purpose: CodePurpose,
 ): Promise<void> {
   await services.db
     .delete(tryCounts)
-    .where(eq(tryCounts.key, keyOf(services, subject)));
+    .where(eq(tryCounts.key, keyOf(services, purpose)));
 }

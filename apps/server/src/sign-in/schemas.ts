@@ -1,10 +1,11 @@
 import { ungroupedDigits } from '@smart-gas-meter/domain/typedText';
 import {
   CODE_DIGITS,
+  type CodeSent,
   type SignedIn,
 } from '@smart-gas-meter/domain/wire/account';
 import { z } from 'zod';
-import { userSchema } from '../users/schemas';
+import { typedIdentifier, userSchema } from '../users/schemas';
 
 export const typedCode = z
   .string()
@@ -16,3 +17,15 @@ export const signedInSchema = z.object({
   token: z.string(),
   user: userSchema,
 }) satisfies z.ZodType<SignedIn>;
+
+export const codeRequestSchema = z.object({
+  identifier: typedIdentifier,
+  callerId: z.guid().optional().meta({
+    description:
+      'A random id, the same in both calls. It tells this caller from others at its address, and lets it repeat a sign-in whose reply was lost',
+  }),
+});
+
+export const codeSentSchema = z.object({
+  customersOnly: z.boolean().optional(),
+}) satisfies z.ZodType<CodeSent>;

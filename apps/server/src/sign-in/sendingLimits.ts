@@ -1,67 +1,90 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
-import { and, eq, gt, sql } from 'drizzle-orm';
-import { getCountryCallingCode } from 'libphonenumber-js/mobile';
-import { tryCounts } from '../limits/tables';
+import { Refusal } from '../http/refusal';
 import { countTry, type TryLimit } from '../limits/tries';
 import type { Services } from '../services';
-import type { Contact } from '../users/identifier';
 
-const UNUSED_IN_TEN_MINUTES = 6;
-const UNUSED_IN_A_DAY = 30;
+/** Limits that must all have room. */
+export type Allowance = TryLimit[];
+
+/*
+ * A target gets at most 12 + 8 + 4 unused codes a day. Whoever asked for one
+ * has 5 guesses at it, since it dies before a wait ends, and all other callers
+ * share 30 a day. That makes 24 × 5 + 30 = 150 chances in a million.
+ */
+const FOR_ANYONE = { inTenMinutes: 5, inADay: 12 };
+const FOR_NEW_ADDRESSES = { inTenMinutes: 3, inADay: 8 };
+const FOR_LIKELY_OWNER = 4;
+const GUESSES_BY_OTHERS = 30;
 
 /** A key that says nothing of whom it counts to someone who reads the table. */
 export const privateKey = ({ vault }: Services, what: string, whom: string) =>
   `${what}:${vault.fingerprint(whom).toString('base64url')}`;
 
-export const burstLimit = (services: Services, target: string): TryLimit => ({
-  key: privateKey(services, 'codes', target),
-  most: UNUSED_IN_TEN_MINUTES,
-  windowMs: 10 * MINUTE_MS,
-});
-
-/** It also bounds a day's guesses, since each code dies before a lockout ends. */
-export const dailyLimit = (services: Services, target: string): TryLimit => ({
-  key: privateKey(services, 'dailyCodes', target),
-  most: UNUSED_IN_A_DAY,
+export const dailyLimit = (
+  services: Services,
+  whom: string,
+  most: number,
+): TryLimit => ({
+  key: privateKey(services, 'dailyCodes', whom),
+  most,
   windowMs: DAY_MS,
 });
 
-export const addressLimit = (
-  { settings }: Services,
-  address: string,
-): TryLimit => ({
-  key: `codesFrom:${address}`,
-  most: settings.UNUSED_CODES_PER_HOUR,
-  windowMs: HOUR_MS,
-});
+export const othersGuessLimit = (services: Services, target: string) =>
+  dailyLimit(services, `guesses:${target}`, GUESSES_BY_OTHERS);
 
-/** Texts to dear foreign numbers are a known way to run up a sender's bill, so all share one limit. */
-export async function countIfForeign(
+/** A stranger can spend the first, but only one code of the second, and none of the third. */
+export function allowancesFor(
   services: Services,
-  { kind, value }: Contact,
-): Promise<void> {
-  const { PHONE_COUNTRY, FOREIGN_CODES_PER_HOUR } = services.settings;
-  const home = `+${getCountryCallingCode(PHONE_COUNTRY)}`;
-  if (kind !== 'phone' || value.startsWith(home)) return;
-  await countTry(services, {
-    key: 'foreignCodes',
-    most: FOREIGN_CODES_PER_HOUR,
+  target: string,
+  address: string,
+  isLikelyOwner: boolean,
+): Allowance[] {
+  const shared = (whom: string, most: typeof FOR_ANYONE) => [
+    {
+      key: privateKey(services, 'codes', whom),
+      most: most.inTenMinutes,
+      windowMs: 10 * MINUTE_MS,
+    },
+    dailyLimit(services, whom, most.inADay),
+  ];
+  const fromAddress = {
+    key: `codesFrom:${address}`,
+    most: services.settings.UNUSED_CODES_PER_HOUR,
     windowMs: HOUR_MS,
-  });
+  };
+  const owners = dailyLimit(services, `owner:${target}`, FOR_LIKELY_OWNER);
+  return [
+    [fromAddress, ...shared(target, FOR_ANYONE)],
+    [
+      fromAddress,
+      dailyLimit(services, `${address}:${target}`, 1),
+      ...shared(`new:${target}`, FOR_NEW_ADDRESSES),
+    ],
+    ...(isLikelyOwner ? [[fromAddress, owners]] : []),
+  ];
 }
 
 /**
- * Only unused codes count, so a street behind one address can all sign up and
- * a household can all link one meter, while a flood is soon stopped.
+ * Gives the keys that were counted, to be given back once the code is used: so
+ * a street can all sign up, while a flood is soon stopped. An allowance that
+ * refuses is rolled back, so a caller who is refused spends nobody's turns.
  */
-export async function giveBackTurns(
-  { db }: Services,
-  limits: TryLimit[],
-): Promise<void> {
-  for (const { key, most } of limits) {
-    await db
-      .update(tryCounts)
-      .set({ tries: sql`least(${tryCounts.tries}, ${most}) - 1` })
-      .where(and(eq(tryCounts.key, key), gt(tryCounts.tries, 0)));
+export async function spendAllowance(
+  { db, clock }: Services,
+  allowances: Allowance[],
+): Promise<string[]> {
+  const refusals: Refusal[] = [];
+  for (const allowance of allowances) {
+    try {
+      await db.transaction(async tx => {
+        for (const limit of allowance) await countTry({ db: tx, clock }, limit);
+      });
+      return allowance.map(({ key }) => key);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refusals.push(error);
+    }
   }
+  throw refusals[0] ?? new Error('A code has no allowance');
 }

@@ -117,13 +117,15 @@ test('a code works once, even when sent twice at the same moment', async () => {
   expect(tally(replies)).toEqual({ ok: 1, CodeIncorrect: 2 });
 });
 
-test("a code lasts five minutes, and is no use for another's number", async () => {
+test("a code lasts five minutes and is then called expired, and is no use for another's number", async () => {
   const code = await sentCode();
   expect((await tryCode(server, newPhone(), code)).body.code).toBe(
     'CodeIncorrect',
   );
   server.clock.advance(5 * MINUTE_MS);
-  expect((await tryCode(server, phone, code)).body).toEqual({
+  await server.runSweeps();
+  expect((await tryCode(server, phone, code)).body.code).toBe('CodeExpired');
+  expect((await tryCode(server, phone, otherThan(code))).body).toEqual({
     code: 'CodeIncorrect',
     message: 'Code incorrect',
   });
@@ -150,13 +152,16 @@ test('R4: asking again does not reset the five failures, and the wait runs from 
   ).toEqual([600]);
 
   server.clock.advance(10 * MINUTE_MS - 1);
-  const code = await sentCode();
-  expect(await tryCode(server, phone, code)).toMatchObject({
+  const sent = server.messages.length;
+  const waiting = {
     status: 429,
     body: { code: 'CodeLockedOut', retryAfterSeconds: 1 },
-  });
+  };
+  expect(await askForCode(server, phone)).toMatchObject(waiting);
+  expect(server.messages).toHaveLength(sent);
+  expect(await tryCode(server, phone, '123456')).toMatchObject(waiting);
   server.clock.advance(1);
-  expect((await tryCode(server, phone, code)).status).toBe(200);
+  expect((await tryCode(server, phone, await sentCode())).status).toBe(200);
 });
 
 test('50 wrong codes sent at once get five tries', async () => {
@@ -180,18 +185,18 @@ test('signing in forgives the failures before it', async () => {
 });
 
 test('a mobile cannot be flooded from many addresses, in a burst or over a day', async () => {
-  const burst = () =>
+  const burst = round =>
     Promise.all(
       Array.from({ length: 12 }, (_, n) =>
-        askForCode(server, phone, { address: `127.0.2.${n + 1}` }),
+        askForCode(server, phone, { address: `127.2.${round}.${n + 1}` }),
       ),
     );
-  expect(tally(await burst())).toEqual({ ok: 6, TooManyTries: 6 });
-  await repeat(8, () => {
+  expect(tally(await burst(8))).toEqual({ ok: 8, TooManyTries: 4 });
+  await repeat(8, round => {
     server.clock.advance(10 * MINUTE_MS);
-    return burst();
+    return burst(round);
   });
-  expect(server.messages.filter(({ to }) => to === phone)).toHaveLength(30);
+  expect(server.messages.filter(({ to }) => to === phone)).toHaveLength(20);
 });
 
 test('a street behind one address can all sign up, but cannot leave codes unused without end', async () => {

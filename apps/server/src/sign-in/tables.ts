@@ -1,4 +1,4 @@
-import { index, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../adapters/columns';
 import { users } from '../users/tables';
 
@@ -22,6 +22,19 @@ export const oneTimeCodes = pgTable(
     subject: bytes().notNull(),
     codeHash: bytes().notNull(),
     expiresAt: instant().notNull(),
+    /** Who asked for it or, once it is used, who used it. */
+    callerHash: bytes(),
+    used: boolean().notNull().default(false),
+    /** The keys of the limits that sending it counted against. */
+    turns: text().array().notNull().default([]),
   },
   table => [index().on(table.subject)],
 );
+
+/** Where each account last signed in from, as a keyed hash. Some codes are kept for that address. */
+export const lastAddresses = pgTable('last_addresses', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  addressHash: bytes().notNull(),
+});

@@ -8,30 +8,12 @@ import { addressOf, bearerOf } from '../http/caller';
 import { notBackOffice } from '../http/access';
 import type { Services } from '../services';
 import { redeemCode, sendCode } from '../sign-in/codes';
-import { addressLimit, burstLimit, dailyLimit } from '../sign-in/sendingLimits';
-import type { Contact } from '../users/identifier';
+import { signingIn } from '../sign-in/purposes';
 import { typedCode } from '../sign-in/schemas';
 import { typedIdentifier } from '../users/schemas';
 import { requireEmail } from './email';
 import { endStaffSession, openStaffSession } from './sessions';
 import { staff } from './tables';
-
-function signingIn(
-  services: Services,
-  { value }: Contact,
-  address: string,
-  door: 'staff',
-) {
-  const subject = `${door}:${value}`;
-  return {
-    subject,
-    limits: [
-      addressLimit(services, address),
-      burstLimit(services, subject),
-      dailyLimit(services, subject),
-    ],
-  };
-}
 
 async function findMember(db: Queryable, email: string) {
   const [member] = await db.select().from(staff).where(eq(staff.email, email));

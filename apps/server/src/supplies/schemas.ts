@@ -1,6 +1,8 @@
 import {
   CONSUMER_NUMBER_DIGITS,
   readConsumerNumber,
+  readSerialEnd,
+  SERIAL_END_DIGITS,
 } from '@smart-gas-meter/domain/consumerNumber';
 import { ungroupedDigits } from '@smart-gas-meter/domain/typedText';
 import { z } from 'zod';
@@ -13,5 +15,15 @@ export const typedConsumerNumber = z
     digits => readConsumerNumber(digits).ok,
     `must be ${CONSUMER_NUMBER_DIGITS.least} to ${CONSUMER_NUMBER_DIGITS.most} digits`,
   );
+
+export const meterQuerySchema = z.object({
+  consumerNumber: typedConsumerNumber,
+  serialEnd: z
+    .string()
+    .max(60)
+    .overwrite(typed => readSerialEnd(typed) ?? '')
+    .min(1, `must be the serial's last ${SERIAL_END_DIGITS} digits`)
+    .optional(),
+});
 
 export const consumerParams = z.object({ consumerNumber: typedConsumerNumber });

@@ -4,14 +4,17 @@ export const lastCodeTo = (server, to) =>
 
 export const otherThan = code => (code === '000000' ? '000001' : '000000');
 
-export const askForCode = (server, identifier, options = {}) =>
+export const askForCode = (server, identifier, { address, callerId } = {}) =>
   server.call('POST', '/auth/otp/request', {
-    body: { identifier },
-    ...options,
+    body: { identifier, callerId },
+    address,
   });
 
-export const tryCode = (server, identifier, code) =>
-  server.call('POST', '/auth/otp/verify', { body: { identifier, code } });
+export const tryCode = (server, identifier, code, { address, callerId } = {}) =>
+  server.call('POST', '/auth/otp/verify', {
+    body: { identifier, code, callerId },
+    address,
+  });
 
 /** Signs in as a customer does; `to` is the identifier as it is stored. */
 export async function signIn(server, identifier, to = identifier) {

@@ -16,6 +16,12 @@ export interface User {
   createdAt: Instant;
 }
 
+/** POST /auth/otp/request */
+export interface CodeSent {
+  /** Set for every mobile while the day's ceiling holds back texts to numbers that the supplier does not know. */
+  customersOnly?: boolean;
+}
+
 /** POST /auth/otp/verify */
 export interface SignedIn {
   token: string;
