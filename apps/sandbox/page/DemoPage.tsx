@@ -6,6 +6,7 @@ import { InboxCard } from './cards/InboxCard';
 import { MeterCard } from './cards/MeterCard';
 import { MeterList } from './cards/MeterList';
 import { PhoneCard } from './cards/PhoneCard';
+import { RateCard } from './cards/RateCard';
 import { ComplaintsDesk } from './complaints/ComplaintsDesk';
 import flame from './flame.svg';
 import { Tag } from './parts/Tag';
@@ -34,6 +35,7 @@ function SandboxCards({ overview, onRestartApp }: SandboxCardsProps) {
       <div className="column">
         {chosen && <MeterCard key={chosen.serial} meter={chosen} />}
         <PhoneCard onRestart={onRestartApp} />
+        {chosen && <RateCard meter={chosen} />}
         <ClockCard clock={clock} />
       </div>
     </div>

@@ -1,6 +1,9 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { moneyText, rateText, scmText } from '@smart-gas-meter/domain/money';
-import type { RefusalBody } from '@smart-gas-meter/domain/wire/common';
+import type {
+  CalendarDate,
+  RefusalBody,
+} from '@smart-gas-meter/domain/wire/common';
 import type {
   MeterRegistration,
   RegistrationResult,
@@ -45,6 +48,13 @@ export class BackOffice {
       lowBalanceDefault: moneyText(lowBalanceDefault),
       rates: [{ validFrom, ratePerScm, fixedMonthly }],
     });
+  }
+
+  /** A new rate for the demo's plan. */
+  async setRate(validFrom: CalendarDate, ratePerScm: string | number) {
+    const fixedMonthly = moneyText(TARIFF.fixedMonthly);
+    const rates = [{ validFrom, ratePerScm, fixedMonthly }];
+    await this.#call('POST', '/plans', { id: PLAN.id, rates });
   }
 
   /** Hands the server a meter's keys, and its figures at `openedAt`. */

@@ -3,6 +3,7 @@ import { addAuditCommands } from './audit';
 import { addComplaintCommands } from './complaints';
 import { addImportCommands } from './import/commands';
 import { addLinkCommands } from './links';
+import { addMeterCommands } from './meters';
 import { addPaymentCommands } from './payments';
 import { addPlanCommands } from './plans';
 import { addReadingCommands } from './readings';
@@ -13,6 +14,7 @@ export const backOfficeCommands: ((program: Command) => void)[] = [
   addImportCommands,
   addPlanCommands,
   addReadingCommands,
+  addMeterCommands,
   addAuditCommands,
   addPaymentCommands,
   addComplaintCommands,

@@ -1,17 +1,7 @@
 import type { RegisteredMeter } from '@smart-gas-meter/domain/wire/supplierData';
-import { InvalidArgumentError, type Command } from 'commander';
-import {
-  callBackOffice,
-  listFromBackOffice,
-  printJson,
-  printTable,
-} from './client';
-
-interface ListOptions {
-  serial?: string;
-  limit: number;
-  json?: boolean;
-}
+import type { Command } from 'commander';
+import { callBackOffice, printJson } from './client';
+import { addListCommand } from './listCommand';
 
 const LISTS = [
   {
@@ -34,35 +24,16 @@ const LISTS = [
   },
 ];
 
-function wholeNumber(text: string) {
-  if (/^[1-9]\d*$/.test(text)) return Number(text);
-  throw new InvalidArgumentError('Give a whole number above 0.');
-}
-
 export function addReadingCommands(program: Command): void {
   const readings = program
     .command('readings')
     .description('review set-aside readings, adjustments and alarms');
 
-  for (const { name, description, path, whenEmpty } of LISTS) {
-    readings
-      .command(name)
-      .description(description)
-      .option('--serial <serial>', 'of one meter only')
-      .option('--limit <count>', 'how many of the newest', wholeNumber, 200)
-      .option('--json', 'print as JSON')
-      .action(async ({ serial, limit, json }: ListOptions) => {
-        const found = await listFromBackOffice<Record<string, string>>(
-          path,
-          { serial },
-          limit + 1,
-        );
-        if (json) printJson(found.slice(0, limit));
-        else printTable(found.slice(0, limit), whenEmpty);
-        if (found.length > limit)
-          console.error('There are more. Raise --limit to see them.');
-      });
-  }
+  for (const list of LISTS)
+    addListCommand(readings, list).option(
+      '--serial <serial>',
+      'of one meter only',
+    );
 
   readings
     .command('latest')

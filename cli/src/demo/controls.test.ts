@@ -1,4 +1,5 @@
 import { request } from 'node:http';
+import { dateIn, dayAfter } from '@smart-gas-meter/sandbox/meters/calendar';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startWorld } from '../../../testing/world';
 
@@ -149,3 +150,32 @@ test.each([
     expect(reply.resume().statusCode).toBe(status);
   },
 );
+
+test('L6: a rate set through the API is on an online meter before the clock passes its date', async () => {
+  const meters = [
+    await sandbox.addMeter({ balance: '500' }),
+    await sandbox.addMeter({ balance: '500', online: false }),
+    await sandbox.addMeter({ balance: '500', tokensOnly: true }),
+  ];
+  const [online, offline] = meters;
+  const { lastReadingAt } = await serverView(online);
+  const validFrom = dayAfter(dateIn('Asia/Kolkata', new Date(lastReadingAt)));
+  await world.backOffice('POST', '/backoffice/plans', {
+    id: 'home-prepaid',
+    rates: [{ validFrom, ratePerScm: '60', fixedMonthly: '0' }],
+  });
+  await sandbox.advanceClock(86_400);
+
+  const views = await Promise.all(
+    meters.map(meter => sandbox.burn(meter, '1')),
+  );
+  expect(views.map(view => view.ratePerScm)).toEqual([
+    '60.00',
+    '49.50',
+    '49.50',
+  ]);
+  expect((await serverView(online)).balance).toBe('440.00');
+  expect((await sandbox.setMeter(offline, { online: true })).ratePerScm).toBe(
+    '60.00',
+  );
+});

@@ -9,6 +9,8 @@ export interface MeterCondition {
   valveOpen: boolean;
   tamper: boolean;
   lastReadingAt: Date;
+  /** A meter that is heard is not silent, whatever time its own clock gave. */
+  lastHeardAt?: Date | null;
 }
 
 export const isSilent = (lastReadingAt: Date, now: Date) =>
@@ -21,6 +23,7 @@ export function meterStatus(
 ): MeterStatus {
   if (meter.tamper) return 'Tamper';
   if (meter.balance <= 0 || !meter.valveOpen) return 'ValveClosed';
-  if (isSilent(meter.lastReadingAt, now)) return 'Offline';
+  const signsOfLife = [meter.lastReadingAt, meter.lastHeardAt];
+  if (signsOfLife.every(at => !at || isSilent(at, now))) return 'Offline';
   return meter.balance < lowBalanceThreshold ? 'LowBalance' : 'Active';
 }

@@ -1,4 +1,4 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createCipheriv, createHmac, timingSafeEqual } from 'node:crypto';
 import {
   decodeSettings,
   encodeSettings,
@@ -16,13 +16,20 @@ const tagOf = (meter: ReportSigner, body: Uint8Array) =>
     .digest()
     .subarray(0, TAG_BYTES);
 
+/** Its own inverse. Any phone may carry settings, and their totals tell of earlier customers. */
+function encipher(meter: ReportSigner, tag: Uint8Array, bytes: Uint8Array) {
+  const key = createHmac('sha256', meter.receiptKey).update('GME1').digest();
+  return createCipheriv('aes-256-ctr', key, tag).update(bytes);
+}
+
 /** The settings message for one meter. */
 export function signSettings(
   meter: ReportSigner,
   settings: MeterSettings,
 ): Buffer {
   const body = encodeSettings(settings);
-  return Buffer.concat([body, tagOf(meter, body)]);
+  const tag = tagOf(meter, body);
+  return Buffer.concat([encipher(meter, tag, body), tag]);
 }
 
 /** Null unless the message was signed for this meter. */
@@ -30,8 +37,8 @@ export function openSettings(
   meter: ReportSigner,
   message: Uint8Array,
 ): MeterSettings | null {
-  const body = message.subarray(0, -TAG_BYTES);
-  const settings = decodeSettings(body);
+  if (message.length <= TAG_BYTES) return null;
   const tag = message.subarray(-TAG_BYTES);
-  return settings && timingSafeEqual(tagOf(meter, body), tag) ? settings : null;
+  const body = encipher(meter, tag, message.subarray(0, -TAG_BYTES));
+  return timingSafeEqual(tagOf(meter, body), tag) ? decodeSettings(body) : null;
 }

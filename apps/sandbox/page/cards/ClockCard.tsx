@@ -13,6 +13,7 @@ const STEPS: [number, string, string][] = [
   [2 * MINUTE_MS, '2 minutes', 'A waiting token is sent by SMS'],
   [15 * MINUTE_MS, '15 minutes', 'The server asks after open payments'],
   [6 * HOUR_MS, '6 hours', 'A silent meter shows as Offline'],
+  [DAY_MS, '1 day', 'A new rate begins'],
   [7 * DAY_MS, '7 days', 'A resolved complaint closes'],
 ];
 

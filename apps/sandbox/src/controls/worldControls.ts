@@ -3,7 +3,7 @@ import { LARGEST_TID, tidAt } from '@smart-gas-meter/sts/tid';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { TARIFF } from '../demoTerms';
-import { dateIn } from '../meters/calendar';
+import { dateIn, dayAfter } from '../meters/calendar';
 import type { FleetMeter } from '../meters/fleetMeter';
 import { SandboxRefusal } from '../refusal';
 import type { Sandbox } from '../sandbox';
@@ -14,13 +14,14 @@ const MOST_IN_OVERVIEW = 30;
 
 const recipient = z.object({ to: z.string().optional() });
 const outage = z.object({ down: z.boolean() });
+const newRate = z.object({ ratePerScm: z.union([z.string(), z.number()]) });
 const advance = z.object({ advanceSeconds: z.number().min(0) });
 
 /** The demo's own households, and the newest of the meters made by control calls. */
 const isWorthShowing = (meter: FleetMeter, place: number, all: FleetMeter[]) =>
   meter.premises.burnsDownTo !== null || place >= all.length - MOST_IN_OVERVIEW;
 
-/** The inbox, the clock, and the view of everything that the demo page polls. */
+/** The inbox, the rate, the clock, and the view of everything that the demo page polls. */
 export const worldControls =
   (
     { clock, fleet, gateway, inbox, backOffice }: Sandbox,
@@ -43,6 +44,13 @@ export const worldControls =
     app.patch('/inbox', { schema: { body: outage } }, async ({ body }) => {
       inbox.down = body.down;
       return body;
+    });
+
+    app.post('/rate', { schema: { body: newRate } }, async ({ body }) => {
+      const validFrom = dayAfter(dateIn(TARIFF.timeZone, clock.now()));
+      await backOffice.setRate(validFrom, body.ratePerScm);
+      await hearEveryMeter();
+      return { validFrom };
     });
 
     app.get('/clock', async () => clockView(clock));

@@ -1,8 +1,8 @@
 import { DAY_MS, later, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { tidAt } from '@smart-gas-meter/sts/tid';
-import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { devices } from '../devices/tables';
+import { takeBackup } from '../testing/testBackup';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
 import { addUser } from '../testing/testUsers';
@@ -16,23 +16,6 @@ beforeEach(async () => {
   user = await addUser(server, { meters: [meter] });
 });
 afterEach(() => server.close());
-
-/** Copies every table, and gives the way to put the copies back. The gateway and the meter go on regardless. */
-async function takeBackup() {
-  const run = text => server.db.execute(sql.raw(text));
-  const { rows } = await run(`
-    select table_name as name, string_agg(quote_ident(column_name), ',') as columns
-    from information_schema.columns
-    where table_schema = 'public' and is_generated = 'NEVER' and is_updatable = 'YES'
-    group by table_name`);
-  const forEach = statement => rows.map(statement).join(';');
-  await run(`create schema backup;
-    ${forEach(({ name, columns }) => `create table backup.${name} as select ${columns} from ${name}`)}`);
-  return () =>
-    run(`set local session_replication_role = replica;
-      ${forEach(({ name }) => `delete from ${name}`)};
-      ${forEach(({ name, columns }) => `insert into ${name} (${columns}) overriding system value table backup.${name}`)}`);
-}
 
 async function payAndDeliver(fields) {
   const payment = await server.pay(meter, fields);
@@ -52,7 +35,7 @@ const acceptCredit = async body =>
 
 test('a payment that was Pending in the backup gets the same digits again, and the meter is credited once', async () => {
   const payment = await server.startPayment(meter);
-  const restore = await takeBackup();
+  const restore = await takeBackup(server);
   await server.gatewaySays(payment, 'Success');
   const [digits] = server.sentTo(meter);
   await server.enter(meter, digits);
@@ -79,7 +62,7 @@ test('a payment begun in a flood, with no TID in the backup, fails the audit if 
       .set({ lastTid: tidAt(later(server.clock.now(), DAY_MS)) });
   await floodUpToNow();
   const payment = await server.startPayment(meter);
-  const restore = await takeBackup();
+  const restore = await takeBackup(server);
   server.clock.advance(5 * MINUTE_MS);
   await floodUpToNow();
   await server.gatewaySays(payment, 'Success');
@@ -93,7 +76,7 @@ test('a payment begun in a flood, with no TID in the backup, fails the audit if 
 });
 
 test('credit from a payment that the backup never knew fails the audit until the back office accepts it', async () => {
-  const restore = await takeBackup();
+  const restore = await takeBackup(server);
   await payAndDeliver();
   await restore();
   server.clock.advance(10 * MINUTE_MS);
@@ -111,7 +94,7 @@ test('credit from a payment that the backup never knew fails the audit until the
 test.each([500, 200])(
   'a forgotten TID reserved again for %d is not taken for a delivery, and its payer is refunded',
   async amount => {
-    const restore = await takeBackup();
+    const restore = await takeBackup(server);
     const forgotten = await payAndDeliver();
     await restore();
     await server.enter(meter, null);
@@ -136,7 +119,7 @@ test.each([500, 200])(
 test('forgotten credit that hides whether a failed token was applied is accepted by its amount', async () => {
   meter = await addMeter(server, { firmware: { tidMemorySize: 1 } });
   const lost = await server.pay(meter, { amount: 200 });
-  const restore = await takeBackup();
+  const restore = await takeBackup(server);
   await payAndDeliver();
   await restore();
   await server.enter(meter, lost.creditToken.token);
@@ -162,7 +145,7 @@ test('forgotten credit that hides whether a failed token was applied is accepted
 });
 
 test("a forgotten TID that a meter's report names is not reserved again", async () => {
-  const restore = await takeBackup();
+  const restore = await takeBackup(server);
   const forgotten = await server.pay(meter);
   await restore();
   await server.enter(meter, forgotten.creditToken.token, 'bluetooth');

@@ -35,8 +35,6 @@ export interface Hearing {
   arrivals: Arrival[];
   readings: Reading[];
   receipts: PlacedReceipt[];
-  /** Counters were skipped, so it may have taken settings that we know nothing of. */
-  hasSkipped: boolean;
   /** It has just spoken on its network, and not in answer to management: to answer that would be a loop. */
   invitesManagement: boolean;
 }
@@ -57,10 +55,12 @@ function contradictsCounter(
   report: Report,
   channel: Channel,
 ) {
+  if (report.creditTotal > device.creditTotal) return true;
+  if (channel !== 'network' || report.logged) return false;
   const at = report.meterTime * SECOND_MS + Math.min(notes.clockSlowBy, 0);
   return (
-    report.creditTotal > device.creditTotal ||
-    (channel === 'network' && at > (device.reportedAt ?? at) + HOUR_MS)
+    at > (device.reportedAt ?? at) + HOUR_MS ||
+    report.litres > (device.litres ?? Infinity)
   );
 }
 
@@ -118,10 +118,8 @@ function accept(
     isLive && notes.lastLag ? now : at;
   if (neighbours) return;
 
-  if (report.isManaged && counter > device.reportCounter + 1) {
-    hearing.hasSkipped = true;
+  if (report.isManaged && counter > device.reportCounter + 1)
     notes.logAfter ??= device.reportCounter;
-  }
   if (report.isManaged && isLive && !isManagement(command))
     hearing.invitesManagement = true;
   device.reportCounter = counter;

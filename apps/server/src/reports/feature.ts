@@ -1,6 +1,7 @@
 import type { Feature } from '../feature';
 import { meterParams } from '../http/schemas';
 import { startNetworkIntake } from './networkIntake';
+import { settingsAndLogRoute } from './settingsAndLog';
 import { syncRoutes } from './sync';
 import {
   reportUploadResultSchema,
@@ -13,6 +14,7 @@ export const reportsFeature: Feature = {
   start: startNetworkIntake,
   routes(api, services) {
     syncRoutes(api, services);
+    settingsAndLogRoute(api, services);
     api.post(
       '/meters/:meterId/reports',
       {

@@ -2,6 +2,9 @@ import type { SettingsAndLog } from '@smart-gas-meter/domain/wire/management';
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Api } from '../http/api';
+import { meterNotFound } from '../http/refusal';
+import { meterParams } from '../http/schemas';
 import { settingsMessages } from '../meter-settings/delivery';
 import { lockAndRefresh, reviewPrices } from '../meter-settings/refresh';
 import type { Services } from '../services';
@@ -9,20 +12,19 @@ import { findMeter } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
 import { readNotes } from './notes';
 
-export const settingsAndLogSchema = z.object({
+const settingsAndLogSchema = z.object({
   bleId: z.string(),
   settings: z.string().nullable(),
   logAfter: z.number(),
 }) satisfies z.ZodType<SettingsAndLog>;
 
-/** What any phone may carry to a supply's meter besides credit. Null once the supply has closed. */
-export async function settingsAndLogFor(
+async function settingsAndLogFor(
   services: Services,
   supplyId: string,
-): Promise<SettingsAndLog | null> {
+): Promise<SettingsAndLog> {
   const { db } = services;
   const meter = await findMeter(db, eq(meters.id, supplyId));
-  if (!meter || meter.closedAt) return null;
+  if (!meter || meter.closedAt) throw meterNotFound();
   const { deviceId, serial, reportCounter } = meter;
   const { outdated, awaited } = await reviewPrices(services, db, [deviceId]);
   const due =
@@ -36,4 +38,21 @@ export async function settingsAndLogFor(
     settings: settings?.message.toString('base64') ?? null,
     logAfter: logAfter ?? reportCounter,
   };
+}
+
+/** Public, so that a guest can fetch it before going where there is no signal. Only the meter can read the message. */
+export function settingsAndLogRoute(api: Api, services: Services): void {
+  api.post(
+    '/quickpay/settings',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary:
+          "A meter's waiting settings, and where to start reading its log",
+        body: meterParams,
+        response: { 200: settingsAndLogSchema },
+      },
+    },
+    ({ body }) => settingsAndLogFor(services, body.meterId),
+  );
 }

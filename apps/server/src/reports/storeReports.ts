@@ -72,8 +72,8 @@ async function keepSettings(
     hearings.flatMap(({ receipts }) => receipts),
   );
   const due = hearings.filter(
-    ({ device, invitesManagement, hasSkipped }) =>
-      invitesManagement && (hasSkipped || awaited.has(device.id)),
+    ({ device, invitesManagement }) =>
+      invitesManagement && awaited.has(device.id),
   );
   await sendSettings(
     services,
@@ -115,7 +115,6 @@ export async function storeReports(
     arrivals: bySerial.get(device.serial) ?? [],
     readings: [],
     receipts: [],
-    hasSkipped: false,
     invitesManagement: false,
   }));
   const placed = hearings.flatMap(({ device, notes, arrivals }) =>
