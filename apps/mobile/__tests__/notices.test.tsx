@@ -33,6 +33,12 @@ afterEach(() => {
 
 test.each([
   ['LowBalance', /^Home is down to ₹120.00/, HOME],
+  [
+    'GasOff',
+    /^Home is at .₹127.51. Recharge at least ₹128 to restore it.$/,
+    HOME,
+  ],
+  ['GasOn', /^Home has gas again. Check that no burner was left open.$/, HOME],
   ['CreditArrived', /^Home has been credited with ₹500.03/, HOME],
   ['PaymentConfirmedLate', /₹500. There is no need to pay again/, HOME],
   [
@@ -60,6 +66,35 @@ test.each([
   },
 );
 
+test.each([
+  [
+    'LowBalance',
+    { daysLeft: 1 },
+    'About 1 day left. Recharge to keep your gas on.',
+  ],
+  [
+    'LowBalance',
+    { nextStep: 'AskSupplier' },
+    'Paying will not help. Contact your supplier.',
+  ],
+  [
+    'GasOff',
+    { nextStep: 'DeliverCredit', leastToPay: null },
+    'Your recharge is waiting. Sync by Bluetooth or key in its token.',
+  ],
+])('%s with %j goes on to say what to do', async (kind, facts, advice) => {
+  await arrive({ ...NOTICES[kind], ...facts });
+  expect(shown()[0].body.replace(/^.*?\. /, '')).toBe(advice);
+});
+
+test('Meter Detail shows the days left and the consumer number', async () => {
+  meters.list = [aMeter({ daysLeft: 12 })];
+  await arrive(NOTICES.CreditArrived);
+  await act(async () => phoneTray.foreground(press(shown()[0])));
+  expect(await screen.findByText('About 12 days left')).toBeOnTheScreen();
+  expect(screen.getByText(meters.list[0].consumerNumber)).toBeOnTheScreen();
+});
+
 test('the tap that starts the app opens its screen once the app is ready', async () => {
   await signIn();
   await phoneTray.background(
@@ -86,9 +121,12 @@ test('a kind from a later release is passed over', async () => {
   ]);
 });
 
-test('where the phone blocks notifications, the app itself says it', async () => {
+test('where permission to notify is denied, the app itself says it', async () => {
   phoneTray.status = AuthorizationStatus.DENIED;
   await arrive(NOTICES.LowBalance);
+  await waitFor(() =>
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1),
+  );
   expect(await screen.findByText(/^Your gas balance is low/)).toBeOnTheScreen();
   expect(shown()).toEqual([]);
 });

@@ -40,7 +40,10 @@ function startSweep(feature: Feature, services: Services) {
     });
     return last;
   }
-  const timer = setInterval(wake, services.settings.SWEEP_SECONDS * SECOND_MS);
+  const timer = setInterval(
+    wake,
+    feature.sweepEveryMs ?? services.settings.SWEEP_SECONDS * SECOND_MS,
+  );
   services.wakeUps.on(feature.name, wake);
   wake();
   return {

@@ -33,22 +33,24 @@ export interface Knowledge {
   lowBalanceThreshold?: Money;
 }
 
-export type NextStep =
+export const NEXT_STEPS = [
   /** There is nothing more to do: the customer has moved out. */
-  | 'SupplyClosed'
+  'SupplyClosed',
   /** Paying cannot help. */
-  | 'AskSupplier'
+  'AskSupplier',
   /** Credit is waiting: by the network, Bluetooth or the keypad. */
-  | 'DeliverCredit'
+  'DeliverCredit',
   /** The bank has yet to answer. */
-  | 'AwaitPayment'
+  'AwaitPayment',
   /** The supplier owes for refused credit, though a new payment would work. */
-  | 'ClaimRefused'
+  'ClaimRefused',
   /** The gas is off, and `leastToPay` more is needed. */
-  | 'Pay'
+  'Pay',
   /** The balance is below the threshold. */
-  | 'PaySoon'
-  | 'Nothing';
+  'PaySoon',
+  'Nothing',
+] as const;
+export type NextStep = (typeof NEXT_STEPS)[number];
 
 /** `Void`: its device has been replaced or its supply closed, and the supplier moves its credit. */
 export type TokenPlace =

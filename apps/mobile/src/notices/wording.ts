@@ -4,17 +4,44 @@ import { t } from 'src/i18n';
 import type { PhoneNotification } from 'src/types/notifications';
 import { amountLabel, moneyLabel } from 'src/utils/format';
 import { meterName } from 'src/utils/meters';
+import { daysLeftLabel } from 'src/wording/meterWords';
 
 type MeterNotice = Extract<Notice, { meterId: string }>;
 
 function figureOf(notice: MeterNotice): string {
   switch (notice.kind) {
     case 'LowBalance':
+    case 'GasOff':
+    case 'GasOn':
       return moneyLabel(notice.balance, notice.currency);
     case 'CreditArrived':
       return moneyLabel(notice.credited, notice.currency);
     case 'PaymentConfirmedLate':
       return amountLabel(notice.amount, notice.currency);
+  }
+}
+
+function daysLeftOf(notice: MeterNotice): string | null {
+  const words =
+    notice.kind === 'LowBalance' ? daysLeftLabel(notice.daysLeft) : null;
+  return words && t('accounts.notices.sentence', { words });
+}
+
+function nextStepOf(notice: MeterNotice): string | null {
+  if (!('nextStep' in notice)) return null;
+  const { nextStep, leastToPay, currency } = notice;
+  switch (nextStep) {
+    case 'Pay':
+      return t('accounts.notices.nextStep.Pay', {
+        least: amountLabel(leastToPay ?? 0, currency),
+      });
+    case 'PaySoon':
+    case 'DeliverCredit':
+    case 'ClaimRefused':
+    case 'AskSupplier':
+      return t(`accounts.notices.nextStep.${nextStep}`);
+    default:
+      return null;
   }
 }
 
@@ -36,6 +63,8 @@ export function notificationFor(
         target: { opens: 'complaint', id: notice.complaintId },
       };
     case 'LowBalance':
+    case 'GasOff':
+    case 'GasOn':
     case 'CreditArrived':
     case 'PaymentConfirmedLate': {
       const meter = meters.find(({ id }) => id === notice.meterId);
@@ -44,10 +73,16 @@ export function notificationFor(
         // Only the latest word on a meter's balance is worth keeping in the tray.
         id: notice.kind === 'PaymentConfirmedLate' ? notice.id : notice.meterId,
         title: t(`accounts.notices.${notice.kind}.title`),
-        body: t(`accounts.notices.${notice.kind}.body`, {
-          name,
-          figure: figureOf(notice),
-        }),
+        body: [
+          t(`accounts.notices.${notice.kind}.body`, {
+            name,
+            figure: figureOf(notice),
+          }),
+          daysLeftOf(notice),
+          nextStepOf(notice),
+        ]
+          .filter(Boolean)
+          .join(' '),
         target: { opens: 'meter', id: notice.meterId },
       };
     }

@@ -9,3 +9,14 @@ export const todayLabel = (meter: Meter, now: Date) =>
   supplierMoment(meter.asOf).isBefore(supplierMoment(now), 'day')
     ? t('accounts.meter.noReadingToday')
     : scmLabel(meter.todayScm);
+
+const DAYS_IN_A_YEAR = 365;
+
+/** Null without an estimate, which a meter stored by an earlier release also lacks. */
+export function daysLeftLabel(days?: number | null): string | null {
+  if (typeof days !== 'number') return null;
+  if (days === 0) return t('accounts.daysLeft.underADay');
+  return days > DAYS_IN_A_YEAR
+    ? t('accounts.daysLeft.overAYear')
+    : t('accounts.daysLeft.about', { count: days });
+}

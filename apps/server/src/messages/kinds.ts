@@ -36,8 +36,11 @@ interface Facts {
   /** `amount` is the least top-up that brings the gas back. */
   GasOff: Balance & { amount: Money };
   GasOffCreditWaiting: { serial: string; amount: Money };
+  GasOffCreditRefused: { serial: string; amount: Money };
   GasOffNeedsSupplier: { serial: string };
-  GasOn: Balance;
+  /** No balance: a healthy one is not reviewed, so it could be stale when sent. */
+  GasOn: { serial: string };
+  GasOnButLow: Balance;
 
   /** `contact` is whom to ring. */
   LeakReported: {

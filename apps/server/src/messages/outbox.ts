@@ -1,11 +1,11 @@
 import { DAY_MS, later } from '@smart-gas-meter/domain/time';
-import { sql } from 'drizzle-orm';
+import { and, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { afterCommit, type Queryable } from '../adapters/database';
 import { givenRows } from '../adapters/givenRows';
 import type { Services } from '../services';
 import type { Contact } from '../users/identifier';
 import type { MessageContent } from './kinds';
-import { recipient } from './tables';
+import { outbox, recipient } from './tables';
 
 const GIVE_UP_AFTER_MS = DAY_MS;
 
@@ -76,17 +76,30 @@ export async function queueMessages(
   afterCommit(tx, () => wakeSenders(services));
 }
 
-/**
- * Drops what is still to be sent under these keys, and gives the keys that had
- * any. Call it in the transaction that makes the messages untrue.
- */
+const selectUnsent = (tx: Queryable, which: SQL) =>
+  tx
+    .select()
+    .from(outbox)
+    .where(and(which, isNotNull(outbox.dueAt)))
+    .orderBy(outbox.id)
+    .for('update');
+
+export type Unsent = typeof outbox.$inferSelect;
+
+/** What is still to be sent about these supplies. No new try begins until the transaction ends. */
+export const lockUnsent = (
+  tx: Queryable,
+  supplyIds: string[],
+): Promise<Unsent[]> => selectUnsent(tx, inArray(outbox.supplyId, supplyIds));
+
+/** Drops what is still to be sent under these keys. Call it in the transaction that makes it untrue. */
 export async function withdrawMessages(
   tx: Queryable,
   keys: string[],
-): Promise<string[]> {
-  if (keys.length === 0) return [];
-  const { rows } = await tx.execute<{ key: string }>(sql`
-    delete from outbox where key = any(${sql.param(keys)}::text[]) and due_at is not null
-    returning key`);
-  return rows.map(({ key }) => key);
+): Promise<void> {
+  if (keys.length === 0) return;
+  const unsent = selectUnsent(tx, inArray(outbox.key, keys)).as('unsent');
+  await tx
+    .delete(outbox)
+    .where(inArray(outbox.id, tx.select({ id: unsent.id }).from(unsent)));
 }

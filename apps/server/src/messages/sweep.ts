@@ -28,15 +28,19 @@ type Claimed = Pick<Row, 'id' | 'urgent' | 'failures' | 'repeatEveryMs'> & {
   isTooLate: boolean | null;
 };
 
-/** Putting the next try off is the claim, so two instances never send one message together. */
+/**
+ * Putting the next try off is the claim, so two instances never send one message
+ * together. Word of a supply that has changed waits for its review.
+ */
 async function claimDue({ db, clock }: Services, channel: Channel) {
   const now = clock.now();
   const { rows } = await db.execute<Claimed>(sql`
     with due as materialized (
       select id, due_at from outbox where channel = ${channel} and due_at <= ${now}
+        and not exists (select from supply_changes where supply_id = outbox.supply_id)
       order by urgent desc, due_at, id limit ${AT_ONCE} for update skip locked
     ), claimed as (
-      update outbox set due_at = ${later(now, CLAIM_MS)}
+      update outbox set due_at = ${later(now, CLAIM_MS)}, is_leaving = true
       from due where outbox.id = due.id returning outbox.*, due.due_at as fell_due_at
     )
     select claimed.id, content, urgent, failures, repeat_every_ms as "repeatEveryMs",
@@ -106,7 +110,10 @@ export async function sendDueMessages(
     await Promise.all(
       due.map(async message => {
         const change = await attempt(services, channel, message);
-        await db.update(outbox).set(change).where(eq(outbox.id, message.id));
+        await db
+          .update(outbox)
+          .set({ ...change, isLeaving: false })
+          .where(eq(outbox.id, message.id));
       }),
     );
   } while (due.length === AT_ONCE && !stopping?.aborted);

@@ -33,6 +33,8 @@ export const outbox = pgTable(
     repeatEveryMs: integer(),
     /** The next try; null once the message has ended. */
     dueAt: instant(),
+    /** A try has begun and not ended, so it may have arrived. */
+    isLeaving: boolean().notNull().default(false),
     failures: integer().notNull().default(0),
     /** Null for one that repeats. */
     giveUpAt: instant(),

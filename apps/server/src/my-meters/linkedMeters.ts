@@ -1,3 +1,4 @@
+import { daysLeft } from '@smart-gas-meter/domain/daysLeft';
 import { meterStatus } from '@smart-gas-meter/domain/meterStatus';
 import { moneyText, rateText, scmText } from '@smart-gas-meter/domain/money';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
@@ -12,6 +13,7 @@ import {
   rateInForce,
   thresholdOfViewer,
 } from '../supplies/planTerms';
+import { recentUse } from '../supplies/recentUse';
 import { meterLinks, meters } from '../supplies/tables';
 import { users } from '../users/tables';
 
@@ -41,6 +43,7 @@ const selectLinked = (db: Queryable, which?: SQL) =>
       threshold: thresholdOfViewer(value('today')),
       ...creditColumns,
       litresToday,
+      recentUse: recentUse(value('today'), value('timeZone')),
       register,
     })
     .from(meterLinks)
@@ -75,6 +78,7 @@ const meterOnWire = (
   lastReadingAt: meter.lastReadingAt.toISOString(),
   lastSyncAt: meter.lastSyncAt?.toISOString() ?? null,
   bleId: panOf(meter.serial),
+  daysLeft: daysLeft(meter, now),
   todayScm: scmText(meter.litresToday ?? 0),
   cumulativeScm: meter.register === null ? null : scmText(meter.register),
   ratePerScm: rateText(meter.rate),
@@ -92,6 +96,7 @@ export async function readLinkedMeters(
   const rows = await statement.execute({
     userId,
     meterId,
+    timeZone: settings.TIME_ZONE,
     today: calendar.dateOf(now),
   });
   return rows.map(row => meterOnWire(row, settings.CURRENCY, clock.now()));

@@ -30,6 +30,7 @@ export const meterSchema = z.object({
   lastReadingAt: instantText,
   lastSyncAt: instantText.nullable(),
   bleId: z.string(),
+  daysLeft: z.number().nullable(),
   todayScm: decimal,
   cumulativeScm: decimal.nullable(),
   ratePerScm: decimal,

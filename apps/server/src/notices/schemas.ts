@@ -1,5 +1,9 @@
+import { NEXT_STEPS } from '@smart-gas-meter/domain/creditPosition';
 import { COMPLAINT_STATUSES } from '@smart-gas-meter/domain/wire/complaints';
-import type { NoticeList } from '@smart-gas-meter/domain/wire/notices';
+import {
+  SUPPLY_NOTICES,
+  type NoticeList,
+} from '@smart-gas-meter/domain/wire/notices';
 import { z } from 'zod';
 import { decimal, instantText } from '../http/schemas';
 
@@ -12,7 +16,13 @@ const meterNotice = anyNotice.extend({
 export const noticeListSchema = z.object({
   notices: z.array(
     z.discriminatedUnion('kind', [
-      meterNotice.extend({ kind: z.literal('LowBalance'), balance: decimal }),
+      meterNotice.extend({
+        kind: z.enum(SUPPLY_NOTICES),
+        balance: decimal,
+        nextStep: z.enum(NEXT_STEPS),
+        leastToPay: z.number().nullable(),
+        daysLeft: z.number().nullable(),
+      }),
       meterNotice.extend({
         kind: z.literal('PaymentConfirmedLate'),
         amount: decimal,

@@ -1,5 +1,4 @@
 import type { NoticeContent } from '@smart-gas-meter/domain/wire/notices';
-import { sql } from 'drizzle-orm';
 import {
   foreignKey,
   index,
@@ -9,7 +8,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { bigCount, instant } from '../adapters/columns';
+import { bigCount, bytes, instant } from '../adapters/columns';
 import { meterLinks } from '../supplies/tables';
 import { users } from '../users/tables';
 
@@ -18,7 +17,7 @@ type WithoutCurrency<Content> = Content extends unknown
   : never;
 
 /** The currency is a setting, and is added when a notice is read. */
-type RecordedContent = WithoutCurrency<NoticeContent>;
+export type RecordedContent = WithoutCurrency<NoticeContent>;
 
 export const notices = pgTable(
   'notices',
@@ -36,8 +35,8 @@ export const notices = pgTable(
     content: jsonb().$type<RecordedContent>().notNull(),
     at: instant().notNull(),
     seenAt: instant(),
-    /** When to try its SMS or e-mail next; null if it has none, or once that is sent. */
-    messageDueAt: instant(),
+    /** The account's other sessions when it was first shown, less those that have shown it since. */
+    unseenBy: bytes().array(),
   },
   table => [
     unique().on(table.userId, table.onceKey),
@@ -47,8 +46,36 @@ export const notices = pgTable(
       foreignColumns: [meterLinks.userId, meterLinks.supplyId],
     }).onDelete('cascade'),
     index().on(table.at),
-    index()
-      .on(table.messageDueAt)
-      .where(sql`${table.messageDueAt} is not null`),
   ],
 );
+
+const LEVELS = ['Fine', 'Low', 'Off'] as const;
+export type Level = (typeof LEVELS)[number];
+
+/** What each listener was last told of a supply. One with no row knows it as Fine. */
+export const warnings = pgTable(
+  'warnings',
+  {
+    /** Its message's key in the outbox. */
+    messageKey: text().primaryKey(),
+    supplyId: uuid().notNull(),
+    /** Null for the registered mobile. */
+    userId: uuid(),
+    level: text({ enum: LEVELS }).notNull(),
+    /** What they knew before, by message and in the app. The two differ after a message that never left. */
+    heardBefore: text({ enum: LEVELS }).notNull(),
+    shownBefore: text({ enum: LEVELS }).notNull(),
+    /** The meter's figures at the last warning of a low balance. */
+    warnedOf: text(),
+  },
+  table => [
+    unique().on(table.supplyId, table.userId),
+    foreignKey({
+      name: 'warnings_link_fk',
+      columns: [table.userId, table.supplyId],
+      foreignColumns: [meterLinks.userId, meterLinks.supplyId],
+    }).onDelete('cascade'),
+  ],
+);
+
+export type Warning = typeof warnings.$inferSelect;

@@ -1,7 +1,7 @@
 import type { Litres, Money } from '@smart-gas-meter/domain/money';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
-import { noteBalances } from '../notices/lowBalance';
+import { noteBalances } from '../notices/changes';
 import { givenRows, instantOf, millisecondsOf } from '../adapters/givenRows';
 import type { Services } from '../services';
 import { planTermsOf } from '../supplies/planTerms';

@@ -120,6 +120,23 @@ export const meterLinks = pgTable(
 );
 
 /**
+ * Supplies whose notices may be out of date; their messages are held meanwhile.
+ * `noteBalances` lists balances. The `note_*` triggers list all else, so that no
+ * writer can forget: credit, refused tokens, tampering, removal, the end of an
+ * installation, links and thresholds. Rows repeat, so writers never wait for each other.
+ */
+export const supplyChanges = pgTable(
+  'supply_changes',
+  {
+    id: bigCount().primaryKey().generatedAlwaysAsIdentity(),
+    supplyId: uuid().notNull(),
+    /** The balance after a rise, which may have fallen again by its review. */
+    roseTo: bigCount(),
+  },
+  table => [index().on(table.supplyId)],
+);
+
+/**
  * The API's Meter: a supply with its present device. A closed supply keeps the
  * figures that it closed with, and shows nothing of what the device did later.
  */

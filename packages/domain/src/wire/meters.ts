@@ -28,6 +28,8 @@ export interface Meter extends CreditView {
   lastSyncAt: Instant | null;
   /** The 18-digit PAN that the meter advertises; a device id differs from phone to phone. */
   bleId: string;
+  /** Whole days that `balance` will last at recent use; null without enough history. */
+  daysLeft: number | null;
   todayScm: Decimal;
   /** The register at `lastReadingAt`; null before the first reading. */
   cumulativeScm: Decimal | null;

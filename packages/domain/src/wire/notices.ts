@@ -1,9 +1,21 @@
+import type { NextStep } from '../creditPosition';
 import type { Decimal, Instant } from './common';
 import type { ComplaintStatus } from './complaints';
 
+export const SUPPLY_NOTICES = ['LowBalance', 'GasOff', 'GasOn'] as const;
+
 /** Facts only: the app puts them into the customer's language. */
 export type NoticeContent =
-  | { kind: 'LowBalance'; meterId: string; balance: Decimal; currency: string }
+  | {
+      /** A meter has at most one of these, kept up to date while the balance is low or the gas off. */
+      kind: (typeof SUPPLY_NOTICES)[number];
+      meterId: string;
+      balance: Decimal;
+      currency: string;
+      nextStep: NextStep;
+      leastToPay: number | null;
+      daysLeft: number | null;
+    }
   | {
       kind: 'PaymentConfirmedLate';
       meterId: string;
@@ -28,7 +40,7 @@ export type NoticeContent =
 
 export type Notice = NoticeContent & { id: string; at: Instant };
 
-/** GET /notices: those not yet marked seen by POST /notices/seen `{ids}`, oldest first. */
+/** GET /notices: those that this session has not marked by POST /notices/seen `{ids}`, oldest first. */
 export interface NoticeList {
   notices: Notice[];
 }

@@ -142,7 +142,9 @@ export const accounts = {
     title: 'Settings',
     yourAccount: 'Your account',
     notifications: 'Notifications',
-    notificationsDetail: 'Balance, credit, complaints',
+    notificationsDetail: 'In the app, and by SMS or e-mail',
+    notificationsOff:
+      'You will get no low-balance warnings or complaint updates, here or by SMS or e-mail. A meter’s registered mobile still hears about its money, and when the gas goes off or comes back.',
     notSaved: 'Not saved',
     blocked:
       'This phone is blocking our notifications. Low-balance warnings still reach you by SMS or e-mail.',
@@ -171,13 +173,34 @@ export const accounts = {
     deleted: 'Account deleted',
     version: 'Version {{version}}',
   },
+  daysLeft: {
+    underADay: 'Less than a day left',
+    about_one: 'About {{count}} day left',
+    about_other: 'About {{count}} days left',
+    overAYear: 'More than a year left',
+  },
   notices: {
     channel: 'Balance, credit and complaints',
     yourMeter: 'Your meter',
     asToast: '{{title}}. {{body}}',
     LowBalance: {
       title: 'Your gas balance is low',
-      body: '{{name}} is down to {{figure}}. Recharge to keep your gas on.',
+      body: '{{name}} is down to {{figure}}.',
+    },
+    GasOff: { title: 'Your gas is off', body: '{{name}} is at {{figure}}.' },
+    GasOn: {
+      title: 'Your gas is back on',
+      body: '{{name}} has gas again. Check that no burner was left open.',
+    },
+    sentence: '{{words}}.',
+    nextStep: {
+      PaySoon: 'Recharge to keep your gas on.',
+      Pay: 'Recharge at least {{least}} to restore it.',
+      DeliverCredit:
+        'Your recharge is waiting. Sync by Bluetooth or key in its token.',
+      ClaimRefused:
+        'The meter refused credit that was paid for. Contact your supplier.',
+      AskSupplier: 'Paying will not help. Contact your supplier.',
     },
     CreditArrived: {
       title: 'Credit arrived',

@@ -2,6 +2,7 @@ import type { RegistrationResult } from '@smart-gas-meter/domain/wire/supplierDa
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../../adapters/database';
 import { plans } from '../../plans/tables';
+import { noteBalances } from '../../notices/changes';
 import type { Services } from '../../services';
 import { insertMeters } from './insertMeters';
 import { changesTo, isEmpty, newMeterRecords, type Changes } from './meterRows';
@@ -134,6 +135,15 @@ async function register(
     return outcome;
   });
   await insertMeters(tx, added);
+  await noteBalances(
+    services,
+    tx,
+    added.map(({ supply, device: { balance } }) => ({
+      supplyId: supply.id,
+      before: balance,
+      after: balance,
+    })),
+  );
   for (const [meter, changes] of edits) await saveChanges(tx, meter, changes);
   return outcomes;
 }

@@ -65,9 +65,17 @@ export const templates: Templates = {
     subject: 'Your gas is off',
     text: `${supplier}: your gas is off at your meter ending ${serial}, and paying will not restore it. Call ${helpline}.`,
   }),
-  GasOn: ({ supplier, serial, balance }) => ({
+  GasOffCreditRefused: ({ supplier, serial, amount, helpline }) => ({
+    subject: 'Your gas is off',
+    text: `${supplier}: your gas is off, and your meter ending ${serial} refused ${amount} of paid credit. Call ${helpline}.`,
+  }),
+  GasOnButLow: ({ supplier, serial, balance }) => ({
     subject: 'Your gas is back on',
-    text: `${supplier}: your gas is back on. Your meter ending ${serial} has ${balance}. Check that no burner was left open.`,
+    text: `${supplier}: your gas is back on, but your meter ending ${serial} has only ${balance}. Check that no burner was left open.`,
+  }),
+  GasOn: ({ supplier, serial }) => ({
+    subject: 'Your gas is back on',
+    text: `${supplier}: your gas is back on at your meter ending ${serial}. Check that no burner was left open.`,
   }),
 
   LeakReported: ({

@@ -61,9 +61,17 @@ export const templates: Templates = {
     subject: 'आपकी गैस बंद है',
     text: `${supplier}: मीटर ${serial} की गैस बंद है और रिचार्ज से चालू नहीं होगी। ${helpline} पर कॉल करें।`,
   }),
-  GasOn: ({ supplier, serial, balance }) => ({
+  GasOffCreditRefused: ({ supplier, serial, amount, helpline }) => ({
+    subject: 'आपकी गैस बंद है',
+    text: `${supplier}: आपकी गैस बंद है और मीटर ${serial} ने ${amount} का रिचार्ज नहीं लिया। ${helpline} पर कॉल करें।`,
+  }),
+  GasOnButLow: ({ supplier, serial, balance }) => ({
     subject: 'आपकी गैस फिर चालू है',
-    text: `${supplier}: आपकी गैस फिर चालू है। मीटर ${serial} का बैलेंस ${balance} है। देख लें कि कोई बर्नर खुला न हो।`,
+    text: `${supplier}: आपकी गैस फिर चालू है, पर मीटर ${serial} में सिर्फ़ ${balance} हैं। देख लें कि कोई बर्नर खुला न हो।`,
+  }),
+  GasOn: ({ supplier, serial }) => ({
+    subject: 'आपकी गैस फिर चालू है',
+    text: `${supplier}: मीटर ${serial} की गैस फिर चालू है। देख लें कि कोई बर्नर खुला न हो।`,
   }),
 
   LeakReported: ({

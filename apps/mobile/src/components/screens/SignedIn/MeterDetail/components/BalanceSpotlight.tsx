@@ -15,7 +15,7 @@ import type { SyncedMeter } from 'src/sync/provisionalMeter';
 import { corners, gaps, paletteStyles } from 'src/theme';
 import { moneyLabel } from 'src/utils/format';
 import { statusTag } from 'src/utils/meters';
-import { todayLabel } from 'src/wording/meterWords';
+import { daysLeftLabel, todayLabel } from 'src/wording/meterWords';
 import { hasFreshReading } from '../detailModel';
 
 interface BalanceSpotlightProps {
@@ -35,6 +35,11 @@ const BalanceSpotlight = ({ meter, stale }: BalanceSpotlightProps) => {
     !meter.creditMayBeDelayed &&
     hasFreshReading(meter, now);
   const otherwise = meter.provisional ? 'fromBluetooth' : 'lastKnown';
+  // The server's estimate does not hold for a balance that came by Bluetooth.
+  const lasts =
+    meter.valveOpen && !meter.provisional
+      ? daysLeftLabel(meter.daysLeft)
+      : null;
 
   return (
     <SpotlightPanel alarm={tag.tone === 'problem'}>
@@ -55,6 +60,7 @@ const BalanceSpotlight = ({ meter, stale }: BalanceSpotlightProps) => {
         label={t('accounts.meter.balance')}
         value={moneyLabel(meter.balance, meter.currency)}
       />
+      {lasts && <Label ink="soft">{lasts}</Label>}
       <Rule />
       <Across gap={gaps.medium} accessible>
         <IconDisc icon="flame" />

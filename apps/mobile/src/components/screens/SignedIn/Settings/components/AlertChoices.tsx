@@ -77,6 +77,12 @@ const AlertChoices = ({
           message={failureLine(switching.failure)}
         />
       )}
+      {!settings.notifyOn && (
+        <Banner
+          tone="caution"
+          message={t('accounts.settings.notificationsOff')}
+        />
+      )}
       {blocked && (
         <Banner tone="caution" message={t('accounts.settings.blocked')}>
           <ActionButton
