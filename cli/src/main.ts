@@ -5,6 +5,7 @@ import { backOfficeCommands } from './backoffice';
 import { CommandError } from './commandError';
 import { addDemoCommand } from './demo/command';
 import { addServeCommand } from './serve/command';
+import { addSmsTemplatesCommand } from './smsTemplates';
 import { addTokenCommands } from './token';
 
 const program = new Command('smart-gas-meter')
@@ -16,6 +17,7 @@ for (const addCommands of [
   addDemoCommand,
   addServeCommand,
   addTokenCommands,
+  addSmsTemplatesCommand,
   ...backOfficeCommands,
 ])
   addCommands(program);

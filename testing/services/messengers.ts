@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import PostalMime from 'postal-mime';
 import { freePort } from '../../cli/src/freePort';
 import { startProgram } from './programs';
 import { startCarrier } from './smppCarrier';
 
-/** Kannel's two programs, in front of a stand-in for the carrier. */
+const SHIPPED_CONFIGURATION = new URL(
+  '../../deploy/kannel.conf',
+  import.meta.url,
+);
+
+/** Kannel's two programs on the configuration that operators get, in front of a stand-in for the carrier. */
 export async function startKannel(folder) {
   const carrier = await startCarrier();
   const [adminPort, boxPort, port] = [
@@ -16,35 +21,25 @@ export async function startKannel(folder) {
   ];
   const password = randomUUID();
   const configuration = join(folder, 'kannel.conf');
+  const spool = join(folder, 'kannel-spool');
+  mkdirSync(spool);
+  const ours = {
+    'admin-port': adminPort,
+    'admin-password': password,
+    'smsbox-port': boxPort,
+    'store-location': spool,
+    'host': '127.0.0.1',
+    'port': carrier.port,
+    'smsc-password': 'p',
+    'sendsms-port': port,
+    password,
+  };
   writeFileSync(
     configuration,
-    `group = core
-admin-port = ${adminPort}
-admin-interface = 127.0.0.1
-admin-password = ${password}
-smsbox-port = ${boxPort}
-smsbox-interface = 127.0.0.1
-
-group = smsc
-smsc = smpp
-host = 127.0.0.1
-port = ${carrier.port}
-transceiver-mode = true
-smsc-username = u
-smsc-password = p
-system-type = ""
-
-group = smsbox
-bearerbox-host = 127.0.0.1
-sendsms-port = ${port}
-sendsms-interface = 127.0.0.1
-
-group = sendsms-user
-username = gas
-password = ${password}
-max-messages = 4
-concatenation = true
-`,
+    readFileSync(SHIPPED_CONFIGURATION, 'utf8').replace(
+      /^([\w-]+) = (.*)$/gm,
+      (_line, name, shipped) => `${name} = ${ours[name] ?? shipped}`,
+    ),
   );
   const bearerbox = await startProgram('/usr/sbin/bearerbox', [configuration], {
     port: boxPort,
@@ -52,12 +47,12 @@ concatenation = true
   const smsbox = await startProgram('/usr/sbin/smsbox', [configuration], {
     port,
   });
+  const receivedBy = mobile =>
+    carrier.texts.filter(({ to }) => mobile.endsWith(to));
   return {
     url: `http://127.0.0.1:${port}/cgi-bin/sendsms?username=gas&password=${password}&from=GAS`,
-    textsTo: mobile =>
-      carrier.texts
-        .filter(({ to }) => mobile.endsWith(to))
-        .map(({ text }) => text),
+    receivedBy,
+    textsTo: mobile => receivedBy(mobile).map(({ text }) => text),
     async stop() {
       await Promise.all([smsbox.stop(), bearerbox.stop()]);
       carrier.close();

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import { and, eq, inArray, isNotNull, isNull, min } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, min } from 'drizzle-orm';
 import { Gauge } from 'prom-client';
+import { outbox } from '../messages/tables';
 import { discrepancies, payments } from '../payments/tables';
 import type { Services } from '../services';
 import { creditTokens } from '../tokens/tables';
@@ -59,6 +60,9 @@ export function addGauges({
     'discrepancies_open',
     'Money at the gateway that our records do not explain',
     () => db.$count(discrepancies, isNull(discrepancies.resolvedAt)),
+  );
+  gauge('messages_failing', 'SMS and e-mail that wait after a failed try', () =>
+    db.$count(outbox, and(isNotNull(outbox.dueAt), gt(outbox.failures, 0))),
   );
   gauge(
     'meter_network_connected',
