@@ -63,7 +63,7 @@ export async function syncOverAir(
   const problem = await createRadioLink(() => airRadio(air, meddle), NO_PAUSES)
     .sync({
       bleId,
-      tokens,
+      collectTokens: async () => tokens,
       signal: cancel.signal,
       onStep: step => void steps.push(step),
       onAnswer: async answer => void answers.push(answer),

@@ -24,11 +24,11 @@ function scene(spec) {
 }
 
 describe('the sync procedure', () => {
-  test('T10: enters tokens oldest first, then reads the register', async () => {
+  test('T10: reads the register, then enters tokens oldest first', async () => {
     const { issue, sync } = scene();
     const { answers, outcomes, steps } = await sync([issue(2), issue(1)]);
-    expect(outcomes).toEqual(['Applied', 'Applied', 'Read']);
-    expect(answers[0].token).toBe(issue(1).token);
+    expect(outcomes).toEqual(['Read', 'Applied', 'Applied']);
+    expect(answers[1].token).toBe(issue(1).token);
     expect(answers[2].report).toMatchObject({
       balance: 2 * CREDIT,
       valveOpen: true,
@@ -37,9 +37,9 @@ describe('the sync procedure', () => {
       { name: 'Preparing' },
       { name: 'Finding' },
       { name: 'Connecting' },
+      { name: 'Reading' },
       { name: 'Sending', position: 1, count: 2 },
       { name: 'Sending', position: 2, count: 2 },
-      { name: 'Reading' },
     ]);
   });
 
@@ -47,7 +47,7 @@ describe('the sync procedure', () => {
     const { meter, neighbour, issue, sync } = scene();
     meter.keyIn(issue(1).token, NOW);
     const { outcomes } = await sync([issue(1), neighbour.issue(2), issue(3)]);
-    expect(outcomes).toEqual(['Used', 'NotAuthentic', 'Applied', 'Read']);
+    expect(outcomes).toEqual(['Read', 'Used', 'NotAuthentic', 'Applied']);
     expect(meter.state.creditTotal).toBe(2 * CREDIT);
   });
 
@@ -62,8 +62,8 @@ describe('the sync procedure', () => {
         void sizes.push((name === 'write' ? args[1] : (result ?? [])).length),
     });
     expect(Math.max(...sizes)).toBeLessThanOrEqual(20);
-    expect(decodeCommand(answers[0].commandBytes).token).toBe(token.token);
-    expect(answers[0].report.outcome).toBe('Applied');
+    expect(decodeCommand(answers[1].commandBytes).token).toBe(token.token);
+    expect(answers[1].report.outcome).toBe('Applied');
   });
 
   test('T4: a link that drops after the write is mended, and hears "used"', async () => {
@@ -75,10 +75,10 @@ describe('the sync procedure', () => {
           ? cutLink()
           : undefined,
     });
-    expect(answers[0]).toMatchObject({
-      resent: true,
-      report: { outcome: 'Used' },
-    });
+    expect(answers.map(({ report }) => report)).toMatchObject([
+      { outcome: 'Read', creditTotal: 0 },
+      { outcome: 'Used', creditTotal: CREDIT },
+    ]);
     expect(meter.state.creditTotal).toBe(CREDIT);
   });
 
@@ -91,7 +91,7 @@ describe('the sync procedure', () => {
       },
     });
     expect(meanwhile.problem).toBe('Busy');
-    expect((await sync([issue(1)])).outcomes).toEqual(['Used', 'Read']);
+    expect((await sync([issue(1)])).outcomes).toEqual(['Read', 'Used']);
     expect(meter.state.creditTotal).toBe(CREDIT);
   });
 
@@ -110,14 +110,14 @@ describe('the sync procedure', () => {
     const full = scene({ mostBalance: CREDIT });
     expect(await full.sync([1, 2, 3].map(full.issue))).toMatchObject({
       problem: 'Overflow',
-      outcomes: ['Applied', 'Overflow'],
+      outcomes: ['Read', 'Applied', 'Overflow'],
     });
 
     const { meter, neighbour, issue, sync } = scene();
     for (const at of [1, 2, 3]) meter.keyIn(neighbour.issue(at).token, NOW);
     expect(await sync([1, 2].map(issue))).toMatchObject({
       problem: 'LockedOut',
-      outcomes: ['LockedOut'],
+      outcomes: ['Read', 'LockedOut'],
     });
   });
 
@@ -195,7 +195,8 @@ describe('random bytes', () => {
         const believed = answers.filter(({ commandBytes, reportBytes }) =>
           isSignedBy({ pan: meter.pan, receiptKey }, commandBytes, reportBytes),
         );
-        for (const { report } of believed) expect(report.balance).toBe(CREDIT);
+        for (const { report } of believed)
+          expect(report.balance).toBe(report.outcome === 'Read' ? 0 : CREDIT);
         expect([0, CREDIT]).toContain(meter.state.creditTotal);
       }),
       SEEDED,

@@ -41,8 +41,9 @@ const REQUESTS = {
   'GET /meters/:id/usage': {
     query: '?period=daily&from=2027-01-01&to=2027-01-07',
   },
-  'POST /meters/:id/reports': { body: { exchanges: [{}] } },
-  'POST /payments/:id/reports': { body: { exchanges: [{}] } },
+  'POST /quickpay/sync': {
+    body: { meterId: 'meter-1', exchanges: [{ command: btoa('8 bytes.') }] },
+  },
   'POST /quickpay/lookup': { body: { consumerNumber: '1000000001' } },
   'POST /payments': {
     body: {

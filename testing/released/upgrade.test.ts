@@ -67,12 +67,23 @@ function inTodaysOrder({ path }, reply) {
   return { ...reply, body: { ...reply.body, items } };
 }
 
+/** The lookup now refuses a meter that is out of service. */
+const looksUpRemoved = ({ path, body }) =>
+  path === '/quickpay/lookup' &&
+  inBothMonths(meters, 'removed').some(
+    meter => meter.consumerNumber === body.consumerNumber,
+  );
+
 test('with the sessions of the release, every field of every reply reads the same', () => {
   expect(replies).toHaveLength(771);
   savedReads.forEach(({ request, reply }, index) =>
     expect
       .soft(replies[index], request.path)
-      .toMatchObject(inTodaysOrder(request, reply)),
+      .toMatchObject(
+        looksUpRemoved(request)
+          ? { status: 409, body: { code: 'MeterRemoved' } }
+          : inTodaysOrder(request, reply),
+      ),
   );
 });
 

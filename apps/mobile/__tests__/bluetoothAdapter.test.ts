@@ -28,7 +28,7 @@ function start(tokens = [ours.issue(1)], cancel = new AbortController()) {
   return meterLink
     .sync({
       bleId: ours.meter.pan,
-      tokens,
+      collectTokens: async () => tokens,
       signal: cancel.signal,
       onStep() {},
       onAnswer: async answer => void answers.push(answer),
@@ -85,7 +85,7 @@ describe.each([
   test('T3, T9: delivers to our meter alone, within 20 bytes', async () => {
     expect(await sync([ours.issue(1), ours.issue(2)])).toEqual({
       problem: null,
-      outcomes: ['Applied', 'Applied', 'Read'],
+      outcomes: ['Read', 'Applied', 'Applied'],
     });
     expect(ours.meter.state.balance).toBe(2 * CREDIT);
     expect(PermissionsAndroid.requestMultiple.mock.calls.flat(2)).toEqual(
@@ -202,7 +202,7 @@ describe.each([
     ['a call that hangs', never],
   ])('connects again after %s', async (_case, fault) => {
     phone.faults.connectToDevice = [fault, fault, fault];
-    expect((await sync()).outcomes).toEqual(['Applied', 'Read']);
+    expect((await sync()).outcomes).toEqual(['Read', 'Applied']);
   });
 
   test('a connection that always times out is out of range', async () => {
@@ -237,19 +237,21 @@ describe.each([
     'T4: sends the same token again when a write ends in %d',
     async code => {
       phone.faults.writeCharacteristicForDevice = [
+        null,
         async (write, fail) => {
           await write();
           dropLink();
           fail(code);
         },
       ];
-      expect((await sync()).outcomes).toEqual(['Used', 'Read']);
+      expect((await sync()).outcomes).toEqual(['Read', 'Used']);
       expect(ours.meter.state.creditTotal).toBe(CREDIT);
     },
   );
 
   test('stops when Bluetooth is switched off in mid-sync', async () => {
     phone.faults.writeCharacteristicForDevice = [
+      null,
       null,
       write => {
         changeRadioState('PoweredOff');
@@ -258,7 +260,7 @@ describe.each([
     ];
     expect(await sync([ours.issue(1), ours.issue(2)])).toMatchObject({
       problem: 'RadioOff',
-      outcomes: ['Applied'],
+      outcomes: ['Read', 'Applied'],
     });
   });
 
@@ -295,8 +297,8 @@ describe.each([
   test('two syncs at once take turns', async () => {
     const both = await finished(Promise.all([start(), start()]));
     expect(both.map(end => end.outcomes)).toEqual([
-      ['Applied', 'Read'],
-      ['Used', 'Read'],
+      ['Read', 'Applied'],
+      ['Read', 'Used'],
     ]);
     expect(callsTo('connectToDevice')).toHaveLength(2);
   });

@@ -1,7 +1,7 @@
 import { act, cleanupAsync } from '@testing-library/react-native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { signOut } from '../src/account/signInAndOut';
-import { keepToken, refreshWaitingTokens } from '../src/account/waitingTokens';
+import { refreshWaitingTokens } from '../src/account/waitingTokens';
 import {
   goTo,
   launchApp,
@@ -10,7 +10,14 @@ import {
   storedOnDevice,
   tap,
 } from './fixtures/app';
-import { digitsOf, openSyncWith, SYNC, tokensWait } from './fixtures/bluetooth';
+import {
+  digitsOf,
+  keepToken,
+  openSyncWith,
+  SYNC,
+  tokensWait,
+  uploads,
+} from './fixtures/bluetooth';
 import { fakeMeter } from './fixtures/fakeMeterLink';
 import { keychainEntries } from './fixtures/libraries/keychain';
 import { mmkvEntries } from './fixtures/libraries/mmkv';
@@ -33,9 +40,7 @@ import {
 
 jest.mock('../src/sync/phoneLink', () => require('./fixtures/fakeMeterLink'));
 
-const UPLOAD = 'POST /meters/:id/reports';
-const uploads = () =>
-  standIn.calls(UPLOAD).map(({ body }) => body.exchanges.length);
+const UPLOAD = 'POST /quickpay/sync';
 const inKeychain = () => JSON.stringify([...keychainEntries.values()]);
 
 beforeEach(() => void jest.useFakeTimers());
@@ -74,9 +79,9 @@ test('saves each answer before the next token, so a kill in mid-sync loses none'
   await cleanupAsync();
   await relaunchApp();
   shows('₹1,140.53');
-  shows('₹500.03 paid, not yet on your meter');
+  shows('₹500.02 paid, not yet on your meter');
   await setOnline(true);
-  expect(uploads()).toEqual([1]);
+  expect(uploads()).toEqual([2]);
 });
 
 test("T8: the server's newer balance replaces the one that the phone heard", async () => {
@@ -91,17 +96,17 @@ test("T8: the server's newer balance replaces the one that the phone heard", asy
 test.each(['timeout', 'fault', 'lostReply', refusal(429, 'TooManyTries')])(
   'an upload that meets %j is sent again',
   async trouble => {
-    standIn.fail(UPLOAD, trouble);
+    standIn.fail(UPLOAD, trouble, 2);
     await openSyncWith(1);
     await tap('Start sync');
     shows(/^Saved on this phone/);
     await passTime(60_000);
     shows('Your supplier has this update.');
-    expect(uploads()).toEqual([2, 2]);
+    expect(uploads()).toEqual([1, 2, 2]);
   },
 );
 
-test('reports for a meter that was unlinked are not sent for ever', async () => {
+test('reports for a meter that the server does not know are not sent for ever', async () => {
   await syncOffline(1);
   standIn.fail(UPLOAD, refusal(404, 'MeterNotFound'), Infinity);
   await setOnline(true);
@@ -116,7 +121,7 @@ test('a long outbox goes in batches that the server takes', async () => {
   );
   await launchApp({ signedIn: true, route: 'BluetoothSync', params: SYNC });
   await tap('Start sync');
-  expect(uploads()).toEqual([100, 21]);
+  expect(uploads()).toEqual([1, 100, 20]);
 });
 
 test('digits stay out of the plain cache, and the list shows them offline', async () => {
@@ -133,10 +138,16 @@ test('digits stay out of the plain cache, and the list shows them offline', asyn
   expect(JSON.stringify([...mmkvEntries])).not.toContain(aToken(1).token);
 });
 
-test('sign-out erases tokens and unsent reports', async () => {
+test('sign-out erases all but the proof, which still goes to the supplier', async () => {
   await syncOffline(1);
   expect(inKeychain()).toContain(aToken(1).token);
   await act(signOut);
+  expect(storedOnDevice()).toEqual(['smart-gas-meter.carried']);
+  expect(inKeychain()).not.toContain('REF-1');
+  await relaunchApp();
+  await setOnline(true);
+  expect(standIn.calls(UPLOAD)).toMatchObject([{ signedIn: false }]);
+  expect(uploads()).toEqual([2]);
   expect(storedOnDevice()).toEqual([]);
 });
 
@@ -162,7 +173,7 @@ test('a keychain that cannot be written does not stop the credit', async () => {
   setGenericPassword.mockRejectedValueOnce(new Error('Keystore is busy'));
   await tap('Start sync');
   shows('₹500.03 was added.');
-  expect(uploads()).toEqual([2]);
+  expect(uploads()).toEqual([1, 1]);
 });
 
 test('a keychain that cannot be read is not overwritten', async () => {
@@ -189,7 +200,7 @@ describe('a guest', () => {
     await tap('Sync to meter now');
   }
 
-  test('syncs their one token offline, and uploads under their payment', async () => {
+  test('syncs their one token offline, and uploads with no session', async () => {
     await syncReceipt('Issued');
     await setOnline(false);
     await tap('Start sync');
@@ -200,8 +211,8 @@ describe('a guest', () => {
     await cleanupAsync();
     await relaunchApp();
     await setOnline(true);
-    expect(standIn.calls('POST /payments/:id/reports')).toMatchObject([
-      { params: { id: lastPayment().id }, signedIn: false },
+    expect(standIn.calls('POST /quickpay/sync')).toMatchObject([
+      { body: { meterId: 'meter-1' }, signedIn: false },
     ]);
   });
 

@@ -3,7 +3,13 @@ import { Linking, Platform } from 'react-native';
 import { SYNC_PROBLEMS, SyncFailure } from '../src/device/syncFailure';
 import { navigationHandle } from '../src/routes/navigationHandle';
 import { currentRoute, launchApp, setAppState, tap } from './fixtures/app';
-import { digitsOf, openSyncWith } from './fixtures/bluetooth';
+import {
+  digitsOf,
+  openSyncWith,
+  SYNC,
+  tokensWait,
+  uploads,
+} from './fixtures/bluetooth';
 import { fakeMeter } from './fixtures/fakeMeterLink';
 import { aToken, standIn, tokens } from './fixtures/standIn';
 import { hides, passTime, shows } from './fixtures/topUp';
@@ -39,9 +45,7 @@ test('with nothing waiting, it reads the register', async () => {
   await tap('Start sync');
   shows('Meter updated');
   shows('No credit was waiting on this phone.');
-  expect(
-    standIn.calls('POST /meters/:id/reports')[0].body.exchanges,
-  ).toHaveLength(1);
+  expect(uploads()).toEqual([1]);
 });
 
 test('takes a token paid for a moment ago, but does not wait on a weak signal', async () => {
@@ -51,10 +55,8 @@ test('takes a token paid for a moment ago, but does not wait on a weak signal', 
   shows('₹500.03 was added.');
   await tap('Done');
 
-  await act(async () =>
-    navigationHandle.navigate('BluetoothSync', { meterId: 'meter-1' }),
-  );
-  standIn.hold('GET /waiting-tokens');
+  await act(async () => navigationHandle.navigate('BluetoothSync', SYNC));
+  standIn.hold('POST /quickpay/challenge');
   await tap('Start sync');
   await passTime(3000);
   shows('Meter updated');
@@ -80,9 +82,7 @@ test('T2: of used, invalid and accepted, the second offers a filled-in complaint
   ])
     shows(text);
   hides(digitsOf(2));
-  expect(
-    standIn.calls('POST /meters/:id/reports')[0].body.exchanges,
-  ).toHaveLength(4);
+  expect(uploads()).toEqual([1, 3]);
 
   await tap(/^Raise a complaint/);
   expect(currentRoute().params).toEqual({
@@ -111,7 +111,7 @@ test('a timeout keeps what arrived, and offers the digits of the rest', async ()
   hides(digitsOf(1));
   shows(digitsOf(2));
   shows(digitsOf(3));
-  expect(standIn.calls('POST /meters/:id/reports')).toHaveLength(1);
+  expect(uploads()).toEqual([1, 1]);
 });
 
 test('shows its steps, and Cancel or leaving ends it', async () => {
@@ -185,8 +185,8 @@ test('a throttled scan counts down to the next try', async () => {
 });
 
 test.each([
-  [{ tamper: true }, /after a tamper alert/],
-  [{ balance: -900_00000 }, /once the balance is above zero/],
+  [{ tamper: true }, 'The meter reported tampering'],
+  [{ balance: -900_00000 }, 'Pay at least ₹400 to turn it back on.'],
   [{ lowBattery: true }, /battery is low/],
 ])('says what else the meter reports: %j', async (register, words) => {
   Object.assign(fakeMeter.register, register);
@@ -216,9 +216,10 @@ describe('the list of tokens', () => {
 
   test('gives each its amount, state, channel and time', async () => {
     const deliveredAt = '2027-01-06T08:35:00.000Z';
+    tokensWait(1);
     tokens.list = [
-      aToken(1, { state: 'DeliveredRemote', deliveredAt }),
-      aToken(2, { state: 'DeliveredBle', deliveredAt }),
+      aToken(1, { state: 'DeliveredRemote', route: 'Network', deliveredAt }),
+      aToken(2, { state: 'DeliveredBle', route: 'Bluetooth', deliveredAt }),
       aToken(3, { state: 'Failed', refunded: true }),
       aToken(4, { state: 'Failed' }),
       aToken(5, { amount: '200.00' }),
@@ -236,6 +237,7 @@ describe('the list of tokens', () => {
     await openList();
     shows('No tokens yet');
     hides('Sync to meter now');
+    await passTime(1000);
     tokens.list = [aToken(1)];
     await passTime(10_000);
     await tap('Sync to meter now');

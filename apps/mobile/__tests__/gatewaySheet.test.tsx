@@ -121,6 +121,7 @@ test('P7: a cancel that the gateway does not answer stays Pending', async () => 
   quickPay.afterCancel = 'Pending';
   await tap('Close');
   shows('Pending');
+  shows('This payment cannot be cancelled now');
   shows('REF-1');
   hides(/No money taken|Try again/);
 });
@@ -130,6 +131,7 @@ test('a cancel made offline is passed on later, even after a restart', async () 
   await tap('Close');
   shows('Pending');
   shows(/No connection/);
+  shows('Your cancel is waiting to be sent');
   await relaunchApp();
   await setOnline(true);
   shows('Cancelled');
@@ -149,6 +151,19 @@ test.each(['Success', 'Failed'])(
 test('P11: a return by POST that shows only as a navigation is caught too', async () => {
   await webViewTells('onNavigationStateChange', { url: RETURN });
   expect(webView()).toBeNull();
+});
+
+test('P19: "Open in browser" carries on the same payment, and cancels nothing', async () => {
+  await tap('Open in browser');
+  expect(Linking.openURL.mock.calls).toEqual([
+    ['https://gateway.example/pay/1'],
+  ]);
+  await setAppState('background');
+  settlePayment('Success');
+  await setAppState('active');
+  shows('Credit is on your meter');
+  expect(standIn.calls(CANCEL)).toEqual([]);
+  expect(quickPay.payments.size).toBe(1);
 });
 
 describe('P9: links to payment apps', () => {
@@ -195,6 +210,25 @@ describe('P9: links to payment apps', () => {
     expect(standIn.calls(CANCEL)).toEqual([]);
     await tap('Cancel payment');
     shows('Cancelled');
+  });
+
+  test('an app that was killed during the visit opens on the result', async () => {
+    await pageOpens(UPI);
+    await setAppState('background');
+    settlePayment('Success');
+    await relaunchApp();
+    shows('Credit is on your meter');
+  });
+
+  test("Android's back after the visit cancels nothing, and then asks before the receipt goes", async () => {
+    await pageOpens(UPI);
+    await pressBack();
+    shows('Not confirmed yet');
+    await pressBack();
+    shows('Keep this receipt?');
+    await pressBack();
+    expect(currentRoute().name).toBe('PaymentResult');
+    expect(standIn.calls(CANCEL)).toEqual([]);
   });
 
   test('with no such app, the page stays usable', async () => {

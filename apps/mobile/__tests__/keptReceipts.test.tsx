@@ -149,7 +149,7 @@ describe('a receipt that the server no longer gives out', () => {
     const polls = standIn.calls(POLL).length;
     await relaunchApp();
     await passTime(60_000);
-    shows('This receipt has expired');
+    shows(/^This receipt has expired/);
     expect(standIn.calls(POLL)).toHaveLength(polls);
     await reachAmount();
     await pay500();

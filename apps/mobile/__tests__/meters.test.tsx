@@ -93,14 +93,33 @@ describe('Meter Detail', () => {
     });
   });
 
-  test('Recharge pays as the account, and knows that a tampered valve will stay shut', async () => {
-    await openDetail({ status: 'Tamper', valveOpen: false });
+  test('Recharge pays as the account', async () => {
+    await openDetail();
     await tap('Recharge');
     expect(currentRoute().params).toMatchObject({
       guest: false,
-      meter: { meterId: 'meter-1', name: 'Home', tampered: true },
+      meter: { meterId: 'meter-1', name: 'Home' },
     });
   });
+
+  test.each([
+    ['Tamper', 'The meter reported tampering'],
+    ['RefusesCredit', 'The meter is refusing credit'],
+    ['MeterRemoved', 'This meter is out of service'],
+    ['SupplyClosed', 'This supply has closed'],
+  ])(
+    '%s leads to the supplier, not to a payment',
+    async (supplierReason, title) => {
+      await openDetail({
+        balance: '-40.00',
+        valveOpen: false,
+        needsSupplier: true,
+        supplierReason,
+      });
+      expect(screen.getByText(title)).toBeOnTheScreen();
+      expect(screen.queryByText(/at least|^Recharge$/)).toBeNull();
+    },
+  );
 
   test('it refreshes every 30 seconds while in front, with the waiting tokens', async () => {
     await openDetail();
@@ -150,11 +169,11 @@ describe('Meter Detail', () => {
   });
 
   test.each([
-    [{ balance: '-180.00' }, /Recharge at least ₹181/],
-    [{ balance: '-380.00', waitingCredit: '200.00' }, /Recharge at least ₹181/],
+    [{ balance: '-180.00' }, /Pay at least ₹181/],
+    [{ balance: '-380.00', waitingCredit: '200.00' }, /Pay at least ₹181/],
     [
       { balance: '-180.00', waitingCredit: '500.02624' },
-      /reopens when your credit reaches/,
+      /no need to pay again/,
     ],
     [{ balance: '90.00' }, /a recharge may not reopen/],
   ])(
@@ -165,15 +184,15 @@ describe('Meter Detail', () => {
     },
   );
 
-  test('credit that waits with no token to carry leads to the tokens, not to a sync', async () => {
+  test('credit that waits leads to a sync, even before the phone has its token', async () => {
     await openDetail({
       status: 'LowBalance',
       balance: '40.00',
       waitingCredit: '500.02624',
     });
     expect(screen.queryByText(/Recharge soon/)).toBeNull();
-    await tap('See the token');
-    expect(currentRoute().name).toBe('MeterTokens');
+    await tap('Sync now');
+    expect(currentRoute().name).toBe('BluetoothSync');
   });
 
   test('a link that was removed elsewhere is said to be gone', async () => {

@@ -65,14 +65,14 @@ test('T1: a meter that never answers gets the digits, Bluetooth, and in time the
   await tap('Sync to meter now');
   expect(currentRoute()).toMatchObject({
     name: 'BluetoothSync',
-    params: { meterId: 'meter-1', serial: '42000000016', guestPayment: true },
+    params: { meterId: 'meter-1', serial: '42000000016', currency: 'INR' },
   });
 });
 
 test('credit that leaves a debt says that the gas is still off', async () => {
+  withMeter({ balance: '-800.00' });
   await reachGateway();
   settlePayment('Success');
-  lastPayment().balanceAfterCredit = '-299.97376';
   await passTime(2000);
   shows('−₹299.97');
   shows('Pay at least ₹300 to turn it back on.');

@@ -1,9 +1,10 @@
 import { getGenericPassword } from 'react-native-keychain';
+import { keepWord } from '../src/account/meterCredit';
 import { signOut, startSession } from '../src/account/signInAndOut';
-import { keepToken } from '../src/account/waitingTokens';
 import { draftAbout, saveDraft } from '../src/stores/complaintDrafts';
+import { putReceipt } from '../src/stores/receiptStore';
 import { secretRecord } from '../src/stores/secretRecord';
-import { restoreSyncData, syncDataStore } from '../src/stores/syncDataStore';
+import { heldSyncData, restoreSyncData } from '../src/stores/syncDataStore';
 import { storedRecord } from '../src/utils/records';
 import { keychainEntries } from './fixtures/libraries/keychain';
 import { mmkvEntries } from './fixtures/libraries/mmkv';
@@ -86,17 +87,27 @@ test('a keychain that fails to read is not written to', async () => {
 describe("an account's token and draft, and a guest's token", () => {
   const signInAs = id => startSession({ token: id, user: { ...USER, id } });
 
+  const keepToken = (token, ofAccount = true) =>
+    keepWord(token.meterId, null, data => ({
+      ...data,
+      ofAccount,
+      tokens: [token],
+    }));
+
   async function tokensAfterRestart() {
     forgetMemory();
     await restoreSyncData();
-    return syncDataStore.getState().tokens.map(held => held.creditToken.id);
+    return heldSyncData().flatMap(data => data.tokens.map(({ id }) => id));
   }
 
   beforeEach(async () => {
     await signInAs('first');
     saveDraft({ openedWith: {}, description: 'No gas', photos: [] });
     await keepToken(aToken(1));
-    await keepToken(aToken(2), 'guest-payment');
+    await putReceipt({
+      request: { requestId: 'guest', meterId: 'meter-2', guest: true },
+    });
+    await keepToken(aToken(2, { meterId: 'meter-2' }), false);
   });
 
   test("a sign-out with the keychain locked keeps only the guest's", async () => {

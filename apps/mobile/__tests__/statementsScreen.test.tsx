@@ -7,6 +7,7 @@ import { downloadReply, filesOnPhone } from './fixtures/libraries/fileSystem';
 import {
   billing,
   historyRecord,
+  meters,
   refusal,
   SESSION_TOKEN,
   standIn,
@@ -147,7 +148,11 @@ describe('payment history', () => {
 
   test.each([
     [{}, 'Success', '₹500.03 added over the network'],
-    [{ tokenState: 'DeliveredBle' }, 'Success', '₹500.03 added by Bluetooth'],
+    [
+      { tokenState: 'DeliveredBle', route: 'Bluetooth' },
+      'Success',
+      '₹500.03 added by Bluetooth',
+    ],
     [
       { tokenState: 'Issued', creditedAt: null },
       'Success',
@@ -159,6 +164,7 @@ describe('payment history', () => {
     [{ ...unpaid, status: 'Failed' }, 'Failed', 'No money taken'],
     [{ ...unpaid, status: 'Cancelled' }, 'Cancelled', /no credit was added/],
   ])('shows %j with where its money is', async (fields, status, detail) => {
+    meters.list[0].waitingCredit = '500.02624';
     billing.payments.push(historyRecord('7K2M9QX4TB', fields));
     await open();
     await tap('Payment history', 'tab');

@@ -1,8 +1,10 @@
 import { AMOUNT_LIMITS } from './amount';
 import { asksToRetry, provesDelivery, type Report } from './meterFrames';
-import { moneyOf, wholeMoney, type Money } from './money';
+import { moneyOf, moneyText, wholeMoney, type Money } from './money';
+import { MINUTE_MS } from './time';
 import type { Instant } from './wire/common';
 import type { CreditView } from './wire/creditView';
+import type { Payment } from './wire/payments';
 import type { CreditToken } from './wire/tokens';
 
 export type KnownToken = Pick<
@@ -12,7 +14,8 @@ export type KnownToken = Pick<
 
 /** What a meter told a phone. */
 export interface HeardReport {
-  serial: string;
+  /** Null in the oldest saved reports, which are taken to be the present device's. */
+  serial: string | null;
   /** The digits that it answers; null for a reading. */
   token: string | null;
   report: Pick<
@@ -22,6 +25,61 @@ export interface HeardReport {
   at: Instant;
   /** The server has checked its signature. */
   confirmed: boolean;
+}
+
+/** All that is known of one supply's money. The server and the desk have only a view. */
+export interface Knowledge {
+  /** In any order. */
+  views: [CreditView, ...CreditView[]];
+  /** Each once, as the server last gave it. */
+  tokens?: KnownToken[];
+  /** Oldest first. */
+  reports?: HeardReport[];
+  payments?: Pick<Payment, 'status' | 'amount'>[];
+  lowBalanceThreshold?: Money;
+}
+
+/** Two servers' clocks agree to within this. */
+const CLOCK_DOUBT_MS = 2 * MINUTE_MS;
+
+const msBetween = (from: Instant, to: Instant) =>
+  Date.parse(to) - Date.parse(from);
+
+/** Counters settle only what clocks cannot, since a move or a meter's repair starts them again. */
+export function newestFirst(a: CreditView, b: CreditView): number {
+  const byClock = msBetween(a.asOf, b.asOf);
+  const countersTell =
+    Math.abs(byClock) < CLOCK_DOUBT_MS &&
+    a.serial === b.serial &&
+    a.needsSupplier === b.needsSupplier;
+  return (
+    (countersTell && b.reportCounter - a.reportCounter) ||
+    byClock ||
+    moneyOf(b.waitingCredit) - moneyOf(a.waitingCredit)
+  );
+}
+
+/** The newest view, with any details that it leaves out taken from elsewhere if they still hold. */
+export function newestView({ views, reports }: Knowledge): CreditView {
+  const sorted = [...views].sort(newestFirst);
+  const view = sorted[0] ?? views[0];
+  const ofDevice = sorted.filter(({ serial }) => serial === view.serial);
+  const itsReport = reports?.find(
+    ({ serial, report }) =>
+      serial === view.serial && report.counter === view.reportCounter,
+  )?.report;
+  return {
+    ...view,
+    creditTotal:
+      ofDevice.find(
+        other =>
+          other.reportCounter === view.reportCounter && other.creditTotal,
+      )?.creditTotal ??
+      (itsReport && moneyText(itsReport.creditTotal)),
+    supplierReason: view.needsSupplier
+      ? ofDevice.find(other => other.supplierReason)?.supplierReason
+      : null,
+  };
 }
 
 export const totalCredit = (tokens: Pick<CreditToken, 'credited'>[]): Money =>
@@ -34,7 +92,7 @@ export function answerTo<Heard extends HeardReport>(
 ): Heard | undefined {
   const answers = reports.filter(
     heard =>
-      heard.serial === serial &&
+      (heard.serial ?? serial) === serial &&
       heard.token === token &&
       !asksToRetry(heard.report.outcome),
   );
@@ -50,6 +108,22 @@ export interface Evidence {
   reports: HeardReport[];
   /** The last report, if it is newer than the server's. */
   latest: HeardReport | undefined;
+}
+
+export function evidenceOf(view: CreditView, known: Knowledge): Evidence {
+  const ofDevice = ({ serial }: { serial: string | null }) =>
+    (serial ?? view.serial) === view.serial;
+  const reports = known.reports?.filter(ofDevice) ?? [];
+  // What a meter does after a move is the next customer's business.
+  const isNews = ({ report, at, confirmed }: HeardReport) =>
+    report.counter > view.reportCounter &&
+    !(confirmed && msBetween(at, view.balanceAt) > CLOCK_DOUBT_MS) &&
+    view.supplierReason !== 'SupplyClosed';
+  return {
+    tokens: known.tokens?.filter(ofDevice) ?? [],
+    reports,
+    latest: reports.filter(isNews).pop(),
+  };
 }
 
 /** The tokens that the server had as Issued, each with an answer that its view cannot show yet. */

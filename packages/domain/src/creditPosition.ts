@@ -3,16 +3,17 @@ import {
   answeredSince,
   answerTo,
   arrivedSince,
+  evidenceOf,
+  newestView,
   totalCredit,
   type Evidence,
-  type HeardReport,
-  type KnownToken,
+  type Knowledge,
 } from './creditEvidence';
 import { provesDelivery } from './meterFrames';
 import { moneyOf, type Money } from './money';
+import { placeOf, type TokenPlace } from './tokenPlace';
 import type { Instant } from './wire/common';
 import type { CreditView, SupplierReason } from './wire/creditView';
-import type { Payment } from './wire/payments';
 
 /** Refusals that are about the meter, so that a new token would fare no better. */
 export const LASTING_REFUSALS: readonly string[] = [
@@ -20,18 +21,6 @@ export const LASTING_REFUSALS: readonly string[] = [
   'NotAuthentic',
   'Unsupported',
 ];
-
-/** All that is known of one supply's money. The server and the desk have only a view. */
-export interface Knowledge {
-  /** In any order. */
-  views: [CreditView, ...CreditView[]];
-  /** Each once, as the server last gave it. */
-  tokens?: KnownToken[];
-  /** Oldest first. */
-  reports?: HeardReport[];
-  payments?: Pick<Payment, 'status' | 'amount'>[];
-  lowBalanceThreshold?: Money;
-}
 
 export const NEXT_STEPS = [
   /** There is nothing more to do: the customer has moved out. */
@@ -52,20 +41,19 @@ export const NEXT_STEPS = [
 ] as const;
 export type NextStep = (typeof NEXT_STEPS)[number];
 
-/** `Void`: its device has been replaced or its supply closed, and the supplier moves its credit. */
-export type TokenPlace =
-  'Waiting' | 'OnMeter' | 'Refused' | 'Refunded' | 'Void';
-
 export interface CreditPosition {
   /** The device that is on the wall. */
   serial: string;
   balance: Money;
   balanceAt: Instant;
+  reportCounter: number;
   /** The balance came straight from the meter, and the server has yet to check it. */
   provisional: boolean;
   gasOn: boolean;
   /** Paid for, not in `balance`, and not refused. */
   waiting: Money;
+  /** The part of `waiting` whose tokens are not among those given. */
+  waitingElsewhere: Money;
   refused: Money;
   /** In payments that the bank has not answered. */
   pending: Money;
@@ -79,42 +67,6 @@ export interface CreditPosition {
   nextStep: NextStep;
   /** By token id. */
   places: Record<string, TokenPlace>;
-}
-
-/** Counters order one device's views even where two servers' clocks disagree. */
-const newestFirst = (a: CreditView, b: CreditView) =>
-  (a.serial === b.serial && b.reportCounter - a.reportCounter) ||
-  Date.parse(b.asOf) - Date.parse(a.asOf) ||
-  moneyOf(b.waitingCredit) - moneyOf(a.waitingCredit);
-
-function evidenceOf(view: CreditView, known: Knowledge): Evidence {
-  const ofDevice = ({ serial }: { serial: string }) => serial === view.serial;
-  const reports = known.reports?.filter(ofDevice) ?? [];
-  // What a meter does after a move is the next customer's business.
-  const isNews = ({ report }: HeardReport) =>
-    report.counter > view.reportCounter &&
-    view.supplierReason !== 'SupplyClosed';
-  return {
-    tokens: known.tokens?.filter(ofDevice) ?? [],
-    reports,
-    latest: reports.filter(isNews).pop(),
-  };
-}
-
-/** The newest view, with any details that it leaves out taken from older ones where they still hold. */
-function newestView({ views }: Knowledge): CreditView {
-  const sorted = [...views].sort(newestFirst);
-  const view = sorted[0] ?? views[0];
-  const ofDevice = sorted.filter(({ serial }) => serial === view.serial);
-  return {
-    ...view,
-    creditTotal: ofDevice.find(
-      other => other.reportCounter === view.reportCounter && other.creditTotal,
-    )?.creditTotal,
-    supplierReason: view.needsSupplier
-      ? ofDevice.find(other => other.supplierReason)?.supplierReason
-      : null,
-  };
 }
 
 function creditOffMeter(view: CreditView, known: Knowledge, held: Evidence) {
@@ -131,11 +83,12 @@ function creditOffMeter(view: CreditView, known: Knowledge, held: Evidence) {
     ({ outcome }) => !provesDelivery(outcome),
   );
   const refusedSince = Math.min(offMeter, totalCredit(refusals));
-  const told = [...known.views]
-    .sort(newestFirst)
-    .find(other => other.serial === view.serial && other.refusedCredit);
+  // A guest's view says nothing of refusals.
+  const told = known.views.find(
+    other => other.serial === view.serial && other.refusedCredit,
+  );
   const refusedBefore = Math.max(
-    moneyOf(told?.refusedCredit ?? '0'),
+    moneyOf(view.refusedCredit ?? told?.refusedCredit ?? '0'),
     totalCredit(
       held.tokens.filter(token => token.state === 'Failed' && !token.refunded),
     ),
@@ -174,25 +127,6 @@ function nextStepFor(figures: Figures, threshold: Money): NextStep {
   return figures.balance < threshold ? 'PaySoon' : 'Nothing';
 }
 
-function placeOf(
-  token: KnownToken,
-  { serial, supplierReason, waiting }: Figures,
-  reports: HeardReport[],
-): TokenPlace {
-  if (token.refunded) return 'Refunded';
-  if (token.state !== 'Issued' && token.state !== 'Failed') return 'OnMeter';
-  if (token.serial !== serial || supplierReason === 'SupplyClosed')
-    return 'Void';
-  if (token.state === 'Failed') return 'Refused';
-  const answer = answerTo(token, reports);
-  if (answer)
-    return provesDelivery(answer.report.outcome) ? 'OnMeter' : 'Refused';
-  // If too little waits to include it, it was keyed in; or refused, where the supplier is needed.
-  return waiting < moneyOf(token.credited) && !supplierReason
-    ? 'OnMeter'
-    : 'Waiting';
-}
-
 /** Where a supply's money is, and what to do next. Every screen, notice and SMS words this answer. */
 export function creditPosition(known: Knowledge): CreditPosition {
   const view = newestView(known);
@@ -201,14 +135,22 @@ export function creditPosition(known: Knowledge): CreditPosition {
   const supplierReason = reasonFor(view, held, refusesCredit);
   const balance = held.latest?.report.balance ?? moneyOf(view.balance);
   const offForCredit = balance <= 0 && !supplierReason;
+  const unanswered = held.tokens.filter(
+    token =>
+      token.state === 'Issued' &&
+      moneyOf(token.credited) <= waiting &&
+      !answerTo(token, held.reports),
+  );
   const figures: Figures = {
     serial: view.serial,
     balance,
     balanceAt: held.latest?.at ?? view.balanceAt,
+    reportCounter: held.latest?.report.counter ?? view.reportCounter,
     provisional: held.latest?.confirmed === false,
     gasOn:
       balance > 0 && (!supplierReason || supplierReason === 'RefusesCredit'),
     waiting,
+    waitingElsewhere: Math.max(0, waiting - totalCredit(unanswered)),
     refused,
     pending: (known.payments ?? [])
       .filter(({ status }) => status === 'Created' || status === 'Pending')
@@ -227,7 +169,7 @@ export function creditPosition(known: Knowledge): CreditPosition {
     places: Object.fromEntries(
       (known.tokens ?? []).map(token => [
         token.id,
-        placeOf(token, figures, held.reports),
+        placeOf(token, figures, answerTo(token, held.reports)),
       ]),
     ),
   };

@@ -67,3 +67,7 @@ export function divideRounded(dividend: number, divisor: number): number {
 /** Money as people read it: rounded to hundredths, still in Money's unit. */
 export const roundMoney = (money: Money): Money =>
   divideRounded(money, MONEY_PER_HUNDREDTH) * MONEY_PER_HUNDREDTH;
+
+/** Credit as the step between the balances shown before and after it, so that the three add up. */
+export const roundCredit = (credit: Money, balanceAfter: Money): Money =>
+  roundMoney(balanceAfter) - roundMoney(balanceAfter - credit);

@@ -1,6 +1,7 @@
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { fetchMeters } from 'src/networking';
 import { cachedResource } from 'src/stores/cachedResource';
+import { heldSyncData } from 'src/stores/syncDataStore';
 import { accountApi } from './api';
 import { refreshWaitingTokens } from './waitingTokens';
 
@@ -17,8 +18,28 @@ function loadMeters() {
   return fetchMeters(accountApi);
 }
 
+type MeterV1 = Omit<
+  Meter,
+  'balanceAt' | 'needsSupplier' | 'cumulativeScm' | 'daysLeft'
+>;
+
+const addView = (meter: MeterV1): Meter => ({
+  ...meter,
+  balanceAt: meter.lastReadingAt,
+  needsSupplier: meter.status === 'Tamper',
+  supplierReason: meter.status === 'Tamper' ? 'Tamper' : null,
+  cumulativeScm: null,
+  daysLeft: null,
+});
+
 /** Every screen reads this one copy, so no two can disagree about a balance. */
 export const linkedMeters = cachedResource('meters', loadMeters, {
+  migrations: [
+    (old: { data: MeterV1[]; updatedAt: string }) => ({
+      ...old,
+      data: old.data.map(addView),
+    }),
+  ],
   merge: (held, fresh) =>
     fresh.map(meter =>
       newerOf(
@@ -27,6 +48,16 @@ export const linkedMeters = cachedResource('meters', loadMeters, {
       ),
     ),
 });
+
+/** Asks for the waiting tokens. If one has stopped waiting, the balance has moved too. */
+export async function followWaitingTokens() {
+  const heldIds = () =>
+    heldSyncData().flatMap(data => data.tokens.map(({ id }) => id));
+  const before = heldIds();
+  await refreshWaitingTokens();
+  const after = heldIds();
+  if (before.some(id => !after.includes(id))) await linkedMeters().refresh();
+}
 
 /** The cached meters, for code that must not ask the server. */
 export const heldMeters = () => linkedMeters().peek()?.data ?? [];

@@ -2,7 +2,7 @@ import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
 import { fetchMeterTokens } from 'src/networking';
 import { pagedResource } from 'src/stores/pagedResource';
 import { accountApi } from './api';
-import { refreshWaitingTokens } from './waitingTokens';
+import { followWaitingTokens } from './linkedMeters';
 
 /** The list's cache is not encrypted, so the digits come from the keychain instead. */
 export type ListedToken = Omit<CreditToken, 'token'>;
@@ -13,7 +13,7 @@ const withoutDigits = ({ token, ...listed }: CreditToken): ListedToken =>
 async function loadTokens(cursor: string | undefined, meterId: string) {
   const [page] = await Promise.all([
     fetchMeterTokens(accountApi, cursor, meterId),
-    cursor === undefined && refreshWaitingTokens(),
+    cursor === undefined && followWaitingTokens(),
   ]);
   return { ...page, items: page.items.map(withoutDigits) };
 }

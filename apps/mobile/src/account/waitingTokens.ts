@@ -1,18 +1,23 @@
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import { DAY_MS } from '@smart-gas-meter/domain/time';
 import { fetchWaitingTokens } from 'src/networking';
+import { serverNow } from 'src/stores/serverClock';
 import { currentSession } from 'src/stores/session';
-import type { HeldToken } from 'src/stores/syncData';
+import {
+  dataOf,
+  type MeterData,
+  withData,
+  withWaitingTokens,
+} from 'src/stores/syncData';
 import {
   changeSyncData,
+  heldSyncData,
   restoreSyncData,
-  syncDataStore,
 } from 'src/stores/syncDataStore';
 import { accountApi } from './api';
 
-const hold = (
-  creditToken: CreditToken,
-  guestPaymentId: string | null,
-): HeldToken => ({ meterId: creditToken.meterId, guestPaymentId, creditToken });
+/** After a day, the account's own list of meters has overtaken it. */
+const recentView = ({ view }: MeterData) =>
+  view && serverNow().getTime() - Date.parse(view.asOf) < DAY_MS ? view : null;
 
 let lastAsked = 0;
 let lastKept = 0;
@@ -23,38 +28,22 @@ export async function refreshWaitingTokens() {
   if (!session) return;
   const turn = ++lastAsked;
   await restoreSyncData();
-  const heldBefore = syncDataStore.getState().tokens;
+  const whenAsked = heldSyncData();
   const reply = await fetchWaitingTokens(accountApi).catch(() => null);
   if (!reply || turn < lastKept || currentSession() !== session) return;
   lastKept = turn;
 
-  // A token kept from a receipt while the server was answering may be newer than the answer.
-  const outlivesReply = (held: HeldToken) =>
-    held.guestPaymentId !== null ||
-    (!heldBefore.some(old => old.creditToken.id === held.creditToken.id) &&
-      !reply.tokens.some(token => token.id === held.creditToken.id));
-  await changeSyncData(syncData => ({
-    ...syncData,
-    tokens: [
-      ...reply.tokens.map(token => hold(token, null)),
-      ...syncData.tokens.filter(outlivesReply),
-    ],
-  }));
-}
-
-/** Keeps a receipt's token for a sync with no connection, and follows its state. */
-export const keepToken = (token: CreditToken, guestPaymentId?: string) =>
-  changeSyncData(syncData => {
-    const fresh = hold(token, guestPaymentId ?? null);
-    const isSame = (held: HeldToken) =>
-      held.creditToken.id === token.id &&
-      held.guestPaymentId === fresh.guestPaymentId;
-    if (syncData.tokens.some(isSame)) {
-      const tokens = syncData.tokens.map(held => (isSame(held) ? fresh : held));
-      return { ...syncData, tokens };
-    }
-    // A guest's is kept even once delivered, as their key for uploading a reading.
-    return guestPaymentId || (token.state === 'Issued' && currentSession())
-      ? { ...syncData, tokens: [...syncData.tokens, fresh] }
-      : syncData;
+  await changeSyncData(syncData => {
+    const known = [...syncData.filter(data => data.ofAccount), ...reply.tokens];
+    return [...new Set(known.map(({ meterId }) => meterId))]
+      .map(meterId =>
+        withWaitingTokens(
+          dataOf(syncData, meterId),
+          reply.tokens.filter(token => token.meterId === meterId),
+          dataOf(whenAsked, meterId),
+        ),
+      )
+      .map(data => ({ ...data, ofAccount: true, view: recentView(data) }))
+      .reduce(withData, syncData);
   });
+}

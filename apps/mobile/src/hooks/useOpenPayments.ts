@@ -1,13 +1,8 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { useEffect } from 'react';
-import { canStillChange, isAnswered, isPending } from 'src/stores/receipt';
-import {
-  eraseReceipt,
-  heldReceipts,
-  restoreReceipts,
-} from 'src/stores/receiptStore';
+import { heldReceipts, restoreReceipts } from 'src/stores/receiptStore';
 import { currentSession } from 'src/stores/session';
-import { checkPayment } from 'src/topUp/paying';
+import { endRetries, followSetAside, setAside } from 'src/topUp/openReceipts';
 import type { RootNavigation } from 'src/types/routes';
 import { useReceipts } from './useReceipts';
 import { useRepeat } from './useRepeat';
@@ -15,13 +10,17 @@ import { useRepeat } from './useRepeat';
 /** The system often kills an app while its customer is in their bank's. */
 async function resumeTopUp(navigation: RootNavigation) {
   await restoreReceipts();
-  const interrupted = heldReceipts()
-    .filter(
-      ({ setAside, request }) =>
-        !setAside && (request.guest || currentSession()),
-    )
-    .pop();
-  if (!interrupted) return;
+  const open = heldReceipts().filter(
+    receipt => !receipt.setAside && (receipt.request.guest || currentSession()),
+  );
+  const interrupted = open.pop();
+  for (const { request } of open) void setAside(request.requestId);
+  if (!interrupted) {
+    // A retry that the app's end cut short gets a last look.
+    if (heldReceipts().some(({ retried }) => retried))
+      await followSetAside().then(endRetries);
+    return;
+  }
   const { requestId, guest, amount } = interrupted.request;
   if (interrupted.payment) navigation.navigate('PaymentResult', { requestId });
   else
@@ -32,29 +31,10 @@ async function resumeTopUp(navigation: RootNavigation) {
     });
 }
 
-const setAsideReceipts = () =>
-  heldReceipts()
-    .filter(isAnswered)
-    .filter(({ setAside }) => setAside);
-
-async function followSetAside() {
-  await Promise.allSettled(
-    setAsideReceipts()
-      .filter(canStillChange)
-      .map(({ request }) => checkPayment(request.requestId)),
-  );
-  // An account finds a settled payment in its history. A guest's stays until they close it.
-  await Promise.all(
-    setAsideReceipts()
-      .filter(receipt => !receipt.payment.guest && !isPending(receipt))
-      .map(({ request }) => eraseReceipt(request.requestId)),
-  );
-}
-
 export function useOpenPayments(navigation: RootNavigation) {
   useEffect(() => void resumeTopUp(navigation), [navigation]);
   const anySetAside = useReceipts(({ receipts }) =>
-    receipts.some(({ setAside }) => setAside),
+    receipts.some(receipt => receipt.setAside),
   );
   useRepeat(followSetAside, anySetAside ? 15 * SECOND_MS : null);
 }

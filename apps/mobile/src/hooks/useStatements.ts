@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { PaymentRecord } from '@smart-gas-meter/domain/wire/payments';
 import { accountApi } from 'src/account/api';
 import { fetchPaymentHistory, fetchStatements } from 'src/networking';
 import { pagedResource } from 'src/stores/pagedResource';
@@ -18,5 +20,16 @@ const paymentsOf = pagedResource(
 export const useStatements = (meterId: string) =>
   usePagedResource(statementsOf(meterId));
 
-export const usePaymentHistory = (meterId: string) =>
-  usePagedResource(paymentsOf(meterId));
+const HISTORY_REFRESH_MS = { settled: 30 * SECOND_MS, moving: 5 * SECOND_MS };
+
+const isMoving = ({ status, tokenState }: PaymentRecord) =>
+  status === 'Pending' || tokenState === 'Issued';
+
+export function usePaymentHistory(meterId: string) {
+  const history = paymentsOf(meterId);
+  const moving = history.firstPage.peek()?.data.items.some(isMoving);
+  return usePagedResource(
+    history,
+    HISTORY_REFRESH_MS[moving ? 'moving' : 'settled'],
+  );
+}

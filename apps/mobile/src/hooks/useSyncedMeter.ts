@@ -1,12 +1,14 @@
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { serverNow } from 'src/stores/serverClock';
-import { type SyncedMeter, withLatestReport } from 'src/sync/provisionalMeter';
-import { useSyncData } from './useSyncData';
+import { type SyncedMeter, withLatestWord } from 'src/sync/provisionalMeter';
+import { useMeterCredit } from './useMeterCredit';
 
-/** A meter as it stands after any Bluetooth sync that the server's reply does not show yet. */
+/** A meter as it stands after any sync or payment that the server's reply does not show yet. */
 export function useSyncedMeter(meter: Meter): SyncedMeter;
 export function useSyncedMeter(meter?: Meter | null): SyncedMeter | undefined;
 export function useSyncedMeter(meter?: Meter | null) {
-  const syncData = useSyncData();
-  return meter ? withLatestReport(meter, syncData, serverNow()) : undefined;
+  const credit = useMeterCredit(meter?.id ?? '', meter);
+  return meter && credit
+    ? withLatestWord(meter, credit, serverNow())
+    : undefined;
 }

@@ -4,6 +4,7 @@ import { accounts } from './en/accounts';
 import { bluetooth } from './en/bluetooth';
 import { common } from './en/common';
 import { complaints } from './en/complaints';
+import { credit } from './en/credit';
 import { quickPay } from './en/quickPay';
 import { statements } from './en/statements';
 
@@ -13,6 +14,7 @@ const en = {
     bluetooth,
     common,
     complaints,
+    credit,
     quickPay,
     statements,
   },

@@ -6,14 +6,10 @@ import { useOpenPayments } from 'src/hooks';
 import { type FeatureScreens, Stack } from './stack';
 
 export const topUpScreens: FeatureScreens = {
-  signedOut: (
-    <>
-      <Stack.Screen name="Welcome" component={Welcome} />
-      <Stack.Screen name="QuickPayLookup" component={QuickPayLookup} />
-    </>
-  ),
+  signedOut: <Stack.Screen name="Welcome" component={Welcome} />,
   either: (
     <>
+      <Stack.Screen name="QuickPayLookup" component={QuickPayLookup} />
       <Stack.Screen name="RechargeAmount" component={RechargeAmount} />
       {/* A swipe must not slip past the question of keeping or erasing the receipt. */}
       <Stack.Screen

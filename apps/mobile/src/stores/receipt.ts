@@ -12,10 +12,18 @@ export interface Receipt {
   payment: Payment | null;
   /** The customer cancelled, and the server has yet to hear of it. */
   cancelUnsent: boolean;
+  /** The server heard the cancel, and the payment stayed Pending. */
+  cancelRefused?: boolean;
   /** Left for later on purpose, so a launch does not open it. */
   setAside: boolean;
   /** The server no longer gives it out, so `payment` is only the last that this phone heard. */
   lapsed?: boolean;
+  /** It ended unpaid and the customer is trying again. It is followed meanwhile, since gateways confirm late. */
+  retried?: boolean;
+  /** It has ended and been on screen, so it is held only in memory. */
+  seen?: boolean;
+  /** The supplier's, which a guest's phone keeps nowhere else. */
+  utcOffsetMinutes?: number;
 }
 
 export type AnsweredReceipt = Receipt & { payment: Payment };
@@ -30,12 +38,13 @@ const STAGES = [
   'failed',
   'issued',
   'refused',
+  'owed',
   'delivered',
   'refunded',
 ] as const;
 export type Stage = (typeof STAGES)[number];
 
-export function stageOf({ status, creditToken }: Payment): Stage {
+export function stageOf({ status, creditToken, owed }: Payment): Stage {
   switch (status) {
     case 'Created':
     case 'Pending':
@@ -47,15 +56,16 @@ export function stageOf({ status, creditToken }: Payment): Stage {
     case 'Refunded':
       return 'refunded';
     case 'Success':
+      if (owed) return 'owed';
       if (!creditToken || creditToken.state === 'Issued') return 'issued';
       return creditToken.state === 'Failed' ? 'refused' : 'delivered';
   }
 }
 
 /**
- * Replies can cross, and a late one must not take a receipt backwards. But a
- * payment that ended unpaid is Pending again if the gateway turns out to hold
- * money, so the reply to a question asked since that end always stands.
+ * Replies can cross, and a late one must not take a receipt backwards. But an
+ * unpaid payment can be Pending again, and a refused token can be replaced, so
+ * the reply to a question asked since the last change always stands.
  */
 export function latestOf(
   held: Payment | null,
@@ -63,7 +73,7 @@ export function latestOf(
   heldWhenAsked: Payment | null,
 ): Payment {
   if (!held) return reply;
-  if (!held.creditToken && held.status === heldWhenAsked?.status) return reply;
+  if (heldWhenAsked && stageOf(held) === stageOf(heldWhenAsked)) return reply;
   return STAGES.indexOf(stageOf(held)) > STAGES.indexOf(stageOf(reply))
     ? held
     : reply;
@@ -76,3 +86,6 @@ export const canStillChange = ({ payment, lapsed }: AnsweredReceipt) =>
 /** Nobody knows yet whether money was taken. */
 export const isPending = ({ payment, lapsed }: Receipt) =>
   !lapsed && payment !== null && stageOf(payment) === 'pending';
+
+export const isUnpaid = ({ payment }: Receipt) =>
+  payment?.status === 'Failed' || payment?.status === 'Cancelled';

@@ -1,9 +1,8 @@
 import { createStore } from 'zustand';
 import { reportCrash } from 'src/device/crashReports';
-import { joinLists } from 'src/utils/recordFormat';
 import type { Receipt } from './receipt';
+import { RECEIPTS_FORMAT } from './receiptFormat';
 import { secretRecord } from './secretRecord';
-import { forgetGuestSync } from './syncDataStore';
 
 const orNull = (receipts: Receipt[]) => (receipts.length > 0 ? receipts : null);
 
@@ -12,8 +11,7 @@ const ofGuests = (receipts: Receipt[]) =>
 
 /** In the keychain, since a payment's id opens its receipt. A list, so that a new payment replaces none. */
 const saved = secretRecord<Receipt[]>('receipts', {
-  join: (earlier, later) =>
-    joinLists(earlier, later, ({ request }) => request.requestId),
+  ...RECEIPTS_FORMAT,
   guestPart: receipts => orNull(ofGuests(receipts)),
 });
 
@@ -45,7 +43,9 @@ export const receiptIn = (receipts: Receipt[], requestId: string) =>
 async function change(edit: (receipts: Receipt[]) => Receipt[]) {
   receiptStore.setState({ receipts: edit(heldReceipts()) });
   try {
-    await saved.update(stored => orNull(edit(stored ?? [])));
+    await saved.update(stored =>
+      orNull(edit(stored ?? []).filter(({ seen }) => !seen)),
+    );
     receiptStore.setState({ unsaved: false });
   } catch (error) {
     reportCrash(error);
@@ -87,15 +87,8 @@ export async function amendReceipt(
   if (changed || receiptStore.getState().unsaved) await putReceipt(after);
 }
 
-export async function eraseReceipt(requestId: string) {
-  const payment = receiptIn(heldReceipts(), requestId)?.payment;
-  // The token goes first: after a kill between the two, the receipt is still there to close again.
-  const forgetting = payment?.guest && forgetGuestSync(payment.id);
-  const isOther = (receipt: Receipt) => !hasId(requestId)(receipt);
-  receiptStore.setState({ receipts: heldReceipts().filter(isOther) });
-  await forgetting;
-  await change(receipts => receipts.filter(isOther));
-}
+export const eraseReceipt = (requestId: string) =>
+  change(receipts => receipts.filter(receipt => !hasId(requestId)(receipt)));
 
 export function eraseAccountReceipts() {
   receiptStore.setState({ receipts: ofGuests(heldReceipts()) });

@@ -3,6 +3,7 @@ import { createStore } from 'zustand';
 import { buildSettings } from 'src/config/buildSettings';
 import { storedRecord } from 'src/utils/records';
 import { accountRecord } from './accountRecord';
+import { heldReceipts } from './receiptStore';
 
 const savedConfig = accountRecord<SupplierConfig>('supplier');
 /** Kept for guests too, but only once the number built into the app is out of date. */
@@ -23,6 +24,7 @@ export const savedHelpline = () =>
 /** The phone's own offset stands in until the supplier's is known. */
 export const supplierOffsetMinutes = () =>
   supplierStore.getState().config?.utcOffsetMinutes ??
+  heldReceipts()[0]?.utcOffsetMinutes ??
   -new Date().getTimezoneOffset();
 
 export function keepSupplier(config: SupplierConfig) {

@@ -1,111 +1,81 @@
-import {
-  asksToRetry,
-  provesDelivery,
-  type Report,
-} from '@smart-gas-meter/domain/meterFrames';
-import { moneyOf } from '@smart-gas-meter/domain/money';
+import type { HeardReport } from '@smart-gas-meter/domain/creditEvidence';
+import type { Report } from '@smart-gas-meter/domain/meterFrames';
 import { DAY_MS } from '@smart-gas-meter/domain/time';
-import type { Instant } from '@smart-gas-meter/domain/wire/common';
+import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
 import type {
-  CreditToken,
   SignedExchange,
+  TokenToDeliver,
 } from '@smart-gas-meter/domain/wire/tokens';
 
-/** A meter, and by what right this phone carries things for it. */
-export interface SyncAccess {
-  meterId: string;
-  /** A guest's key to their one token; null for the signed-in account. */
-  guestPaymentId: string | null;
-}
+/** A phone that was only beside the meter is not told the reference. */
+export type HeldToken = TokenToDeliver & { paymentReference?: string };
 
-export interface HeldToken extends SyncAccess {
-  creditToken: CreditToken;
-}
-
-export interface SavedReport extends SyncAccess {
-  /** The digits that it answers; null for a reading of the register. */
-  token: string | null;
+export interface SavedReport extends HeardReport {
   exchange: SignedExchange;
   report: Report;
-  at: Instant;
-  /** False while it waits in the outbox. */
-  confirmed: boolean;
 }
 
-/** What the phone carries: tokens to the meter, and the meter's reports back. */
-export interface SyncData {
+/** What the phone holds for one meter: tokens to take to it, and its reports to take back. */
+export interface MeterData {
+  meterId: string;
+  /** It is linked to the signed-in account, and so goes at sign-out. */
+  ofAccount: boolean;
+  /** The newest that came with a lookup, a receipt or a sync. */
+  view: CreditView | null;
+  /** Those that the server has not seen arrive. */
   tokens: HeldToken[];
-  /** Oldest first. */
+  /** Oldest first. Those not yet confirmed are the outbox. */
   reports: SavedReport[];
 }
 
-export const NO_SYNC_DATA: SyncData = { tokens: [], reports: [] };
+export type SyncData = MeterData[];
 
-export const hasSameAccess = (access: SyncAccess) => (item: SyncAccess) =>
-  item.meterId === access.meterId &&
-  item.guestPaymentId === access.guestPaymentId;
+export const dataOf = (syncData: SyncData, meterId: string): MeterData =>
+  syncData.find(data => data.meterId === meterId) ?? {
+    meterId,
+    ofAccount: false,
+    view: null,
+    tokens: [],
+    reports: [],
+  };
 
-/** What one sync is about. A guest's covers only the receipts that are on this phone. */
-export interface SyncScope {
-  meterId: string;
-  guest: boolean;
+export const withData = (syncData: SyncData, changed: MeterData): SyncData =>
+  syncData.some(({ meterId }) => meterId === changed.meterId)
+    ? syncData.map(data => (data.meterId === changed.meterId ? changed : data))
+    : [...syncData, changed];
+
+export const unsentReports = ({ reports }: MeterData) =>
+  reports.filter(heard => !heard.confirmed);
+
+/** Takes the server's whole list. A token that came while it was answering may be newer than the list. */
+export function withWaitingTokens(
+  data: MeterData,
+  waiting: HeldToken[],
+  whenAsked: MeterData,
+): MeterData {
+  const among = (tokens: HeldToken[], { id }: HeldToken) =>
+    tokens.find(token => token.id === id);
+  return {
+    ...data,
+    tokens: [
+      ...waiting.map(token => ({ ...among(data.tokens, token), ...token })),
+      ...data.tokens.filter(
+        held => !among(whenAsked.tokens, held) && !among(waiting, held),
+      ),
+    ],
+  };
 }
 
-export const heldIn = ({ tokens }: SyncData, { meterId, guest }: SyncScope) =>
-  tokens.filter(
-    held =>
-      held.meterId === meterId && (held.guestPaymentId !== null) === guest,
-  );
-
-export const without = (
-  { tokens, reports }: SyncData,
-  unwanted: (item: SyncAccess) => boolean,
-): SyncData => ({
-  tokens: tokens.filter(held => !unwanted(held)),
-  reports: reports.filter(heard => !unwanted(heard)),
-});
-
-/** Every token that the server has not yet confirmed, oldest first. */
-export const issuedTokens = (syncData: SyncData, scope: SyncScope) =>
-  heldIn(syncData, scope)
-    .map(held => held.creditToken)
-    .filter(token => token.state === 'Issued')
-    .sort((a, b) => a.tid - b.tid);
-
-export const latestReport = ({ reports }: SyncData, meterId: string) =>
-  reports.filter(heard => heard.meterId === meterId).pop();
-
-/** What the meter told this phone of a token, leaving out any "try later". */
-export const finalAnswers = (
-  { reports }: SyncData,
-  { meterId, token }: CreditToken,
-) =>
-  reports.filter(
-    heard =>
-      heard.meterId === meterId &&
-      heard.token === token &&
-      !asksToRetry(heard.report.outcome),
-  );
-
-export const proofOfDelivery = (syncData: SyncData, token: CreditToken) =>
-  finalAnswers(syncData, token).find(({ report }) =>
-    provesDelivery(report.outcome),
-  );
-
-/** The tokens to offer: as far as this phone knows, the meter has neither taken nor refused them. */
-export const undeliveredTokens = (syncData: SyncData, scope: SyncScope) =>
-  issuedTokens(syncData, scope).filter(
-    token => finalAnswers(syncData, token).length === 0,
-  );
-
-/** A confirmed report stays for a day, since a cached balance or receipt may be behind it. */
-export function withoutOldReports(syncData: SyncData, now: Date): SyncData {
-  const stillTells = (heard: SavedReport) =>
-    !heard.confirmed ||
-    now.getTime() - Date.parse(heard.at) < DAY_MS ||
-    syncData.tokens.some(held => held.creditToken.token === heard.token);
-  return { ...syncData, reports: syncData.reports.filter(stillTells) };
-}
-
-export const totalCredit = (tokens: CreditToken[]) =>
-  tokens.reduce((sum, token) => sum + moneyOf(token.credited), 0);
+/** A confirmed report stays for a day, since a cached list or receipt may be behind it. */
+export const tidied = (syncData: SyncData, now: Date): SyncData =>
+  syncData
+    .map(data => ({
+      ...data,
+      reports: data.reports.filter(
+        heard =>
+          !heard.confirmed ||
+          now.getTime() - Date.parse(heard.at) < DAY_MS ||
+          data.tokens.some(({ token }) => token === heard.token),
+      ),
+    }))
+    .filter(data => data.view || data.tokens.length + data.reports.length > 0);

@@ -1,39 +1,52 @@
 import { createStore } from 'zustand';
 import { reportCrash } from 'src/device/crashReports';
-import { joinLists } from 'src/utils/recordFormat';
+import { heldReceipts, restoreReceipts } from './receiptStore';
 import { secretRecord } from './secretRecord';
 import { serverNow } from './serverClock';
 import {
-  NO_SYNC_DATA,
+  dataOf,
+  type MeterData,
   type SyncData,
-  without,
-  withoutOldReports,
+  tidied,
+  unsentReports,
 } from './syncData';
+import { SYNC_DATA_FORMAT } from './syncDataFormat';
 
-const orNull = (syncData: SyncData) =>
-  syncData.tokens.length + syncData.reports.length > 0 ? syncData : null;
+const orNull = (syncData: SyncData) => (syncData.length > 0 ? syncData : null);
+
+const hasGuestReceipt = ({ meterId }: MeterData) =>
+  heldReceipts().some(
+    ({ request, seen }) =>
+      request.guest && request.meterId === meterId && !seen,
+  );
+
+/** Of a guest, nothing outlasts the receipt but proof that has yet to be sent. */
+const isWorthSaving = (data: MeterData) =>
+  data.ofAccount || hasGuestReceipt(data) || unsentReports(data).length > 0;
+
+/** Proof outlives a sign-out, or the supplier would never hear that the credit arrived. */
+function withoutAccount(data: MeterData): MeterData {
+  if (!data.ofAccount) return data;
+  if (!hasGuestReceipt(data))
+    return { ...dataOf([], data.meterId), reports: unsentReports(data) };
+  const tokens = data.tokens.map(({ paymentReference, ...token }) => token);
+  return { ...data, ofAccount: false, tokens };
+}
 
 const ofGuests = (syncData: SyncData) =>
-  without(syncData, item => item.guestPaymentId === null);
+  syncData.map(withoutAccount).filter(isWorthSaving);
 
-/** Reports go in the keychain too: each repeats its token's digits. Phones already hold this key, so it cannot be renamed. */
+/** In the keychain, since even a report repeats its token's digits. Phones already hold this key, so it cannot be renamed. */
 const saved = secretRecord<SyncData>('carried', {
-  join: (earlier, later) => ({
-    tokens: joinLists(
-      earlier.tokens,
-      later.tokens,
-      held => `${held.creditToken.id}/${held.guestPaymentId}`,
-    ),
-    reports: joinLists(
-      earlier.reports,
-      later.reports,
-      ({ exchange }) => exchange.report,
-    ),
-  }),
+  ...SYNC_DATA_FORMAT,
   guestPart: syncData => orNull(ofGuests(syncData)),
 });
 
-export const syncDataStore = createStore<SyncData>(() => NO_SYNC_DATA);
+export const syncDataStore = createStore<{ syncData: SyncData }>(() => ({
+  syncData: [],
+}));
+
+export const heldSyncData = () => syncDataStore.getState().syncData;
 
 type Change = (syncData: SyncData) => SyncData;
 
@@ -53,10 +66,14 @@ const keychain = createStore<KeychainState>(() => ({
 
 async function readKeychain() {
   try {
-    const stored = (await saved.read()) ?? NO_SYNC_DATA;
+    // They say what is worth saving.
+    await restoreReceipts();
+    const stored = (await saved.read()) ?? [];
     const { missed } = keychain.getState();
     keychain.setState({ missed: [], holds: JSON.stringify(stored) });
-    syncDataStore.setState(missed.reduce((all, change) => change(all), stored));
+    syncDataStore.setState({
+      syncData: missed.reduce((all, change) => change(all), stored),
+    });
     return true;
   } catch (error) {
     reportCrash(error);
@@ -78,23 +95,29 @@ export function restoreSyncData() {
  */
 export async function changeSyncData(change: Change) {
   const restored = await restoreSyncData();
-  const before = syncDataStore.getState();
-  const after = withoutOldReports(change(before), serverNow());
-  const text = JSON.stringify(after);
-  if (text !== JSON.stringify(before)) syncDataStore.setState(after);
+  const before = heldSyncData();
+  const after = tidied(change(before), serverNow());
+  if (JSON.stringify(after) !== JSON.stringify(before))
+    syncDataStore.setState({ syncData: after });
   const { missed, holds } = keychain.getState();
   if (!restored) return keychain.setState({ missed: [...missed, change] });
+  const toSave = after.filter(isWorthSaving);
+  const text = JSON.stringify(toSave);
   if (text === holds) return;
   keychain.setState({ holds: text });
-  await saved.write(orNull(after)).catch(error => {
+  await saved.write(orNull(toSave)).catch(error => {
     reportCrash(error);
     keychain.setState({ holds: null });
   });
 }
 
-export const forgetGuestSync = (paymentId: string) =>
+/** Brings the keychain into line with the receipts. */
+export const saveSyncData = () => changeSyncData(syncData => syncData);
+
+/** The same, and memory too forgets this meter unless something still needs it. */
+export const releaseMeter = (meterId: string) =>
   changeSyncData(syncData =>
-    without(syncData, item => item.guestPaymentId === paymentId),
+    syncData.filter(data => data.meterId !== meterId || isWorthSaving(data)),
   );
 
 export const eraseAccountSyncData = () =>

@@ -13,8 +13,6 @@ export type SyncStep =
 export interface MeterAnswer {
   /** Null for a reading of the register. */
   token: string | null;
-  /** The link broke over an earlier try, so "Used" is this sync's own doing. */
-  resent: boolean;
   report: Report;
   commandBytes: Uint8Array;
   reportBytes: Uint8Array;
@@ -22,7 +20,10 @@ export interface MeterAnswer {
 
 export interface SyncJob {
   bleId: string;
-  tokens: TokenToSend[];
+  /** For the first reading. The server's, if it could be asked. */
+  nonce?: Uint8Array;
+  /** Called after that reading, for which the server gives out the meter's waiting tokens. */
+  collectTokens(): Promise<TokenToSend[]>;
   signal: AbortSignal;
   onStep(step: SyncStep): void;
   /** The next command waits for this, so that an answer is saved before another is asked for. */
@@ -32,6 +33,6 @@ export interface SyncJob {
 export interface MeterLink {
   /** Rejects with a SyncFailure if permission was refused before. It raises no prompt. */
   checkPermission(): Promise<void>;
-  /** Enters the tokens, oldest first, then reads the register; or rejects with a SyncFailure. */
+  /** Reads the register, then enters the tokens, oldest first; or rejects with a SyncFailure. */
   sync(job: SyncJob): Promise<void>;
 }

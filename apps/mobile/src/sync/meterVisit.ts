@@ -59,14 +59,12 @@ export class MeterVisit {
    */
   async ask(sent: TokenToSend | null, step: SyncStep): Promise<MeterAnswer> {
     const pauses = [...this.timeLimits.retryPauses];
-    let resent = false;
     for (;;) {
       try {
         if (!this.connected) await this.connect();
         this.job.onStep(step);
-        return { ...(await this.exchange(sent)), resent };
+        return await this.exchange(sent);
       } catch (error) {
-        resent ||= this.connected;
         const pause = pauses.shift();
         if (pause === undefined || !this.mayMend(error)) throw error;
         this.connected = false;
@@ -106,7 +104,9 @@ export class MeterVisit {
   private async exchange(sent: TokenToSend | null) {
     this.seq = nextSeq(this.seq);
     const token = sent?.token ?? null;
-    const nonce = Uint8Array.from({ length: NONCE_BYTES }, randomByte);
+    const nonce =
+      (!sent && this.job.nonce) ||
+      Uint8Array.from({ length: NONCE_BYTES }, randomByte);
     const commandBytes = encodeCommand({ seq: this.seq, nonce, token });
     await this.call(() => this.radio.write(GATT.command, commandBytes));
 

@@ -1,91 +1,76 @@
 import {
   MOST_REPORTS_IN_UPLOAD,
-  type ReportVerdict,
+  type SyncReply,
 } from '@smart-gas-meter/domain/wire/tokens';
-import { accountApi, publicApi } from 'src/account/api';
+import { publicApi } from 'src/account/api';
 import { linkedMeters } from 'src/account/linkedMeters';
+import { keepWord } from 'src/account/meterCredit';
 import { refreshCachedTokens } from 'src/account/meterTokens';
-import { refreshWaitingTokens } from 'src/account/waitingTokens';
-import { asFailure, sendGuestReports, sendMeterReports } from 'src/networking';
+import { asFailure, sendReports } from 'src/networking';
 import { serverNow } from 'src/stores/serverClock';
 import { currentSession } from 'src/stores/session';
 import {
-  hasSameAccess,
-  heldIn,
+  type MeterData,
   type SavedReport,
-  type SyncAccess,
-  type SyncData,
-  type SyncScope,
+  unsentReports,
+  withWaitingTokens,
 } from 'src/stores/syncData';
-import {
-  changeSyncData,
-  restoreSyncData,
-  syncDataStore,
-} from 'src/stores/syncDataStore';
+import { heldSyncData, restoreSyncData } from 'src/stores/syncDataStore';
 import { type Verdicts, verdictStore } from 'src/stores/verdicts';
 import { toBase64 } from 'src/utils/base64';
 import type { MeterAnswer } from './meterLink';
 
-/** Undefined if a sign-out or a closed receipt has overtaken the meter's answer. */
-function keyToUpload(
-  syncData: SyncData,
-  scope: SyncScope,
-  digits: string | null,
+export function saveAnswer(
+  meterId: string,
+  serial: string,
+  answer: MeterAnswer,
 ) {
-  if (!scope.guest) return currentSession() ? null : undefined;
-  // A reading goes under the newest receipt, since an old one may have lapsed.
-  return heldIn(syncData, scope)
-    .filter(held => digits === null || held.creditToken.token === digits)
-    .pop()?.guestPaymentId;
+  const heard: SavedReport = {
+    serial,
+    token: answer.token,
+    exchange: {
+      command: toBase64(answer.commandBytes),
+      report: toBase64(answer.reportBytes),
+    },
+    report: answer.report,
+    at: serverNow().toISOString(),
+    confirmed: false,
+  };
+  return keepWord(meterId, null, data => ({
+    ...data,
+    reports: [...data.reports, heard],
+  }));
 }
 
-export function saveAnswer(scope: SyncScope, answer: MeterAnswer) {
-  const at = serverNow().toISOString();
-  return changeSyncData(syncData => {
-    const guestPaymentId = keyToUpload(syncData, scope, answer.token);
-    if (guestPaymentId === undefined) return syncData;
-    const heard: SavedReport = {
-      meterId: scope.meterId,
-      guestPaymentId,
-      token: answer.token,
-      exchange: {
-        command: toBase64(answer.commandBytes),
-        report: toBase64(answer.reportBytes),
-      },
-      report: answer.report,
-      at,
-      confirmed: false,
-    };
-    return { ...syncData, reports: [...syncData.reports, heard] };
-  });
-}
+type Reply = Pick<SyncReply, 'verdicts' | 'tokens' | 'meter'>;
 
-/** Null if the server may yet take them. */
-async function verdictsOn(
-  { meterId, guestPaymentId }: SyncAccess,
+/** It needs no session: the meter's signature is the proof. Null if the server may yet take them. */
+async function replyTo(
+  meterId: string,
   batch: SavedReport[],
-): Promise<ReportVerdict[] | null> {
-  const upload = { exchanges: batch.map(heard => heard.exchange) };
+): Promise<Reply | null> {
+  const exchanges = batch.map(heard => heard.exchange);
   try {
-    const { verdicts } = await (guestPaymentId
-      ? sendGuestReports(publicApi, guestPaymentId, upload)
-      : sendMeterReports(accountApi, meterId, upload));
-    return verdicts.length === batch.length ? verdicts : null;
+    const reply = await sendReports(publicApi, { meterId, exchanges });
+    return reply.verdicts.length === batch.length ? reply : null;
   } catch (error) {
-    const { kind, status } = asFailure(error);
-    const noLongerOurs = kind === 'refused' && status === 404;
-    return noLongerOurs ? batch.map(() => 'Rejected') : null;
+    return asFailure(error).code === 'MeterNotFound'
+      ? { verdicts: batch.map(() => 'Rejected'), tokens: null, meter: null }
+      : null;
   }
 }
 
-function settle(batch: SavedReport[], inOrder: ReportVerdict[]) {
+function settle(whenAsked: MeterData, batch: SavedReport[], reply: Reply) {
   const verdicts: Verdicts = Object.fromEntries(
-    batch.map(({ exchange }, index) => [exchange.report, inOrder[index]]),
+    batch.map(({ exchange }, index) => [
+      exchange.report,
+      reply.verdicts[index],
+    ]),
   );
   verdictStore.setState(verdicts);
-  return changeSyncData(syncData => ({
-    ...syncData,
-    reports: syncData.reports.flatMap(heard => {
+  return keepWord(whenAsked.meterId, reply.meter, data => ({
+    ...(reply.tokens ? withWaitingTokens(data, reply.tokens, whenAsked) : data),
+    reports: data.reports.flatMap(heard => {
       const verdict = verdicts[heard.exchange.report];
       if (!verdict) return [heard];
       return verdict === 'Rejected' ? [] : [{ ...heard, confirmed: true }];
@@ -93,27 +78,29 @@ function settle(batch: SavedReport[], inOrder: ReportVerdict[]) {
   }));
 }
 
+/** Says whether the server took any. */
+async function uploadOf(data: MeterData) {
+  const unsent = unsentReports(data);
+  let sent = 0;
+  while (sent < unsent.length) {
+    const batch = unsent.slice(sent, sent + MOST_REPORTS_IN_UPLOAD);
+    const reply = await replyTo(data.meterId, batch);
+    if (!reply) break;
+    await settle(data, batch, reply);
+    sent += batch.length;
+  }
+  return sent > 0;
+}
+
 async function uploadAll() {
   await restoreSyncData();
-  let unsent = syncDataStore.getState().reports.filter(h => !h.confirmed);
-  const settledMeters = new Set<string>();
-  for (let next = unsent[0]; next; next = unsent[0]) {
-    const sameAccess = unsent.filter(hasSameAccess(next));
-    const batch = sameAccess.slice(0, MOST_REPORTS_IN_UPLOAD);
-    const verdicts = await verdictsOn(next, batch);
-    if (verdicts) {
-      await settle(batch, verdicts);
-      settledMeters.add(next.meterId);
-    }
-    // One meter's trouble does not hold back another's reports.
-    const done = verdicts ? batch : sameAccess;
-    unsent = unsent.filter(heard => !done.includes(heard));
-  }
-  if (settledMeters.size === 0) return;
+  const settled: string[] = [];
+  for (const data of heldSyncData())
+    if (await uploadOf(data)) settled.push(data.meterId);
+  if (settled.length === 0 || !currentSession()) return;
   // The server now has newer figures than the screens.
-  if (currentSession()) void linkedMeters().refresh();
-  refreshCachedTokens([...settledMeters]);
-  await refreshWaitingTokens();
+  void linkedMeters().refresh();
+  refreshCachedTokens(settled);
 }
 
 let lastUpload = Promise.resolve();

@@ -1,49 +1,62 @@
 import { meterStatus } from '@smart-gas-meter/domain/meterStatus';
-import { moneyOf, moneyText } from '@smart-gas-meter/domain/money';
+import { litresOf, moneyOf, scmText } from '@smart-gas-meter/domain/money';
+import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
-import {
-  issuedTokens,
-  latestReport,
-  proofOfDelivery,
-  type SyncData,
-  totalCredit,
-} from 'src/stores/syncData';
+import type { MeterCredit } from 'src/account/meterCredit';
+import type { SavedReport } from 'src/stores/syncData';
+import { supplierMoment } from 'src/wording/dates';
 
-export interface SyncedMeter extends Meter {
-  /** The figures came straight from the meter, and the server has yet to confirm them. */
-  provisional: boolean;
+/** A linked meter as the screens show it. Its money is only in `credit`, so none can show an older figure. */
+export type SyncedMeter = Omit<
+  Meter,
+  Exclude<keyof CreditView, 'serial' | 'asOf'>
+> & { credit: MeterCredit };
+
+/** As on the server, the gas between two readings is spread evenly over the time between them. */
+function usedOnDayOf({ report, at }: SavedReport, meter: Meter) {
+  const midnight = supplierMoment(at).startOf('day').valueOf();
+  const [from, to] = [Date.parse(meter.lastReadingAt), Date.parse(at)];
+  const used =
+    meter.cumulativeScm === null
+      ? 0
+      : Math.max(0, report.litres - litresOf(meter.cumulativeScm));
+  return from >= midnight
+    ? litresOf(meter.todayScm) + used
+    : Math.round((used * (to - midnight)) / (to - from));
 }
 
-/** The server's view of a meter, moved on by any newer report that this phone heard. */
-export function withLatestReport(
+/** The account's copy of a meter, moved on by anything newer that this phone has heard. */
+export function withLatestWord(
   meter: Meter,
-  syncData: SyncData,
+  credit: MeterCredit,
   now: Date,
 ): SyncedMeter {
-  const heard = latestReport(syncData, meter.id);
-  if (!heard || heard.report.counter <= meter.reportCounter) {
-    return { ...meter, provisional: false };
-  }
-  const { report, at, confirmed } = heard;
-  const notOnMeter = totalCredit(
-    issuedTokens(syncData, { meterId: meter.id, guest: false }).filter(
-      token => !proofOfDelivery(syncData, token),
-    ),
+  if (
+    credit.serial !== meter.serial ||
+    credit.reportCounter <= meter.reportCounter
+  )
+    return { ...meter, credit };
+  const heard = credit.reports.find(
+    ({ report }) => report.counter === credit.reportCounter,
   );
+  const condition = {
+    balance: credit.balance,
+    valveOpen: heard?.report.valveOpen ?? credit.gasOn,
+    tamper: heard?.report.tamper ?? credit.supplierReason === 'Tamper',
+    lastReadingAt: new Date(credit.balanceAt),
+  };
   return {
     ...meter,
-    balance: moneyText(report.balance),
-    valveOpen: report.valveOpen,
-    status: meterStatus(
-      { ...report, lastReadingAt: new Date(at) },
-      moneyOf(meter.lowBalanceThreshold),
-      now,
-    ),
-    waitingCredit: moneyText(
-      Math.min(notOnMeter, moneyOf(meter.waitingCredit)),
-    ),
-    lastReadingAt: at,
-    lastSyncAt: at,
-    provisional: !confirmed,
+    credit,
+    valveOpen: condition.valveOpen,
+    status: meterStatus(condition, moneyOf(meter.lowBalanceThreshold), now),
+    lastReadingAt: credit.balanceAt,
+    // The server's estimate was for the older balance.
+    daysLeft: null,
+    ...(heard && {
+      lastSyncAt: heard.at,
+      asOf: heard.at,
+      todayScm: scmText(usedOnDayOf(heard, meter)),
+    }),
   };
 }

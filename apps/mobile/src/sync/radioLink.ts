@@ -6,8 +6,9 @@ import { MeterVisit } from './meterVisit';
 import { TIME_LIMITS, Waiter } from './waiting';
 
 async function deliver(visit: MeterVisit, job: SyncJob) {
-  const tokens = [...job.tokens].sort((a, b) => a.tid - b.tid);
   await visit.find();
+  await job.onAnswer(await visit.ask(null, { name: 'Reading' }));
+  const tokens = [...(await job.collectTokens())].sort((a, b) => a.tid - b.tid);
   for (const [index, token] of tokens.entries()) {
     const answer = await visit.ask(token, {
       name: 'Sending',
@@ -21,7 +22,6 @@ async function deliver(visit: MeterVisit, job: SyncJob) {
       throw new SyncFailure(outcome === 'Overflow' ? 'Overflow' : 'LockedOut');
     }
   }
-  await job.onAnswer(await visit.ask(null, { name: 'Reading' }));
 }
 
 const ignore = () => {};

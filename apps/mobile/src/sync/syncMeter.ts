@@ -1,53 +1,75 @@
+import { answerTo } from '@smart-gas-meter/domain/creditEvidence';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
-import { refreshWaitingTokens } from 'src/account/waitingTokens';
-import {
-  issuedTokens,
-  proofOfDelivery,
-  type SyncScope,
-} from 'src/stores/syncData';
-import { restoreSyncData, syncDataStore } from 'src/stores/syncDataStore';
+import { publicApi } from 'src/account/api';
+import { meterCredit } from 'src/account/meterCredit';
+import { fetchChallenge } from 'src/networking';
+import { dataOf, type HeldToken } from 'src/stores/syncData';
+import { heldSyncData, restoreSyncData } from 'src/stores/syncDataStore';
+import { fromBase64 } from 'src/utils/base64';
 import type { MeterAnswer, SyncStep } from './meterLink';
 import { saveAnswer, uploadReports } from './outbox';
 import { meterLink } from './phoneLink';
 import { Waiter } from './waiting';
 
-/** A weak signal must not keep the customer standing at the meter. */
-const LAST_LOOK_MS = 3 * SECOND_MS;
+/** A weak signal must not keep the customer at the meter, unless the credit depends on it. */
+const SERVER_WAIT_MS = { usual: 3 * SECOND_MS, forCredit: 10 * SECOND_MS };
+
+export interface SyncTarget {
+  meterId: string;
+  serial: string;
+  bleId: string;
+}
 
 interface SyncWatcher {
   signal: AbortSignal;
-  onTokens(tokens: CreditToken[]): void;
+  onTokens(tokens: HeldToken[]): void;
   onStep(step: SyncStep): void;
   onAnswer(answer: MeterAnswer): void;
 }
 
-/** Takes what the phone holds to the meter, and the meter's answers to the outbox. */
+/** Even a token that the phone saw arrive goes again, until the server has checked that answer. */
+function tokensToSend({ meterId, serial }: SyncTarget) {
+  const credit = meterCredit(meterId);
+  const { tokens, reports } = credit ?? dataOf(heldSyncData(), meterId);
+  return tokens.filter(
+    token =>
+      token.state === 'Issued' &&
+      token.serial === serial &&
+      credit?.places[token.id] !== 'Void' &&
+      !answerTo(token, reports)?.confirmed,
+  );
+}
+
+/** Takes all of a meter's waiting credit to it, whoever paid, and its answers to the outbox. */
 export async function syncMeter(
-  scope: SyncScope,
-  bleId: string,
+  target: SyncTarget,
   { signal, onTokens, onStep, onAnswer }: SyncWatcher,
 ) {
+  const { meterId, serial, bleId } = target;
   await restoreSyncData();
-  await new Waiter(signal).atMost(LAST_LOOK_MS, refreshWaitingTokens);
-  const syncData = syncDataStore.getState();
-  // Even a token that the phone saw arrive goes again: only the server can tell a true answer.
-  const tokens = issuedTokens(syncData, scope);
-  const seenToArrive = (digits: string | null) =>
-    tokens.some(
-      sent => sent.token === digits && proofOfDelivery(syncData, sent),
-    );
-  onTokens(tokens);
+  const waitMs =
+    SERVER_WAIT_MS[
+      meterCredit(meterId)?.waitingElsewhere ? 'forCredit' : 'usual'
+    ];
+  const wait = new Waiter(signal);
+  const challenge = await wait.atMost(waitMs, () =>
+    fetchChallenge(publicApi, meterId).catch(() => undefined),
+  );
   try {
     await meterLink.sync({
       bleId,
-      tokens,
+      nonce: challenge && fromBase64(challenge.nonce),
       signal,
       onStep,
+      async collectTokens() {
+        if (challenge) await wait.atMost(waitMs, uploadReports);
+        const tokens = tokensToSend(target);
+        onTokens(tokens);
+        return tokens;
+      },
       async onAnswer(answer) {
-        await saveAnswer(scope, answer);
-        const resent = answer.resent && !seenToArrive(answer.token);
-        onAnswer({ ...answer, resent });
+        await saveAnswer(meterId, serial, answer);
+        onAnswer(answer);
       },
     });
   } finally {

@@ -27,8 +27,10 @@ export class Waiter {
   }
 
   /** Goes on without the call if it is late. */
-  atMost(ms: number, call: () => Promise<void>) {
-    return this.race(ms, call, () => Promise.resolve());
+  atMost<Value>(ms: number, call: () => Promise<Value>) {
+    return this.race<Value | undefined>(ms, call, () =>
+      Promise.resolve(undefined),
+    );
   }
 
   pause(ms: number) {

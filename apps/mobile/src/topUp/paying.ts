@@ -1,13 +1,13 @@
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import { accountApi, publicApi } from 'src/account/api';
-import { keepToken } from 'src/account/waitingTokens';
+import { keepWord } from 'src/account/meterCredit';
 import {
   asFailure,
   cancelPayment,
   createPayment,
   fetchPayment,
 } from 'src/networking';
-import { isPending, latestOf, type Receipt } from 'src/stores/receipt';
+import { latestOf, type Receipt } from 'src/stores/receipt';
 import {
   amendReceipt,
   eraseReceipt,
@@ -15,12 +15,29 @@ import {
   putReceipt,
   receiptIn,
 } from 'src/stores/receiptStore';
+import { supplierOffsetMinutes } from 'src/stores/supplier';
+import type { MeterData } from 'src/stores/syncData';
 import type { RechargeMeter } from 'src/types/routes';
+import { saysTheSame } from 'src/utils/meters';
 import { newRequestId } from 'src/utils/requestId';
 
 /** A guest's calls carry no session, even on a phone that has one. */
 const apiFor = ({ guest }: { guest: boolean }) =>
   guest ? publicApi : accountApi;
+
+/** The token outlasts the receipt, for a sync with no connection. It takes the place of any that it replaces. */
+const withTokenOf =
+  ({ creditToken: token, reference }: Payment) =>
+  (data: MeterData): MeterData => {
+    const others = data.tokens.filter(
+      held => held.id !== token?.id && held.paymentReference !== reference,
+    );
+    const own = token && !token.deliveredAt && !token.refunded ? [token] : [];
+    return {
+      ...data,
+      tokens: [...others, ...own].sort((a, b) => a.tid - b.tid),
+    };
+  };
 
 async function takeReply(
   { request: { requestId }, payment: heldWhenAsked }: Receipt,
@@ -30,10 +47,11 @@ async function takeReply(
   const receipt = receiptIn(heldReceipts(), requestId);
   if (!receipt) return;
   const payment = latestOf(receipt.payment, reply, heldWhenAsked);
-  const { creditToken, guest, id } = payment;
+  const held = receipt.payment?.meter;
+  const meter = held && saysTheSame(held, payment.meter) ? held : payment.meter;
   await Promise.all([
-    amendReceipt(requestId, { ...fields, payment }),
-    creditToken && keepToken(creditToken, guest ? id : undefined),
+    amendReceipt(requestId, { ...fields, payment: { ...payment, meter } }),
+    keepWord(payment.meterId, payment.meter, withTokenOf(payment)),
   ]);
 }
 
@@ -74,6 +92,7 @@ export async function startPayment(
     payment: null,
     cancelUnsent: false,
     setAside: false,
+    utcOffsetMinutes: supplierOffsetMinutes(),
   };
   await putReceipt(receipt);
   await takeReply(receipt, await createPayment(apiFor(request), request));
@@ -87,8 +106,10 @@ export async function checkPayment(requestId: string, returned = false) {
   const { payment, cancelUnsent } = receipt;
   try {
     if (cancelUnsent) {
-      await takeReply(receipt, await cancelPayment(apiFor(payment), payment), {
+      const reply = await cancelPayment(apiFor(payment), payment);
+      await takeReply(receipt, reply, {
         cancelUnsent: false,
+        cancelRefused: reply.status === 'Pending',
       });
     } else {
       await takeReply(
@@ -107,9 +128,3 @@ export async function askToCancel(requestId: string) {
   await amendReceipt(requestId, { cancelUnsent: true });
   await checkPayment(requestId);
 }
-
-/** An earlier payment for this meter whose outcome is still unknown. */
-export const pendingFor = (meterId: string) =>
-  heldReceipts().find(
-    receipt => receipt.request.meterId === meterId && isPending(receipt),
-  );

@@ -1,8 +1,14 @@
+import { answerTo } from '@smart-gas-meter/domain/creditEvidence';
+import { type Money, moneyOf } from '@smart-gas-meter/domain/money';
 import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
-import type { Decimal, Instant } from '@smart-gas-meter/domain/wire/common';
+import type { TokenPlace } from '@smart-gas-meter/domain/tokenPlace';
+import type { Instant } from '@smart-gas-meter/domain/wire/common';
+import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import type { MeterCredit } from 'src/account/meterCredit';
 import type { IconName } from 'src/assets/icons/outlines';
 import { type AnsweredReceipt, type Stage, stageOf } from 'src/stores/receipt';
 import type { Tone } from 'src/theme';
+import { type Route, routeOf } from './tokenStory';
 
 /** A meter that is listening answers well within this. */
 const USUAL_DELIVERY_MS = 15 * SECOND_MS;
@@ -11,8 +17,9 @@ const PROMISED_DELIVERY_MS = 2 * MINUTE_MS;
 /** By now the gateway's page has closed, and the bank should have answered. */
 const USUAL_ANSWER_MS = 15 * MINUTE_MS;
 
-/** A stage as the customer is told it. An issued token is `sending` at first, then `waiting`. */
-export type Phase = Exclude<Stage, 'issued'> | 'sending' | 'waiting' | 'lapsed';
+/** A stage as the customer is told it. An issued token is `sending` at first, then `waiting`; it is `void` once its meter is replaced. */
+export type Phase =
+  Exclude<Stage, 'issued'> | 'sending' | 'waiting' | 'void' | 'lapsed';
 
 export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
   pending: { icon: 'clock', tone: 'caution' },
@@ -23,59 +30,91 @@ export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
   refused: { icon: 'alert', tone: 'problem' },
   delivered: { icon: 'check', tone: 'good' },
   refunded: { icon: 'reopen', tone: 'notice' },
+  void: { icon: 'meter', tone: 'notice' },
+  owed: { icon: 'wallet', tone: 'notice' },
   lapsed: { icon: 'receipt', tone: 'neutral' },
 };
 
+const PHASE_OF_PLACE = {
+  Waiting: 'waiting',
+  OnMeter: 'delivered',
+  Refused: 'refused',
+  Refunded: 'refunded',
+  Void: 'void',
+} satisfies Record<TokenPlace, Phase>;
+
+interface Delivery {
+  route: Route;
+  at: Instant;
+  /** Known only if the meter was heard taking the token. */
+  balanceAfter: Money | null;
+  /** False while only this phone has heard the meter say so. */
+  reported: boolean;
+}
+
 export interface PaymentProgress {
   phase: Phase;
-  delivery?: {
-    channel: 'DeliveredRemote' | 'DeliveredBle';
-    at: Instant;
-    balance: Decimal | null;
-    /** False while only this phone has heard the meter say so. */
-    reported: boolean;
-  };
+  credit: MeterCredit;
+  delivery?: Delivery;
   /** Money may have been paid, and waiting alone may not put it on the meter. */
   stuck?: boolean;
 }
 
-/** `synced` is the meter's answer to this phone, where the server's last reply does not show it yet. */
+function deliveryOf(
+  { creditToken: token, balanceAfterCredit }: Payment,
+  credit: MeterCredit,
+): Delivery {
+  const heard = (token && answerTo(token, credit.reports)) ?? undefined;
+  const applied = heard?.report.outcome === 'Applied' ? heard : undefined;
+  const told = balanceAfterCredit === null ? null : moneyOf(balanceAfterCredit);
+  return {
+    route: routeOf(token, heard),
+    at: applied?.at ?? token?.deliveredAt ?? credit.balanceAt,
+    balanceAfter: applied?.report.balance ?? told,
+    reported: token?.state !== 'Issued' || !credit.provisional,
+  };
+}
+
 export function progressOf(
   { payment, lapsed }: AnsweredReceipt,
-  synced: { at: Instant; balance: Decimal; reported: boolean } | null,
+  credit: MeterCredit,
   now: Date,
 ): PaymentProgress {
   const stage = stageOf(payment);
+  if (lapsed && stage !== 'delivered')
+    return { phase: 'lapsed', credit, stuck: true };
   const { creditToken, createdAt, paidAt } = payment;
-  if (stage === 'delivered') {
-    const channel =
-      creditToken?.state === 'DeliveredBle'
-        ? 'DeliveredBle'
-        : 'DeliveredRemote';
-    const at = creditToken?.deliveredAt ?? createdAt;
-    return {
-      phase: stage,
-      delivery: {
-        channel,
-        at,
-        balance: payment.balanceAfterCredit,
-        reported: true,
-      },
-    };
-  }
-  if (stage === 'issued' && synced)
-    return {
-      phase: 'delivered',
-      delivery: { ...synced, channel: 'DeliveredBle' },
-    };
-  if (lapsed) return { phase: 'lapsed', stuck: true };
+  const phase =
+    stage === 'issued' || stage === 'refused'
+      ? PHASE_OF_PLACE[
+          (creditToken && credit.places[creditToken.id]) ?? 'Waiting'
+        ]
+      : stage;
   const waitedMs = now.getTime() - Date.parse(paidAt ?? createdAt);
-  if (stage === 'pending')
-    return { phase: stage, stuck: waitedMs >= USUAL_ANSWER_MS };
-  if (stage !== 'issued') return { phase: stage, stuck: stage === 'refused' };
-  const slow = payment.creditMayBeDelayed || waitedMs >= USUAL_DELIVERY_MS;
-  return {
-    phase: slow ? 'waiting' : 'sending',
-    stuck: waitedMs >= PROMISED_DELIVERY_MS,
-  };
+  switch (phase) {
+    case 'delivered':
+      return { phase, credit, delivery: deliveryOf(payment, credit) };
+    case 'pending':
+      return { phase, credit, stuck: waitedMs >= USUAL_ANSWER_MS };
+    case 'waiting': {
+      const slow = credit.creditMayBeDelayed || waitedMs >= USUAL_DELIVERY_MS;
+      return {
+        phase: slow ? 'waiting' : 'sending',
+        credit,
+        stuck: waitedMs >= PROMISED_DELIVERY_MS,
+      };
+    }
+    default:
+      return {
+        phase,
+        credit,
+        stuck: ['refused', 'void', 'owed'].includes(phase),
+      };
+  }
 }
+
+/** Nothing more is to come that the customer needs this receipt for. */
+export const hasEnded = ({ phase, delivery }: PaymentProgress) =>
+  delivery
+    ? delivery.reported
+    : ['failed', 'cancelled', 'refunded', 'lapsed'].includes(phase);

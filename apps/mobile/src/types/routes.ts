@@ -1,14 +1,16 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
 import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
 import type { ComplaintSubject } from './complaints';
 
 /** `name` is the masked name for a guest, and the meter's own name for an account. */
-export type RechargeMeter = Omit<QuickPayMeter, 'maskedName'> & {
-  name: string;
-  /** Credit does not reopen such a meter's valve. A guest is never told. */
-  tampered?: boolean;
-};
+export type RechargeMeter = CreditView &
+  Pick<QuickPayMeter, 'meterId' | 'currency' | 'ratePerScm'> & {
+    name: string;
+    /** Null in the oldest saved receipts. */
+    bleId: string | null;
+  };
 
 type OfMeter = { meterId: string };
 
@@ -36,7 +38,7 @@ export type RouteParams = {
   BluetoothSync: OfMeter & {
     serial: string;
     bleId: string;
-    guestPayment?: boolean;
+    currency?: string;
   };
 };
 

@@ -11,6 +11,7 @@ interface FailureWords {
 function wordsKey({ kind, code }: CallFailure) {
   if (kind !== 'refused') return kind;
   if (code === 'TooManyTries') return 'tooManyTries';
+  if (code === 'MeterRemoved') return 'meterRemoved';
   return code?.endsWith('NotFound') ? 'notFound' : 'refused';
 }
 

@@ -26,6 +26,10 @@ export function Keypad({ path }: { path: string }) {
   async function enter(event: FormEvent) {
     event.preventDefault();
     const token = ungroupedDigits(typed);
+    if (/\D/.test(token)) {
+      setAnswer('A token has only digits.');
+      return;
+    }
     if (token.length !== TOKEN_DIGITS) {
       setAnswer(
         `A token has ${TOKEN_DIGITS} digits, and that has ${token.length}.`,

@@ -1,5 +1,6 @@
 export { default as Across } from './Across';
 export { default as ActionButton } from './ActionButton';
+export { default as AdviceBanners } from './AdviceBanners';
 export { default as Banner } from './Banner';
 export { default as ChoiceChips } from './ChoiceChips';
 export { default as CodeEntry } from './CodeEntry';
@@ -15,6 +16,7 @@ export { default as FormHeading } from './FormHeading';
 export { default as Icon } from './Icon';
 export { default as IconDisc } from './IconDisc';
 export { default as IconLine } from './IconLine';
+export { default as KeptReceipts } from './KeptReceipts';
 export { default as Label } from './Label';
 export { default as Lines } from './Lines';
 export { default as LinkLine } from './LinkLine';

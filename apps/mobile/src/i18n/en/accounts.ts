@@ -35,7 +35,6 @@ export const accounts = {
     today: 'Used today',
     noReadingToday: 'No reading',
     lastReading: 'Last reading {{age}}',
-    waiting: '{{amount}} paid, not yet on your meter',
     status: {
       Active: 'Active',
       LowBalance: 'Low balance',
@@ -52,6 +51,7 @@ export const accounts = {
     empty: 'Add your first meter',
     emptyLead:
       'See its balance, recharge it and follow your gas use. You will need its consumer number.',
+    quickPay: 'Top up any other meter by its consumer number',
     complaints: 'Complaints',
     leak: 'Smell gas?',
   },
@@ -109,34 +109,6 @@ export const accounts = {
       'It leaves your account only. Its gas, balance and any credit on the way are not affected, and you can add it again with a code.',
     removeConfirm: 'Remove meter',
     removed: 'Meter removed',
-  },
-  advice: {
-    gasOff: 'Your gas is off',
-    rechargeToReopen:
-      'Recharge at least {{least}} to reopen the valve. Turn off every gas appliance first.',
-    reopensWithCredit:
-      'The valve reopens when your credit reaches the meter. Turn off every gas appliance first.',
-    closedInCredit:
-      'The meter has credit, so a recharge may not reopen the valve.',
-    tamper: 'The meter reported tampering',
-    tamperNext:
-      'For safety, a recharge will not reopen the valve. The meter needs to be checked.',
-    silent: 'The meter is not reporting',
-    silentNext:
-      'The balance may be lower than shown. You can read it from beside the meter.',
-    low: 'Below {{threshold}}',
-    lowNext: 'Recharge soon. The valve closes when the balance runs out.',
-    creditDelayed:
-      'The meter is out of touch with our network. Your phone can carry the credit to it.',
-    creditTravelling:
-      'We are sending it now. If it does not arrive, your phone can carry it to the meter.',
-    creditElsewhere:
-      'Its token shows where it is, and what to do if the meter refused it.',
-    remedy: {
-      sync: 'Sync now',
-      complain: 'Raise a complaint',
-      tokens: 'See the token',
-    },
   },
   settings: {
     title: 'Settings',

@@ -9,7 +9,7 @@ export const bluetooth = {
     carry: {
       title: 'Add {{credit}} to your meter',
       message:
-        'Bluetooth carries your credit straight to the meter, with no internet. Stand next to it, and allow Bluetooth if your phone asks.',
+        'Bluetooth carries the credit straight to the meter. Stand next to it, and allow Bluetooth if your phone asks.',
     },
     read: {
       title: 'Read your meter',
@@ -17,7 +17,7 @@ export const bluetooth = {
         'Bluetooth gets the balance straight from the meter, with no internet. Stand next to it, and allow Bluetooth if your phone asks.',
     },
     offline:
-      'No connection. If someone has just paid, go online once so this phone can collect the credit.',
+      'No connection. This phone needs one to collect credit that someone else has paid for.',
   },
   appliances: {
     title: 'Turn all gas appliances off first',
@@ -60,17 +60,6 @@ export const bluetooth = {
     confirmed: 'Your supplier has this update.',
     unsent:
       'Saved on this phone. It goes to your supplier as soon as there is a connection.',
-  },
-  closed: {
-    title: 'The gas is still off',
-    tamper:
-      'The valve closed after a tamper alert, and your supplier must check it. Your credit stays on the meter.',
-    noCredit:
-      'The valve reopens once the balance is above zero. Recharge to bring it up.',
-    refused:
-      'The valve reopens once the balance is above zero. Ask your supplier about the refused credit before you pay again.',
-    inCredit:
-      'The meter has credit, but its valve has not opened. Contact your supplier.',
   },
   keypad: {
     title: 'Or use the meter’s keypad',
@@ -178,7 +167,7 @@ export const bluetooth = {
       message:
         'Each recharge makes a token that carries its credit to the meter. You can follow it here.',
     },
-    Issued: {
+    Waiting: {
       tag: 'Waiting',
       story:
         'Paid, not yet on your meter. Sync beside it, or key in the digits.',
@@ -193,15 +182,24 @@ export const bluetooth = {
       story:
         'The meter refused this token. Your money is safe, and your supplier hears of it when this phone is online.',
     },
-    DeliveredRemote: {
+    Network: {
       tag: 'Delivered',
       story: '{{credited}} added over the network on {{at}}.',
     },
-    DeliveredBle: {
+    Bluetooth: {
       tag: 'Delivered',
       story: '{{credited}} added by Bluetooth on {{at}}.',
     },
-    Failed: {
+    Unknown: {
+      tag: 'Delivered',
+      story: 'Already on the meter: {{credited}} was added.',
+    },
+    Void: {
+      tag: 'No longer works',
+      story:
+        'The meter has changed since this was paid. Your money is safe, and your supplier moves the credit for you.',
+    },
+    Refused: {
       tag: 'Refused',
       story:
         'The meter refused this token. Your money is safe, and your supplier has it on its list to put right.',

@@ -54,6 +54,10 @@ export const common = {
       title: 'Too many tries',
       message: 'Wait {{wait}}, then try again.',
     },
+    meterRemoved: {
+      title: 'This meter is out of service',
+      message: 'Ask your supplier about a new one.',
+    },
     notFound: {
       title: 'We could not find that',
       message: 'It may have been removed from your account.',

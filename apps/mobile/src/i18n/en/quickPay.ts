@@ -52,51 +52,32 @@ export const quickPay = {
       GatewayUnavailable:
         'The payment service is not answering. Try again in a minute.',
       MeterNotFound: 'This meter can no longer be recharged from here.',
-      MeterRemoved:
-        'This meter is out of service. Ask your supplier about a new one.',
+      SupplyClosed:
+        'This supply has closed. Look the consumer number up again, and check the name.',
       AmountOutOfRange: 'This amount was not accepted. Choose another.',
     },
+    debtFirst:
+      'The {{debt}} owed is paid first, which leaves about {{gas}} to use.',
     twice: {
-      title: 'A payment is still pending',
-      message:
-        'The bank has not answered about {{amount}} for this meter. If both go through, both are credited.',
-      see: 'See that payment',
+      late: {
+        title: 'Your earlier payment went through',
+        message:
+          'The bank has now confirmed {{amount}} for this meter, so there is no need to pay again.',
+        action: 'See that payment',
+      },
+      pending: {
+        title: 'A payment is still pending',
+        message:
+          'The bank has not answered about {{amount}} for this meter. If both go through, both are credited.',
+        action: 'See that payment',
+      },
+      waiting: {
+        title: 'Credit is already waiting',
+        message:
+          '{{amount}} is paid and has yet to reach this meter. Paying more will not bring it sooner.',
+        action: 'Sync to meter now',
+      },
       payAgain: 'Pay {{amount}} anyway',
-    },
-  },
-  advice: {
-    gasOff: {
-      title: 'The gas is off',
-      message: 'Pay at least {{least}} to turn it back on.',
-    },
-    staysOff: {
-      title: 'Gas will stay off',
-      message:
-        '{{amount}} leaves nothing after the {{debt}} owed. Pay at least {{least}} to turn it back on.',
-    },
-    manyPayments: {
-      title: 'Gas will stay off',
-      message:
-        'It takes {{least}} to turn it back on, which is more than one payment can carry. Pay it in parts.',
-    },
-    stillOff: 'Less than {{least}} leaves the gas off',
-    useAmount: 'Change to {{least}}',
-    appliances: {
-      title: 'Turn all gas appliances off',
-      message: 'The valve can reopen as soon as the balance is above zero.',
-      reminder: 'Appliances off before you pay',
-    },
-    tampered: {
-      title: 'Credit will not reopen this valve',
-      message:
-        'It closed after a tamper alert, and your supplier must check it first. The credit stays on the meter.',
-      reminder: 'Paying will not turn the gas on',
-    },
-    delayed: {
-      title: 'Credit may be delayed',
-      message:
-        'The meter may not answer straight away. Near it, you can add the credit by Bluetooth or on its keypad.',
-      reminder: 'The credit may take a while to arrive',
     },
   },
   checkout: {
@@ -106,6 +87,9 @@ export const quickPay = {
     noApp: 'That payment app is not on this phone. Choose another way to pay.',
     broken:
       'The payment page stopped working. If you had not paid yet, you still can.',
+    browser: 'Open in browser',
+    browserDetail: 'The same payment, if a way to pay is missing here',
+    noBrowser: 'No browser could be opened',
     openAgain: 'Open it again',
   },
   result: {
@@ -156,6 +140,16 @@ export const quickPay = {
     delivered: {
       title: 'Credit is on your meter',
       message: '{{credited}} was added.',
+      earlier: '{{credited}} had already been added.',
+    },
+    void: {
+      title: 'Paid, and the meter has since changed',
+      message:
+        'This token no longer works. Your money is safe, and your supplier moves the credit for you.',
+    },
+    owed: {
+      title: 'Paid after the supply closed',
+      message: 'It did not go to the meter. Your supplier owes you this money.',
     },
     refunded: {
       title: 'Your money is on its way back',
@@ -172,14 +166,26 @@ export const quickPay = {
       message: 'You can find it in the meter’s payment history.',
     },
     newBalance: 'New balance',
+    dateAndReference: '{{date}} · {{reference}}',
+    cancelUnsent: {
+      title: 'Your cancel is waiting to be sent',
+      message:
+        'It goes as soon as we can be reached. If you had already paid, the credit still goes to the meter.',
+    },
+    cancelRefused: {
+      title: 'This payment cannot be cancelled now',
+      message:
+        'The bank may be processing it. If it takes the money, the credit goes to the meter. If not, the payment ends by itself.',
+    },
     steps: {
       paid: 'Paid {{amount}}',
       issued: 'Token issued',
       onMeter: 'On the meter',
       notAnswering: 'The meter has not answered yet',
       refused: 'The meter refused it',
-      DeliveredRemote: 'Delivered over the network · {{at}}',
-      DeliveredBle: 'Delivered by Bluetooth · {{at}}',
+      Network: 'Delivered over the network · {{at}}',
+      Bluetooth: 'Delivered by Bluetooth · {{at}}',
+      Unknown: 'Already on the meter',
     },
     token: {
       title: 'Credit token',
@@ -221,11 +227,9 @@ export const quickPay = {
       pending:
         'The bank has not answered yet. Once erased, this payment cannot be followed from this phone.',
       waiting:
-        'The credit is not on the meter yet. Once erased, its token cannot be shown or synced from this phone.',
+        'The credit is not on the meter yet. Once erased, this phone will need a connection to sync it.',
       refused:
         'This payment has not been put right yet, and you may need its reference.',
-      unreported:
-        'The credit is on the meter. Keep the receipt until you are online, so this phone can tell your supplier.',
       keep: 'Keep for now',
       erase: 'Erase and close',
     },

@@ -1,8 +1,9 @@
 import type { Page } from '@smart-gas-meter/domain/wire/common';
 import type {
   CreditToken,
-  ReportUpload,
-  ReportUploadResult,
+  SyncChallenge,
+  SyncReply,
+  SyncRequest,
   WaitingTokens,
 } from '@smart-gas-meter/domain/wire/tokens';
 import type { AccountApi, PublicApi } from '../client';
@@ -21,18 +22,9 @@ export const fetchMeterTokens = (
     params: { cursor },
   });
 
-export const sendMeterReports = (
-  api: AccountApi,
-  meterId: string,
-  upload: ReportUpload,
-) => api.post<ReportUploadResult>(`${meterPath(meterId)}/reports`, upload);
+/** A report that answers this nonce shows the server that the phone is beside the meter now. */
+export const fetchChallenge = (api: PublicApi, meterId: string) =>
+  api.post<SyncChallenge>('/quickpay/challenge', { meterId });
 
-export const sendGuestReports = (
-  api: PublicApi,
-  paymentId: string,
-  upload: ReportUpload,
-) =>
-  api.post<ReportUploadResult>(
-    `/payments/${encodeURIComponent(paymentId)}/reports`,
-    upload,
-  );
+export const sendReports = (api: PublicApi, request: SyncRequest) =>
+  api.post<SyncReply>('/quickpay/sync', request);

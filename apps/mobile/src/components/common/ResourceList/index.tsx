@@ -17,7 +17,7 @@ interface ResourceListProps<Item> {
   list: ShownResource<Item[]> &
     Pick<ShownPages<Item>, 'keyOf'> &
     Partial<ShownPages<Item>>;
-  renderItem(item: Item): ReactElement;
+  renderItem(item: Item): ReactElement | null;
   empty: ReactNode;
   /** Above the items, in every state. */
   header?: ReactNode;

@@ -30,7 +30,8 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
   // A meter that was just removed must not slide away as an error.
   const leaving = !useIsFocused() && !meter;
 
-  const recharge = meter && (
+  const payee = resource.data && rechargeMeterOf(resource.data);
+  const recharge = payee && meter?.credit.supplierReason === null && (
     <>
       {offline && (
         <Label size="note" ink="soft" centred>
@@ -44,7 +45,7 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
         onPress={() =>
           navigation.navigate('RechargeAmount', {
             guest: false,
-            meter: rechargeMeterOf(meter),
+            meter: payee,
           })
         }
       />
@@ -106,16 +107,16 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
           </ResourceView>
         )}
       </ScreenFrame>
-      {meter && (
+      {resource.data && (
         <>
           <Sheet
             open={sheet === 'rename'}
             title={t('accounts.detail.renameTitle')}
             onClose={closeSheet}>
-            <RenameForm meter={meter} onSaved={closeSheet} />
+            <RenameForm meter={resource.data} onSaved={closeSheet} />
           </Sheet>
           <RemoveSheet
-            meter={meter}
+            meter={resource.data}
             open={sheet === 'remove'}
             onClose={closeSheet}
             onRemoved={() => navigation.popTo('Meters')}

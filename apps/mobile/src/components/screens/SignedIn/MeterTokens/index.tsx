@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { heldMeters } from 'src/account/linkedMeters';
+import { waitingTokensOf } from 'src/account/meterCredit';
 import {
   ActionButton,
   Banner,
@@ -7,8 +8,7 @@ import {
   ResourceList,
   ScreenFrame,
 } from 'src/components/common';
-import { useMeterTokens, useSyncData } from 'src/hooks';
-import { issuedTokens, undeliveredTokens } from 'src/stores/syncData';
+import { useMeterCredit, useMeterTokens } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import { meterName } from 'src/utils/meters';
 import { failureWords } from 'src/wording/failureWords';
@@ -22,11 +22,10 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
   const { t } = useTranslation();
   const { meterId } = route.params;
   const list = useMeterTokens(meterId);
-  const syncData = useSyncData();
+  const credit = useMeterCredit(meterId);
   const meter = heldMeters().find(({ id }) => id === meterId);
-  const scope = { meterId, guest: false };
-  const [oldest] = undeliveredTokens(syncData, scope);
-  const tokens = withHeldTokens(list.data, issuedTokens(syncData, scope));
+  const [oldest] = waitingTokensOf(credit);
+  const tokens = credit && withHeldTokens(list.data, credit.tokens);
   const whyOnlyHeld = tokens && !list.data && list.failure;
 
   return (
@@ -44,6 +43,7 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
                 meterId,
                 serial: oldest.serial,
                 bleId: oldest.bleId,
+                currency: oldest.currency,
               })
             }
           />
@@ -72,18 +72,20 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
             {...t('bluetooth.tokens.empty', { returnObjects: true })}
           />
         }
-        renderItem={token => (
-          <TokenCard
-            card={tokenCard(token, syncData)}
-            onComplain={() =>
-              navigation.navigate('NewComplaint', {
-                meterId,
-                category: 'RechargeNotCredited',
-                paymentReference: token.paymentReference,
-              })
-            }
-          />
-        )}
+        renderItem={token =>
+          credit && (
+            <TokenCard
+              card={tokenCard(token, credit)}
+              onComplain={() =>
+                navigation.navigate('NewComplaint', {
+                  meterId,
+                  category: 'RechargeNotCredited',
+                  paymentReference: token.paymentReference,
+                })
+              }
+            />
+          )
+        }
       />
     </ScreenFrame>
   );

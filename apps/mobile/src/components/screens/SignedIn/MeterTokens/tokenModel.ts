@@ -1,40 +1,36 @@
+import type { MeterCredit } from 'src/account/meterCredit';
 import type { ListedToken } from 'src/account/meterTokens';
 import type { IconName } from 'src/assets/icons/outlines';
 import { t } from 'src/i18n';
-import {
-  finalAnswers,
-  proofOfDelivery,
-  type SyncData,
-} from 'src/stores/syncData';
+import type { HeldToken } from 'src/stores/syncData';
 import type { Tone } from 'src/theme';
+import { tokenStory } from 'src/topUp/tokenStory';
 import { amountLabel, moneyLabel } from 'src/utils/format';
 import { dateTimeLabel } from 'src/wording/dates';
 
 const LOOKS = {
-  Issued: { icon: 'clock', tone: 'caution' },
+  Waiting: { icon: 'clock', tone: 'caution' },
   Unconfirmed: { icon: 'bluetooth', tone: 'notice' },
   RefusedHere: { icon: 'alert', tone: 'problem' },
-  DeliveredRemote: { icon: 'signal', tone: 'good' },
-  DeliveredBle: { icon: 'bluetooth', tone: 'good' },
-  Failed: { icon: 'alert', tone: 'problem' },
+  Network: { icon: 'signal', tone: 'good' },
+  Bluetooth: { icon: 'bluetooth', tone: 'good' },
+  Unknown: { icon: 'check', tone: 'good' },
+  Void: { icon: 'meter', tone: 'neutral' },
+  Refused: { icon: 'alert', tone: 'problem' },
   Refunded: { icon: 'reopen', tone: 'neutral' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>;
 
 /** The server's word on a token, moved on by what this phone heard from the meter. */
-export function tokenCard(token: ListedToken, syncData: SyncData) {
-  const held =
-    token.state === 'Issued'
-      ? syncData.tokens.find(({ creditToken }) => creditToken.id === token.id)
-      : undefined;
-  const proof = held && proofOfDelivery(syncData, held.creditToken);
-  const serverSays = token.refunded ? 'Refunded' : token.state;
-  const answered = held && finalAnswers(syncData, held.creditToken).length > 0;
-  const meterSays = proof ? 'Unconfirmed' : 'RefusedHere';
-  const shownState = answered ? meterSays : serverSays;
-  const deliveredAt = proof?.at ?? token.deliveredAt;
+export function tokenCard(token: ListedToken, credit: MeterCredit) {
+  const { place, route, heard, digits } = tokenStory(token, credit);
+  const settled = place === 'OnMeter' ? route : place;
+  const unsent = place === 'OnMeter' ? 'Unconfirmed' : 'RefusedHere';
+  const shownState =
+    heard?.confirmed === false && place !== 'Void' ? unsent : settled;
+  const deliveredAt = heard?.at ?? token.deliveredAt;
   return {
     ...LOOKS[shownState],
-    refused: shownState === 'Failed' || shownState === 'RefusedHere',
+    refused: place === 'Refused',
     amount: amountLabel(token.amount, token.currency),
     paid: dateTimeLabel(token.issuedAt),
     tag: t(`bluetooth.tokens.${shownState}.tag`),
@@ -45,17 +41,22 @@ export function tokenCard(token: ListedToken, syncData: SyncData) {
     reference: t('bluetooth.tokens.reference', {
       reference: token.paymentReference,
     }),
-    digits: shownState === 'Issued' ? held?.creditToken.token : undefined,
+    digits: place === 'Waiting' ? digits : undefined,
   };
 }
 
 /** With no connection, the keychain may hold tokens that the list has never seen. */
 export function withHeldTokens(
   listed: ListedToken[] | null,
-  held: ListedToken[],
+  held: HeldToken[],
 ) {
-  const unlisted = held.filter(
-    ({ id }) => !listed?.some(token => token.id === id),
+  const unlisted = held.flatMap(
+    ({ token, paymentReference, ...rest }): ListedToken[] =>
+      rest.state === 'Issued' &&
+      paymentReference &&
+      !listed?.some(({ id }) => id === rest.id)
+        ? [{ ...rest, paymentReference, deliveredAt: null, route: null }]
+        : [],
   );
   if (unlisted.length === 0) return listed;
   return [...unlisted, ...(listed ?? [])].sort((a, b) => b.tid - a.tid);

@@ -7,13 +7,21 @@ import {
   ActionButton,
   Down,
   FlameMark,
+  KeptReceipts,
   Label,
+  Lines,
+  LinkLine,
   NoticePanel,
   ResourceList,
   RoundButton,
   ScreenFrame,
 } from 'src/components/common';
-import { useJustSignedIn, useMeters, useSupplier } from 'src/hooks';
+import {
+  useJustSignedIn,
+  useKeptReceipts,
+  useMeters,
+  useSupplier,
+} from 'src/hooks';
 import { gaps, useTextRoom } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
 import MeterSummary from './components/MeterSummary';
@@ -31,6 +39,7 @@ const idOf = (meter: Meter) => meter.id;
 const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
   const { t } = useTranslation();
   const meters = useMeters();
+  const kept = useKeptReceipts();
   const supplier = useSupplier();
   const roomy = useTextRoom() >= ROOMY_WIDTH;
   const count = meters.data?.length;
@@ -92,7 +101,31 @@ const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
       <ResourceList
         list={{ ...meters, keyOf: idOf }}
         heights={CARD_HEIGHTS}
-        header={heading}
+        header={
+          (heading || kept.length > 0) && (
+            <>
+              <KeptReceipts
+                receipts={kept}
+                onOpen={requestId =>
+                  navigation.navigate('PaymentResult', { requestId })
+                }
+              />
+              {heading}
+            </>
+          )
+        }
+        footer={
+          <Lines>
+            <LinkLine
+              icon="wallet"
+              tone="good"
+              label={t('quickPay.welcome.quickPay')}
+              aria-label={t('quickPay.welcome.quickPay')}
+              detail={t('accounts.meters.quickPay')}
+              onPress={() => navigation.navigate('QuickPayLookup')}
+            />
+          </Lines>
+        }
         renderItem={meter => (
           <MeterSummary
             meter={meter}

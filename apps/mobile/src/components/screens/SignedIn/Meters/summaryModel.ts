@@ -1,23 +1,28 @@
-import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { t } from 'src/i18n';
-import { moneyLabel } from 'src/utils/format';
-import { hasWaitingCredit, meterName, statusTag } from 'src/utils/meters';
+import type { SyncedMeter } from 'src/sync/provisionalMeter';
+import { sumLabel, waitingLabel } from 'src/topUp/advice';
+import { meterName, statusTag } from 'src/utils/meters';
 import { ageLabel } from 'src/wording/dates';
 import { todayLabel } from 'src/wording/meterWords';
 
 /** What a meter's card shows, and the one sentence that a screen reader says for it. */
-export function summaryOf(meter: Meter, now: Date) {
+export function summaryOf(meter: SyncedMeter, now: Date) {
+  const { credit, currency } = meter;
   const name = meterName(meter);
   const tag = statusTag(meter);
-  const balance = moneyLabel(meter.balance, meter.currency);
+  const balance = sumLabel(credit.balance, currency);
   const reading = t('accounts.meter.lastReading', {
     age: ageLabel(meter.lastReadingAt, now),
   });
-  const waiting = hasWaitingCredit(meter)
-    ? t('accounts.meter.waiting', {
-        amount: moneyLabel(meter.waitingCredit, meter.currency),
-      })
-    : null;
+  const waiting =
+    [
+      credit.waiting > 0 &&
+        t('credit.waiting.title', { waiting: waitingLabel(credit, currency) }),
+      credit.refused > 0 &&
+        t('credit.refused.title', { sum: sumLabel(credit.refused, currency) }),
+    ]
+      .filter(Boolean)
+      .join('. ') || null;
   const spoken = [
     name,
     tag.label,

@@ -4,25 +4,21 @@ import {
   ActionButton,
   Down,
   FlameMark,
+  KeptReceipts,
   Label,
-  Lines,
   RoundButton,
   ScreenFrame,
 } from 'src/components/common';
-import { useReceipts } from 'src/hooks';
-import { isAnswered } from 'src/stores/receipt';
+import { useKeptReceipts } from 'src/hooks';
 import { chooseAppearance, gaps, useCramped, usePalette } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
 import BurnerArt from './components/BurnerArt';
-import KeptReceipt from './components/KeptReceipt';
 
 const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   const { t } = useTranslation();
   const { dark } = usePalette();
   const cramped = useCramped();
-  const kept = useReceipts(state => state.receipts)
-    .filter(isAnswered)
-    .filter(({ payment }) => payment.guest);
+  const kept = useKeptReceipts();
 
   return (
     <ScreenFrame
@@ -41,22 +37,12 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
           onPress={() => chooseAppearance(dark ? 'light' : 'dark')}
         />
       }>
-      {kept.length > 0 && (
-        <Lines>
-          {kept.map(receipt => {
-            const { requestId } = receipt.request;
-            return (
-              <KeptReceipt
-                key={requestId}
-                receipt={receipt}
-                onOpen={() =>
-                  navigation.navigate('PaymentResult', { requestId })
-                }
-              />
-            );
-          })}
-        </Lines>
-      )}
+      <KeptReceipts
+        receipts={kept}
+        onOpen={requestId =>
+          navigation.navigate('PaymentResult', { requestId })
+        }
+      />
       <Down style={styles.middle}>
         {!cramped && <BurnerArt />}
         <Label size="figure" role="heading" centred>

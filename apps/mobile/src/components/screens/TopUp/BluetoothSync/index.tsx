@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { heldMeters } from 'src/account/linkedMeters';
+import { waitingTokensOf } from 'src/account/meterCredit';
 import { ActionButton, Banner, ScreenFrame } from 'src/components/common';
-import { useSyncData } from 'src/hooks';
-import { undeliveredTokens } from 'src/stores/syncData';
+import { useMeterCredit, useSupplier } from 'src/hooks';
 import { verdictStore } from 'src/stores/verdicts';
 import type { ScreenProps } from 'src/types/routes';
 import CreditHelp from '../PaymentResult/components/CreditHelp';
@@ -14,34 +15,37 @@ import ProblemActions from './components/ProblemActions';
 import ProblemNotice from './components/ProblemNotice';
 import Progress from './components/Progress';
 import Result from './components/Result';
-import { judgedRun, problemOf, tokensThatWere } from './syncRun';
+import { judgedRun, lastReport, problemOf, tokensThatWere } from './syncRun';
 import { useSyncRun } from './useSyncRun';
 
 const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
   const { t } = useTranslation();
-  const { meterId, serial, bleId, guestPayment = false } = route.params;
-  const syncData = useSyncData();
-  const scope = { meterId, guest: guestPayment };
-  const { run: asHeard, start, cancel } = useSyncRun(scope, bleId);
+  const { meterId, serial } = route.params;
+  const credit = useMeterCredit(meterId);
+  const supplier = useSupplier();
+  const currency = route.params.currency ?? supplier?.currency;
+  const { run: asHeard, start, cancel } = useSyncRun(route.params);
 
   const { run, verdict } = judgedRun(asHeard, useStore(verdictStore));
   const problem = verdict === 'rejected' ? 'Unconfirmed' : problemOf(run);
-  const register = run.answers[run.answers.length - 1]?.report;
+  const register = lastReport(run);
   const refused = tokensThatWere('refused', run);
-  const waiting = undeliveredTokens(syncData, scope);
+  const waiting = waitingTokensOf(credit);
 
-  const complain = () =>
-    navigation.navigate('NewComplaint', {
-      meterId,
-      category: 'RechargeNotCredited',
-      paymentReference: refused[0]?.paymentReference,
-    });
+  const complain = heldMeters().some(({ id }) => id === meterId)
+    ? () =>
+        navigation.navigate('NewComplaint', {
+          meterId,
+          category: refused.length > 0 ? 'RechargeNotCredited' : 'MeterFault',
+          paymentReference: refused[0]?.paymentReference,
+        })
+    : undefined;
 
   const views = {
     ready: {
       body: (
         <>
-          <Introduction waiting={waiting} />
+          <Introduction position={credit} currency={currency} />
           <KeypadTokens tokens={waiting} />
         </>
       ),
@@ -69,12 +73,19 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
           {problem ? (
             <ProblemNotice problem={problem} serial={serial} />
           ) : (
-            register && <Result run={run} register={register} />
+            register && (
+              <Result
+                run={run}
+                register={register}
+                credit={credit}
+                currency={currency}
+                helpShown={refused.length > 0}
+                onComplain={complain}
+              />
+            )
           )}
           <Answers run={run} />
-          {refused.length > 0 && (
-            <CreditHelp onComplain={guestPayment ? undefined : complain} />
-          )}
+          {refused.length > 0 && <CreditHelp onComplain={complain} />}
           {!problem && verdict !== 'rejected' && (
             <Banner
               tone={verdict === 'confirmed' ? 'good' : 'notice'}

@@ -1,15 +1,14 @@
 import type { Outcome } from '@smart-gas-meter/domain/meterFrames';
-import { moneyText } from '@smart-gas-meter/domain/money';
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
 import type { IconName } from 'src/assets/icons/outlines';
 import type { TimelineStep } from 'src/components/common';
 import type { SyncProblem } from 'src/device/syncFailure';
 import { t } from 'src/i18n';
-import { totalCredit } from 'src/stores/syncData';
 import type { SyncStep } from 'src/sync/meterLink';
 import type { Tone } from 'src/theme';
-import { amountLabel, moneyLabel } from 'src/utils/format';
+import { sumLabel } from 'src/topUp/advice';
+import { amountLabel } from 'src/utils/format';
 import {
+  creditAdded,
   type SyncRun,
   tokenDeliveries,
   type TokenDelivery,
@@ -44,12 +43,6 @@ export const problemNotice = (problem: ShownProblem, serial: string) => ({
   title: t(`bluetooth.problem.${problem}.title`),
   message: t(`bluetooth.problem.${problem}.message`, { serial }),
 });
-
-/** What these tokens add to the balance; null if there are none. */
-export const creditLabel = (tokens: CreditToken[]) =>
-  tokens[0]
-    ? moneyLabel(moneyText(totalCredit(tokens)), tokens[0].currency)
-    : null;
 
 export const stepTitle = (step: SyncStep) =>
   step.name === 'Sending'
@@ -94,6 +87,7 @@ export function progressSteps(run: SyncRun): TimelineStep[] {
   return [
     { title: stepTitle({ name: 'Finding' }), state: found ? 'done' : 'active' },
     stepNamed('Connecting', found),
+    stepNamed('Reading', run.tokens !== null),
     ...tokenDeliveries(run).map((delivery, index, { length }) =>
       tokenStep(
         delivery,
@@ -101,13 +95,13 @@ export function progressSteps(run: SyncRun): TimelineStep[] {
         step.name === 'Sending' && step.position === index + 1,
       ),
     ),
-    stepNamed('Reading', false),
   ];
 }
 
 /** The headline of a sync that ran to its end. */
 export function resultWords(run: SyncRun) {
-  const added = creditLabel(tokensThatWere('added', run));
+  const [first] = tokensThatWere('added', run);
+  const added = first && sumLabel(creditAdded(run), first.currency);
   const refused = tokensThatWere('refused', run).length;
   const sent = run.tokens?.length ?? 0;
   if (refused > 0 && refused === sent) {

@@ -1,9 +1,11 @@
+import { totalCredit } from '@smart-gas-meter/domain/creditEvidence';
 import {
   asksToRetry,
   provesDelivery,
 } from '@smart-gas-meter/domain/meterFrames';
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import { moneyOf, roundCredit } from '@smart-gas-meter/domain/money';
 import type { SyncFailure } from 'src/device/syncFailure';
+import type { HeldToken } from 'src/stores/syncData';
 import type { Verdicts } from 'src/stores/verdicts';
 import type { MeterAnswer, SyncStep } from 'src/sync/meterLink';
 import { toBase64 } from 'src/utils/base64';
@@ -12,8 +14,8 @@ import { toBase64 } from 'src/utils/base64';
 export interface SyncRun {
   stage: 'ready' | 'running' | 'ended';
   step: SyncStep;
-  /** Null until the phone has had its last look for new ones. */
-  tokens: CreditToken[] | null;
+  /** Null until the phone has collected them. */
+  tokens: HeldToken[] | null;
   answers: MeterAnswer[];
   failure: SyncFailure | null;
 }
@@ -29,15 +31,22 @@ export const NOT_STARTED: SyncRun = {
 type Delivery = 'added' | 'alreadyThere' | 'refused' | 'waiting';
 
 export interface TokenDelivery {
-  token: CreditToken;
+  token: HeldToken;
   delivery: Delivery;
   answer?: MeterAnswer;
 }
 
-function deliveryOf(answer?: MeterAnswer): Delivery {
+function deliveryOf(
+  token: HeldToken,
+  answer?: MeterAnswer,
+  before?: MeterAnswer,
+): Delivery {
   if (!answer || asksToRetry(answer.report.outcome)) return 'waiting';
-  if (!provesDelivery(answer.report.outcome)) return 'refused';
-  return answer.report.outcome === 'Applied' || answer.resent
+  const { outcome, creditTotal } = answer.report;
+  if (!provesDelivery(outcome)) return 'refused';
+  // "Used" is also the answer after a broken link. Only the lifetime total says whether this sync added it.
+  const gained = creditTotal - (before?.report.creditTotal ?? creditTotal);
+  return outcome === 'Applied' || gained >= moneyOf(token.credited)
     ? 'added'
     : 'alreadyThere';
 }
@@ -47,8 +56,13 @@ export const tokenDeliveries = ({
   answers,
 }: SyncRun): TokenDelivery[] =>
   (tokens ?? []).map(token => {
-    const answer = answers.find(heard => heard.token === token.token);
-    return { token, answer, delivery: deliveryOf(answer) };
+    const at = answers.findIndex(heard => heard.token === token.token);
+    const answer = answers[at];
+    return {
+      token,
+      answer,
+      delivery: deliveryOf(token, answer, answers[at - 1]),
+    };
   });
 
 export const tokensThatWere = (delivery: Delivery, run: SyncRun) =>
@@ -66,8 +80,18 @@ export function judgedRun(run: SyncRun, verdicts: Verdicts) {
   return { run: { ...run, answers }, verdict } as const;
 }
 
-/** Every answer carries the register, so a failure after the last token's spoils nothing. */
+/** Every answer carries the register. */
+export const lastReport = ({ answers }: SyncRun) =>
+  answers[answers.length - 1]?.report;
+
+export const creditAdded = (run: SyncRun) =>
+  roundCredit(
+    totalCredit(tokensThatWere('added', run)),
+    lastReport(run)?.balance ?? 0,
+  );
+
+/** A failure after the last token's answer spoils nothing. */
 export const problemOf = (run: SyncRun) =>
-  run.answers.length > 0 && tokensThatWere('waiting', run).length === 0
+  run.tokens && tokensThatWere('waiting', run).length === 0
     ? undefined
     : run.failure?.problem;

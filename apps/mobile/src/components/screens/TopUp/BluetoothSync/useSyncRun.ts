@@ -2,9 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { reportCrash } from 'src/device/crashReports';
 import { isDenial, SyncFailure } from 'src/device/syncFailure';
 import { useInFront } from 'src/hooks';
-import type { SyncScope } from 'src/stores/syncData';
 import { meterLink } from 'src/sync/phoneLink';
-import { syncMeter } from 'src/sync/syncMeter';
+import { syncMeter, type SyncTarget } from 'src/sync/syncMeter';
 import { NOT_STARTED, type SyncRun } from './syncRun';
 
 interface UnderWay {
@@ -18,7 +17,7 @@ function failureOf(error: unknown) {
   return new SyncFailure('RadioNotReady');
 }
 
-export function useSyncRun(scope: SyncScope, bleId: string) {
+export function useSyncRun(target: SyncTarget) {
   const [run, setRun] = useState(NOT_STARTED);
   const underWay = useRef<UnderWay | null>(null);
   const inFront = useInFront();
@@ -59,7 +58,7 @@ export function useSyncRun(scope: SyncScope, bleId: string) {
     const amend = (change: Partial<SyncRun>) =>
       setRun(now => ({ ...now, ...change }));
     setRun({ ...NOT_STARTED, stage: 'running' });
-    const failure = await syncMeter(scope, bleId, {
+    const failure = await syncMeter(target, {
       signal: stop.signal,
       onTokens: tokens => amend({ tokens }),
       onStep: step => amend({ step }),

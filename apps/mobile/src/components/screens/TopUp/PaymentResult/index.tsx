@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   Banner,
+  Lines,
+  LinkLine,
   NoticePanel,
   RoundButton,
   ScreenFrame,
@@ -34,6 +36,13 @@ const LiveReceipt = ({
   const unsaved = useReceipts(state => state.unsaved);
   const { progress, watch } = flow;
   const undecided = watch.checking || flow.checkoutOpen;
+  const lateSuccess = flow.lateSuccess && (
+    <Banner
+      tone="good"
+      title={flow.lateSuccess.title}
+      message={flow.lateSuccess.message}
+    />
+  );
 
   return (
     <>
@@ -67,6 +76,10 @@ const LiveReceipt = ({
           <Banner tone="caution" message={watch.staleness} />
         )}
         {unsaved && <Banner message={t('quickPay.result.unsaved')} />}
+        {!flow.checkoutOpen && lateSuccess}
+        {!undecided && flow.cancelWords && (
+          <Banner tone="notice" {...flow.cancelWords} />
+        )}
         {flow.checkoutBroke && flow.checkout && (
           <Banner message={t('quickPay.checkout.broken')}>
             <ActionButton
@@ -94,11 +107,23 @@ const LiveReceipt = ({
           receipt={receipt}
           progress={progress}
           help={progress.stuck && <CreditHelp onComplain={flow.complain} />}
+          onSync={flow.sync}
+          onComplain={flow.complain}
         />
+        {progress.phase === 'delivered' && (
+          <Lines>
+            <LinkLine
+              icon="bluetooth"
+              label={t('quickPay.result.sync')}
+              onPress={flow.sync}
+            />
+          </Lines>
+        )}
       </ScreenFrame>
       <GatewaySheet
         open={flow.checkoutOpen}
         receipt={receipt}
+        lateSuccess={lateSuccess}
         onExit={flow.leaveCheckout}
       />
       <KeepSheet {...flow.keepSheet} onShare={flow.share} />

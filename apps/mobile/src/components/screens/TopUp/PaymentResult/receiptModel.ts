@@ -1,25 +1,47 @@
-import { moneyOf, moneyText, roundMoney } from '@smart-gas-meter/domain/money';
+import {
+  moneyOf,
+  roundCredit,
+  roundMoney,
+} from '@smart-gas-meter/domain/money';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import type { TimelineStep } from 'src/components/common';
 import { t } from 'src/i18n';
 import type { AnsweredReceipt } from 'src/stores/receipt';
-import { type Advice, debtAdvice, valveAdvice } from 'src/topUp/advice';
+import {
+  type Advice,
+  creditAdvice,
+  sumLabel,
+  applianceAdvice,
+} from 'src/topUp/advice';
 import type { PaymentProgress } from 'src/topUp/progress';
 import { amountLabel, moneyLabel, tokenGroups } from 'src/utils/format';
 import { dateTimeLabel, timeLabel } from 'src/wording/dates';
 
-const creditedLabel = ({ creditToken, amount, currency }: Payment) =>
-  moneyLabel(creditToken?.credited ?? amount, currency);
+/** Rounded so that the balances before and after it add up. */
+function creditShown(
+  { creditToken, amount }: Payment,
+  { delivery, credit }: PaymentProgress,
+) {
+  const credited = moneyOf(creditToken?.credited ?? amount);
+  const after = delivery ? delivery.balanceAfter : credit.balance + credited;
+  return after === null ? roundMoney(credited) : roundCredit(credited, after);
+}
 
-export const headlineOf = (payment: Payment, { phase }: PaymentProgress) => ({
-  status: t(
-    `quickPay.result.status.${phase === 'lapsed' ? phase : payment.status}`,
-  ),
-  title: t(`quickPay.result.${phase}.title`),
-  message: t(`quickPay.result.${phase}.message`, {
-    credited: creditedLabel(payment),
-  }),
-});
+export function headlineOf(payment: Payment, progress: PaymentProgress) {
+  const { phase, delivery } = progress;
+  return {
+    status: t(
+      `quickPay.result.status.${phase === 'lapsed' ? phase : payment.status}`,
+    ),
+    title: t(`quickPay.result.${phase}.title`),
+    message: t(
+      delivery?.route === 'Unknown'
+        ? 'quickPay.result.delivered.earlier'
+        : `quickPay.result.${phase}.message`,
+      { credited: sumLabel(creditShown(payment, progress), payment.currency) },
+    ),
+  };
+}
 
 function lastStep({
   phase,
@@ -28,7 +50,7 @@ function lastStep({
   if (delivery) {
     return {
       state: 'done',
-      detail: t(`quickPay.result.steps.${delivery.channel}`, {
+      detail: t(`quickPay.result.steps.${delivery.route}`, {
         at: timeLabel(delivery.at),
       }),
     };
@@ -54,17 +76,23 @@ export const stepsOf = (
   { title: t('quickPay.result.steps.onMeter'), ...lastStep(progress) },
 ];
 
-/** Digits that the meter refused, or that were refunded, are not offered for keying in. */
-export const usableToken = ({ status, creditToken }: Payment) =>
-  status === 'Refunded' || creditToken?.state === 'Failed' ? null : creditToken;
+/** Digits that the meter refused, or that can no longer work, are not offered for keying in. */
+export const usableToken = (
+  { creditToken }: Payment,
+  { phase }: PaymentProgress,
+) =>
+  ['refunded', 'refused', 'void', 'owed'].includes(phase) ||
+  creditToken?.state === 'Failed'
+    ? null
+    : creditToken;
 
 /** The token whose credit is on the meter or on its way. */
-const followedToken = (payment: Payment, { phase }: PaymentProgress) =>
-  phase === 'lapsed' ? null : usableToken(payment);
+const followedToken = (payment: Payment, progress: PaymentProgress) =>
+  progress.phase === 'lapsed' ? null : usableToken(payment, progress);
 
 /** Whether the receipt can show how far paid money has got. */
-export const isFollowed = ({ status }: Payment, { phase }: PaymentProgress) =>
-  status === 'Success' && phase !== 'lapsed';
+export const isFollowed = ({ phase }: PaymentProgress) =>
+  ['sending', 'waiting', 'refused', 'delivered'].includes(phase);
 
 export function tokenNote({ phase, delivery }: PaymentProgress) {
   if (phase === 'lapsed') return t('quickPay.result.token.unknown');
@@ -90,7 +118,7 @@ export function factsOf(
               ? 'quickPay.result.facts.credited'
               : 'quickPay.result.facts.toCredit',
           ),
-          value: creditedLabel(payment),
+          value: sumLabel(creditShown(payment, progress), payment.currency),
         },
       ]
     : [{ label: t('quickPay.result.facts.amount'), value: paid }];
@@ -106,27 +134,28 @@ export function factsOf(
 }
 
 export function roundingNote(payment: Payment, progress: PaymentProgress) {
-  const token = followedToken(payment, progress);
-  const extra = token
-    ? roundMoney(moneyOf(token.credited) - moneyOf(payment.amount))
-    : 0;
-  return extra > 0
+  const extra = creditShown(payment, progress) - moneyOf(payment.amount);
+  return followedToken(payment, progress) && extra > 0
     ? t('quickPay.result.rounding', {
-        extra: moneyLabel(moneyText(extra), payment.currency),
+        extra: sumLabel(extra, payment.currency),
       })
     : null;
 }
 
-/** What the credit means for the gas: a valve that may open, or one that stays shut. */
+/** What the credit means for the gas, leaving out what the receipt's own headline says. */
 export function adviceOf(
-  { meter }: AnsweredReceipt,
-  { phase, delivery }: PaymentProgress,
-): Advice | null {
-  if (phase === 'sending' || phase === 'waiting') return valveAdvice(meter);
-  if (!delivery?.balance) return null;
-  return meter.tampered
-    ? valveAdvice(meter)
-    : debtAdvice(delivery.balance, meter.currency, null);
+  { payment }: AnsweredReceipt,
+  { phase, credit }: PaymentProgress,
+): Advice[] {
+  const advice = creditAdvice(credit, payment.currency).filter(
+    ({ topic }) => topic !== 'low',
+  );
+  if (phase === 'delivered') return advice;
+  if (phase !== 'sending' && phase !== 'waiting') return [];
+  return [
+    ...advice.filter(({ topic }) => topic !== 'waiting'),
+    ...(credit.waitingRestoresGas ? [applianceAdvice()] : []),
+  ];
 }
 
 /** Leaves out the payment's id, which would open the receipt, and the balance. */
@@ -136,7 +165,7 @@ export function sharedReceipt(
 ) {
   const { payment } = receipt;
   const headline = headlineOf(payment, progress);
-  const token = usableToken(payment);
+  const token = usableToken(payment, progress);
   const lines = [
     { label: headline.status, value: headline.title },
     referenceOf(payment),
@@ -163,12 +192,11 @@ export function sharedReceipt(
 }
 
 /** Why a guest should think before erasing this receipt, if there is a reason. */
-export function reasonToKeep({ phase, delivery }: PaymentProgress) {
-  if (phase === 'pending' || phase === 'refused')
-    return t(`quickPay.result.keep.${phase}`);
+export function reasonToKeep({ phase }: PaymentProgress) {
+  if (phase === 'pending') return t('quickPay.result.keep.pending');
   if (phase === 'sending' || phase === 'waiting')
     return t('quickPay.result.keep.waiting');
-  return delivery && !delivery.reported
-    ? t('quickPay.result.keep.unreported')
+  return ['refused', 'void', 'owed'].includes(phase)
+    ? t('quickPay.result.keep.refused')
     : null;
 }

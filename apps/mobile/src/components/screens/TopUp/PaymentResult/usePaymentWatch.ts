@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useOnline, useRepeat } from 'src/hooks';
 import { t } from 'src/i18n';
 import { asFailure, type CallFailure } from 'src/networking';
@@ -46,6 +46,12 @@ export function usePaymentWatch(receipt: AnsweredReceipt) {
     () => noting(checkPayment(requestId)),
     watching ? pauseMs(receipt.payment) : null,
   );
+
+  // A receipt that ended while it was set aside still shows the present balance.
+  const [endedUnseen] = useState(!watching && !receipt.lapsed);
+  useEffect(() => {
+    if (endedUnseen) checkPayment(requestId).catch(() => {});
+  }, [endedUnseen, requestId]);
 
   function staleness() {
     if (!watching) return null;

@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Linking } from 'react-native';
 import { shareText } from 'src/device/shareText';
-import { useBackPress, usePaymentProgress } from 'src/hooks';
+import { useBackPress, useInFront, usePaymentProgress } from 'src/hooks';
 import { t } from 'src/i18n';
 import type { AnsweredReceipt } from 'src/stores/receipt';
-import { amendReceipt, eraseReceipt } from 'src/stores/receiptStore';
+import { closeReceipt, noteShown, setAside } from 'src/topUp/openReceipts';
+import { earlierMoney } from 'src/topUp/payingTwice';
+import { hasEnded } from 'src/topUp/progress';
 import type { ScreenProps } from 'src/types/routes';
 import { flashMessage } from 'src/utils/toast';
 import type { CheckoutExit } from './components/GatewaySheet';
@@ -34,18 +37,28 @@ export function useResultFlow(
   if ((checkoutOpen && !pending) || (keepOpen && keepReason === null))
     setLayer(null);
 
-  useEffect(
-    () => void amendReceipt(requestId, { setAside: false }),
-    [requestId],
-  );
+  const focused = useIsFocused();
+  const inView = useInFront() && focused;
+  const ended = hasEnded(progress);
+  useEffect(() => {
+    if (inView) void noteShown(requestId, ended);
+  }, [requestId, inView, ended]);
+
+  /** The page carries on the same payment there, and polling hears how it ends. */
+  function openInBrowser() {
+    if (payment.checkoutUrl === null) return;
+    Linking.openURL(payment.checkoutUrl).catch(() =>
+      flashMessage(t('quickPay.checkout.noBrowser'), 'problem'),
+    );
+  }
 
   function keep() {
-    void amendReceipt(requestId, { setAside: true });
+    void setAside(requestId);
     navigation.goBack();
   }
 
   function erase() {
-    void eraseReceipt(requestId);
+    void closeReceipt(receipt);
     navigation.goBack();
   }
 
@@ -56,18 +69,34 @@ export function useResultFlow(
     else erase();
   }
 
-  useBackPress(close, useIsFocused() && !checkoutOpen && !keepOpen);
+  useBackPress(close, focused && !checkoutOpen && !keepOpen);
+
+  const earlier = earlierMoney(meter, progress.credit);
+  const refused = receipt.cancelRefused ? 'cancelRefused' : null;
+  const cancel = cancelUnsent ? 'cancelUnsent' : refused;
 
   return {
     progress,
+    lateSuccess:
+      earlier?.kind === 'late' && earlier.requestId !== requestId && earlier,
+    /** What became of a cancel that has not ended the payment. */
+    cancelWords:
+      pending &&
+      cancel &&
+      t(`quickPay.result.${cancel}`, { returnObjects: true }),
     watch,
     checkoutOpen,
     checkoutBroke: layer === 'brokenCheckout',
     checkout: payable
-      ? { onReopen: () => setLayer('checkout'), onCancel: watch.cancel }
+      ? {
+          onReopen: () => setLayer('checkout'),
+          onBrowser: openInBrowser,
+          onCancel: watch.cancel,
+        }
       : undefined,
     leaveCheckout(exit: CheckoutExit) {
       setLayer(exit === 'broken' ? 'brokenCheckout' : null);
+      if (exit === 'browser') openInBrowser();
       void (exit === 'cancelled' ? watch.cancel() : watch.askAfterReturn());
     },
     keepSheet: {
@@ -85,17 +114,17 @@ export function useResultFlow(
       );
     },
     tryAgain() {
-      void eraseReceipt(requestId);
+      void setAside(requestId, { retried: true });
       navigation.replace('RechargeAmount', { meter, guest, amount });
     },
     sync() {
       if (!payment.creditToken) return;
-      const { meterId, serial, bleId } = payment.creditToken;
+      const { meterId, serial, bleId, currency } = payment.creditToken;
       navigation.navigate('BluetoothSync', {
         meterId,
         serial,
         bleId,
-        guestPayment: guest,
+        currency,
       });
     },
     complain: guest

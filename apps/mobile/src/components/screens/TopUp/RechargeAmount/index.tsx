@@ -1,30 +1,23 @@
 import { AMOUNT_LIMITS, AMOUNT_PRESETS } from '@smart-gas-meter/domain/amount';
-import { rateOf } from '@smart-gas-meter/domain/money';
-import { estimatedScm } from '@smart-gas-meter/domain/tariff';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
+  AdviceBanners,
   Banner,
   ChoiceChips,
   EntryField,
-  FigureTile,
   Label,
   OfflineBanner,
   ScreenFrame,
-  Sheet,
-  SideBySide,
 } from 'src/components/common';
 import { useOnline } from 'src/hooks';
+import { useCramped } from 'src/theme';
 import { adviceBeforePaying } from 'src/topUp/advice';
 import type { ScreenProps } from 'src/types/routes';
-import {
-  amountLabel,
-  currencySign,
-  moneyLabel,
-  scmLabel,
-} from 'src/utils/format';
-import AdviceBanner from './components/AdviceBanner';
+import { amountLabel, currencySign } from 'src/utils/format';
+import GasEstimate from './components/GasEstimate';
 import PayeePanel from './components/PayeePanel';
+import PayTwiceSheet from './components/PayTwiceSheet';
 import { useRecharge } from './useRecharge';
 
 const LONGEST_PASTE = 32;
@@ -32,33 +25,62 @@ const LONGEST_PASTE = 32;
 const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
   const { t } = useTranslation();
   const online = useOnline();
+  // With little room the amount comes first, and warnings scroll under it rather than cover it.
+  const cramped = useCramped();
   const { meter } = screen.route.params;
-  const { typed, amount, problem, edit, pay, busy, trouble, twice } =
-    useRecharge(screen);
+  const {
+    credit,
+    sync,
+    lateSuccess,
+    typed,
+    amount,
+    problem,
+    edit,
+    pay,
+    busy,
+    trouble,
+    twice,
+  } = useRecharge(screen);
   const inCurrency = (whole: number) => amountLabel(whole, meter.currency);
   const choose = (whole: number) => edit(String(whole));
-  const rate = rateOf(meter.ratePerScm);
-  const advice = adviceBeforePaying(meter, amount);
-  const reminder = amount !== null && trouble === null && advice[0]?.reminder;
+  const advice = adviceBeforePaying(credit, meter.currency, amount);
+  const reminder =
+    amount !== null &&
+    trouble === null &&
+    advice.find(item => item.reminder)?.reminder;
+  const payee = <PayeePanel meter={meter} balance={credit.balance} />;
+
+  if (credit.supplierReason) {
+    return (
+      <ScreenFrame title={t('quickPay.amount.title')}>
+        {payee}
+        <AdviceBanners advice={advice} />
+      </ScreenFrame>
+    );
+  }
+
+  const warnings = (
+    <>
+      <OfflineBanner />
+      {online && trouble !== null && (
+        <Banner title={t('quickPay.amount.notStarted')} message={trouble} />
+      )}
+      {online && reminder ? (
+        <Label size="small" weight="medium" ink="caution" centred>
+          {reminder}
+        </Label>
+      ) : null}
+    </>
+  );
 
   return (
     <>
       <ScreenFrame
         title={t('quickPay.amount.title')}
+        subtitle={cramped ? meter.name : undefined}
         footer={
           <>
-            <OfflineBanner />
-            {online && trouble !== null && (
-              <Banner
-                title={t('quickPay.amount.notStarted')}
-                message={trouble}
-              />
-            )}
-            {online && reminder ? (
-              <Label size="small" weight="medium" ink="caution" centred>
-                {reminder}
-              </Label>
-            ) : null}
+            {!cramped && warnings}
             <ActionButton
               icon="lock"
               label={
@@ -74,7 +96,19 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
             />
           </>
         }>
-        <PayeePanel meter={meter} />
+        {!cramped && payee}
+        {lateSuccess && (
+          <Banner
+            tone="good"
+            title={lateSuccess.title}
+            message={lateSuccess.message}>
+            <ActionButton
+              kind="link"
+              label={lateSuccess.action}
+              onPress={lateSuccess.onFollow}
+            />
+          </Banner>
+        )}
         <EntryField
           label={t('quickPay.amount.field')}
           hint={t('quickPay.amount.hint', {
@@ -90,6 +124,7 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
           maxLength={LONGEST_PASTE}
           autoComplete="off"
         />
+        {cramped && warnings}
         <ChoiceChips
           label={t('quickPay.amount.presets')}
           options={AMOUNT_PRESETS.map(value => ({
@@ -100,51 +135,16 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
           onChange={choose}
           grow
         />
-        {advice.map(item => (
-          <AdviceBanner
-            key={item.title}
-            advice={item}
-            currency={meter.currency}
-            onChoose={choose}
-          />
-        ))}
-        <SideBySide>
-          <FigureTile
-            label={t('quickPay.amount.estimate')}
-            value={
-              amount !== null && rate > 0
-                ? scmLabel(estimatedScm(amount, rate))
-                : t('quickPay.amount.noEstimate')
-            }
-          />
-          <FigureTile
-            label={t('quickPay.amount.rate')}
-            value={moneyLabel(meter.ratePerScm, meter.currency)}
-          />
-        </SideBySide>
+        <AdviceBanners
+          advice={advice}
+          onSync={sync}
+          choice={{ currency: meter.currency, onChoose: choose }}
+        />
+        <GasEstimate meter={meter} credit={credit} amount={amount} />
+        {cramped && payee}
       </ScreenFrame>
       {twice && amount !== null && (
-        <Sheet
-          open={twice.open}
-          title={t('quickPay.amount.twice.title')}
-          onClose={twice.close}>
-          <Label ink="soft">
-            {t('quickPay.amount.twice.message', {
-              amount: inCurrency(twice.amount),
-            })}
-          </Label>
-          <ActionButton
-            label={t('quickPay.amount.twice.see')}
-            onPress={twice.see}
-          />
-          <ActionButton
-            kind="outline"
-            label={t('quickPay.amount.twice.payAgain', {
-              amount: inCurrency(amount),
-            })}
-            onPress={twice.payAnyway}
-          />
-        </Sheet>
+        <PayTwiceSheet {...twice} amount={inCurrency(amount)} />
       )}
     </>
   );

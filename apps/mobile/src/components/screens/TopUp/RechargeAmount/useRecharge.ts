@@ -2,10 +2,12 @@ import { readAmount, readWholeAmount } from '@smart-gas-meter/domain/amount';
 import { plainDigits } from '@smart-gas-meter/domain/typedText';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAction } from 'src/hooks';
+import { meterCredit } from 'src/account/meterCredit';
+import { useAction, useMeterCredit, useOpenSync } from 'src/hooks';
 import { t } from 'src/i18n';
-import type { Receipt } from 'src/stores/receipt';
-import { dropUnanswered, pendingFor, startPayment } from 'src/topUp/paying';
+import { checkReceiptsFor, endRetries } from 'src/topUp/openReceipts';
+import { dropUnanswered, startPayment } from 'src/topUp/paying';
+import { type EarlierMoney, earlierMoney } from 'src/topUp/payingTwice';
 import type { RouteParams, ScreenProps } from 'src/types/routes';
 import { failureLine } from 'src/wording/failureWords';
 
@@ -23,14 +25,20 @@ export function useRecharge({
 }: ScreenProps<'RechargeAmount'>) {
   const { meter, guest } = route.params;
   const [typed, setTyped] = useState(String(route.params.amount ?? ''));
-  const [earlier, setEarlier] = useState<Receipt | null>(null);
+  const [earlier, setEarlier] = useState<EarlierMoney | null>(null);
   const [asking, setAsking] = useState(false);
+  const credit = useMeterCredit(meter.meterId, meter);
+  const sync = useOpenSync(meter);
   const reading = readAmount(typed);
   const amount = reading.ok ? reading.amount : null;
 
   // Not on unmount: a request must outlive the app's end, to be sent again under the same id.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => void dropUnanswered()),
+    () =>
+      navigation.addListener(
+        'beforeRemove',
+        () => void Promise.all([dropUnanswered(), endRetries()]),
+      ),
     [navigation],
   );
 
@@ -48,22 +56,44 @@ export function useRecharge({
     });
   }
 
-  const paying = useAction(async () => {
+  const paying = useAction(async (warned: boolean) => {
     setAsking(false);
     if (amount === null) return;
+    if (!warned) {
+      await checkReceiptsFor(meter.meterId);
+      const found = earlierMoney(meter, meterCredit(meter.meterId, meter));
+      if (found) {
+        setEarlier(found);
+        return setAsking(true);
+      }
+    }
+    if (!navigation.isFocused()) return;
     const requestId = await startPayment(meter, amount, guest);
     if (navigation.isFocused()) showResult({ requestId, checkout: true });
   });
 
   function pay() {
     Keyboard.dismiss();
-    const pending = pendingFor(meter.meterId);
-    if (!pending) return void paying.run();
-    setEarlier(pending);
-    setAsking(true);
+    void paying.run(false);
   }
 
+  const follow =
+    ({ requestId }: EarlierMoney) =>
+    () => {
+      setAsking(false);
+      if (requestId) showResult({ requestId });
+      else sync?.();
+    };
+  const present = earlierMoney(meter, credit);
+
   return {
+    credit,
+    sync,
+    /** Word of a payment that went through after the customer gave up on it. */
+    lateSuccess: present?.kind === 'late' && {
+      ...present,
+      onFollow: follow(present),
+    },
     typed,
     amount,
     problem:
@@ -89,10 +119,10 @@ export function useRecharge({
     /** The warning before a second payment for one meter. */
     twice: earlier && {
       open: asking,
-      amount: earlier.request.amount,
-      close: () => setAsking(false),
-      see: () => showResult({ requestId: earlier.request.requestId }),
-      payAnyway: paying.run,
+      earlier,
+      onClose: () => setAsking(false),
+      onFollow: follow(earlier),
+      onPayAnyway: () => paying.run(true),
     },
   };
 }

@@ -13,7 +13,7 @@ import {
 import { useClock } from 'src/hooks';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
 import { corners, gaps, paletteStyles } from 'src/theme';
-import { moneyLabel } from 'src/utils/format';
+import { sumLabel } from 'src/topUp/advice';
 import { statusTag } from 'src/utils/meters';
 import { daysLeftLabel, todayLabel } from 'src/wording/meterWords';
 import { hasFreshReading } from '../detailModel';
@@ -31,15 +31,11 @@ const BalanceSpotlight = ({ meter, stale }: BalanceSpotlightProps) => {
   const tag = statusTag(meter);
   const live =
     !stale &&
-    !meter.provisional &&
-    !meter.creditMayBeDelayed &&
+    !meter.credit.provisional &&
+    !meter.credit.creditMayBeDelayed &&
     hasFreshReading(meter, now);
-  const otherwise = meter.provisional ? 'fromBluetooth' : 'lastKnown';
-  // The server's estimate does not hold for a balance that came by Bluetooth.
-  const lasts =
-    meter.valveOpen && !meter.provisional
-      ? daysLeftLabel(meter.daysLeft)
-      : null;
+  const otherwise = meter.credit.provisional ? 'fromBluetooth' : 'lastKnown';
+  const lasts = meter.valveOpen ? daysLeftLabel(meter.daysLeft) : null;
 
   return (
     <SpotlightPanel alarm={tag.tone === 'problem'}>
@@ -58,7 +54,7 @@ const BalanceSpotlight = ({ meter, stale }: BalanceSpotlightProps) => {
       <Figure
         size="giant"
         label={t('accounts.meter.balance')}
-        value={moneyLabel(meter.balance, meter.currency)}
+        value={sumLabel(meter.credit.balance, meter.currency)}
       />
       {lasts && <Label ink="soft">{lasts}</Label>}
       <Rule />

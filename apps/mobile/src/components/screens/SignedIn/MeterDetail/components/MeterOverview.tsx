@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import {
-  ActionButton,
-  Banner,
+  AdviceBanners,
   FactLine,
   FigureTile,
   Lines,
   LinkLine,
   SideBySide,
 } from 'src/components/common';
-import { useClock, useSyncData } from 'src/hooks';
-import { undeliveredTokens } from 'src/stores/syncData';
+import { useClock } from 'src/hooks';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
 import type { ScreenProps } from 'src/types/routes';
 import { ageLabel } from 'src/wording/dates';
@@ -33,29 +31,27 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
   const { t } = useTranslation();
   const now = useClock();
   const { id: meterId, serial, bleId, valveOpen, lastSyncAt } = meter;
-  const toSync = undeliveredTokens(useSyncData(), { meterId, guest: false });
-  const remedies = {
-    tokens: () => navigation.navigate('MeterTokens', { meterId }),
-    sync: () =>
-      navigation.navigate('BluetoothSync', { meterId, serial, bleId }),
-    complain: () =>
-      navigation.navigate('NewComplaint', { meterId, category: 'MeterFault' }),
-  };
+  const sync = () =>
+    navigation.navigate('BluetoothSync', {
+      meterId,
+      serial,
+      bleId,
+      currency: meter.currency,
+    });
+  const complain = () =>
+    navigation.navigate('NewComplaint', {
+      meterId,
+      category: meter.credit.refused > 0 ? 'RechargeNotCredited' : 'MeterFault',
+    });
 
   return (
     <>
       <BalanceSpotlight meter={meter} stale={stale} />
-      {adviceFor(meter, toSync.length > 0).map(({ remedy, ...advice }) => (
-        <Banner key={advice.tone} {...advice}>
-          {remedy && (
-            <ActionButton
-              kind="link"
-              label={t(`accounts.advice.remedy.${remedy}`)}
-              onPress={remedies[remedy]}
-            />
-          )}
-        </Banner>
-      ))}
+      <AdviceBanners
+        advice={adviceFor(meter)}
+        onSync={sync}
+        onComplain={complain}
+      />
       <SideBySide>
         <FigureTile
           label={t('accounts.detail.valve')}
@@ -79,7 +75,7 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
           tone="good"
           label={t('accounts.detail.sync')}
           detail={t('accounts.detail.syncDetail')}
-          onPress={remedies.sync}
+          onPress={sync}
         />
         {PAGES.map(({ route, icon }) => (
           <LinkLine

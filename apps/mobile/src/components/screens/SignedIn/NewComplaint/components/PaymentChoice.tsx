@@ -11,12 +11,12 @@ import {
   LinkLine,
   Placeholder,
 } from 'src/components/common';
-import { usePaymentHistory } from 'src/hooks';
+import { useMeterCredit, usePaymentHistory } from 'src/hooks';
 import { corners, paletteStyles } from 'src/theme';
 import type { RouteParams } from 'src/types/routes';
 import { hasWaitingCredit } from 'src/utils/meters';
 import { dateTimeLabel } from 'src/wording/dates';
-import { paymentLine } from '../../Statements/statementsModel';
+import { paymentLine } from '../../Statements/historyModel';
 import Question from './Question';
 
 const RECENT = 5;
@@ -41,8 +41,12 @@ const PaymentChoice = ({ meter, chosen, onChoose }: PaymentChoiceProps) => {
     ? payment.tokenState === 'Issued'
     : hasWaitingCredit(meter);
 
+  const position = useMeterCredit(meter.id);
   const rows = payments.map(record => {
-    const { amount, when, reference, status, credit } = paymentLine(record);
+    const { amount, when, reference, status, credit } = paymentLine(
+      record,
+      position,
+    );
     return {
       value: record.reference,
       label: `${amount} · ${when}`,

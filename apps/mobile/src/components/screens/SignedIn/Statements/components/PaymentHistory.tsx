@@ -10,15 +10,23 @@ import {
   ResourceList,
   StateTag,
 } from 'src/components/common';
-import { usePaymentHistory } from 'src/hooks';
+import { useMeterCredit, usePaymentHistory } from 'src/hooks';
 import { gaps } from 'src/theme';
-import { paymentLine } from '../statementsModel';
+import { paymentLine } from '../historyModel';
 
 const LOADING_HEIGHTS = [124, 124, 124];
 
-const PaymentCard = ({ payment }: { payment: PaymentRecord }) => {
-  const { amount, when, reference, status, tone, credit } =
-    paymentLine(payment);
+const PaymentCard = ({
+  meterId,
+  payment,
+}: {
+  meterId: string;
+  payment: PaymentRecord;
+}) => {
+  const { amount, when, reference, status, tone, credit } = paymentLine(
+    payment,
+    useMeterCredit(meterId),
+  );
   return (
     <Panel accessible tabIndex={0}>
       <Down gap={gaps.hair}>
@@ -50,7 +58,9 @@ const PaymentHistory = ({ meterId }: { meterId: string }) => {
     <ResourceList
       list={usePaymentHistory(meterId)}
       heights={LOADING_HEIGHTS}
-      renderItem={payment => <PaymentCard payment={payment} />}
+      renderItem={payment => (
+        <PaymentCard meterId={meterId} payment={payment} />
+      )}
       empty={
         <NoticePanel
           icon="receipt"

@@ -20,7 +20,7 @@ const Answer = ({ found }: { found: TokenDelivery }) => {
         <Label size="note" ink={refused ? 'problem' : 'soft'}>
           {words}
         </Label>
-        {refused && (
+        {refused && found.token.paymentReference !== undefined && (
           <Label size="note" ink="soft" selectable>
             {t('bluetooth.tokens.reference', {
               reference: found.token.paymentReference,

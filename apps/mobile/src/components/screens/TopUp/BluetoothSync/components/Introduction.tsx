@@ -1,23 +1,31 @@
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import type { CreditPosition } from '@smart-gas-meter/domain/creditPosition';
 import { useTranslation } from 'react-i18next';
 import { Banner, SpotlightPanel } from 'src/components/common';
 import { useOnline } from 'src/hooks';
 import { useCramped } from 'src/theme';
-import { creditLabel } from '../syncModel';
+import { waitingLabel } from 'src/topUp/advice';
 import ApplianceWarning from './ApplianceWarning';
 import Headline from './Headline';
 import LinkPicture from './LinkPicture';
 
+interface IntroductionProps {
+  position: CreditPosition | null;
+  currency?: string;
+}
+
 /** Says why Bluetooth is needed before the system asks for it. */
-const Introduction = ({ waiting }: { waiting: CreditToken[] }) => {
+const Introduction = ({ position, currency }: IntroductionProps) => {
   const { t } = useTranslation();
   const online = useOnline();
-  const credit = creditLabel(waiting);
+  const credit =
+    position?.waiting && currency ? waitingLabel(position, currency) : null;
+  // A sync also collects credit that this phone has not heard of.
+  const warn = credit !== null || !position?.gasOn;
   // Large text would push the warning out of sight, with Start still in reach.
   const warnFirst = useCramped();
   return (
     <>
-      {credit && warnFirst && <ApplianceWarning />}
+      {warn && warnFirst && <ApplianceWarning />}
       <SpotlightPanel>
         <LinkPicture live={false} />
         {credit ? (
@@ -29,8 +37,8 @@ const Introduction = ({ waiting }: { waiting: CreditToken[] }) => {
           <Headline {...t('bluetooth.intro.read', { returnObjects: true })} />
         )}
       </SpotlightPanel>
-      {credit && !warnFirst && <ApplianceWarning />}
-      {!credit && !online && (
+      {warn && !warnFirst && <ApplianceWarning />}
+      {(!credit || position?.waitingElsewhere !== 0) && !online && (
         <Banner
           tone="notice"
           icon="offline"

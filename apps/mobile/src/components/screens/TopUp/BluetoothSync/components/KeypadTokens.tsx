@@ -1,12 +1,12 @@
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Down, Label, Panel, TokenDigits } from 'src/components/common';
+import type { HeldToken } from 'src/stores/syncData';
 import { gaps } from 'src/theme';
 import { amountLabel } from 'src/utils/format';
 
 interface KeypadTokensProps {
-  tokens: CreditToken[];
+  tokens: HeldToken[];
   /** The keypad would refuse them too, for now. */
   forLater?: boolean;
   /** Goes before the digits. */

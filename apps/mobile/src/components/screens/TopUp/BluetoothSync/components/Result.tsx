@@ -1,8 +1,10 @@
+import type { CreditPosition } from '@smart-gas-meter/domain/creditPosition';
 import type { Report } from '@smart-gas-meter/domain/meterFrames';
 import { moneyText, roundMoney } from '@smart-gas-meter/domain/money';
 import { useTranslation } from 'react-i18next';
 import {
   Across,
+  AdviceBanners,
   Banner,
   Figure,
   IconDisc,
@@ -10,24 +12,40 @@ import {
   SpotlightPanel,
   StateTag,
 } from 'src/components/common';
-import { useSupplier } from 'src/hooks';
+import { creditAdvice, valveAdvice } from 'src/topUp/advice';
 import { moneyLabel } from 'src/utils/format';
 import { resultWords } from '../syncModel';
-import { type SyncRun, tokensThatWere } from '../syncRun';
+import type { SyncRun } from '../syncRun';
 import Headline from './Headline';
 
-function whyClosed({ tamper, balance }: Report, run: SyncRun) {
-  if (tamper) return 'tamper';
-  if (balance > 0) return 'inCredit';
-  return tokensThatWere('refused', run).length > 0 ? 'refused' : 'noCredit';
+interface ResultProps {
+  run: SyncRun;
+  register: Report;
+  credit: CreditPosition | null;
+  currency?: string;
+  /** The screen already offers a way to the supplier. */
+  helpShown: boolean;
+  onComplain?(): void;
 }
 
 /** What the meter itself said at the end of the sync. */
-const Result = ({ run, register }: { run: SyncRun; register: Report }) => {
+const Result = ({
+  run,
+  register,
+  credit,
+  currency,
+  helpShown,
+  onComplain,
+}: ResultProps) => {
   const { t } = useTranslation();
-  const supplier = useSupplier();
   const { alarm, ...words } = resultWords(run);
-  const currency = run.tokens?.[0]?.currency ?? supplier?.currency;
+  const advice =
+    credit && currency
+      ? [
+          ...valveAdvice(credit, register.valveOpen),
+          ...creditAdvice(credit, currency),
+        ]
+      : [];
   const balance = moneyText(roundMoney(register.balance));
   const valve = register.valveOpen ? 'valveOpen' : 'valveClosed';
 
@@ -46,12 +64,12 @@ const Result = ({ run, register }: { run: SyncRun; register: Report }) => {
           value={currency ? moneyLabel(balance, currency) : balance}
         />
       </SpotlightPanel>
-      {!register.valveOpen && (
-        <Banner
-          title={t('bluetooth.closed.title')}
-          message={t(`bluetooth.closed.${whyClosed(register, run)}`)}
-        />
-      )}
+      <AdviceBanners
+        advice={advice.map(item =>
+          helpShown ? { ...item, remedy: undefined } : item,
+        )}
+        onComplain={onComplain}
+      />
       {register.lowBattery && (
         <Banner tone="caution" message={t('bluetooth.result.lowBattery')} />
       )}

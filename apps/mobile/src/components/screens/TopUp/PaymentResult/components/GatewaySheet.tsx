@@ -1,18 +1,27 @@
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Down, Label, Sheet, Spinner } from 'src/components/common';
+import {
+  ActionButton,
+  Banner,
+  Down,
+  Label,
+  Sheet,
+  Spinner,
+} from 'src/components/common';
 import CheckoutPage from 'src/device/CheckoutPage';
 import type { AnsweredReceipt } from 'src/stores/receipt';
 import { gaps, paletteStyles } from 'src/theme';
 import { amountLabel } from 'src/utils/format';
 
 /** How the customer left the gateway's page. None of these says whether they paid. */
-export type CheckoutExit = 'cancelled' | 'returned' | 'broken';
+export type CheckoutExit = 'cancelled' | 'returned' | 'broken' | 'browser';
 
 interface GatewaySheetProps {
   open: boolean;
   receipt: AnsweredReceipt;
+  /** Word that an earlier payment has gone through after all. */
+  lateSuccess: ReactNode;
   onExit(exit: CheckoutExit): void;
 }
 
@@ -67,9 +76,11 @@ const Page = ({ url: firstUrl, onExit, onLeftForApp }: PageProps) => {
 const GatewaySheet = ({
   open,
   receipt: { payment, meter },
+  lateSuccess,
   onExit,
 }: GatewaySheetProps) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const leftForApp = useRef(false);
   const exit = (how: CheckoutExit) => open && onExit(how);
   return (
@@ -83,6 +94,7 @@ const GatewaySheet = ({
       })}
       // Someone back from their payment app has probably paid, so closing then is no cancel.
       onClose={() => exit(leftForApp.current ? 'returned' : 'cancelled')}>
+      {lateSuccess ? <View style={styles.notice}>{lateSuccess}</View> : null}
       <Page
         url={payment.checkoutUrl}
         onExit={exit}
@@ -90,6 +102,13 @@ const GatewaySheet = ({
           leftForApp.current = true;
         }}
       />
+      {payment.checkoutUrl !== null && (
+        <ActionButton
+          kind="link"
+          label={t('quickPay.checkout.browser')}
+          onPress={() => exit('browser')}
+        />
+      )}
     </Sheet>
   );
 };

@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
   Across,
+  Down,
   Figure,
   FormHeading,
   IconDisc,
   Panel,
+  ReadingAge,
   SpotlightPanel,
   StateTag,
 } from 'src/components/common';
 import { gaps } from 'src/theme';
+import { sumLabel } from 'src/topUp/advice';
 import { PHASE_LOOKS, type PaymentProgress } from 'src/topUp/progress';
-import { moneyLabel } from 'src/utils/format';
 import { headlineOf, isFollowed } from '../receiptModel';
 import Reference from './Reference';
 
@@ -27,7 +29,8 @@ const Outcome = ({ payment, progress }: OutcomeProps) => {
   const { t } = useTranslation();
   const { status, title, message } = headlineOf(payment, progress);
   const { icon, tone } = PHASE_LOOKS[progress.phase];
-  const balance = progress.delivery?.balance;
+  const { credit, delivery } = progress;
+  const justCredited = delivery?.balanceAfter === credit.balance;
   useEffect(
     () => AccessibilityInfo.announceForAccessibility(`${status}. ${title}`),
     [status, title],
@@ -40,18 +43,23 @@ const Outcome = ({ payment, progress }: OutcomeProps) => {
         <StateTag label={status} tone={tone} />
       </Across>
       <FormHeading size="heading" title={title} message={message} />
-      {balance ? (
-        <Figure
-          size="giant"
-          label={t('quickPay.result.newBalance')}
-          value={moneyLabel(balance, payment.currency)}
-        />
-      ) : null}
+      {delivery && (
+        <Down gap={gaps.hair}>
+          <Figure
+            size="giant"
+            label={t(
+              justCredited ? 'quickPay.result.newBalance' : 'quickPay.balance',
+            )}
+            value={sumLabel(credit.balance, payment.currency)}
+          />
+          <ReadingAge at={credit.balanceAt} />
+        </Down>
+      )}
       <Reference payment={payment} />
     </>
   );
 
-  return isFollowed(payment, progress) ? (
+  return isFollowed(progress) ? (
     <SpotlightPanel alarm={progress.phase === 'refused'}>
       {content}
     </SpotlightPanel>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Banner,
+  AdviceBanners,
   FactLine,
   Label,
   Lines,
@@ -26,13 +26,20 @@ interface ReceiptDetailsProps {
   progress: PaymentProgress;
   /** The way to get help, placed after the ways to help oneself. */
   help: ReactNode;
+  onSync(): void;
+  onComplain?(): void;
 }
 
-const ReceiptDetails = ({ receipt, progress, help }: ReceiptDetailsProps) => {
+const ReceiptDetails = ({
+  receipt,
+  progress,
+  help,
+  ...remedies
+}: ReceiptDetailsProps) => {
   const { t } = useTranslation();
   const { payment } = receipt;
   const advice = adviceOf(receipt, progress);
-  const token = usableToken(payment);
+  const token = usableToken(payment, progress);
   const rounding = roundingNote(payment, progress);
   const digits = token && (
     <Panel title={t('quickPay.result.token.title')}>
@@ -46,16 +53,10 @@ const ReceiptDetails = ({ receipt, progress, help }: ReceiptDetailsProps) => {
 
   return (
     <>
-      {advice && (
-        <Banner
-          tone={advice.tone}
-          title={advice.title}
-          message={advice.message}
-        />
-      )}
+      <AdviceBanners advice={advice} {...remedies} />
       {digitsFirst && digits}
       {help}
-      {isFollowed(payment, progress) && (
+      {isFollowed(progress) && (
         <Panel>
           <StepTimeline steps={stepsOf(payment, progress)} />
         </Panel>

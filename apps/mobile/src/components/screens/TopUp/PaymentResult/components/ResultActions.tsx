@@ -34,7 +34,7 @@ const ResultActions = ({
     );
   }
   if (phase === 'waiting') return <ActionButton {...sync} />;
-  if (phase === 'sending' || phase === 'delivered') {
+  if (phase === 'sending') {
     return (
       <>
         <ActionButton {...done} />

@@ -1,13 +1,19 @@
-import { moneyOf } from '@smart-gas-meter/domain/money';
+import type { Money } from '@smart-gas-meter/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Across, Down, Label, Panel } from 'src/components/common';
 import { gaps, useCramped } from 'src/theme';
+import { sumLabel } from 'src/topUp/advice';
 import type { RechargeMeter } from 'src/types/routes';
-import { moneyLabel } from 'src/utils/format';
 
 /** Names the meter that the money will go to. */
-const PayeePanel = ({ meter }: { meter: RechargeMeter }) => {
+const PayeePanel = ({
+  meter,
+  balance,
+}: {
+  meter: RechargeMeter;
+  balance: Money;
+}) => {
   const { t } = useTranslation();
   const stacked = useCramped();
   const Layout = stacked ? Down : Across;
@@ -26,8 +32,8 @@ const PayeePanel = ({ meter }: { meter: RechargeMeter }) => {
           <Label
             size="large"
             weight="semibold"
-            ink={moneyOf(meter.balance) > 0 ? 'main' : 'problem'}>
-            {moneyLabel(meter.balance, meter.currency)}
+            ink={balance > 0 ? 'main' : 'problem'}>
+            {sumLabel(balance, meter.currency)}
           </Label>
           <Label size="note" ink="soft">
             {t('quickPay.balance')}

@@ -1,0 +1,88 @@
+import { newestFirst } from '@smart-gas-meter/domain/creditEvidence';
+import {
+  creditPosition,
+  type CreditPosition,
+} from '@smart-gas-meter/domain/creditPosition';
+import { moneyOf } from '@smart-gas-meter/domain/money';
+import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
+import { isAnswered } from 'src/stores/receipt';
+import { heldReceipts } from 'src/stores/receiptStore';
+import {
+  dataOf,
+  type HeldToken,
+  type MeterData,
+  type SavedReport,
+  withData,
+} from 'src/stores/syncData';
+import { changeSyncData, heldSyncData } from 'src/stores/syncDataStore';
+import { saysTheSame, viewIn } from 'src/utils/meters';
+import { joinLists } from 'src/utils/recordFormat';
+import { heldMeters } from './linkedMeters';
+
+/** A meter's credit position, with the tokens and reports behind it. */
+export interface MeterCredit extends CreditPosition {
+  /** Oldest first. */
+  tokens: HeldToken[];
+  reports: SavedReport[];
+}
+
+const linkedMeter = (meterId: string) =>
+  heldMeters().find(({ id }) => id === meterId);
+
+/** Where a meter's money is, by all that this phone knows. Null if it has never heard of the meter. */
+export function meterCredit(meterId: string, view: CreditView): MeterCredit;
+export function meterCredit(
+  meterId: string,
+  view?: CreditView | null,
+): MeterCredit | null;
+export function meterCredit(meterId: string, view?: CreditView | null) {
+  const linked = linkedMeter(meterId);
+  const { reports, ...data } = dataOf(heldSyncData(), meterId);
+  const payments = heldReceipts()
+    .filter(isAnswered)
+    .filter(({ payment, lapsed }) => payment.meterId === meterId && !lapsed)
+    .map(({ payment }) => payment);
+  const [first, ...others] = [
+    linked,
+    data.view,
+    ...payments.map(({ meter }) => meter),
+    view,
+  ].flatMap(known => known ?? []);
+  if (!first) return null;
+  const tokens = joinLists<HeldToken>(
+    data.tokens,
+    payments.flatMap(({ creditToken }) => creditToken ?? []),
+    ({ id }) => id,
+  ).sort((a, b) => a.tid - b.tid);
+  const position = creditPosition({
+    views: [first, ...others],
+    tokens,
+    reports,
+    payments,
+    lowBalanceThreshold: linked && moneyOf(linked.lowBalanceThreshold),
+  });
+  return { ...position, tokens, reports };
+}
+
+/** The tokens to offer for a sync or the keypad. */
+export const waitingTokensOf = (credit: MeterCredit | null) =>
+  credit?.tokens.filter(({ id }) => credit.places[id] === 'Waiting') ?? [];
+
+/** Keeps the server's word on a meter, with any change to its tokens or reports that came with it. */
+export const keepWord = (
+  meterId: string,
+  view: CreditView | null,
+  change = (data: MeterData) => data,
+) =>
+  changeSyncData(syncData => {
+    const data = change(dataOf(syncData, meterId));
+    const held = data.view;
+    const isNews =
+      view &&
+      (!held || (newestFirst(view, held) <= 0 && !saysTheSame(view, held)));
+    return withData(syncData, {
+      ...data,
+      ofAccount: data.ofAccount || linkedMeter(meterId) !== undefined,
+      view: isNews ? viewIn(view) : held,
+    });
+  });

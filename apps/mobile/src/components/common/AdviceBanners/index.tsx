@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { useHelpline } from 'src/hooks';
+import type { Advice } from 'src/topUp/advice';
+import { openContact } from 'src/utils/contact';
+import { amountLabel } from 'src/utils/format';
+import ActionButton, { type ButtonAction } from '../ActionButton';
+import Banner from '../Banner';
+
+interface AdviceBannersProps {
+  advice: Advice[];
+  onSync?(): void;
+  /** Complaints need an account, so without this the way to the supplier is the helpline. */
+  onComplain?(): void;
+  choice?: { currency: string; onChoose(amount: number): void };
+}
+
+/** Each piece of advice, with its way out if this screen can offer it. */
+const AdviceBanners = ({
+  advice,
+  onSync,
+  onComplain,
+  choice,
+}: AdviceBannersProps) => {
+  const { t } = useTranslation();
+  const helpline = useHelpline();
+
+  function actionFor({
+    remedy,
+    betterAmount,
+  }: Advice): ButtonAction | undefined {
+    if (remedy === 'sync')
+      return onSync && { label: t('credit.remedy.sync'), onPress: onSync };
+    if (remedy === 'supplier') {
+      return onComplain
+        ? { label: t('credit.remedy.complain'), onPress: onComplain }
+        : {
+            label: t('credit.remedy.call', { helpline }),
+            onPress: () => openContact(helpline),
+          };
+    }
+    if (!choice || betterAmount === undefined) return undefined;
+    const least = amountLabel(betterAmount, choice.currency);
+    return {
+      label: t('credit.remedy.useAmount', { least }),
+      onPress: () => choice.onChoose(betterAmount),
+    };
+  }
+
+  return advice.map(item => {
+    const { tone, title, message } = item;
+    const action = actionFor(item);
+    return (
+      <Banner key={title} tone={tone} title={title} message={message}>
+        {action && <ActionButton kind="link" {...action} />}
+      </Banner>
+    );
+  });
+};
+
+export default AdviceBanners;

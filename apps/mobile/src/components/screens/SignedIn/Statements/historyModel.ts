@@ -1,0 +1,93 @@
+import type {
+  PaymentRecord,
+  PaymentStatus,
+} from '@smart-gas-meter/domain/wire/payments';
+import type { MeterCredit } from 'src/account/meterCredit';
+import type { IconName } from 'src/assets/icons/outlines';
+import { t } from 'src/i18n';
+import type { Tone } from 'src/theme';
+import { tokenStory } from 'src/topUp/tokenStory';
+import { amountLabel, moneyLabel } from 'src/utils/format';
+import { dateTimeLabel } from 'src/wording/dates';
+
+const PAYMENT_TONES: Record<PaymentStatus, Tone> = {
+  Created: 'caution',
+  Pending: 'caution',
+  Success: 'good',
+  Failed: 'problem',
+  Cancelled: 'neutral',
+  Refunded: 'notice',
+};
+
+interface CreditLine {
+  text: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+/** Where the money is, for a payment that has left no credit. */
+const WITHOUT_CREDIT = {
+  Created: { words: 'unconfirmed', icon: 'clock' },
+  Pending: { words: 'unconfirmed', icon: 'clock' },
+  Failed: { words: 'declined', icon: 'info' },
+  Cancelled: { words: 'cancelled', icon: 'info' },
+  Refunded: { words: 'Refunded', icon: 'info' },
+} as const;
+
+const CREDIT_LOOKS = {
+  Waiting: { icon: 'clock', tone: 'caution' },
+  Network: { icon: 'check', tone: 'good' },
+  Bluetooth: { icon: 'bluetooth', tone: 'good' },
+  Unknown: { icon: 'check', tone: 'good' },
+  Refused: { icon: 'alert', tone: 'problem' },
+  Refunded: { icon: 'info', tone: 'neutral' },
+  Void: { icon: 'info', tone: 'notice' },
+} satisfies Record<string, Omit<CreditLine, 'text'>>;
+
+function creditLine(
+  payment: PaymentRecord,
+  credit: MeterCredit | null,
+): CreditLine | null {
+  const { status, tokenState: state, credited, currency } = payment;
+  if (status !== 'Success') {
+    const { words, icon } = WITHOUT_CREDIT[status];
+    return { text: t(`statements.payments.${words}`), icon, tone: 'neutral' };
+  }
+  if (payment.owed)
+    return {
+      text: t('statements.payments.owed'),
+      icon: 'info',
+      tone: 'notice',
+    };
+  if (!state || !credited || !credit) return null;
+  const { place, route } = tokenStory(
+    {
+      paymentReference: payment.reference,
+      state,
+      credited,
+      route: payment.route,
+    },
+    credit,
+  );
+  const words = place === 'OnMeter' ? route : place;
+  return {
+    ...CREDIT_LOOKS[words],
+    text: t(`statements.payments.${words}`, {
+      credited: moneyLabel(credited, currency),
+    }),
+  };
+}
+
+export const paymentLine = (
+  payment: PaymentRecord,
+  credit: MeterCredit | null,
+) => ({
+  amount: amountLabel(payment.amount, payment.currency),
+  when: dateTimeLabel(payment.createdAt),
+  reference: t('statements.payments.reference', {
+    reference: payment.reference,
+  }),
+  status: t(`quickPay.result.status.${payment.status}`),
+  tone: PAYMENT_TONES[payment.status],
+  credit: creditLine(payment, credit),
+});
