@@ -105,7 +105,7 @@ test("a new meter's first statement comes when the month ends", async ({
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: /^Statements/ }).click();
   await expect(months(page).last()).toHaveAccessibleName(
-    /Due, 2.00 SCM. The month ended below zero/,
+    /Due, 2.00 SCM. ₹[\d.]+ is due/,
   );
   await phone.inspect('statements-due');
 });

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { version } from '../../package.json';
+import { addArchiveCommand } from './archive';
 import { backOfficeCommands } from './backoffice';
 import { CommandError } from './commandError';
 import { addDemoCommand } from './demo/command';
@@ -18,6 +19,7 @@ for (const addCommands of [
   addServeCommand,
   addTokenCommands,
   addSmsTemplatesCommand,
+  addArchiveCommand,
   ...backOfficeCommands,
 ])
   addCommands(program);

@@ -1,10 +1,17 @@
 import { moneyOf, roundMoney } from '@smart-gas-meter/domain/money';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { Cleanup } from '../../cli/src/demo/cleanup';
 import { eventually } from '../demoClient';
 import { meters, payments } from './cases.json';
 import { releasedDatabase, savedReads, upgrade } from './releasedDemo';
 import { replyTo, withDrawnText } from './replyTo';
+
+// Invoices are drawn in this process, where their text can be watched.
+vi.mock('../../apps/server/src/statements/invoice/printer', async () => {
+  const { invoicePdf } =
+    await import('@smart-gas-meter/server/statements/invoice/invoicePdf');
+  return { createPrinter: () => ({ print: invoicePdf, close() {} }) };
+});
 
 // The tests follow one upgraded demo through its next month, so they run in order.
 

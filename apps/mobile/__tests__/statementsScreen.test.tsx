@@ -35,7 +35,7 @@ beforeEach(() => {
   filesOnPhone.clear();
   downloadReply.mockReset().mockResolvedValue(PDF);
   billing.statements.push(
-    statementRecord('2026-12', { status: 'Due' }),
+    statementRecord('2026-12', { status: 'Due', due: '54.07' }),
     statementRecord('2026-11', { amount: '1240.50' }),
   );
 });
@@ -44,7 +44,7 @@ describe('statements', () => {
   test('lists each month with its amount and whether it is paid', async () => {
     await open();
     await screen.findByRole('button', {
-      name: 'December 2026, ₹802.50, Due, 15.00 SCM. The month ended below zero. A recharge pays that off first.',
+      name: 'December 2026, ₹802.50, Due, 15.00 SCM. ₹54.07 is due. Your next recharge pays that off first.',
     });
     expect(
       screen.getByRole('button', { name: /November 2026, ₹1,240.50, Paid/ }),

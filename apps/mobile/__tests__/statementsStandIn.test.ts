@@ -17,6 +17,7 @@ test.each([
     start: '2027-01-05',
     scm: '0.500',
     cost: '24.75',
+    estimated: false,
   });
   billing.statements.push(statementRecord('2026-12'));
   billing.payments.push(historyRecord('7K2M9QX4TB'));

@@ -1,6 +1,6 @@
 import { act, cleanupAsync, screen } from '@testing-library/react-native';
 import { goTo, launchApp, relaunchApp, setOnline, tap } from './fixtures/app';
-import { billing, standIn } from './fixtures/standIn';
+import { billing, meters, standIn } from './fixtures/standIn';
 
 const USAGE = 'GET /meters/:id/usage';
 const METER = { meterId: 'meter-1' };
@@ -79,8 +79,29 @@ describe('Usage', () => {
 
   test('says so when there are no readings', async () => {
     billing.buckets.daily.length = 0;
+    meters.list[0].lastReadingAt = standIn.now().toISOString();
     await open('Usage');
     expect(await shown('No readings yet')).toBeTruthy();
+  });
+
+  test('says since when a silent meter has no readings', async () => {
+    billing.buckets.daily.length = 0;
+    meters.list[0].lastReadingAt = '2026-12-20T08:35:00.000Z';
+    await open('Usage');
+    await shown(/The last reading was on 20 Dec 2026, 2:05 pm/);
+    expect(screen.queryByText('No readings yet')).toBeNull();
+  });
+
+  test('says which days are estimated, to a screen reader too', async () => {
+    billing.buckets.daily[1].estimated = true;
+    await open('Usage');
+    await tap('Tuesday 5 January: Estimated: 0.50 SCM · ₹24.75');
+    expect(screen.getByText('Estimated: 0.50 SCM · ₹24.75')).toBeTruthy();
+    expect(screen.getByText(/Dashed bars are estimates/)).toBeTruthy();
+    await tap('Wednesday 6 January: 0.10 SCM · ₹4.95');
+    await tap('Earlier');
+    await shown('₹39.60');
+    expect(screen.queryByText(/Dashed bars/)).toBeNull();
   });
 
   test('shows the stored chart offline, even on a later day', async () => {

@@ -109,6 +109,8 @@ const settingsSchema = z.object({
   SUPPLY_GROUP_CODE: z.string().regex(/^\d{6}$/, 'must be 6 digits'),
 
   SUPPLIER_NAME: text,
+  SUPPLIER_ADDRESS: text.max(300).optional(),
+  SUPPLIER_TAX_ID: text.max(60).optional(),
   HELPLINE: text,
   ESCALATION_CONTACT: text,
   LEAK_CONTACTS: contacts,

@@ -2,6 +2,7 @@ import type { Command } from 'commander';
 import { addAuditCommands } from './audit';
 import { addComplaintCommands } from './complaints';
 import { addImportCommands } from './import/commands';
+import { addInvoiceCommands } from './invoices';
 import { addLinkCommands } from './links';
 import { addMeterCommands } from './meters';
 import { addPaymentCommands } from './payments';
@@ -16,6 +17,7 @@ export const backOfficeCommands: ((program: Command) => void)[] = [
   addReadingCommands,
   addMeterCommands,
   addAuditCommands,
+  addInvoiceCommands,
   addPaymentCommands,
   addComplaintCommands,
   addLinkCommands,

@@ -7,6 +7,7 @@ interface PlanOptions {
   name?: string;
   benefit?: string[];
   lowBalance?: string;
+  tax?: string;
   rate?: string;
   fixedMonthly?: string;
   from?: string;
@@ -22,6 +23,7 @@ const printPlans = (plans: SupplierPlan[]) =>
         'per SCM': rate.ratePerScm,
         'fixed monthly': rate.fixedMonthly,
         'low balance': plan.lowBalanceDefault,
+        'tax %': plan.taxPercent,
       })),
     ),
     'There are no plans. Make one with: smart-gas-meter plans set',
@@ -37,6 +39,7 @@ async function setPlan(id: string, options: PlanOptions) {
     name: options.name,
     benefits: options.benefit,
     lowBalanceDefault: options.lowBalance,
+    taxPercent: options.tax,
     rates: given ? [{ validFrom, ratePerScm, fixedMonthly }] : [],
   });
   printPlans([plan]);
@@ -66,6 +69,7 @@ export function addPlanCommands(program: Command): void {
     .option('--name <name>', 'as customers see it')
     .option('--benefit <text...>', 'the whole list of benefits')
     .option('--low-balance <amount>', 'the default low-balance threshold')
+    .option('--tax <percent>', 'the tax that its prices include')
     .option('--from <date>', 'the first day of the rate, as 2027-04-01')
     .option('--rate <amount>', 'the price of one SCM')
     .option('--fixed-monthly <amount>', 'the fixed charge for a month')

@@ -30,7 +30,10 @@ type Connection = ReturnType<typeof drizzleOn<pg.PoolClient>>;
 const connections = new WeakMap<pg.PoolClient, Connection>();
 const sequels = new WeakMap<Queryable, (() => void)[]>();
 
-export function openDatabase(settings: Settings, log: Logger) {
+export function openDatabase(
+  settings: Pick<Settings, 'DATABASE_URL' | 'DATABASE_CONNECTIONS'>,
+  log: Logger,
+) {
   const pool = openPool(
     {
       connectionString: settings.DATABASE_URL,

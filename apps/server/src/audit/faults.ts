@@ -9,6 +9,7 @@ import type { Queryable } from '../adapters/database';
 import { isUnexplained } from '../payments/discrepancies';
 import { lifetimeTotal } from '../devices/condition';
 import { sumDelivered, sumWaiting } from '../ledger/totals';
+import { describeUnexplained, statementFaults } from '../statements/findings';
 
 /** Enough to show the trouble, without a broken database making a reply of its own size. */
 export const MOST_FAULTS_LISTED = 1_000;
@@ -32,6 +33,7 @@ const WORDING = {
     `The ledger's running total shows ${moneyText(found)} issued, and its entries sum to ${moneyText(expected)}.`,
   Discrepancy: (found: Money) =>
     `The gateway holds or has returned ${moneyText(found)} that our records do not explain.`,
+  UnexplainedOnStatement: describeUnexplained,
 };
 
 export const faultSchema = z.object({
@@ -124,6 +126,7 @@ export async function findFaults(db: Queryable): Promise<Fault[]> {
     with summed as (${entrySums}), fault as materialized (
       ${paymentFaults} union all ${ledgerFaults}
       union all ${deviceFaults} union all ${gatewayFaults}
+      union all ${statementFaults}
     )
     select kind, reference, found, expected,
       coalesce((select serial from devices where id = fault.device_id),

@@ -37,9 +37,6 @@ export const devices = pgTable('devices', {
   litres: bigCount(),
   /** The last reading's rank, unless there is doubt among the last few: see readings/series.ts. */
   settledRank: bigCount(),
-  /** All gas used since the opening, and its price. A late reading can change them. */
-  gasLitresTotal: bigCount().notNull().default(0),
-  gasCostTotal: bigCount().notNull().default(0),
 
   /** When staff took it out of service, the lifetime credit read off it, and why. */
   removedAt: instant(),

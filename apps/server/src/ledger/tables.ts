@@ -15,6 +15,11 @@ import {
 import { bigCount, instant } from '../adapters/columns';
 import { deviceId, supplyId } from '../supplies/tables';
 
+/** All but the two entries of an ordinary top-up. A literal, so that the planner can match a query to its partial index. */
+export const isUnusualEntry = sql.raw(
+  `from_place <> 'Gateway' and cause <> 'Delivered'`,
+);
+
 /** One movement of credit. A trigger refuses to change or delete one, so a mistake is put right by another. */
 export const ledgerEntries = pgTable(
   'ledger_entries',
@@ -39,6 +44,7 @@ export const ledgerEntries = pgTable(
   table => [
     unique('ledger_entries_one_for_a_cause').on(table.causeKey),
     index('ledger_entries_of_supply').on(table.supplyId, table.at, table.id),
+    index('ledger_entries_unusual').on(table.deviceId).where(isUnusualEntry),
     check(
       'ledger_entries_move_credit',
       sql`amount > 0 and rounding between 0 and amount and from_place <> to_place`,

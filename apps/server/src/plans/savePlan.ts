@@ -32,7 +32,7 @@ function refuseBackDating(
 /** Makes a plan, or changes the given parts of one. A rate that has not begun can be replaced. */
 export async function savePlan(
   tx: Queryable,
-  { rates: givenRates, ...terms }: PlanChange,
+  { rates: givenRates, taxPercent: taxRate, ...terms }: PlanChange,
   today: CalendarDate,
 ): Promise<void> {
   const { id, name, benefits = [], lowBalanceDefault } = terms;
@@ -48,13 +48,18 @@ export async function savePlan(
     .where(eq(planRates.planId, id));
   if (known.length > 0) {
     refuseBackDating(known, rates, today);
-    await tx.update(plans).set(terms).where(eq(plans.id, id));
+    await tx
+      .update(plans)
+      .set({ ...terms, taxRate })
+      .where(eq(plans.id, id));
   } else if (
     name !== undefined &&
     lowBalanceDefault !== undefined &&
     rates.some(rate => rate.validFrom <= today)
   ) {
-    await tx.insert(plans).values({ id, name, benefits, lowBalanceDefault });
+    await tx
+      .insert(plans)
+      .values({ id, name, benefits, lowBalanceDefault, taxRate });
   } else {
     throw invalidInput(
       `There is no plan ${id} yet. A new plan needs a name, a low-balance default and a rate that is in force today.`,

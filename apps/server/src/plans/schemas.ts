@@ -19,6 +19,7 @@ export const planChangeSchema = z.object({
   name: words(80).optional(),
   benefits: z.array(words(200)).max(20).optional(),
   lowBalanceDefault: charge.optional(),
+  taxPercent: decimalField(2, 0, 100).optional(),
   rates: z
     .array(
       z.object({
@@ -52,6 +53,7 @@ const terms = {
 
 export const supplierPlanSchema = z.object({
   ...terms,
+  taxPercent: decimal,
   rates: z.array(datedRateSchema),
 }) satisfies z.ZodType<SupplierPlan>;
 

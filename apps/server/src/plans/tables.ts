@@ -15,6 +15,8 @@ export const plans = pgTable('plans', {
   name: text().notNull(),
   benefits: text().array().notNull(),
   lowBalanceDefault: bigCount().notNull(),
+  /** The tax that its prices include, in hundredths of a percent. */
+  taxRate: integer().notNull().default(0),
 });
 
 /** A plan's prices from one day until the next row's. */

@@ -1,10 +1,15 @@
 import type { DatedPrice } from '@smart-gas-meter/domain/meterSettings';
-import { moneyText, rateText } from '@smart-gas-meter/domain/money';
+import {
+  decimalText,
+  moneyText,
+  rateText,
+} from '@smart-gas-meter/domain/money';
 import type { plans } from './tables';
 
 export const planOnWire = (plan: typeof plans.$inferSelect) => ({
   ...plan,
   lowBalanceDefault: moneyText(plan.lowBalanceDefault),
+  taxPercent: decimalText(plan.taxRate, 2),
 });
 
 export const pricesOnWire = ({

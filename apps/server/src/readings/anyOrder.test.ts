@@ -117,7 +117,7 @@ async function everythingAbout(meter) {
   };
   const row = await meterRow(server, meter);
   const figures =
-    'balance creditTotal litres valveOpen reportCounter lastReadingAt lastHeardAt settledRank gasLitresTotal gasCostTotal';
+    'balance creditTotal litres valveOpen reportCounter lastReadingAt lastHeardAt settledRank';
   return {
     figures: figures.split(' ').map(name => [name, row[name]]),
     readings: await rowsOf('readings', 'device_id', meter.deviceId, 'at, rank'),
@@ -205,7 +205,7 @@ const PERIOD_OF = {
   monthly: date => `${date.slice(0, 7)}-01`,
 };
 
-test('each step is priced at the rate of its day, and days sum to weeks and months across rate changes', async () => {
+test('each hour of a step is priced at the rate of its day, and days sum to weeks and months across rate changes', async () => {
   const scenes = stepsOf({ clean: 4, signed: 1 }, 1)
     .map(steps => eventsOf(steps, START))
     .chain(events => fc.tuple(fc.constant(events), deliveriesOf(events)));
@@ -218,15 +218,21 @@ test('each step is priced at the rate of its day, and days sum to weeks and mont
       });
       for (const batch of batches) await deliver(meter, batch);
 
-      const priced = events.map(({ at, litres }, index) => {
-        const date = new Date(at - 1 + 5.5 * HOUR_MS)
-          .toISOString()
-          .slice(0, 10);
-        const used = litres - (events[index - 1]?.litres ?? 100_000);
-        const { ratePerScm } = plan.rates.findLast(
-          rate => rate.validFrom <= date,
-        );
-        return [date, used, used * Math.round(ratePerScm * 100)];
+      const priced = events.flatMap(({ at, litres }, index) => {
+        const last = events[index - 1] ?? { at: START, litres: 100_000 };
+        const hours = (at - last.at) / HOUR_MS;
+        const usedIn = some =>
+          Math.round((litres - last.litres) * (some / hours));
+        return Array.from({ length: hours }, (_, hour) => {
+          const date = new Date(last.at + (hour + 5.5) * HOUR_MS)
+            .toISOString()
+            .slice(0, 10);
+          const used = usedIn(hour + 1) - usedIn(hour);
+          const { ratePerScm } = plan.rates.findLast(
+            rate => rate.validFrom <= date,
+          );
+          return [date, used, used * Math.round(ratePerScm * 100)];
+        });
       });
       for (const [period, periodOf] of Object.entries(PERIOD_OF)) {
         const buckets = await usageOf(

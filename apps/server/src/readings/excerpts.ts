@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { givenRows, instantOf, millisecondsOf } from '../adapters/givenRows';
+import { isArchived } from './archived';
 import {
+  accepts,
   inSeriesOrder,
   type JudgedReading,
   type Place,
@@ -26,10 +28,13 @@ export interface Excerpt {
 
 type ExcerptRow = Pick<JudgedReading, keyof JudgedReading> & {
   deviceId: string;
-  isLast: boolean;
+  isSettled: boolean;
 };
 
-const fromPlace = sql`(${instantOf('given.at')}, given.rank)`;
+// The time is compared by itself too, which is what rules partitions out.
+const time = instantOf('given.at');
+const isBefore = sql`at <= ${time} and (at, rank) < (${time}, given.rank)`;
+const isFromThere = sql`at >= ${time} and (at, rank) >= (${time}, given.rank)`;
 
 /** One excerpt a meter, by its id; a meter with no readings has none. */
 export async function readExcerpts(
@@ -37,9 +42,10 @@ export async function readExcerpts(
   wanted: ExcerptWanted[],
 ): Promise<Map<string, Excerpt>> {
   const { rows } = await tx.execute<ExcerptRow>(sql`
-    select given.device_id as "deviceId", is_last as "isLast",
+    select given.device_id as "deviceId", is_last or ${isArchived(sql`found.at`)} as "isSettled",
       ${millisecondsOf('found.at')} as at, found.rank, litres, verdict,
-      used_litres as "usedLitres", cost, balance, credit_total as "creditTotal",
+      used_litres as "usedLitres", span_ms as "spanMs",
+      cost, balance, credit_total as "creditTotal",
       adjustment, is_history as "isHistory"
     from ${givenRows(wanted, {
       device_id: ['uuid', excerpt => excerpt.deviceId],
@@ -50,24 +56,23 @@ export async function readExcerpts(
     })}
     cross join lateral (
       (select true as is_last, * from (
-        select * from readings where device_id = given.device_id and (at, rank) < ${fromPlace}
+        select * from readings where device_id = given.device_id and ${isBefore}
         order by at desc, rank desc offset given.before
       ) as earlier where ${isAccepted} limit 1)
       union all
-      (select false, * from readings where device_id = given.device_id and (at, rank) < ${fromPlace}
+      (select false, * from readings where device_id = given.device_id and ${isBefore}
         order by at desc, rank desc limit given.before)
       union all
-      (select false, * from readings where device_id = given.device_id and (at, rank) >= ${fromPlace}
+      (select false, * from readings where device_id = given.device_id and ${isFromThere}
         order by at, rank limit given.after)
     ) as found`);
   const excerpts = new Map<string, Excerpt>();
-  for (const row of rows) {
+  for (const row of rows.sort(inSeriesOrder)) {
     const excerpt = excerpts.get(row.deviceId) ?? { last: null, readings: [] };
     excerpts.set(row.deviceId, excerpt);
-    if (row.isLast) excerpt.last = row;
-    else excerpt.readings.push(row);
+    if (!row.isSettled) excerpt.readings.push(row);
+    else if (accepts(row.verdict)) excerpt.last = row;
   }
-  for (const { readings } of excerpts.values()) readings.sort(inSeriesOrder);
   return excerpts;
 }
 

@@ -1,6 +1,7 @@
 import { MOST_READINGS_IN_BATCH } from '@smart-gas-meter/domain/wire/supplierData';
 import type { Feature } from '../feature';
 import { meterParams } from '../http/schemas';
+import { keepPartitionsAhead } from './partitions';
 import {
   readingsBatchSchema,
   readingsResultSchema,
@@ -12,6 +13,7 @@ import { readUsage } from './usage';
 
 export const readingsFeature: Feature = {
   name: 'readings',
+  sweep: keepPartitionsAhead,
   routes(api, services) {
     api.get(
       '/meters/:meterId/usage',

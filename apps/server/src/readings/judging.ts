@@ -18,15 +18,31 @@ export const LOOK_AHEAD = 12;
 /** Readings that must agree before a new level is believed. A register of 0 is weak evidence against one. */
 const witnessesToLeave = (last: Reading) => (last.litres === 0 ? 1 : 3);
 
+/** Where registers of five and of six digits of SCM start again from zero. */
+const FULL_TURNS: Litres[] = [1e8, 1e9];
+
+/**
+ * What the register moved by; negative if it fell. A fall from the very top to
+ * the very bottom is a turn past zero, unless it is to an unsigned 0.
+ */
+export function riseBetween(from: Reading, to: Reading): Litres {
+  const rise = to.litres - from.litres;
+  if (rise >= 0 || (to.litres === 0 && !isSigned(to))) return rise;
+  const turn = FULL_TURNS.find(full => from.litres < full);
+  return turn && turn + rise <= turn / 100 ? turn + rise : rise;
+}
+
+export const isFullTurn = (litres: Litres) => FULL_TURNS.includes(litres);
+
 /** Any gap is allowed an hour's gas, since two systems' clocks differ by minutes. */
 export const isPossibleRise = (from: Reading, to: Reading, perHour: Litres) =>
-  to.litres - from.litres <= perHour * Math.max(1, (to.at - from.at) / HOUR_MS);
+  riseBetween(from, to) <= perHour * Math.max(1, (to.at - from.at) / HOUR_MS);
 
 const conflict = (a: Reading, b: Reading) => a.at === b.at && isUnsigned(a);
 
 /** Whether `to` can come next after `from`. A meter's signature outranks our limit on speed. */
 function follows(from: Reading, to: Reading, perHour: Litres): boolean {
-  if (to.litres < from.litres || conflict(from, to)) return false;
+  if (riseBetween(from, to) < 0 || conflict(from, to)) return false;
   return isSigned(to) || isPossibleRise(from, to, perHour);
 }
 
@@ -43,7 +59,7 @@ function evidenceIn(ahead: Reading[]): Reading[] {
 
 function faultOf(last: Reading, reading: Reading): Verdict {
   if (conflict(last, reading)) return 'Conflict';
-  return reading.litres < last.litres ? 'Fall' : 'Jump';
+  return riseBetween(last, reading) < 0 ? 'Fall' : 'Jump';
 }
 
 /** `ahead` is the next LOOK_AHEAD readings, set aside or not, or all that there are. */

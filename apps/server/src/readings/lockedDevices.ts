@@ -4,22 +4,21 @@ import type { Queryable } from '../adapters/database';
 import { noteBalances } from '../notices/changes';
 import { givenRows, instantOf, millisecondsOf } from '../adapters/givenRows';
 import type { Services } from '../services';
-import { planTermsOf } from '../supplies/planTerms';
 import type { Account } from './pricing';
+import { readStays, type Stay } from './stays';
 
 /** A device's row as this transaction changes it. Times are Unix milliseconds. */
 export interface LockedDevice extends Account {
   id: string;
   serial: string;
-  supplyId: string;
+  /** The supply that it is on now; null in stock or in an empty home. */
+  supplyId: string | null;
   balanceWhenLocked: Money;
   balance: Money;
   creditTotal: Money;
   litres: Litres | null;
   lastReadingAt: number;
   settledRank: number | null;
-  gasLitresTotal: Litres;
-  gasCostTotal: Money;
   reportCounter: number;
   reportedAt: number | null;
   isChanged: boolean;
@@ -34,15 +33,18 @@ export interface LockedDevice extends Account {
 
 type StoredFigures = Omit<
   LockedDevice,
-  'balanceWhenLocked' | 'isChanged' | 'news'
+  'balanceWhenLocked' | 'isChanged' | 'news' | 'stays' | 'supplyId'
 >;
 
+const presentSupply = (stays: Stay[]) =>
+  stays.find(({ until }) => until === null)?.supplyId ?? null;
+
 /** Field by field, because V8 is many times slower at changing the driver's own rows, or a spread of them. */
-const lockedMeterOf = (row: StoredFigures): LockedDevice => ({
+const lockedMeterOf = (row: StoredFigures, stays: Stay[]): LockedDevice => ({
   id: row.id,
   serial: row.serial,
-  supplyId: row.supplyId,
-  terms: row.terms,
+  supplyId: presentSupply(stays),
+  stays,
   openedAt: row.openedAt,
   openingBalance: row.openingBalance,
   openingCreditTotal: row.openingCreditTotal,
@@ -51,8 +53,6 @@ const lockedMeterOf = (row: StoredFigures): LockedDevice => ({
   litres: row.litres,
   lastReadingAt: row.lastReadingAt,
   settledRank: row.settledRank,
-  gasLitresTotal: row.gasLitresTotal,
-  gasCostTotal: row.gasCostTotal,
   reportCounter: row.reportCounter,
   reportedAt: row.reportedAt,
   balanceWhenLocked: row.balance,
@@ -66,19 +66,26 @@ export async function lockDevices(
   serials: string[],
 ): Promise<Map<string, LockedDevice>> {
   const { rows } = await tx.execute<StoredFigures>(sql`
-    select devices.id, serial, supply_id as "supplyId",
-      ${planTermsOf(sql`installations.supply_id`)} as terms,
+    select id, serial,
       ${millisecondsOf('opened_at')} as "openedAt",
       opening_balance as "openingBalance", opening_credit_total as "openingCreditTotal",
       balance, credit_total as "creditTotal", litres,
       ${millisecondsOf('last_reading_at')} as "lastReadingAt",
       settled_rank as "settledRank",
-      gas_litres_total as "gasLitresTotal", gas_cost_total as "gasCostTotal",
       report_counter as "reportCounter", ${millisecondsOf('reported_at')} as "reportedAt"
-    from devices join installations on device_id = devices.id and ended_at is null
-    where serial = any(${sql.param(serials)}::text[])
-    order by devices.id for no key update of devices`);
-  return new Map(rows.map(row => [row.serial, lockedMeterOf(row)]));
+    from devices where serial = any(${sql.param(serials)}::text[])
+    order by id for no key update`);
+  // Read once the locks are won, since their last holder may have moved a device.
+  const stays = await readStays(
+    tx,
+    rows.map(row => row.id),
+  );
+  return new Map(
+    rows.map((row, place) => [
+      row.serial,
+      lockedMeterOf(row, stays[place] ?? []),
+    ]),
+  );
 }
 
 /** Writes back the devices that changed, and tells the users whose balance has run low. */
@@ -94,7 +101,6 @@ export async function saveDevices(
       balance = given.balance, credit_total = given.credit_total, litres = given.litres,
       last_reading_at = ${instantOf('given.last_reading_at')},
       settled_rank = given.settled_rank,
-      gas_litres_total = given.gas_litres_total, gas_cost_total = given.gas_cost_total,
       report_counter = given.report_counter, reported_at = ${instantOf('given.reported_at')},
       valve_open = coalesce(given.valve_open, devices.valve_open),
       tamper = coalesce(given.tamper, devices.tamper),
@@ -107,8 +113,6 @@ export async function saveDevices(
       litres: ['bigint', device => device.litres],
       last_reading_at: ['bigint', device => device.lastReadingAt],
       settled_rank: ['bigint', device => device.settledRank],
-      gas_litres_total: ['bigint', device => device.gasLitresTotal],
-      gas_cost_total: ['bigint', device => device.gasCostTotal],
       report_counter: ['bigint', device => device.reportCounter],
       reported_at: ['bigint', device => device.reportedAt],
       valve_open: ['boolean', device => device.news.valveOpen],
@@ -120,10 +124,9 @@ export async function saveDevices(
   await noteBalances(
     services,
     tx,
-    changed.map(({ supplyId, balanceWhenLocked, balance }) => ({
-      supplyId,
-      before: balanceWhenLocked,
-      after: balance,
-    })),
+    changed.flatMap(
+      ({ supplyId, balanceWhenLocked: before, balance: after }) =>
+        supplyId ? { supplyId, before, after } : [],
+    ),
   );
 }

@@ -1,8 +1,9 @@
 import type { Money } from '@smart-gas-meter/domain/money';
-import { fixedChargeForDay, gasCost } from '@smart-gas-meter/domain/tariff';
+import { fixedChargeForDay } from '@smart-gas-meter/domain/tariff';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
-import { addDays, type Calendar } from '../calendar';
-import { rateOn, type PlanTerm, type RateBook } from '../plans/rateBook';
+import { addDays } from '../calendar';
+import { rateOn } from '../plans/rateBook';
+import { riseBetween } from './judging';
 import {
   accepts,
   isUnsigned,
@@ -10,34 +11,30 @@ import {
   type Reading,
   type Verdict,
 } from './reading';
+import { sharesOf, type Prices, type Whereabouts } from './spreading';
+import { stayBefore, type Stay } from './stays';
 
-export interface Prices {
-  book: RateBook;
-  calendar: Calendar;
-}
-
-export interface Account {
-  terms: PlanTerm[];
-  /** Unix milliseconds. */
-  openedAt: number;
+export interface Account extends Whereabouts {
   openingBalance: Money;
   openingCreditTotal: Money;
 }
 
-/** The day whose use a reading gives. One at exactly midnight closes the day before. */
-export const usageDateOf = (calendar: Calendar, at: number) =>
-  calendar.dateOf(new Date(at - 1));
-
-/** As a meter takes it: each day's share when that day begins. */
+/** As a meter takes it: each day's share when that day begins. Negative if the dates run backwards. */
 export function fixedChargeBetween(
-  book: RateBook,
-  terms: PlanTerm[],
+  prices: Prices,
+  stays: Stay[],
   after: CalendarDate,
   through: CalendarDate,
 ): Money {
+  if (through < after)
+    return 0 - fixedChargeBetween(prices, stays, through, after);
   let charge = 0;
-  for (let date = through; date > after; date = addDays(date, -1))
-    charge += fixedChargeForDay(rateOn(book, terms, date).fixedMonthly, date);
+  for (let date = through; date > after; date = addDays(date, -1)) {
+    const stay = stayBefore(stays, prices.calendar.startOf(date).getTime());
+    if (!stay) break;
+    const { fixedMonthly } = rateOn(prices.book, stay.terms, date);
+    charge += fixedChargeForDay(fixedMonthly, date);
+  }
   return charge;
 }
 
@@ -50,7 +47,7 @@ export const figuresAt = (account: Account, last: Reading | null) => ({
 
 /** Works out a reading's use and price, and the balance that it leaves. */
 export function priceReading(
-  { book, calendar }: Prices,
+  prices: Prices,
   account: Account,
   last: Reading | null,
   reading: Reading,
@@ -64,6 +61,7 @@ export function priceReading(
     tag,
     verdict,
     usedLitres: null,
+    spanMs: null,
     cost: null,
     balance: null,
     creditTotal: null,
@@ -71,19 +69,24 @@ export function priceReading(
     isHistory: false,
   };
   if (last && verdict === 'Counted') {
-    const { rate } = rateOn(book, account.terms, usageDateOf(calendar, at));
-    priced.usedLitres = litres - last.litres;
-    priced.cost = gasCost(priced.usedLitres, rate);
+    priced.usedLitres = riseBetween(last, reading);
+    // The first release put a reading's gas whole on its day, and there it stays until it is split.
+    const staysWhole =
+      reading.spanMs === null && reading.usedLitres === priced.usedLitres;
+    priced.spanMs = staysWhole ? null : at - last.at;
+    priced.cost = 0;
+    for (const { cost } of sharesOf(prices, account, priced))
+      priced.cost += cost;
     priced.isHistory = last.at < account.openedAt;
   }
   if (!accepts(verdict) || at < account.openedAt) return priced;
 
   const before = figuresAt(account, last);
   const fixedCharge = fixedChargeBetween(
-    book,
-    account.terms,
-    calendar.dateOf(new Date(before.at)),
-    calendar.dateOf(new Date(at)),
+    prices,
+    account.stays,
+    prices.calendar.dateOf(new Date(before.at)),
+    prices.calendar.dateOf(new Date(at)),
   );
   const billed = priced.isHistory ? 0 : (priced.cost ?? 0);
   const left = before.balance - billed - fixedCharge;

@@ -1,4 +1,8 @@
 import type { Litres, Money } from '@smart-gas-meter/domain/money';
+import { DAY_MS } from '@smart-gas-meter/domain/time';
+
+/** No reading is archived sooner, so a late one can correct what is this old. */
+export const READINGS_KEPT_MS = 366 * DAY_MS;
 
 /** Accepted readings come first, so that SQL can tell the two kinds by comparing. */
 export const VERDICTS = [
@@ -37,15 +41,25 @@ export interface Reading extends Place {
   creditTotal: Money | null;
   /** Hex, on a signed report that is yet to be stored. */
   tag?: string;
+  /** On one that is stored already. */
+  usedLitres?: Litres | null;
+  spanMs?: number | null;
 }
 
 export interface JudgedReading extends Reading {
   verdict: Verdict;
   usedLitres: Litres | null;
+  spanMs: number | null;
   cost: Money | null;
   adjustment: Money | null;
   isHistory: boolean;
 }
+
+/** The gas that a reading gives, and the time that it took. */
+export type Use = Pick<
+  JudgedReading,
+  'at' | 'litres' | 'usedLitres' | 'spanMs'
+>;
 
 export const isOpening = ({ rank }: Place) => rank === OPENING_RANK;
 export const isUnsigned = ({ rank }: Place) => rank >= UNSIGNED_RANK;

@@ -74,8 +74,8 @@ describe('field cases', () => {
       repeated: 1,
     });
     expect(await usageOf(server, meter, 'period=daily')).toEqual([
-      { start: '2027-01-20', scm: '1.000', cost: '50.00' },
-      { start: '2027-01-21', scm: '5.293', cost: '264.65' },
+      { start: '2027-01-20', scm: '2.941', cost: '147.05', estimated: true },
+      { start: '2027-01-21', scm: '3.352', cost: '167.60', estimated: true },
     ]);
   });
 
@@ -129,8 +129,8 @@ describe('doubtful readings', () => {
   });
 
   test('counts on from a register that stays at a new level, without charging the move, and raises an alarm', async () => {
-    const meter = await opened({ openingScm: '99998' });
-    await postReadings(server, meter, hourly([99999, 0.5, 1, 1.5, 2]));
+    const meter = await opened({ openingScm: '54998' });
+    await postReadings(server, meter, hourly([54999, 0.5, 1, 1.5, 2]));
     expect(await used(meter)).toEqual(['2.500']);
     expect(await listed(server, 'alarms', meter)).toMatchObject([
       { kind: 'RegisterStep', at: hoursOn(2).toISOString() },
@@ -231,7 +231,7 @@ describe('the balance', () => {
     ];
     const meter = await opened({ plan: { ...testPlan, id: 'rising', rates } });
     await postReadings(server, meter, [[hoursOn(24), 3]]);
-    expect((await figuresOf(server, meter)).balance).toBe('319.00');
+    expect((await figuresOf(server, meter)).balance).toBe('334.00');
     await postReadings(server, meter, [['2027-01-21', 2]]);
     expect((await figuresOf(server, meter)).balance).toBe('339.00');
   });

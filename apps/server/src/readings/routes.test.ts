@@ -12,7 +12,8 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const opened = () => addMeter(server, { openedAt: '2026-01-01T00:00:00Z' });
+const opened = (openedAt = '2026-01-01T00:00:00Z') =>
+  addMeter(server, { openedAt });
 const post = readings =>
   server.backOffice('POST', '/backoffice/readings', { readings });
 
@@ -83,7 +84,8 @@ describe('a batch of readings', () => {
   });
 
   test('is counted once when copies arrive together', async () => {
-    const meters = [await opened(), await opened(), await opened()];
+    const meters = [];
+    while (meters.length < 3) meters.push(await opened('2026-06-01T00:00:00Z'));
     const rows = meters.flatMap(({ serial }) =>
       [1, 2, 3].map(day => ({
         serial,
@@ -97,16 +99,16 @@ describe('a batch of readings', () => {
     expect(replies.reduce((sum, { body }) => sum + body.stored, 0)).toBe(9);
     for (const meter of meters)
       expect(await usageOf(server, meter)).toEqual([
-        { start: '2026-06-01', scm: '3.000', cost: '150.00' },
+        { start: '2026-06-01', scm: '3.000', cost: '150.00', estimated: false },
       ]);
   });
 });
 
 describe('usage', () => {
   async function ask(query) {
-    const meter = await opened();
+    const meter = await opened('2026-12-27T00:00:00Z');
     await postReadings(server, meter, [
-      ['2026-12-27 12:00', 1],
+      ['2026-12-28 00:00', 1],
       ['2026-12-28 12:00', 3],
       ['2027-01-03 12:00', 7],
     ]);
@@ -115,7 +117,7 @@ describe('usage', () => {
   }
 
   test.each([
-    ['', '2026-12-08', 3],
+    ['', '2026-12-08', 8],
     ['?period=weekly', '2026-10-19', 2],
     ['?period=monthly', '2026-02-01', 2],
   ])('with "%s" runs from %s to today', async (query, from, count) => {
@@ -127,7 +129,7 @@ describe('usage', () => {
   test('includes both ends, and starts weeks on Monday', async () => {
     const { body } = await ask('?period=weekly&from=2026-12-28&to=2027-01-03');
     expect(body.buckets).toEqual([
-      { start: '2026-12-28', scm: '6.000', cost: '300.00' },
+      { start: '2026-12-28', scm: '6.000', cost: '300.00', estimated: true },
     ]);
   });
 

@@ -35,6 +35,11 @@ export const usageSchema = z.object({
   to: z.string(),
   currency: z.string(),
   buckets: z.array(
-    z.object({ start: z.string(), scm: decimal, cost: decimal }),
+    z.object({
+      start: z.string(),
+      scm: decimal,
+      cost: decimal,
+      estimated: z.boolean(),
+    }),
   ),
 }) satisfies z.ZodType<Usage>;

@@ -1,6 +1,7 @@
 import type { Queryable } from '../adapters/database';
 import { readRateBook } from '../plans/rateBook';
 import type { Services } from '../services';
+import { archivedUntil } from './archived';
 import { isUnbroken } from './judging';
 import type { LockedDevice } from './lockedDevices';
 import { inSeriesOrder, type Reading } from './reading';
@@ -57,7 +58,7 @@ const withoutRepeats = (readings: Reading[]) =>
  * of walking each whole series from its start. A repeat is in neither count.
  */
 export async function addToSeries(
-  { settings, calendar }: Services,
+  { settings, calendar, clock }: Services,
   tx: Queryable,
   arrivals: Map<LockedDevice, Reading[]>,
 ): Promise<{ stored: number; setAside: number }> {
@@ -66,14 +67,19 @@ export async function addToSeries(
     book: await readRateBook(tx),
     mostLitresPerHour: settings.MOST_SCM_PER_HOUR * 1_000,
   };
-  const changes = new SeriesChanges(calendar);
+  const now = clock.now();
+  const changes = new SeriesChanges(rules, now);
+  const oldest = await archivedUntil(tx, now, [...arrivals.values()].flat());
   const others = new Map<LockedDevice, Reading[]>();
   for (const [device, given] of arrivals) {
-    const readings = given.length > 1 ? withoutRepeats(given) : given;
+    const taken = given.filter(({ at }) => at >= oldest);
+    const readings = taken.length > 1 ? withoutRepeats(taken) : taken;
     if (!append(rules, changes, device, readings)) others.set(device, readings);
+    if (changes.isFull) await changes.write(tx);
   }
   const queue: Revision[] = [];
   for (const [device, readings] of await withoutStored(tx, others)) {
+    if (changes.isFull) await changes.write(tx);
     if (append(rules, changes, device, readings)) continue;
     const revision = revisionFor(device, readings);
     if (revision) queue.push(revision);
@@ -87,6 +93,7 @@ export async function addToSeries(
       const excerpt = excerpts.get(revision.deviceId);
       const left = revise(rules, changes, revision, excerpt);
       if (left) queue.push(left);
+      if (changes.isFull) await changes.write(tx);
     }
     await changes.write(tx);
   }

@@ -8,7 +8,7 @@ import {
   pgEnum,
   pgTable,
   primaryKey,
-  uniqueIndex,
+  text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bigCount, bytes, instant } from '../adapters/columns';
@@ -28,7 +28,12 @@ export const isLargeAdjustment = sql.raw(
 // These tables are written for every report, always with the device's row
 // locked, so they do without the cost of a foreign key.
 
-/** Each device's series: its opening register, its signed reports and the supplier's readings. */
+/**
+ * Each device's series: its opening register, its signed reports and the
+ * supplier's readings. Only the migrations declare that it is partitioned by
+ * `at`, and each partition's unique index on the device and rank of trusted
+ * readings. Across partitions, the device's lock keeps a counter from being stored twice.
+ */
 export const readings = pgTable(
   'readings',
   {
@@ -40,6 +45,8 @@ export const readings = pgTable(
     /** The use since the last accepted reading, and its price; null unless Counted. */
     usedLitres: bigCount(),
     cost: bigCount(),
+    /** The time that the use is spread over. Null on the first release's readings, whose use is whole on their day. */
+    spanMs: bigCount(),
     /** As at this reading; null if it is set aside or from before the opening. */
     balance: bigCount(),
     creditTotal: bigCount(),
@@ -53,9 +60,6 @@ export const readings = pgTable(
   },
   table => [
     primaryKey({ columns: [table.deviceId, table.at, table.rank] }),
-    uniqueIndex('readings_counter')
-      .on(table.deviceId, table.rank)
-      .where(isTrusted),
     index('readings_set_aside')
       .on(table.at, table.deviceId, table.rank)
       .where(isSetAside),
@@ -80,7 +84,7 @@ export const futureReadings = pgTable(
   table => [primaryKey({ columns: [table.at, table.deviceId, table.rank] })],
 );
 
-/** A day has a row only while it has a Counted reading. */
+/** A day has a row only while some reading's use reaches into it. */
 export const dailyUsage = pgTable(
   'daily_usage',
   {
@@ -92,6 +96,26 @@ export const dailyUsage = pgTable(
     historyLitres: bigCount().notNull().default(0),
     historyCost: bigCount().notNull().default(0),
     readings: integer().notNull().default(1),
+    /** How many of those readings came after a long gap. */
+    estimates: integer().notNull().default(0),
   },
   table => [primaryKey({ columns: [table.supplyId, table.date] })],
 );
+
+/** Changes to the billed use of a month that has ended. The supply's next statement takes them away. */
+export const lateUse = pgTable(
+  'late_use',
+  {
+    supplyId: uuid().notNull(),
+    /** YYYY-MM */
+    month: text().notNull(),
+    litres: bigCount().notNull(),
+    cost: bigCount().notNull(),
+  },
+  table => [index().on(table.supplyId)],
+);
+
+/** Readings from before these times have been moved to files. */
+export const readingArchives = pgTable('reading_archives', {
+  until: instant().primaryKey(),
+});

@@ -11,6 +11,7 @@ import type { Services } from '../services';
 import { sql } from 'drizzle-orm';
 import { givenRows, instantOf } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
+import { archivedUntil } from './archived';
 import { laneOf, looksLikeSerial } from './lanes';
 import { lockDevices, saveDevices, type LockedDevice } from './lockedDevices';
 import { unsignedReading, type Reading } from './reading';
@@ -78,10 +79,23 @@ async function storeRows(services: Services, tx: Queryable, rows: Row[]) {
   }
   const { stored, setAside } = await addToSeries(services, tx, arrivals);
   await saveDevices(services, tx, locked);
+  const oldest = await archivedUntil(
+    tx,
+    now,
+    rows.map(row => row.reading),
+  );
+  const refused = rows
+    .filter(({ serial, reading }) => !locked.has(serial) || reading.at < oldest)
+    .map(({ index, serial }) => ({
+      index,
+      message: locked.has(serial)
+        ? `Readings before ${new Date(oldest).toISOString()} are archived, and no more are taken`
+        : noSuchMeter(serial),
+    }));
   return {
     stored,
     setAside: setAside + (await keepFutureReadings(tx, early)),
-    strangers: rows.filter(row => !locked.has(row.serial)),
+    refused,
   };
 }
 
@@ -107,11 +121,10 @@ export async function takeReadings(
       services.db.transaction(tx => storeRows(services, tx, lane)),
     ),
   );
-  for (const { stored, setAside, strangers } of results) {
+  for (const { stored, setAside, refused } of results) {
     counts.stored += stored;
     counts.setAside += setAside;
-    for (const { index, serial } of strangers)
-      rejected.push({ index, message: noSuchMeter(serial) });
+    rejected.push(...refused);
   }
   const { stored, setAside, blank } = counts;
   return {

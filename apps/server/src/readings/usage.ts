@@ -42,6 +42,7 @@ export async function readUsage(
       start: sql<CalendarDate>`date_trunc(${PERIODS[period].unit}, ${dailyUsage.date}::timestamp)::date`,
       litres: sql<number>`sum(${dailyUsage.litres})::bigint`,
       cost: sql<number>`sum(${dailyUsage.cost})::bigint`,
+      estimated: sql<boolean>`bool_or(${dailyUsage.estimates} > 0)`,
     })
     .from(dailyUsage)
     .where(
@@ -49,10 +50,11 @@ export async function readUsage(
     )
     .groupBy(sql`1`)
     .orderBy(sql`1`);
-  const buckets = rows.map(({ start, litres, cost }) => ({
+  const buckets = rows.map(({ start, litres, cost, estimated }) => ({
     start,
     scm: scmText(litres),
     cost: moneyText(cost),
+    estimated,
   }));
   return { period, from, to, currency: settings.CURRENCY, buckets };
 }

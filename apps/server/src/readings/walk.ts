@@ -1,8 +1,9 @@
 import type { Litres } from '@smart-gas-meter/domain/money';
 import { isPossibleRise, LOOK_AHEAD, verdictOn } from './judging';
 import type { LockedDevice } from './lockedDevices';
-import { priceReading, figuresAt, type Prices } from './pricing';
+import { priceReading, figuresAt } from './pricing';
 import { accepts, isSigned, type JudgedReading, type Reading } from './reading';
+import type { Prices } from './spreading';
 
 export interface Rules extends Prices {
   mostLitresPerHour: Litres;

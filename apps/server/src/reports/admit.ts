@@ -79,6 +79,7 @@ function resultOf(
       : neighbours?.tag;
   if (known)
     return known === fingerprintOf(arrival) ? 'Repeated' : 'CounterClash';
+  if (neighbours?.isArchived) return 'Repeated';
   return neighbours && contradictsCounter(hearing, report, channel)
     ? 'CounterClash'
     : 'Accepted';

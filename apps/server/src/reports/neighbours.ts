@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { givenRows, millisecondsOf } from '../adapters/givenRows';
+import { isArchived } from '../readings/archived';
 import { isTrusted } from '../readings/tables';
 
 /** What is stored at a report's counter and to each side of it. Times are Unix milliseconds. */
@@ -9,6 +10,8 @@ export interface Neighbours {
   tag: string | null;
   previousAt: number | null;
   nextAt: number | null;
+  /** A later report is archived, so this one's place is too. */
+  isArchived: boolean | null;
 }
 
 const ofDevice = sql`from readings where device_id = given.device_id and ${isTrusted}`;
@@ -25,7 +28,9 @@ export async function readNeighbours(
       (select ${millisecondsOf('at')} ${ofDevice} and rank < counter
         order by rank desc limit 1) as "previousAt",
       (select ${millisecondsOf('at')} ${ofDevice} and rank > counter
-        order by rank limit 1) as "nextAt"
+        order by rank limit 1) as "nextAt",
+      (select ${isArchived(sql`at`)} ${ofDevice} and rank > counter
+        order by rank limit 1) as "isArchived"
     from ${givenRows([...reports.entries()], {
       place: ['integer', ([place]) => place],
       device_id: ['uuid', ([, report]) => report.deviceId],

@@ -1,125 +1,116 @@
-import {
-  divideRounded,
-  roundMoney,
-  type Money,
-} from '@smart-gas-meter/domain/money';
+import { roundMoney, type Money } from '@smart-gas-meter/domain/money';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
-import type { Calendar } from '../calendar';
-import type { RateBook } from '../plans/rateBook';
-import { fixedChargeBetween } from '../readings/pricing';
-import type { DueMonth } from './dueMonths';
-import type { BilledDay, MonthFacts } from './monthFacts';
-import { daysOf, lastDayOf } from './months';
-import type { GasLine, statements } from './tables';
+import { planOn } from '../plans/rateBook';
+import type { plans } from '../plans/tables';
+import { STAMP_DOUBT_MS, type Prices } from '../readings/spreading';
+import type { BilledUse } from './billedUse';
+import { gasLinesOf, taxLinesOf } from './charges';
+import { hasEnded } from './handovers';
+import { amountFor, asShown } from './lines';
+import { datesBetween, daysOf } from './months';
+import type { Period } from './periods';
+import type { PositionAt } from './positions';
+import { reckon } from './reckoning';
+import type { Stretch } from './standing';
+import type { StatedMeter, StatedSupplier, StatementRow } from './tables';
+import { sumOf, total } from './total';
 
-const total = <Item>(items: Item[], value: (item: Item) => number) =>
-  items.reduce((sum, item) => sum + value(item), 0);
-
-/** The rate comes from what each day was charged, so it holds across a change of plan too. */
-function gasLinesOf(days: BilledDay[]): GasLine[] {
-  const lines: GasLine[] = [];
-  for (const { date, litres, cost } of days) {
-    if (litres === 0) continue;
-    const rate = divideRounded(cost, litres);
-    const line = lines.at(-1);
-    if (line?.rate === rate) {
-      line.litres += litres;
-      line.charge += cost;
-    } else lines.push({ from: date, rate, litres, charge: cost });
-  }
-  return lines.map(line => ({ ...line, charge: roundMoney(line.charge) }));
+export interface Issuer extends Prices {
+  plans: (typeof plans.$inferSelect)[];
+  supplier: StatedSupplier;
+  now: Date;
 }
 
-/** Where the meter's account stood when the last statement closed, or when it was opened. */
-const broughtForward = ({ installation, previous }: DueMonth) =>
-  previous ?? {
-    closingLitres: installation.startLitres,
-    closingBalance: roundMoney(installation.startBalance),
-    creditTotal: installation.startCreditTotal,
-    gasLitresTotal: 0,
-    gasCostTotal: 0,
-  };
+export interface Composed {
+  period: Period;
+  statement: Omit<StatementRow, 'id' | 'number'>;
+  /** To put on the meter, or after a closing statement to owe to the customer. */
+  givenBack: Money;
+}
 
-export function composeStatement(
-  facts: DueMonth & MonthFacts,
-  { calendar, book, now }: { calendar: Calendar; book: RateBook; now: Date },
-): typeof statements.$inferInsert {
-  const { supply, installation, device, terms, month, previous, days } = facts;
-  const before = broughtForward(facts);
-  const openedOn = calendar.dateOf(supply.openedAt);
-  const lastDay = lastDayOf(month);
-  const fixedBetween = (after: CalendarDate, through: CalendarDate): Money =>
-    fixedChargeBetween(book, terms, after, through);
-
-  const closing = facts.atEnd ?? {
-    at: supply.openedAt.getTime(),
-    litres: installation.startLitres,
-    balance: installation.startBalance,
-    creditTotal: installation.startCreditTotal,
-  };
-  // Digits that were keyed in are in the meter's total before the ledger learns which they were.
-  const creditTotal = Math.max(facts.creditByEnd, closing.creditTotal);
-  const earlierCredit = Math.max(
-    facts.creditByStart,
-    facts.atStart?.creditTotal ?? 0,
-  );
-  // A silent meter still takes its fixed charge; one read at midnight has taken next month's first.
-  const readOn = calendar.dateOf(new Date(closing.at));
-  const closingBalance = roundMoney(
-    closing.balance +
-      (creditTotal - closing.creditTotal) -
-      fixedBetween(readOn, lastDay) +
-      fixedBetween(lastDay, readOn),
-  );
-
-  // What is neither stated yet nor from this month on has arrived late.
-  const lateLitres =
-    device.gasLitresTotal - before.gasLitresTotal - facts.litresSince;
-  const lateCost = device.gasCostTotal - before.gasCostTotal - facts.costSince;
-  const litres = total(days, day => day.litres);
-  const gasLines = gasLinesOf(days);
-
-  const money = {
-    openingBalance: before.closingBalance,
-    credit: roundMoney(creditTotal - earlierCredit),
-    lateCredit: roundMoney(earlierCredit - before.creditTotal),
-    gasCharge: total(gasLines, line => line.charge),
-    lateGasCharge: roundMoney(lateCost),
-    fixedCharge: roundMoney(
-      fixedBetween(previous ? lastDayOf(previous.month) : openedOn, lastDay),
-    ),
-  };
-  const expected =
-    money.openingBalance +
-    money.credit +
-    money.lateCredit -
-    money.gasCharge -
-    money.lateGasCharge -
-    money.fixedCharge;
-
+function statedMeter(period: Period, stretch: Stretch): StatedMeter {
+  const { installed, start, end } = stretch;
+  const until = hasEnded(installed, period) ? installed.until : null;
+  const wasUnread = until !== null && until - end.readAt > STAMP_DOUBT_MS;
   return {
+    serial: installed.device.serial,
+    startLitres: start.litres,
+    endLitres: end.litres,
+    until,
+    unreadSince: wasUnread ? Math.max(end.readAt, installed.from) : null,
+  };
+}
+
+/** A period's statement, rounded as it is shown. */
+export function composeStatement(
+  issuer: Issuer,
+  period: Period & BilledUse,
+  positionAt: PositionAt,
+): Composed {
+  const { supply, month, firstDay, lastDay, isFinal, lateLitres } = period;
+  const exact = reckon(issuer, period, positionAt);
+  const { start, end, days, overcharge } = exact;
+  // A customer who has left gets it all with their closing statement.
+  const givenBack = supply.closedAt && !isFinal ? 0 : overcharge;
+  const givenAtOnce = isFinal ? givenBack : 0;
+
+  const gasLines = gasLinesOf(issuer.book, period);
+  const money = {
+    openingBalance: roundMoney(start.balance),
+    credit: roundMoney(exact.credit),
+    lateCredit: roundMoney(exact.lateCredit),
+    gasCharge: total(gasLines, line => line.charge),
+    lateGasCharge: roundMoney(period.lateCost),
+    fixedCharge: roundMoney(exact.fixedCharge),
+    closingBalance: roundMoney(end.balance + givenAtOnce),
+  };
+  const amount = money.gasCharge + money.lateGasCharge + money.fixedCharge;
+  const adjustment =
+    money.closingBalance -
+    (money.openingBalance + money.credit + money.lateCredit - amount);
+  const caused = asShown([
+    ...exact.lines,
+    { cause: 'GivenBack', amount: givenAtOnce },
+  ]);
+  const rounding = adjustment - sumOf(caused);
+
+  const planOf = (date: CalendarDate) =>
+    issuer.plans.find(({ id }) => id === planOn(period.terms, date));
+  const taxRateOn = (date: CalendarDate) => planOf(date)?.taxRate ?? 0;
+  const planNames = datesBetween(firstDay, lastDay).map(
+    date => planOf(date)?.name,
+  );
+  const litresOn = new Map(days.map(day => [day.date, day.litres]));
+  const used = total(days, day => day.litres) + lateLitres;
+
+  const statement = {
     supplyId: supply.id,
     month,
-    issuedAt: now,
+    firstDay,
+    lastDay,
+    isFinal,
+    issuedAt: issuer.now,
+    supplier: issuer.supplier,
     customerName: supply.customerName,
-    planName: facts.planName,
+    address: supply.address,
+    consumerNumber: supply.consumerNumber,
+    meters: exact.stretches.map(stretch => statedMeter(period, stretch)),
+    planName: [...new Set(planNames)].join(', then '),
     openingLitres:
-      before.closingLitres ??
-      (closing.litres === null ? null : closing.litres - litres - lateLitres),
+      start.litres ?? (end.litres === null ? null : end.litres - used),
     lateLitres,
-    closingLitres: closing.litres,
-    lastReadingAt: new Date(closing.at),
-    dailyLitres: daysOf(month).map(date =>
-      date < openedOn
-        ? null
-        : (days.find(day => day.date === date)?.litres ?? null),
-    ),
+    closingLitres: end.litres,
+    lastReadingAt: new Date(Math.max(end.readAt, period.last.from)),
+    dailyLitres: daysOf(month).map(date => litresOn.get(date) ?? null),
+    estimatedDays: days.filter(day => day.estimated).map(day => day.date),
     gasLines,
+    taxLines: taxLinesOf(issuer.book, taxRateOn, period, amount),
     ...money,
-    adjustment: closingBalance - expected,
-    closingBalance,
-    creditTotal,
-    gasLitresTotal: before.gasLitresTotal + lateLitres + litres,
-    gasCostTotal: before.gasCostTotal + lateCost + total(days, day => day.cost),
+    adjustment,
+    lines: asShown([...caused, { cause: 'Rounding', amount: rounding }]),
+    unexplained: amountFor(caused, 'Unexplained'),
+    creditTotal: end.creditTotal,
+    carried: { ...exact.carried, overcharge: overcharge - givenBack },
   };
+  return { period, statement, givenBack };
 }

@@ -1,16 +1,28 @@
 import { moneyOf, wholeMoney } from '@smart-gas-meter/domain/money';
 import { gasCreditToken } from '@smart-gas-meter/sts/creditToken';
 import { tidAt } from '@smart-gas-meter/sts/tid';
+import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { addMeter, newRegistration, testPlan } from '../testing/testMeters';
+import {
+  addMeter,
+  meterRow,
+  newRegistration,
+  testPlan,
+} from '../testing/testMeters';
 import { hearReports, postReadings } from '../testing/testReadings';
 import { startTestServer } from '../testing/testServer';
-import { statementsOf, sweepAt } from '../testing/testStatements';
+import {
+  india,
+  invoiceOf,
+  statementsOf,
+  sweepAt,
+} from '../testing/testStatements';
 import { addUser } from '../testing/testUsers';
+import { supplies } from '../supplies/tables';
+import { describeInvoice } from './invoice/invoice';
 import { issueStatements } from './issue';
 import { statements } from './tables';
 
-const india = time => new Date(`${time}+05:30`);
 const FEBRUARY = india('2027-02-01T00:00');
 const MARCH = india('2027-03-01T00:00');
 
@@ -62,7 +74,7 @@ test("a statement is issued at the supplier's midnight, and agrees with the mete
     closingBalance: moneyOf('774.78'),
   });
   expect(meter.device.state.balance).toBe(moneyOf('774.77624'));
-  expect(january.dailyLitres.slice(8, 11)).toEqual([null, 2_000, null]);
+  expect(january.dailyLitres.slice(4, 7)).toEqual([null, 258, 516]);
   expect((await listed(meter)).body.items).toEqual([
     {
       id: january.id,
@@ -72,6 +84,7 @@ test("a statement is issued at the supplier's midnight, and agrees with the mete
       amount: '225.25',
       currency: 'INR',
       status: 'Paid',
+      due: '0.00',
       pdfUrl: `/meters/${meter.id}/statements/2027-01/pdf`,
     },
   ]);
@@ -110,11 +123,11 @@ test('what arrives late is a prior-period line, and the issued statement stands'
   expect(same).toEqual(january);
   expect(february).toMatchObject({
     openingBalance: january.closingBalance,
-    lateLitres: 4_000,
-    lateGasCharge: moneyOf('200'),
+    lateLitres: 4_144,
+    lateGasCharge: moneyOf('207.20'),
     lateCredit: moneyOf('500.03'),
     credit: 0,
-    gasCharge: moneyOf('50'),
+    gasCharge: moneyOf('42.80'),
     adjustment: 0,
   });
 });
@@ -156,6 +169,63 @@ test('a debt is Due until credit clears it, the oldest month first', async () =>
   expect(await statuses()).toEqual(['Paid', 'Paid']);
 });
 
+test('after a part payment, the list and the invoice say what is left', async () => {
+  const meter = await addMeter(server, { balance: '102.90' });
+  await heard(meter, '2027-01-31T10:00', { litres: 6_140 });
+  await sweepAt(server, FEBRUARY);
+  await heard(meter, '2027-02-01T10:00', { credit: 200 });
+  expect((await listed(meter)).body.items).toMatchObject([
+    { amount: '357.00', status: 'Due', due: '54.07' },
+  ]);
+  const [january] = await statementsOf(server, meter);
+  const now = { ...(await meterRow(server, meter)), owed: null };
+  const { due, notes } = describeInvoice(january, now, server.settings);
+  expect([due, notes[0]]).toEqual([
+    '₹54.07',
+    expect.stringMatching(/^₹54.07 is due/),
+  ]);
+});
+
+test('an invoice keeps the names, addresses and tax that it was issued with', async () => {
+  const meter = await addMeter(server, {
+    plan: { ...testPlan, taxPercent: '14.5' },
+  });
+  await server.db.update(supplies).set({ address: '12 Lake Road' });
+  Object.assign(server.settings, {
+    SUPPLIER_ADDRESS: '1 Works Lane',
+    SUPPLIER_TAX_ID: 'TAX-1',
+  });
+  await heard(meter, '2027-01-31T10:00', { litres: 3_580 });
+  await sweepAt(server, FEBRUARY);
+
+  await server.db
+    .update(supplies)
+    .set({ address: 'Elsewhere', customerName: 'Asha Rao' });
+  await server.backOffice('POST', '/backoffice/plans', {
+    id: 'home',
+    taxPercent: '18',
+  });
+  Object.assign(server.settings, {
+    SUPPLIER_NAME: 'New Gas',
+    SUPPLIER_TAX_ID: 'TAX-2',
+  });
+  const [january] = await statementsOf(server, meter);
+  expect(invoiceOf(server, january)).toMatchObject({
+    supplierName: 'Test Gas',
+    supplierDetails: ['1 Works Lane', 'Tax id TAX-1'],
+    customerName: 'Ravi Kumar',
+    address: '12 Lake Road',
+    invoiceFacts: expect.arrayContaining([['Invoice number', 'INV-00000001']]),
+    amount: '₹229.00',
+    taxes: [{ label: 'Includes tax at 14.5% on ₹200.00', amount: '₹29.00' }],
+  });
+  await expect(
+    server.db.update(statements).set({ address: '' }),
+  ).rejects.toMatchObject({
+    cause: { message: 'A statement is never changed or deleted' },
+  });
+});
+
 test('a debt that a silent meter turns out not to have is not Due', async () => {
   const tariff = { rate: 5_000, fixedMonthly: 0, timeZone: 'Asia/Kolkata' };
   const meter = await addMeter(server, { balance: '10', firmware: { tariff } });
@@ -174,12 +244,12 @@ test('a meter registered late gets a day for its readings, then every month, in 
   const first = (await listed(meter, '?limit=2')).body;
   expect(first.items).toMatchObject([
     { month: '2026-12', amount: '62.00' },
-    { month: '2026-11', amount: '162.00' },
+    { month: '2026-11', amount: '115.95' },
   ]);
   expect(
     (await listed(meter, `?cursor=${first.nextCursor}`)).body,
   ).toMatchObject({
-    items: [{ month: '2026-10', amount: '32.00' }],
+    items: [{ month: '2026-10', amount: '78.05' }],
     nextCursor: null,
   });
   expect((await listed(meter, '?cursor=soon')).status).toBe(400);
@@ -212,11 +282,19 @@ test('use from before the opening is never billed, and an unknown register stays
   ]);
 });
 
-test('instances that sweep at once issue each statement once', async () => {
+test('after a kill in mid-run, instances that sweep at once issue each statement once, with no gap in the numbers', async () => {
   await server.backOffice('POST', '/backoffice/plans', testPlan);
   const meters = Array.from({ length: 450 }, () => newRegistration());
   await server.backOffice('POST', '/backoffice/meters', { meters });
   server.clock.set(MARCH);
+  await server.db.execute(sql`
+    create function die() returns trigger language plpgsql as $$
+      begin perform pg_terminate_backend(pg_backend_pid()); return new; end $$;
+    create trigger die after insert on statements for each row when (new.number = 120) execute function die()`);
+  await expect(issueStatements(server.services)).rejects.toThrow();
+  expect(await server.db.$count(statements)).toBe(100);
+  await server.db.execute(sql`drop function die cascade`);
+
   const countsOnFinishing = await Promise.all(
     [1, 2, 3].map(async () => {
       await issueStatements(server.services);
@@ -224,6 +302,9 @@ test('instances that sweep at once issue each statement once', async () => {
     }),
   );
   expect(countsOnFinishing).toEqual([900, 900, 900]);
+  expect(
+    await server.db.$count(statements, sql`number between 1 and 900`),
+  ).toBe(900);
 });
 
 test('an instance that is stopping leaves due statements for the next sweep', async () => {

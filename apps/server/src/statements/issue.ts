@@ -1,45 +1,114 @@
-import { sql } from 'drizzle-orm';
+import { setTimeout as pause } from 'node:timers/promises';
+import { max, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
-import type { Calendar } from '../calendar';
-import { readRateBook } from '../plans/rateBook';
 import { givenRows, instantOf } from '../adapters/givenRows';
+import { recordEntries } from '../ledger/recordEntries';
+import { adjustMeter } from '../meter-settings/adjust';
+import { readRateBook } from '../plans/rateBook';
+import { plans } from '../plans/tables';
 import type { Services } from '../services';
-import { composeStatement } from './compose';
-import { anyDue, takeDueMonths } from './dueMonths';
-import { withMonthFacts } from './monthFacts';
+import { takeBilledUse } from './billedUse';
+import { composeStatement, type Composed, type Issuer } from './compose';
+import { anyDue, lockDueSupplies } from './dueSupplies';
 import { monthAfter } from './months';
+import { readPeriods } from './periods';
+import { readPositions } from './positions';
 import { endOf } from './schedule';
+import { momentsOf } from './standing';
 import { statements } from './tables';
 
-async function issuePage(tx: Queryable, calendar: Calendar, now: Date) {
-  const due = await takeDueMonths(tx, calendar, now);
-  if (due.length === 0) return;
-  const book = await readRateBook(tx);
-  const months = await withMonthFacts(tx, calendar, due);
-  await tx
-    .insert(statements)
-    .values(
-      months.map(month => composeStatement(month, { calendar, book, now })),
-    );
+/** Between pages, so that customers' calls have the process and the locks to themselves. */
+const REST_MS = 10;
+
+async function giveBack(services: Services, tx: Queryable, one: Composed) {
+  const { supply, last, month, isFinal } = one.period;
+  const entry = {
+    supplyId: supply.id,
+    deviceId: last.deviceId,
+    amount: one.givenBack,
+    cause: 'GivenBack',
+    causeKey: `given-back:${supply.id}:${month}`,
+    by: 'statement',
+    note: `Overcharged on the statement for ${month}`,
+  } as const;
+  const at = services.clock.now();
+  await (isFinal
+    ? recordEntries(tx, [{ ...entry, at, from: 'WrittenOff', to: 'Owed' }])
+    : adjustMeter(services, tx, { ...entry, otherPlace: 'WrittenOff' }));
+}
+
+/** The lock is held to the commit, so a transaction that fails leaves no gap in the series. */
+async function lastNumber(tx: Queryable): Promise<number> {
+  await tx.execute(
+    sql`select pg_advisory_xact_lock(hashtext('invoice numbers'))`,
+  );
+  const [last] = await tx
+    .select({ number: max(statements.number) })
+    .from(statements);
+  return last?.number ?? 0;
+}
+
+/** Issues the next statement of each supply. The caller holds the locks on their devices. */
+export async function issueNext(
+  services: Services,
+  tx: Queryable,
+  supplyIds: string[],
+): Promise<Composed[]> {
+  if (supplyIds.length === 0) return [];
+  const { calendar, clock, settings } = services;
+  const issuer: Issuer = {
+    calendar,
+    book: await readRateBook(tx),
+    plans: await tx.select().from(plans),
+    supplier: {
+      name: settings.SUPPLIER_NAME,
+      address: settings.SUPPLIER_ADDRESS ?? '',
+      taxId: settings.SUPPLIER_TAX_ID ?? '',
+    },
+    now: clock.now(),
+  };
+  const periods = await readPeriods(tx, calendar, supplyIds);
+  const moments = periods.flatMap(period => momentsOf(calendar, period));
+  const positionAt = await readPositions(tx, issuer, moments);
+  const composed = (await takeBilledUse(tx, calendar, periods)).map(period =>
+    composeStatement(issuer, period, positionAt),
+  );
+  for (const one of composed)
+    if (one.givenBack > 0) await giveBack(services, tx, one);
   await tx.execute(sql`
     update supplies set statement_due_at = ${instantOf('given.due_at')}
-    from ${givenRows(due, {
+    from ${givenRows(periods, {
       id: ['uuid', ({ supply }) => supply.id],
       due_at: [
         'bigint',
-        ({ month }) => endOf(calendar, monthAfter(month)).getTime(),
+        ({ month, isFinal }) =>
+          isFinal ? null : endOf(calendar, monthAfter(month)).getTime(),
       ],
     })}
     where supplies.id = given.id`);
+  let number = await lastNumber(tx);
+  await tx
+    .insert(statements)
+    .values(
+      composed.map(({ statement }) => ({ ...statement, number: ++number })),
+    );
+  return composed;
 }
 
-/** Issues every statement that is due, a page of meters and one month of each at a time. */
+/**
+ * Issues every statement that is due, a page of supplies and one month of each
+ * at a time. Each page commits by itself, so the next sweep goes on after a kill.
+ */
 export async function issueStatements(
-  { db, calendar, clock }: Services,
+  services: Services,
   stopping?: AbortSignal,
 ) {
+  const { db, clock } = services;
   const now = clock.now();
   while (!stopping?.aborted && (await anyDue(db, now))) {
-    await db.transaction(tx => issuePage(tx, calendar, now));
+    await db.transaction(async tx =>
+      issueNext(services, tx, await lockDueSupplies(tx, now)),
+    );
+    await pause(REST_MS);
   }
 }

@@ -19,3 +19,15 @@ export const daysOf = (month: Month): CalendarDate[] =>
     { length: Number(lastDayOf(month).slice(8)) },
     (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
   );
+
+/** Both ends included. */
+export function datesBetween(from: CalendarDate, to: CalendarDate) {
+  const dates: CalendarDate[] = [];
+  for (
+    let month = monthOf(from);
+    month <= monthOf(to);
+    month = monthAfter(month)
+  )
+    dates.push(...daysOf(month).filter(date => date >= from && date <= to));
+  return dates;
+}

@@ -1,6 +1,6 @@
-import { moneyText, scmText } from '@smart-gas-meter/domain/money';
+import { moneyText, scmText, type Money } from '@smart-gas-meter/domain/money';
 import { MINUTE_MS } from '@smart-gas-meter/domain/time';
-import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
@@ -10,22 +10,33 @@ import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { monthText, statementPageSchema } from './schemas';
 import { amountOf, consumptionOf, statusOf, stillDue } from './amounts';
+import { createPrinter } from './invoice/printer';
 import { statements } from './tables';
 
-/** Drawing a PDF holds the process for far longer than any other request does. */
+/** Drawing a PDF costs far more than any other request does. */
 const INVOICES_PER_MINUTE = 30;
+
+const creditTotal = sql<Money>`${meters.creditTotal} + (
+  select coalesce(sum(end_credit_total) filter (where ended_by = 'Replacement'), 0)
+    - sum(start_credit_total) + (array_agg(start_credit_total order by started_at, ended_at))[1]
+  from installations where installations.supply_id = ${meters.id})::bigint`;
+
+const owed = sql<Money | null>`case when ${meters.closedAt} is not null then (
+  select coalesce(sum(case 'Owed' when to_place then amount when from_place then -amount end), 0)
+  from ledger_entries where ledger_entries.supply_id = ${meters.id})::bigint end`;
 
 export function statementRoutes(api: Api, services: Services): void {
   const { db, settings } = services;
+  const printer = createPrinter();
+  api.addHook('onClose', async () => printer.close());
   const newestFirst = (meterId: string, months: SQL | undefined) =>
     db
       .select({
         statement: statements,
         meter: {
-          serial: meters.serial,
-          consumerNumber: meters.consumerNumber,
           balance: meters.balance,
-          creditTotal: meters.creditTotal,
+          creditTotal,
+          owed,
           lastReadingAt: meters.lastReadingAt,
         },
       })
@@ -61,6 +72,7 @@ export function statementRoutes(api: Api, services: Services): void {
           amount: moneyText(amountOf(statement)),
           currency: settings.CURRENCY,
           status: statusOf(stillDue(statement, meter)),
+          due: moneyText(stillDue(statement, meter)),
           pdfUrl: `/meters/${statement.supplyId}/statements/${statement.month}/pdf`,
         }),
         ({ statement }) => statement.month,
@@ -92,9 +104,7 @@ export function statementRoutes(api: Api, services: Services): void {
         most: INVOICES_PER_MINUTE,
         windowMs: MINUTE_MS,
       });
-      // Loaded on first use, so that pdfkit adds nothing to the start of every command.
-      const { invoicePdf } = await import('./invoice/invoicePdf');
-      const pdf = await invoicePdf(found.statement, found.meter, settings);
+      const pdf = await printer.print(found.statement, found.meter, settings);
       return reply
         .type('application/pdf')
         .header(

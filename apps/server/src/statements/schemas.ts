@@ -17,6 +17,7 @@ const statementSchema = z.object({
   amount: decimal,
   currency: z.string(),
   status: z.enum(STATEMENT_STATUSES),
+  due: decimal,
   pdfUrl: z.string(),
 }) satisfies z.ZodType<Statement>;
 

@@ -29,7 +29,8 @@ export const supplies = pgTable(
     language: text().notNull().default('en'),
     openedAt: instant().notNull(),
     closedAt: instant(),
-    statementDueAt: instant().notNull(),
+    /** Null once it has its closing statement. */
+    statementDueAt: instant(),
   },
   table => [
     uniqueIndex('supplies_one_open_for_a_number')
@@ -80,6 +81,8 @@ export const installations = pgTable(
     uniqueIndex('installations_one_device_for_a_supply')
       .on(table.supplyId)
       .where(isLastInstallation),
+    index('installations_of_device').on(table.deviceId),
+    index('installations_of_supply').on(table.supplyId),
     check(
       'installations_end_whole',
       sql`num_nulls(ended_at, ended_by, end_balance, end_credit_total) in (0, 4)`,

@@ -27,12 +27,23 @@ export const DELIVERY_CAUSES = [
   'AcceptedByStaff',
 ] as const;
 
+/** Causes that square a meter with the first or last balance of an installation. */
+export const HANDOVER_CAUSES = [
+  'MovedOut',
+  'MovedIn',
+  'MeterRemoved',
+  'MeterFitted',
+] as const;
+
 export const LEDGER_CAUSES = [
   'Paid',
   ...DELIVERY_CAUSES,
   'Refunded',
   /** Staff entered an adjustment that a meter holds and a restore had lost. */
   'AdjustmentFound',
+  ...HANDOVER_CAUSES,
+  /** A statement found that the meter had taken too much. */
+  'GivenBack',
 ] as const;
 export type LedgerCause = (typeof LEDGER_CAUSES)[number];
 

@@ -13,6 +13,8 @@ export interface Statement {
   amount: Decimal;
   currency: string;
   status: StatementStatus;
+  /** What is left to pay of a month that ended below zero; 0 once it is Paid. */
+  due: Decimal;
   /** A path on the server; it needs the session. */
   pdfUrl: string;
 }

@@ -22,6 +22,8 @@ export interface SupplierPlan {
   name: string;
   benefits: string[];
   lowBalanceDefault: Decimal;
+  /** The tax that its prices include; 0 until it is given. */
+  taxPercent: Decimal;
   rates: DatedRate[];
 }
 

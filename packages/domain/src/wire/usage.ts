@@ -7,6 +7,8 @@ export interface UsageBucket {
   start: CalendarDate;
   scm: Decimal;
   cost: Decimal;
+  /** Some of it is an even share of the gas used in a gap of over 26 hours between readings. */
+  estimated: boolean;
 }
 
 /** GET /meters/{id}/usage. A period with no readings has no bucket: a blank is not zero. */

@@ -24,6 +24,9 @@ export const statements = {
     scm: 'SCM',
     cost: 'Cost',
     figures: '{{scm}} · {{cost}}',
+    estimate: 'Estimated: {{scm}} · {{cost}}',
+    estimateNote:
+      'Dashed bars are estimates. The meter was not read for a while, so its gas is shared evenly over that time.',
     barSpoken: '{{title}}: {{figures}}',
     noReadings: 'No readings',
     barBefore: {
@@ -36,6 +39,8 @@ export const statements = {
     emptyTitle: 'No readings yet',
     emptyMessage: 'Your gas use shows here once the meter reports it.',
     emptyPastTitle: 'No readings for these dates',
+    silentSince:
+      'The last reading was on {{when}}. Gas used since then shows here once the meter reports, or after a Bluetooth sync.',
     toLatest: 'Show the latest',
   },
   plan: {
@@ -59,7 +64,7 @@ export const statements = {
   list: {
     Paid: 'Paid',
     Due: 'Due',
-    dueMeaning: 'The month ended below zero. A recharge pays that off first.',
+    dueMeaning: '{{due}} is due. Your next recharge pays that off first.',
     spoken: '{{month}}, {{amount}}, {{status}}, {{scm}}',
     hint: 'Downloads the invoice to share or save',
     failed: 'Could not open the invoice. {{why}}',

@@ -53,8 +53,6 @@ function newDevice(
     reportedAt: null,
     litres: openingLitres,
     settledRank: openingLitres === null ? null : OPENING_RANK,
-    gasLitresTotal: 0,
-    gasCostTotal: 0,
     removedAt: null,
     finalCreditTotal: null,
     removalNote: null,

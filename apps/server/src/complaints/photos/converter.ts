@@ -1,8 +1,6 @@
 import { execFile } from 'node:child_process';
-import { createRequire } from 'node:module';
-import { extname } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import { workerArguments } from '../../adapters/workers';
 import { tooManyTries } from '../../http/refusal';
 import { refuse } from '../refusals';
 import type { PhotoFormat } from './receive';
@@ -12,17 +10,6 @@ const MOST_IN_LINE = 32;
 const BUSY_WAIT_MS = 10 * SECOND_MS;
 const TIME_LIMIT_MS = 30 * SECOND_MS;
 
-/** The worker stands beside this file in the source, and beside the bundle once built. */
-function workerArguments(): string[] {
-  const ending = extname(import.meta.url);
-  const worker = fileURLToPath(
-    new URL(`convert.worker${ending}`, import.meta.url),
-  );
-  if (ending !== '.ts') return [worker];
-  const loader = createRequire(import.meta.url).resolve('tsx');
-  return ['--import', pathToFileURL(loader).href, worker];
-}
-
 /**
  * Each photo is decoded in a process of its own, which has none of the
  * server's secrets, can crash alone and gives all its memory back.
@@ -31,7 +18,7 @@ const runWorker = (format: PhotoFormat, from: string, to: string) =>
   new Promise<void>((resolve, reject) => {
     execFile(
       process.execPath,
-      [...workerArguments(), format, from, to],
+      [...workerArguments('convert', import.meta.url), format, from, to],
       { env: {}, timeout: TIME_LIMIT_MS, killSignal: 'SIGKILL' },
       error => {
         if (!error) resolve();

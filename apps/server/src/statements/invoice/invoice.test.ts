@@ -27,13 +27,13 @@ beforeAll(async () => {
   });
   await sweepAt(server, '2027-02-28T00:00:00Z');
   await postReadings(server, meter, [
-    ['2027-01-30T10:00:00Z', '1.111'],
-    ['2027-02-10T10:00:00Z', '4.444'],
+    ['2027-02-01', '1.111'],
+    ['2027-02-15', '4.444'],
     ['2027-02-20T10:00:00Z', '9.999'],
   ]);
   await sweepAt(server, '2027-03-01T00:00:00Z');
   [, february] = await statementsOf(server, meter);
-  meter = await meterRow(server, meter);
+  meter = { ...(await meterRow(server, meter)), owed: null };
 });
 afterAll(() => server.close());
 
@@ -47,13 +47,13 @@ describe("the invoice's words", () => {
     const invoice = describeInvoice(february, meter, server.settings);
     expect(invoice.charges).toEqual([
       {
-        label: 'Gas, from 10 February',
+        label: 'Gas, from 1 February',
         scm: '3.333',
         rate: '₹50.00',
         amount: '₹166.65',
       },
       {
-        label: 'Gas, from 20 February',
+        label: 'Gas, from 15 February',
         scm: '5.555',
         rate: '₹52.35',
         amount: '₹290.80',
@@ -66,7 +66,7 @@ describe("the invoice's words", () => {
       status: 'Due',
       closingBalance: '−₹125.00',
     });
-    expect(invoice.notes[0]).toMatch(/^₹125.00 is still due/);
+    expect(invoice.notes[0]).toMatch(/^₹125.00 is due/);
     for (const { lines, total } of [invoice.balance, invoice.register])
       expect(sumOf(lines)).toBe(figureOf(total));
   });
@@ -129,7 +129,7 @@ describe('names', () => {
 
   test('a very long one runs on to a second page', async () => {
     const pdf = await invoicePdf(
-      { ...february, customerName: 'W'.repeat(200) },
+      { ...february, customerName: 'W'.repeat(200), address: 'W'.repeat(300) },
       meter,
       server.settings,
     );

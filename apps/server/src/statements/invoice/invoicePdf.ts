@@ -1,108 +1,20 @@
 import { drawDailyUse } from './dailyUse';
-import {
-  describeInvoice,
-  type Charge,
-  type Invoice,
-  type Ledger,
-  type Line,
-} from './invoice';
+import { describeInvoice, type Charge, type Invoice } from './invoice';
+import type { Ledger, Line } from './ledgers';
+import { drawBand, drawHeading, drawParties } from './letterhead';
 import {
   COLOURS,
   FULL_WIDTH,
+  half,
+  SECTION_GAP,
   Sheet,
   splitColumn,
   type Column,
   type Lettering,
 } from './sheet';
 
-const SECTION_GAP = 22;
-const ROW = 18;
-const BAND_HEIGHT = 68;
-const FACT_LABEL_WIDTH = 100;
+const ROW = 16;
 const NOTE_HEIGHT = 24;
-const STATUS_COLOURS = {
-  Paid: { fill: '#D1FAE5', ink: '#065F46' },
-  Due: { fill: '#FDE68A', ink: '#78350F' },
-};
-
-const half = splitColumn(FULL_WIDTH, 2, 32);
-
-function drawHeading(sheet: Sheet, invoice: Invoice) {
-  const right: Lettering = { align: 'right' };
-  const nameEnd = sheet.write(invoice.supplierName, half(0), sheet.y, {
-    size: 18,
-    bold: true,
-    colour: COLOURS.accentInk,
-  });
-  const captionEnd = sheet.caption(
-    'Gas statement and invoice',
-    half(1),
-    sheet.y,
-    right,
-  );
-  const monthEnd = sheet.write(invoice.month, half(1), captionEnd, {
-    ...right,
-    size: 13,
-    bold: true,
-  });
-  sheet.y = Math.max(nameEnd, monthEnd) + 8;
-  sheet.rule(FULL_WIDTH, sheet.y);
-  sheet.y += 14;
-}
-
-function drawFacts(sheet: Sheet, facts: Line[], column: Column, top: number) {
-  const values = {
-    x: column.x + FACT_LABEL_WIDTH,
-    width: column.width - FACT_LABEL_WIDTH,
-  };
-  return facts.reduce((y, [label, value]) => {
-    sheet.write(label, column, y, { colour: COLOURS.soft });
-    return sheet.write(value, values, y) + 2;
-  }, top);
-}
-
-function drawParties(sheet: Sheet, invoice: Invoice) {
-  const captionEnd = sheet.caption('Customer', half(0), sheet.y + 1);
-  const nameEnd = sheet.write(invoice.customerName, half(0), captionEnd + 2, {
-    size: 12,
-    bold: true,
-  });
-  sheet.y =
-    Math.max(
-      drawFacts(sheet, invoice.meterFacts, half(0), nameEnd + 1.5),
-      drawFacts(sheet, invoice.invoiceFacts, half(1), sheet.y),
-    ) + 12;
-}
-
-function drawBand(sheet: Sheet, invoice: Invoice) {
-  const { pdf, y } = sheet;
-  const { x, width } = FULL_WIDTH;
-  pdf.roundedRect(x, y, width, BAND_HEIGHT, 12).fill(COLOURS.band);
-  const third = splitColumn({ x: x + 20, width: width - 90 }, 3, 8);
-  const figures: Line[] = [
-    ['Amount', invoice.amount],
-    ['Gas used', invoice.consumption],
-    ['Closing balance', invoice.closingBalance],
-  ];
-  const size = figures.some(([, figure]) => figure.length > 13) ? 12 : 17;
-  figures.forEach(([label, figure], index) => {
-    sheet.caption(label, third(index), y + 16, { colour: COLOURS.softOnBand });
-    sheet.write(figure, third(index), y + 28, {
-      size,
-      bold: true,
-      colour: COLOURS.onBand,
-    });
-  });
-  const tag = { x: x + width - 68, width: 48 };
-  const { fill, ink } = STATUS_COLOURS[invoice.status];
-  pdf.roundedRect(tag.x, y + 24, tag.width, 20, 10).fill(fill);
-  sheet.write(invoice.status, tag, y + 27.5, {
-    bold: true,
-    colour: ink,
-    align: 'center',
-  });
-  sheet.y += BAND_HEIGHT + SECTION_GAP;
-}
 
 function drawCharges(sheet: Sheet, invoice: Invoice) {
   const figure = splitColumn(half(1), 3, 0);
@@ -128,6 +40,8 @@ function drawCharges(sheet: Sheet, invoice: Invoice) {
   sheet.rule(FULL_WIDTH, sheet.y, COLOURS.ink);
   sheet.y += 4;
   drawRow({ label: 'Total', amount: invoice.amount }, write, { bold: true });
+  for (const tax of invoice.taxes)
+    drawRow(tax, write, { colour: COLOURS.soft });
   sheet.y += SECTION_GAP - 4;
 }
 
@@ -149,10 +63,11 @@ function drawLedger(sheet: Sheet, ledger: Ledger, column: Column) {
 }
 
 function drawLedgers(sheet: Sheet, { balance, register }: Invoice) {
-  sheet.makeRoom(heightOf(balance));
+  const height = Math.max(heightOf(balance), heightOf(register));
+  sheet.makeRoom(height);
   drawLedger(sheet, balance, half(0));
   drawLedger(sheet, register, half(1));
-  sheet.y += heightOf(balance) + SECTION_GAP;
+  sheet.y += height + SECTION_GAP;
 }
 
 function drawNotes(sheet: Sheet, { notes }: Invoice) {

@@ -8,6 +8,7 @@ export const COLOURS = {
   rule: '#E5E7EB',
   well: '#F4F5F7',
   accent: '#10B981',
+  estimate: '#9CA3AF',
   accentInk: '#047857',
   band: '#065F46',
   onBand: '#FFFFFF',
@@ -43,6 +44,9 @@ export function splitColumn(
   const each = (width - gap * (count - 1)) / count;
   return index => ({ x: x + index * (each + gap), width: each });
 }
+
+export const half = splitColumn(FULL_WIDTH, 2, 32);
+export const SECTION_GAP = 16;
 
 /** An A4 document that is filled from the top down. */
 export class Sheet {

@@ -15,7 +15,13 @@ export function statementLine(statement: Statement) {
   };
   const due = statement.status === 'Due';
   const tone: Tone = due ? 'caution' : 'good';
-  const advice = due ? t('statements.list.dueMeaning') : null;
+  // A list that the first release stored has no figure.
+  const advice =
+    due && statement.due
+      ? t('statements.list.dueMeaning', {
+          due: moneyLabel(statement.due, statement.currency),
+        })
+      : null;
   const spoken = [t('statements.list.spoken', words), advice];
   return { ...words, tone, advice, spoken: spoken.filter(Boolean).join('. ') };
 }

@@ -5,14 +5,10 @@ import {
 } from '@smart-gas-meter/domain/wire/usage';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  NoticePanel,
-  ResourceView,
-  ScreenFrame,
-  SegmentBar,
-} from 'src/components/common';
+import { ResourceView, ScreenFrame, SegmentBar } from 'src/components/common';
 import { useMeterName, useUsage, windowNow } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
+import NoReadings from './components/NoReadings';
 import PeriodStepper from './components/PeriodStepper';
 import UsageFigures from './components/UsageFigures';
 import { type Measure, spanLabel } from './usageModel';
@@ -32,24 +28,6 @@ const Usage = ({ route }: ScreenProps<'Usage'>) => {
   if (usage.data && usage.data !== lastShown) setLastShown(usage.data);
   const loading = !usage.data && !usage.failure;
   const standIn = loading && lastShown?.buckets.length ? lastShown : null;
-
-  const empty =
-    stepsBack === 0 ? (
-      <NoticePanel
-        icon="chart"
-        title={t('statements.usage.emptyTitle')}
-        message={t('statements.usage.emptyMessage')}
-      />
-    ) : (
-      <NoticePanel
-        icon="chart"
-        title={t('statements.usage.emptyPastTitle')}
-        action={{
-          label: t('statements.usage.toLatest'),
-          onPress: () => setStepsBack(0),
-        }}
-      />
-    );
 
   return (
     <ScreenFrame
@@ -80,7 +58,11 @@ const Usage = ({ route }: ScreenProps<'Usage'>) => {
         heights={LOADING_HEIGHTS}>
         {shown =>
           shown.buckets.length === 0 ? (
-            empty
+            <NoReadings
+              meterId={meterId}
+              from={shown.from}
+              onShowLatest={stepsBack > 0 ? () => setStepsBack(0) : undefined}
+            />
           ) : (
             <UsageFigures
               usage={shown}

@@ -28,6 +28,7 @@ interface Bar {
   figures: string;
   /** Null where there were no readings, which is not the same as no use. */
   value: number | null;
+  estimated: boolean;
 }
 
 export interface UsageChart {
@@ -99,12 +100,14 @@ function ticksUpTo(peak: number): number[] {
 export function usageChart(usage: Usage, measure: Measure): UsageChart {
   const bars = barSpans(usage.period, usage.from).map((span): Bar => {
     const bucket = usage.buckets.find(({ start }) => start === span.from);
+    const estimated = bucket?.estimated ?? false;
     return {
+      estimated,
       start: span.from,
       ...barNames(usage.period, span),
       value: bucket ? Number(bucket[measure]) : null,
       figures: bucket
-        ? t('statements.usage.figures', {
+        ? t(`statements.usage.${estimated ? 'estimate' : 'figures'}`, {
             scm: scmLabel(bucket.scm),
             cost: moneyLabel(bucket.cost, usage.currency),
           })

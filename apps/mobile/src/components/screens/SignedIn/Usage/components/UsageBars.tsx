@@ -15,6 +15,7 @@ const SCALE_WIDTH = 34;
 const WIDEST_BAR = 28;
 /** A sliver, so that a reading of no use looks different from no reading. */
 const SHORTEST_BAR = 2;
+const OUTLINE = 1.5;
 /** Axis labels have fixed room, so they grow less than other text. */
 const AXIS_FONT_SCALE = 1.15;
 
@@ -50,8 +51,10 @@ const UsageBars = ({ chart }: { chart: UsageChart }) => {
     <Down>
       <BarReadout chart={chart} chosen={chosen} onChoose={setChosen} />
       <View style={styles.chart}>
+        <View aria-hidden style={PINNED}>
+          <AxisText>{unit}</AxisText>
+        </View>
         <View aria-hidden style={styles.scale}>
-          <AxisText top={0}>{unit}</AxisText>
           {ticks.map(tick => (
             <AxisText
               key={tick}
@@ -101,12 +104,26 @@ const UsageBars = ({ chart }: { chart: UsageChart }) => {
                 ]}>
                 <View style={styles.bar}>
                   <Svg width="100%" height={BASELINE}>
-                    <Rect
-                      y={BASELINE - height}
-                      width="100%"
-                      height={height}
-                      fill={palette.accent}
-                    />
+                    {bar.estimated ? (
+                      <Rect
+                        x="4%"
+                        y={BASELINE - height}
+                        width="92%"
+                        height={height + OUTLINE}
+                        fill={palette.accent}
+                        fillOpacity={0.2}
+                        stroke={palette.accent}
+                        strokeWidth={OUTLINE}
+                        strokeDasharray="4 3"
+                      />
+                    ) : (
+                      <Rect
+                        y={BASELINE - height}
+                        width="100%"
+                        height={height}
+                        fill={palette.accent}
+                      />
+                    )}
                   </Svg>
                 </View>
                 <AxisText>{bar.axis[0]}</AxisText>

@@ -61,6 +61,11 @@ const UsageFigures = ({
           key={usage.period + usage.from}
           chart={usageChart(usage, measure)}
         />
+        {usage.buckets.some(bucket => bucket.estimated) && (
+          <Label size="note" ink="soft">
+            {t('statements.usage.estimateNote')}
+          </Label>
+        )}
       </Panel>
       <Label size="note" ink="faint" centred>
         {t('statements.usage.note')}

@@ -1,0 +1,63 @@
+import type { Litres, Money } from '@smart-gas-meter/domain/money';
+import type { Queryable } from '../adapters/database';
+import { readRateBook } from '../plans/rateBook';
+import { lockDevices, saveDevices } from '../readings/lockedDevices';
+import { unsignedReading } from '../readings/reading';
+import { addToSeries } from '../readings/series';
+import type { Services } from '../services';
+import { readDeviceBooks } from './deviceBooks';
+import { issueNext } from './issue';
+import { readPositions } from './positions';
+import { sumOf } from './total';
+
+/**
+ * The figures to end or start an installation with: the device's last reading,
+ * with the fixed charges and adjustments since. A register that was read off it
+ * joins its series first. Call it before the installation changes.
+ */
+export async function takeHandoverFigures(
+  services: Services,
+  tx: Queryable,
+  { deviceId, at, register }: { deviceId: string; at: Date; register?: Litres },
+): Promise<{ litres: Litres | null; balance: Money; creditTotal: Money }> {
+  const { calendar } = services;
+  const device = (await readDeviceBooks(tx, [deviceId]))(deviceId);
+  if (register !== undefined) {
+    const locked = await lockDevices(tx, [device.serial]);
+    const readings = [unsignedReading(at.getTime(), register)];
+    const arrivals = new Map([...locked.values()].map(one => [one, readings]));
+    await addToSeries(services, tx, arrivals);
+    await saveDevices(services, tx, locked);
+  }
+  const moment = {
+    device,
+    at: at.getTime(),
+    day: calendar.dateOf(at),
+    supplyId: device.stays.at(-1)?.supplyId,
+  };
+  const prices = { calendar, book: await readRateBook(tx) };
+  const positionAt = await readPositions(tx, prices, [moment]);
+  const { litres, ownBalance, creditTotal } = positionAt(moment);
+  const adjusted = sumOf(device.entries.filter(entry => entry.isAdjustment));
+  return { litres, balance: ownBalance + adjusted, creditTotal };
+}
+
+/**
+ * Issues all that a supply still lacks, up to its closing statement. Call it
+ * last in the transaction that closed the supply and ended its installation.
+ * Gives the exact closing balance: the installation's, and any overcharge, which
+ * is entered here as owed.
+ */
+export async function issueClosingStatement(
+  services: Services,
+  tx: Queryable,
+  supplyId: string,
+): Promise<Money> {
+  for (;;) {
+    const [issued] = await issueNext(services, tx, [supplyId]);
+    if (!issued?.period.supply.closedAt)
+      throw new Error('Only a closed supply has a closing statement');
+    if (issued.period.isFinal)
+      return issued.statement.carried.balance + issued.givenBack;
+  }
+}

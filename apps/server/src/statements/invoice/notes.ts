@@ -1,0 +1,76 @@
+import type { Money } from '@smart-gas-meter/domain/money';
+import type { BalanceLine } from '../lines';
+import type { StatementRow } from '../tables';
+import { hasLateGas, LINE_LABELS } from './ledgers';
+import { when, type Writers } from './wording';
+
+function standingNote(statement: StatementRow, due: Money, { money }: Writers) {
+  const { isFinal, closingBalance } = statement;
+  if (due > 0)
+    return isFinal
+      ? `${money(due)} is due. This supply is closed, so please pay the supplier directly.`
+      : `${money(due)} is due. Your next recharge clears it first.`;
+  return isFinal && closingBalance > 0
+    ? `This supply closed with ${money(closingBalance)} owed to you. Call us if you have not had it back.`
+    : 'These charges are paid. There is nothing to pay.';
+}
+
+function reasonFor({ cause, amount }: BalanceLine, isFinal: boolean) {
+  const outcome =
+    amount > 0
+      ? 'The difference is yours to keep.'
+      : `It is given back${isFinal ? '' : ', and your next statement shows it'}.`;
+  switch (cause) {
+    case 'LatePrice':
+      return `until then the meter charged its earlier price. ${outcome}`;
+    case 'FirstBalance':
+      return `a later reading showed what the meter held when it became yours. ${outcome}`;
+    case 'LastBalance':
+      return "the meter's last balance stands as it was recorded, though its readings come to another.";
+    case 'PriceChange':
+      return 'we share gas evenly between two readings, and the meter charged each part at the price of its day.';
+    case 'Unexplained':
+      return "the meter's own balance differs from these charges, and we do not know why. Call us to have it looked into.";
+    default:
+      return null;
+  }
+}
+
+function meterNotes({ meters }: StatementRow, { time }: Writers) {
+  return meters.flatMap(({ serial, until, unreadSince }, place) => {
+    const next = meters[place + 1];
+    return [
+      next &&
+        until !== null &&
+        `Meter ${serial} was replaced by ${next.serial} on ${time(until, 'd LLLL yyyy')}.`,
+      unreadSince !== null &&
+        `Meter ${serial} was not read at the end, so its last known figures are used, from ${time(unreadSince)}.`,
+    ].filter(note => typeof note === 'string');
+  });
+}
+
+/** The first says whether anything is left to pay. */
+export const notesOn = (
+  statement: StatementRow,
+  due: Money,
+  write: Writers,
+) => [
+  standingNote(statement, due, write),
+  ...meterNotes(statement, write),
+  ...statement.lines.flatMap(line => {
+    const reason = reasonFor(line, statement.isFinal);
+    return reason ? [`${LINE_LABELS[line.cause]}: ${reason}`] : [];
+  }),
+  ...when(
+    hasLateGas(statement) || statement.lateCredit !== 0,
+    'Prior-period lines come from readings that reached us after an earlier statement was issued.',
+  ),
+  `Last reading up to the period's end: ${write.time(statement.lastReadingAt)}. The fixed charge runs to ${write.day(statement.carried.chargedThrough)}.`,
+  [
+    ...when(
+      statement.estimatedDays.length > 0,
+      'A day marked * is estimated: it has an even share of the gas between two readings.',
+    ),
+    'A dash is a day with no reading. SCM is standard cubic metres.',
+  ].join(' '),
+];

@@ -1,0 +1,130 @@
+import { gasCost } from '@smart-gas-meter/domain/tariff';
+import { rateOn } from '../plans/rateBook';
+import { fixedChargeBetween } from '../readings/pricing';
+import type { Prices } from '../readings/spreading';
+import type { BilledUse } from './billedUse';
+import {
+  allowanceOf,
+  explain,
+  priceAllowances,
+  unheardAllowance,
+  type Allowance,
+} from './differences';
+import {
+  handoverCorrections,
+  handoversOf,
+  replacementLines,
+} from './handovers';
+import { adjustmentLines, namedCredit } from './ledgerLines';
+import { amountFor, linesSince } from './lines';
+import type { Period } from './periods';
+import type { PositionAt } from './positions';
+import { creditAtStart, stretchesOf, type Stretch } from './standing';
+import { sumOf, total } from './total';
+
+/** What the meter took beyond the plan's price, or for others' time, is the customer's. What it failed to take stays theirs too. */
+const GIVEN_BACK = ['LatePrice', 'FirstBalance'] as const;
+
+function allowancesFor(
+  prices: Prices,
+  period: Period & BilledUse,
+  positionAt: PositionAt,
+  { installed, start, end }: Stretch,
+): Allowance[] {
+  if (end.signedAt <= start.signedAt) return [];
+  const between: [number, number] = [start.signedAt, end.signedAt];
+  const allowances = priceAllowances(prices, installed, between, period.days);
+  if (start.signedAt > installed.from) return allowances;
+
+  const handover = handoversOf(prices.calendar, period).find(
+    ({ moment }) =>
+      moment.device === installed.device && moment.at === installed.from,
+  );
+  if (handover) {
+    const { signedAt } = positionAt(handover.moment);
+    allowances.push(unheardAllowance(prices, installed, signedAt));
+  }
+  if (installed.startLitres === null)
+    allowances.push(allowanceOf('BeforeFirstReading', [[-Infinity]]));
+  return allowances;
+}
+
+/** Everything that moved a supply's balance in a period, exactly, and each with its cause. */
+export function reckon(
+  prices: Prices,
+  period: Period & BilledUse,
+  positionAt: PositionAt,
+) {
+  const { calendar, book } = prices;
+  const { previous, terms, firstDay, lateLitres, lateCost } = period;
+  const { start, end, stretches } = stretchesOf(calendar, period, positionAt);
+  const days = period.days.filter(({ date }) => date >= firstDay);
+  const fixedCharge = total(stretches, stretch =>
+    fixedChargeBetween(
+      prices,
+      [stretch.installed],
+      stretch.start.chargedThrough,
+      stretch.end.chargedThrough,
+    ),
+  );
+
+  const earlier = creditAtStart(period, positionAt);
+  const lateCredit = previous ? earlier.known - start.creditTotal : 0;
+  const named = namedCredit(
+    period,
+    previous ? earlier.known - earlier.entered : 0,
+  );
+  const credit =
+    end.creditTotal - start.creditTotal - lateCredit - sumOf(named);
+
+  const adjusted = linesSince(
+    period.installed.flatMap(one => adjustmentLines(one, period.endsAt)),
+  );
+  const corrections = handoverCorrections(calendar, period, positionAt);
+  const known = [
+    ...named,
+    ...linesSince(adjusted, previous?.carried.adjusted),
+    ...replacementLines(period),
+    ...corrections.lines.filter(({ cause }) => cause === 'FirstBalance'),
+  ];
+  const charges = total(days, day => day.cost) + lateCost + fixedCharge;
+  const expected = start.balance + credit + lateCredit + sumOf(known) - charges;
+
+  // A late reading can move gas that the meter has been paid for to another rate.
+  const { rate } = rateOn(book, terms, previous?.lastDay ?? firstDay);
+  const repricing = lateCost - gasCost(lateLitres, rate);
+  const lines = [
+    ...known,
+    ...explain(end.balance - expected, () => [
+      ...stretches.flatMap(one =>
+        allowancesFor(prices, period, positionAt, one),
+      ),
+      allowanceOf('LastBalance', [
+        [amountFor(corrections.lines, 'LastBalance')],
+      ]),
+      allowanceOf('PriceChange', [[repricing]]),
+    ]),
+  ];
+
+  const { balance, chargedThrough, signedAt } = end;
+  return {
+    start,
+    end,
+    stretches,
+    days,
+    credit,
+    lateCredit,
+    fixedCharge,
+    lines,
+    overcharge:
+      (previous?.carried.overcharge ?? 0) +
+      total([...GIVEN_BACK], cause => Math.max(0, -amountFor(lines, cause))),
+    carried: {
+      balance,
+      chargedThrough,
+      signedAt,
+      adjusted,
+      handovers: corrections.soFar,
+    },
+  };
+}
