@@ -87,10 +87,12 @@ test('five wrong codes bring a ten-minute wait, which a relaunch does not end', 
   await expect(page.getByText('Wait 10 minutes')).toBeVisible();
   await phone.inspect('sign-in-locked');
 
-  await codeField(page).fill(
-    await askForSignInCode({ page, phone, sandbox }, mobile),
-  );
+  await phone.open();
+  await button(page, 'Sign in').click();
+  await page.getByRole('textbox').fill(mobile);
+  await button(page, 'Send code').click();
   await expect(page.getByText('Too many wrong codes')).toBeVisible();
+  expect(await sandbox.inbox(mobile)).toHaveLength(1);
 });
 
 test('P12: when codes cannot be sent, sign-in says so and Quick Pay still works', async ({

@@ -5,7 +5,11 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashGuard, TapGuard, ToastHost } from 'src/components/common';
 import { buildSettings } from 'src/config/buildSettings';
 import { startCrashReports } from 'src/device/crashReports';
-import { useConnectionWatch, useSupplierRefresh } from 'src/hooks';
+import {
+  useConnectionWatch,
+  useLeftSessions,
+  useSupplierRefresh,
+} from 'src/hooks';
 import AppNavigation from 'src/routes';
 import { restoreSession } from 'src/stores/session';
 import { restoreSupplier } from 'src/stores/supplier';
@@ -20,6 +24,7 @@ async function restoreFromDevice() {
 
 const Restored = () => {
   useSupplierRefresh();
+  useLeftSessions();
   return <AppNavigation />;
 };
 

@@ -76,3 +76,25 @@ test.each([
     );
   },
 );
+
+test('a code can be typed although the reply to Send code was lost', async () => {
+  standIn.fail(SEND, 'lostReply');
+  await askToAdd();
+  await tap('I have a code');
+  await typeInto('6-digit code', '123456');
+  expect(screen.getByRole('button', { name: /^Shop, / })).toBeOnTheScreen();
+});
+
+test("P18: the serial's end is asked for when the server wants it", async () => {
+  standIn.fail(SEND, refusal(429, 'SerialNeeded'));
+  await askToAdd();
+  await tap('Send code');
+  expect(screen.getByText('Enter the last 4 digits.')).toBeOnTheScreen();
+  await typeInto(/^Last 4 digits/, '००१६');
+  await tap('Send code');
+  expect(standIn.calls(SEND).map(({ body }) => body.serialEnd)).toEqual([
+    undefined,
+    '0016',
+  ]);
+  expect(screen.getByText(/ends in 10/)).toBeOnTheScreen();
+});

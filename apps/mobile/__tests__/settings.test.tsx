@@ -1,5 +1,11 @@
 import notifee, { AuthorizationStatus } from '@notifee/react-native';
-import { cleanupAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanupAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { signOut, startSession } from '../src/account/signInAndOut';
 import {
   goTo,
   launchApp,
@@ -11,7 +17,15 @@ import {
   typeInto,
 } from './fixtures/app';
 import { phoneTray } from './fixtures/libraries/notifee';
-import { account, aMeter, meters, standIn } from './fixtures/standIn';
+import {
+  account,
+  aMeter,
+  meters,
+  refusal,
+  SESSION_TOKEN,
+  standIn,
+  USER,
+} from './fixtures/standIn';
 
 const SAVE = 'PATCH /settings';
 
@@ -99,10 +113,19 @@ test('signing out ends the session on the server, and erases the phone and its t
   expect(notifee.cancelAllNotifications).toHaveBeenCalled();
 });
 
-test('signing out works with no connection', async () => {
+test('signing out with no connection ends the session on reconnecting, even after a relaunch', async () => {
   await openSettings();
   await setOnline(false);
   await signOutByButton();
+  await waitFor(() =>
+    expect(storedOnDevice()).toEqual([expect.stringContaining('leftSessions')]),
+  );
+  await relaunchApp();
+  await screen.findByRole('button', { name: 'Quick Pay' });
+  await setOnline(true);
+  expect(standIn.calls('POST /auth/sign-out')).toMatchObject([
+    { signedIn: true },
+  ]);
   await waitFor(() => expect(storedOnDevice()).toEqual([]));
 });
 
@@ -119,4 +142,37 @@ test('deletion warns of waiting credit, and signs out only once the server has d
   await tap('Delete my account');
   await screen.findByRole('button', { name: 'Quick Pay' });
   expect(storedOnDevice()).toEqual([]);
+});
+
+test('a deletion whose reply was lost ends as a deletion', async () => {
+  await openSettings();
+  await tap('Delete account');
+  standIn.fail('DELETE /account', 'lostReply');
+  standIn.fail('DELETE /account', refusal(401, 'NotSignedIn'));
+  await tap('Delete my account');
+  await tap('Delete my account');
+  expect(await screen.findByText('Account deleted')).toBeOnTheScreen();
+  expect(screen.queryByText(/Sign in again/)).toBeNull();
+});
+
+test("a rename's reply that comes after a sign-out does not reach the next account", async () => {
+  await launchApp({
+    signedIn: true,
+    route: 'MeterDetail',
+    params: { meterId: 'meter-1' },
+  });
+  const release = standIn.hold('PATCH /meters/:id');
+  await tap('Rename');
+  await typeInto('Nickname (optional)', 'Private');
+  await tap('Save');
+  expect(meters.list[0].nickname).toBe('Private');
+  await act(signOut);
+  meters.list = [];
+  await act(() =>
+    startSession({ token: SESSION_TOKEN, user: { ...USER, id: 'user-2' } }),
+  );
+  await screen.findByText('Add your first meter');
+  await act(async () => release());
+  expect(screen.queryByText('Private')).toBeNull();
+  expect(screen.getByText('Add your first meter')).toBeOnTheScreen();
 });

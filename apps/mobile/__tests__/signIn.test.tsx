@@ -53,6 +53,10 @@ test('an account with no meters opens on Add Meter at sign-in, but not at every 
 test.each([
   [refusal(400, 'IdentifierInvalid'), /not a mobile number or an e-mail/],
   [refusal(429, 'TooManyTries', { retryAfterSeconds: 400 }), /Wait 7 minutes/],
+  [
+    refusal(429, 'CodeLockedOut', { retryAfterSeconds: 400 }),
+    /Too many wrong codes. Wait 7 minutes/,
+  ],
   [refusal(503, 'CodeNotSent'), /could not send the code/],
   ['timeout', /taking too long/],
   ['fault', /went wrong on our side/],
@@ -133,4 +137,28 @@ test('a bad network never signs anyone out, and the server’s own word does', a
   expect(
     await screen.findByRole('button', { name: 'Quick Pay' }),
   ).toBeOnTheScreen();
+});
+
+test('with both replies lost, the code that came still signs in, as the same caller', async () => {
+  standIn.fail(REQUEST, 'lostReply');
+  standIn.fail(VERIFY, 'lostReply');
+  await askForCode();
+  await tap('I have a code');
+  await typeInto(CODE, '123456');
+  await tap('Sign in');
+  expect(await screen.findByText('₹640.50')).toBeOnTheScreen();
+  const { callerId } = standIn.calls(REQUEST)[0].body;
+  expect(callerId).toHaveLength(36);
+  expect(standIn.calls(VERIFY)).toMatchObject(
+    Array(2).fill({ body: { callerId } }),
+  );
+  expect(JSON.stringify([...mmkvEntries.values()])).not.toContain(callerId);
+});
+
+test('an expired code is called expired', async () => {
+  standIn.fail(VERIFY, refusal(400, 'CodeExpired'));
+  await askForCode();
+  await typeInto(CODE, '123456');
+  expect(screen.getByText(/^This code has expired/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(CODE)).toHaveDisplayValue('');
 });

@@ -1,3 +1,4 @@
+import type { SignedIn } from '@smart-gas-meter/domain/wire/account';
 import type { AxiosRequestConfig } from 'axios';
 import { t } from 'src/i18n';
 import {
@@ -12,28 +13,33 @@ import { currentSession } from 'src/stores/session';
 import { flashMessage } from 'src/utils/toast';
 import { signOut } from './signInAndOut';
 
+const notSignedIn = () => new CallFailure('refused', 'NotSignedIn', 401);
+
 export function requireSession() {
   const session = currentSession();
-  if (!session) throw new CallFailure('refused', 'NotSignedIn', 401);
+  if (!session) throw notSignedIn();
   return session;
+}
+
+/** If one of these sessions is found to have ended, its deletion went through and only the reply was lost. */
+export const askedToDelete = new WeakSet<SignedIn>();
+
+export async function closeEndedSession(session: SignedIn) {
+  if (askedToDelete.has(session)) flashMessage(t('accounts.settings.deleted'));
+  else flashMessage(t('common.failure.signedOut'), 'notice');
+  await signOut();
 }
 
 async function sendSignedIn<Reply>(request: AxiosRequestConfig) {
   const session = requireSession();
   const headers = { ...request.headers, ...sessionHeaders(session) };
-  try {
-    return await sendRequest<Reply>({ ...request, headers }, noteServerTime);
-  } catch (error) {
-    // Only the server's own word ends a session, and only the one that asked.
-    if (
-      asFailure(error).code === 'NotSignedIn' &&
-      currentSession() === session
-    ) {
-      flashMessage(t('common.failure.signedOut'), 'notice');
-      await signOut();
-    }
-    throw error;
-  }
+  const reply = sendRequest<Reply>({ ...request, headers }, noteServerTime);
+  const failure = await reply.then(() => null, asFailure);
+  // A reply that outlived its session must not reach whoever has the phone now.
+  if (currentSession() !== session) throw notSignedIn();
+  // Only the server's own word ends a session.
+  if (failure?.code === 'NotSignedIn') await closeEndedSession(session);
+  return reply;
 }
 
 /** Carries no session, and no refusal here signs anyone out. Rejects with a CallFailure. */

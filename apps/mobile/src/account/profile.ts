@@ -1,14 +1,13 @@
 import type { SettingsChange } from '@smart-gas-meter/domain/wire/account';
 import {
   changeSettings,
+  fetchOfferedMeters,
   fetchSettings,
   fetchUser,
-  revokeSession,
 } from 'src/networking';
 import { cachedResource } from 'src/stores/cachedResource';
 import { accountApi } from './api';
 import { linkedMeters } from './linkedMeters';
-import { signOut } from './signInAndOut';
 
 export const accountUser = cachedResource('user', () => fetchUser(accountApi));
 
@@ -22,8 +21,6 @@ export async function saveSettings(change: SettingsChange) {
   void linkedMeters().refresh();
 }
 
-/** Leaving never waits for the server: with no connection, the erased session lapses there unused. */
-export function leaveAccount() {
-  revokeSession(accountApi).catch(() => undefined);
-  return signOut();
-}
+export const offeredMeters = cachedResource('offeredMeters', () =>
+  fetchOfferedMeters(accountApi),
+);

@@ -13,6 +13,7 @@ import {
   holdSession,
   saveSession,
 } from 'src/stores/session';
+import { forgetSignInCaller } from 'src/stores/signInCaller';
 import { eraseAccountSyncData } from 'src/stores/syncDataStore';
 
 /** All that must not outlive a session. One step's failure must not spare the others. */
@@ -43,6 +44,7 @@ export async function startSession(session: SignedIn) {
   if (!hasRecordsOf(session.user.id)) await eraseAccountData();
   await saveSession(session);
   holdSession(session);
+  forgetSignInCaller();
 }
 
 /** The one way out, for the button, a deleted account and an expired session alike. */

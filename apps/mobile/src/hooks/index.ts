@@ -7,6 +7,7 @@ export * from './useConnection';
 export * from './useDrafts';
 export * from './useMeterCredit';
 export * from './useMeterName';
+export * from './useMeterQuery';
 export * from './useMeterTokens';
 export * from './useMeters';
 export * from './useNoticeDelivery';

@@ -16,7 +16,7 @@ export const http = axios.create({
   allowAbsoluteUrls: false,
 });
 
-export const sessionHeaders = ({ token }: SignedIn) => ({
+export const sessionHeaders = ({ token }: Pick<SignedIn, 'token'>) => ({
   Authorization: `Bearer ${token}`,
 });
 

@@ -8,9 +8,17 @@ export const accounts = {
     invalid:
       'That is not a mobile number or an e-mail address. Check it and try again.',
     sentTo: 'We sent it to {{identifier}}.',
+    customersOnly:
+      'Just now we can text only mobiles that we already know. If no code reaches {{identifier}}, go back and use an e-mail address.',
     submit: 'Sign in',
     payInstead: 'Use Quick Pay',
     payInsteadDetail: 'Recharge a meter without signing in',
+  },
+  serialEnd: {
+    label: 'Last {{digits}} digits of the meter’s serial',
+    hint: 'One more check, as many numbers were tried from your network. The serial is on the meter and on your invoice.',
+    invalid: 'Enter the last {{digits}} digits.',
+    noMatch: 'No meter has this number and serial. Check both.',
   },
   code: {
     send: 'Send code',
@@ -18,6 +26,9 @@ export const accounts = {
     label: '{{digits}}-digit code',
     life: 'A code works for {{minutes}} minutes.',
     incorrect: 'Code incorrect',
+    expired: 'This code has expired. Ask for a new one.',
+    newNeeded: 'We cannot check this code. Ask for a new one.',
+    haveOne: 'I have a code',
     lockedOut: 'Too many wrong codes',
     wait: 'Wait {{time}}, then ask for a new code.',
     resend: 'Send a new code',
@@ -60,6 +71,9 @@ export const accounts = {
     lead: 'To check that it is yours, we will send a code to the mobile number registered for it.',
     sentTo:
       'We sent it to this meter’s registered mobile, which ends in {{ending}}.',
+    lookOnMobile: 'Look for it on this meter’s registered mobile.',
+    offer: 'Use {{number}}',
+    offerDetail: 'Registered to your mobile. Its serial ends in {{ending}}.',
     alreadyLinked: 'Already linked',
     limit: 'Limit of {{most}} meters reached',
     limitNext: 'To add another, first remove one that you no longer need.',

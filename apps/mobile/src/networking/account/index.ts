@@ -1,21 +1,26 @@
 import type {
   AccountSettings,
+  CodeSent,
   SettingsChange,
   SignedIn,
   User,
 } from '@smart-gas-meter/domain/wire/account';
-import type { AccountApi, PublicApi } from '../client';
+import { type AccountApi, type PublicApi, sessionHeaders } from '../client';
 
-export const requestSignInCode = (api: PublicApi, identifier: string) =>
-  api.post('/auth/otp/request', { identifier });
+interface Asker {
+  identifier: string;
+  callerId: string;
+}
 
-export const verifySignInCode = (
-  api: PublicApi,
-  identifier: string,
-  code: string,
-) => api.post<SignedIn>('/auth/otp/verify', { identifier, code });
+export const requestSignInCode = (api: PublicApi, asker: Asker) =>
+  api.post<CodeSent>('/auth/otp/request', asker);
 
-export const revokeSession = (api: AccountApi) => api.post('/auth/sign-out');
+export const verifySignInCode = (api: PublicApi, asker: Asker, code: string) =>
+  api.post<SignedIn>('/auth/otp/verify', { ...asker, code });
+
+/** Takes the token, since the phone has already left that session. */
+export const revokeSession = (api: PublicApi, token: string) =>
+  api.post('/auth/sign-out', {}, { headers: sessionHeaders({ token }) });
 
 export const fetchUser = (api: AccountApi) => api.get<User>('/account');
 

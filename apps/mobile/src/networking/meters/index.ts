@@ -1,3 +1,4 @@
+import type { MeterQuery } from '@smart-gas-meter/domain/consumerNumber';
 import type {
   LinkRequest,
   Meter,
@@ -9,10 +10,11 @@ import type { AccountApi } from '../client';
 export const fetchMeters = async (api: AccountApi) =>
   (await api.get<MeterList>('/meters')).meters;
 
-export const requestOwnershipCode = (api: AccountApi, consumerNumber: string) =>
-  api.post<OwnershipCodeSent>('/meters/ownership-code', {
-    consumerNumber,
-  });
+export const fetchOfferedMeters = async (api: AccountApi) =>
+  (await api.get<{ meters: Required<MeterQuery>[] }>('/offered-meters')).meters;
+
+export const requestOwnershipCode = (api: AccountApi, query: MeterQuery) =>
+  api.post<OwnershipCodeSent>('/meters/ownership-code', query);
 
 export const linkMeter = (api: AccountApi, request: LinkRequest) =>
   api.post<Meter>('/meters', request);

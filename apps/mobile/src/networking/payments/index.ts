@@ -1,3 +1,4 @@
+import type { MeterQuery } from '@smart-gas-meter/domain/consumerNumber';
 import type {
   Payment,
   PaymentRequest,
@@ -5,8 +6,8 @@ import type {
 } from '@smart-gas-meter/domain/wire/payments';
 import type { AccountApi, PublicApi } from '../client';
 
-export const lookUpMeter = (api: PublicApi, consumerNumber: string) =>
-  api.post<QuickPayMeter>('/quickpay/lookup', { consumerNumber });
+export const lookUpMeter = (api: PublicApi, query: MeterQuery) =>
+  api.post<QuickPayMeter>('/quickpay/lookup', query);
 
 export const createPayment = (
   api: PublicApi | AccountApi,

@@ -58,7 +58,7 @@ const CodeEntry = ({
           label={t('accounts.code.label', { digits: CODE_DIGITS })}
           value={entry.code}
           onChange={entry.type}
-          problem={entry.incorrect ? t('accounts.code.incorrect') : null}
+          problem={entry.codeProblem}
           hint={t('accounts.code.life', { minutes: CODE_LIFE_MINUTES })}
         />
       </Down>

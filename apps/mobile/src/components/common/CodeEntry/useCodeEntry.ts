@@ -17,8 +17,14 @@ export interface CodeCalls {
   resend(): Promise<unknown>;
 }
 
+function whyUnusable(refusal?: string) {
+  if (refusal === 'CodeIncorrect') return t('accounts.code.incorrect');
+  if (refusal === 'CodeExpired') return t('accounts.code.expired');
+  return refusal === 'NewCodeNeeded' ? t('accounts.code.newNeeded') : null;
+}
+
 const isAboutTheCode = (refusal?: string) =>
-  refusal === 'CodeIncorrect' || refusal === 'CodeLockedOut';
+  whyUnusable(refusal) !== null || refusal === 'CodeLockedOut';
 
 const inSeconds = (seconds: number) =>
   serverNow().getTime() + seconds * SECOND_MS;
@@ -74,7 +80,7 @@ export function useCodeEntry({ verify, resend }: CodeCalls) {
     code,
     lockedFor,
     resendIn: timeUntil(resendAt, now),
-    incorrect: failure?.code === 'CodeIncorrect',
+    codeProblem: whyUnusable(failure?.code),
     problem:
       failure && !isAboutTheCode(failure.code)
         ? codeFailureLine(failure)

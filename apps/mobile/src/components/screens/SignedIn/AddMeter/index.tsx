@@ -3,13 +3,16 @@ import { MOST_LINKED_METERS } from '@smart-gas-meter/domain/wire/meters';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
-  Banner,
   CodeEntry,
+  CodeFailure,
   EntryField,
   FormHeading,
+  Lines,
+  LinkLine,
   NicknameField,
   NoticePanel,
   ScreenFrame,
+  SerialEndField,
 } from 'src/components/common';
 import type { ScreenProps } from 'src/types/routes';
 import { useMeterClaim } from './useMeterClaim';
@@ -19,6 +22,8 @@ const AddMeter = ({ navigation }: ScreenProps<'AddMeter'>) => {
   const toMeters = () => navigation.popTo('Meters');
   const claim = useMeterClaim(toMeters);
   const title = t('accounts.meters.add');
+  const { numberField, serialField } = claim.fields;
+  const { failure } = claim.sending;
   const send = () => void claim.sending.run();
 
   if (claim.codeStep)
@@ -44,7 +49,7 @@ const AddMeter = ({ navigation }: ScreenProps<'AddMeter'>) => {
   return (
     <ScreenFrame
       title={title}
-      showEnd={!!claim.problem}
+      showEnd={!!failure}
       footer={
         <ActionButton
           label={t('accounts.code.send')}
@@ -56,23 +61,44 @@ const AddMeter = ({ navigation }: ScreenProps<'AddMeter'>) => {
         title={t('accounts.addMeter.heading')}
         message={t('accounts.addMeter.lead')}
       />
+      {claim.offers.length > 0 && (
+        <Lines>
+          {claim.offers.map(offer => (
+            <LinkLine
+              key={offer.consumerNumber}
+              icon="meter"
+              tone="good"
+              label={t('accounts.addMeter.offer', {
+                number: offer.consumerNumber,
+              })}
+              detail={t('accounts.addMeter.offerDetail', {
+                ending: offer.serialEnd,
+              })}
+              onPress={() => claim.takeOffer(offer)}
+            />
+          ))}
+        </Lines>
+      )}
       <EntryField
         icon="hash"
         label={t('accounts.meter.consumerNumber')}
-        value={claim.number}
-        onChangeText={claim.typeNumber}
+        {...numberField}
         onSubmitEditing={send}
-        problem={claim.numberProblem}
         hint={t('quickPay.lookup.hint', CONSUMER_NUMBER_DIGITS)}
         inputMode="numeric"
         autoComplete="off"
       />
+      {serialField && (
+        <SerialEndField {...serialField} onSubmitEditing={send} />
+      )}
       <NicknameField
         value={claim.nickname}
         onChangeText={claim.setNickname}
         onSubmitEditing={send}
       />
-      {claim.problem && <Banner message={claim.problem} />}
+      {failure && (
+        <CodeFailure failure={failure} onHaveCode={claim.enterCode} />
+      )}
     </ScreenFrame>
   );
 };

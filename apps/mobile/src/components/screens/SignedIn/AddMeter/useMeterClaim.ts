@@ -1,7 +1,4 @@
-import {
-  CONSUMER_NUMBER_DIGITS,
-  readConsumerNumber,
-} from '@smart-gas-meter/domain/consumerNumber';
+import type { MeterQuery } from '@smart-gas-meter/domain/consumerNumber';
 import {
   isNicknameTooLong,
   tidyNickname,
@@ -10,73 +7,67 @@ import { MOST_LINKED_METERS } from '@smart-gas-meter/domain/wire/meters';
 import { useState } from 'react';
 import { accountApi } from 'src/account/api';
 import { keepMeter } from 'src/account/linkedMeters';
-import { useAction, useMeters } from 'src/hooks';
+import { offeredMeters } from 'src/account/profile';
+import { useAction, useMeterQuery, useMeters, useResource } from 'src/hooks';
 import { t } from 'src/i18n';
 import { linkMeter, requestOwnershipCode } from 'src/networking';
 import { flashMessage } from 'src/utils/toast';
-import { codeFailureLine } from 'src/wording/codeWords';
-
-interface SentCode {
-  consumerNumber: string;
-  mobileEnding: string;
-}
 
 /** A duplicate and a full account are caught here so that no code is sent in vain; the server checks both again. */
 export function useMeterClaim(onLinked: () => void) {
   const linked = useMeters().data ?? [];
-  const [number, setNumber] = useState('');
+  const offered = useResource(offeredMeters()).data ?? [];
   const [nickname, setNickname] = useState('');
-  const [numberProblem, setNumberProblem] = useState<string | null>(null);
-  const [sent, setSent] = useState<SentCode | null>(null);
+  const [claimed, setClaimed] = useState<MeterQuery | null>(null);
+  const [whereSent, setWhereSent] = useState<string | null>(null);
+  const fields = useMeterQuery((): void => sending.clearFailure());
+  const isLinked = ({ consumerNumber }: MeterQuery) =>
+    linked.some(meter => meter.consumerNumber === consumerNumber);
 
-  const sending = useAction(async () => {
-    const reading = readConsumerNumber(number);
-    if (!reading.ok)
-      return setNumberProblem(
-        t(`quickPay.lookup.problem.${reading.problem}`, CONSUMER_NUMBER_DIGITS),
-      );
-    const { consumerNumber } = reading;
-    if (linked.some(meter => meter.consumerNumber === consumerNumber)) {
-      return setNumberProblem(t('accounts.addMeter.alreadyLinked'));
+  const sending = useAction(async (offer?: MeterQuery) => {
+    const query = offer ?? fields.read();
+    if (!query || isNicknameTooLong(nickname)) return;
+    if (isLinked(query)) {
+      fields.refuse({ number: t('accounts.addMeter.alreadyLinked') });
+      return;
     }
-    if (isNicknameTooLong(nickname)) return;
-    setSent({
-      consumerNumber,
-      ...(await requestOwnershipCode(accountApi, consumerNumber)),
-    });
+    setClaimed(query);
+    try {
+      const { mobileEnding } = await requestOwnershipCode(accountApi, query);
+      setWhereSent(t('accounts.addMeter.sentTo', { ending: mobileEnding }));
+    } catch (error) {
+      if (!fields.takeRefusal(error)) throw error;
+    }
   });
-  const { failure } = sending;
-  const unknown = failure?.code === 'MeterNotFound';
 
   return {
     full: linked.length >= MOST_LINKED_METERS,
-    number,
-    typeNumber(typed: string) {
-      setNumber(typed);
-      setNumberProblem(null);
-      sending.clearFailure();
+    offers: offered.filter(offer => !isLinked(offer)),
+    takeOffer(offer: MeterQuery) {
+      fields.numberField.onChangeText(offer.consumerNumber);
+      void sending.run(offer);
     },
-    numberProblem: unknown ? t('quickPay.lookup.notFound') : numberProblem,
+    fields,
     nickname,
     setNickname,
-    problem: failure && !unknown ? codeFailureLine(failure) : null,
     sending,
-    codeStep: sent && {
-      message: t('accounts.addMeter.sentTo', { ending: sent.mobileEnding }),
-      resend: () => requestOwnershipCode(accountApi, sent.consumerNumber),
-      onBack: () => setSent(null),
-      async verify(code: string) {
-        const { consumerNumber } = sent;
-        keepMeter(
-          await linkMeter(accountApi, {
-            consumerNumber,
-            code,
-            nickname: tidyNickname(nickname),
-          }),
-        );
-        flashMessage(t('accounts.addMeter.added'));
-        onLinked();
+    enterCode: () => setWhereSent(t('accounts.addMeter.lookOnMobile')),
+    codeStep: claimed &&
+      whereSent !== null && {
+        message: whereSent,
+        resend: () => requestOwnershipCode(accountApi, claimed),
+        onBack: () => setWhereSent(null),
+        async verify(code: string) {
+          keepMeter(
+            await linkMeter(accountApi, {
+              consumerNumber: claimed.consumerNumber,
+              code,
+              nickname: tidyNickname(nickname),
+            }),
+          );
+          flashMessage(t('accounts.addMeter.added'));
+          onLinked();
+        },
       },
-    },
   };
 }

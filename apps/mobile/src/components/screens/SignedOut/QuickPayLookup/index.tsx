@@ -10,6 +10,7 @@ import {
   Placeholder,
   RoundButton,
   ScreenFrame,
+  SerialEndField,
 } from 'src/components/common';
 import { useOnline } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
@@ -22,7 +23,7 @@ const LONGEST_PASTE = 64;
 const QuickPayLookup = ({ navigation }: ScreenProps<'QuickPayLookup'>) => {
   const { t } = useTranslation();
   const online = useOnline();
-  const { typed, edit, find, busy, meter, problem, trouble } = useLookup();
+  const { numberField, serialField, find, busy, meter, trouble } = useLookup();
 
   const action = meter
     ? {
@@ -51,25 +52,26 @@ const QuickPayLookup = ({ navigation }: ScreenProps<'QuickPayLookup'>) => {
         hint={
           meter ? undefined : t('quickPay.lookup.hint', CONSUMER_NUMBER_DIGITS)
         }
-        problem={problem}
         icon="hash"
-        value={typed}
-        onChangeText={edit}
+        {...numberField}
         onSubmitEditing={find}
         inputMode="numeric"
         maxLength={LONGEST_PASTE}
         autoComplete="off"
         autoFocus
         trailing={
-          typed !== '' && (
+          numberField.value !== '' && (
             <RoundButton
               icon="closeCircle"
               label={t('quickPay.lookup.clear')}
-              onPress={() => edit('')}
+              onPress={() => numberField.onChangeText('')}
             />
           )
         }
       />
+      {serialField && !meter && (
+        <SerialEndField {...serialField} onSubmitEditing={find} />
+      )}
       {busy && <Placeholder heights={[188]} />}
       {meter && (
         <>

@@ -4,8 +4,8 @@ import { publicApi } from 'src/account/api';
 import { startSession } from 'src/account/signInAndOut';
 import {
   ActionButton,
-  Banner,
   CodeEntry,
+  CodeFailure,
   Down,
   EntryField,
   FlameMark,
@@ -16,12 +16,17 @@ import {
 } from 'src/components/common';
 import { useAction, useJustSignedIn } from 'src/hooks';
 import { requestSignInCode, verifySignInCode } from 'src/networking';
+import { signInCallerId } from 'src/stores/signInCaller';
 import { gaps } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
-import { codeFailureLine } from 'src/wording/codeWords';
+
+const askerFor = (identifier: string) => ({
+  identifier,
+  callerId: signInCallerId(),
+});
 
 async function signIn(identifier: string, code: string) {
-  const session = await verifySignInCode(publicApi, identifier, code);
+  const session = await verifySignInCode(publicApi, askerFor(identifier), code);
   useJustSignedIn.setState(true, true);
   await startSession(session);
 }
@@ -31,9 +36,14 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
   const [typed, setTyped] = useState('');
   const [sentTo, setSentTo] = useState<string | null>(null);
   const identifier = typed.trim();
+  const [customersOnly, setCustomersOnly] = useState(false);
+  async function askForCode(to: string) {
+    const sent = await requestSignInCode(publicApi, askerFor(to));
+    setCustomersOnly(!!sent.customersOnly);
+  }
   const sending = useAction(async () => {
     if (!identifier) return;
-    await requestSignInCode(publicApi, identifier);
+    await askForCode(identifier);
     setSentTo(identifier);
   });
   const { failure } = sending;
@@ -42,10 +52,15 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
   if (sentTo !== null) {
     return (
       <CodeEntry
-        message={t('accounts.signIn.sentTo', { identifier: sentTo })}
+        message={t(
+          customersOnly
+            ? 'accounts.signIn.customersOnly'
+            : 'accounts.signIn.sentTo',
+          { identifier: sentTo },
+        )}
         submitLabel={t('accounts.signIn.submit')}
         verify={code => signIn(sentTo, code)}
-        resend={() => requestSignInCode(publicApi, sentTo)}
+        resend={() => askForCode(sentTo)}
         onBack={() => setSentTo(null)}
       />
     );
@@ -89,7 +104,10 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
       </Down>
       {failure && !invalid && (
         <>
-          <Banner message={codeFailureLine(failure)} />
+          <CodeFailure
+            failure={failure}
+            onHaveCode={() => setSentTo(identifier)}
+          />
           <Lines>
             <LinkLine
               icon="wallet"

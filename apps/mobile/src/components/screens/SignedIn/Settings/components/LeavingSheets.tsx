@@ -1,13 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { accountApi } from 'src/account/api';
+import { deleteOwnAccount, leaveAccount } from 'src/account/leaving';
 import { heldMeters } from 'src/account/linkedMeters';
-import { leaveAccount } from 'src/account/profile';
-import { signOut } from 'src/account/signInAndOut';
 import { Banner, ConfirmSheet } from 'src/components/common';
 import { useAction } from 'src/hooks';
-import { deleteAccount } from 'src/networking';
 import { hasWaitingCredit } from 'src/utils/meters';
-import { flashMessage } from 'src/utils/toast';
 import { failureLine } from 'src/wording/failureWords';
 
 interface LeavingSheetsProps {
@@ -22,11 +18,7 @@ const LeavingSheets = ({
   onClose,
 }: LeavingSheetsProps) => {
   const { t } = useTranslation();
-  const deletion = useAction(async () => {
-    await deleteAccount(accountApi);
-    await signOut();
-    flashMessage(t('accounts.settings.deleted'));
-  });
+  const deletion = useAction(deleteOwnAccount);
   const warning = heldMeters().some(hasWaitingCredit) && (
     <Banner tone="caution" message={t('accounts.settings.creditWaiting')} />
   );
