@@ -14,7 +14,7 @@ import { redeemCode, sendCode, wasRedeemed } from '../sign-in/codes';
 import type { CodePurpose } from '../sign-in/purposes';
 import { allowancesFor, dailyLimit } from '../sign-in/sendingLimits';
 import { users } from '../users/tables';
-import { lookUpMeter } from '../payments/lookup';
+import { findWithinLimits } from '../payments/lookup';
 import { meterLinks, meters } from '../supplies/tables';
 
 export interface Claimant {
@@ -57,8 +57,8 @@ export async function sendOwnershipCode(
   query: MeterQuery,
 ): Promise<OwnershipCodeSent> {
   // Quick Pay's own lookup, so that a walker has one set of limits, not two.
-  const { meterId } = await lookUpMeter(services, claimant.address, query);
-  const meter = await requireMeter(services.db, eq(meters.id, meterId));
+  const found = await findWithinLimits(services, claimant.address, query);
+  const meter = await requireMeter(services.db, eq(meters.id, found.meter.id));
   await sendCode(
     services,
     await claiming(services, claimant, query.consumerNumber, meter.mobile),

@@ -62,11 +62,11 @@ const lookupStatement = perDatabase(db => {
  * someone walking the numbers mostly does not, so misses are limited apart.
  * Past either limit, hits and misses alike are asked for the serial's end.
  */
-export async function lookUpMeter(
+export async function findWithinLimits(
   services: Services,
   address: string,
   query: MeterQuery,
-): Promise<QuickPayMeter> {
+) {
   const { db, clock, calendar, settings } = services;
   const now = clock.now();
   const missesKey = `missedLookups:${address}`;
@@ -95,7 +95,16 @@ export async function lookUpMeter(
     });
   }
   if (!found?.meter) throw meterNotFound();
-  const { meter, rate } = found;
+  return { meter: found.meter, rate: found.rate };
+}
+
+export async function lookUpMeter(
+  services: Services,
+  address: string,
+  query: MeterQuery,
+): Promise<QuickPayMeter> {
+  const { clock, settings } = services;
+  const { meter, rate } = await findWithinLimits(services, address, query);
   if (meter.supplierReason === 'MeterRemoved')
     throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
   return {
