@@ -1,5 +1,6 @@
 import { accountFeature } from './account/feature';
 import { auditFeature } from './audit/feature';
+import { deskFeature } from './back-office/deskFeature';
 import { backOfficeFeature } from './back-office/feature';
 import { clockFeature } from './clock/feature';
 import { complaintsFeature } from './complaints/feature';
@@ -30,6 +31,8 @@ export const features: Feature[] = [
   metricsFeature,
   supplierFeature,
   limitsFeature,
+  // It shares some of the routes that follow it.
+  deskFeature,
   paymentsFeature,
   tokensFeature,
   auditFeature,

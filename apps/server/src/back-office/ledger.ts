@@ -11,6 +11,7 @@ import type { Api } from '../http/api';
 import {
   decimal,
   instantText,
+  meterParams,
   pageLimit,
   pageOf,
   toPage,
@@ -37,48 +38,72 @@ const olderThan = (entryId: number) =>
   sql`(${ledgerEntries.at}, ${ledgerEntries.id}) <
     (select at, id from ledger_entries where id = ${entryId})`;
 
+const querystring = z.object({
+  limit: pageLimit,
+  cursor: z.coerce.number().int().positive().optional(),
+});
+
 export function ledgerRoute(api: Api, { db }: Services): void {
+  const config = { access: 'backOffice', role: 'Agent' } as const;
+  const paged = { querystring, response: { 200: pageOf(entrySchema) } };
+
+  async function entriesOf(
+    supplyId: string,
+    { cursor, limit }: z.output<typeof querystring>,
+  ) {
+    const rows = await db
+      .select({ entry: ledgerEntries, serial: devices.serial })
+      .from(ledgerEntries)
+      .innerJoin(devices, eq(devices.id, ledgerEntries.deviceId))
+      .where(
+        and(
+          eq(ledgerEntries.supplyId, supplyId),
+          cursor ? olderThan(cursor) : undefined,
+        ),
+      )
+      .orderBy(desc(ledgerEntries.at), desc(ledgerEntries.id))
+      .limit(limit + 1);
+    return toPage(
+      rows,
+      limit,
+      ({ entry, serial }) => ({
+        ...entry,
+        serial,
+        at: entry.at.toISOString(),
+        amount: moneyText(entry.amount),
+        rounding: moneyText(entry.rounding),
+      }),
+      ({ entry }) => String(entry.id),
+    );
+  }
+
   api.get(
     '/backoffice/consumers/:consumerNumber/ledger',
     {
-      config: { access: 'backOffice', role: 'Agent' },
+      config,
       schema: {
         summary:
           "Each movement of credit on a consumer number's open supply, newest first",
         params: consumerParams,
-        querystring: z.object({
-          limit: pageLimit,
-          cursor: z.coerce.number().int().positive().optional(),
-        }),
-        response: { 200: pageOf(entrySchema) },
+        ...paged,
       },
     },
-    async ({ params, query: { cursor, limit } }) => {
+    async ({ params, query }) => {
       const meter = await requireMeter(db, hasNumber(params.consumerNumber));
-      const rows = await db
-        .select({ entry: ledgerEntries, serial: devices.serial })
-        .from(ledgerEntries)
-        .innerJoin(devices, eq(devices.id, ledgerEntries.deviceId))
-        .where(
-          and(
-            eq(ledgerEntries.supplyId, meter.id),
-            cursor ? olderThan(cursor) : undefined,
-          ),
-        )
-        .orderBy(desc(ledgerEntries.at), desc(ledgerEntries.id))
-        .limit(limit + 1);
-      return toPage(
-        rows,
-        limit,
-        ({ entry, serial }) => ({
-          ...entry,
-          serial,
-          at: entry.at.toISOString(),
-          amount: moneyText(entry.amount),
-          rounding: moneyText(entry.rounding),
-        }),
-        ({ entry }) => String(entry.id),
-      );
+      return entriesOf(meter.id, query);
     },
+  );
+
+  api.get(
+    '/backoffice/supplies/:meterId/ledger',
+    {
+      config,
+      schema: {
+        summary: 'Each movement of credit on a supply, open or closed',
+        params: meterParams,
+        ...paged,
+      },
+    },
+    ({ params, query }) => entriesOf(params.meterId, query),
   );
 }

@@ -1,6 +1,8 @@
 import { ungroupedDigits } from '@smart-gas-meter/domain/typedText';
 
-export const referenceOf = (number: number) => `C-${number}`;
+export const REFERENCE_PREFIX = 'C-';
+
+export const referenceOf = (number: number) => `${REFERENCE_PREFIX}${number}`;
 
 /** Reads a reference as it is quoted: "C-100042", "c 100 042" or the digits alone. */
 export function numberIn(reference: string): number | null {

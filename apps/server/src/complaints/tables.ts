@@ -86,6 +86,7 @@ export const complaints = pgTable(
       table.number,
     ),
     index('complaints_of_supply').on(table.supplyId),
+    index('complaints_by_time').on(table.createdAt, table.number),
     index('complaints_to_close')
       .on(table.resolvedAt)
       .where(sql`status = 'Resolved'`),

@@ -20,6 +20,18 @@ export const isUnusualEntry = sql.raw(
   `from_place <> 'Gateway' and cause <> 'Delivered'`,
 );
 
+/** Where money comes in from the world outside, or goes back to it. */
+export const PAYING_PLACES = [
+  'Gateway',
+  'Cash',
+  'Goodwill',
+  'Refunded',
+] as const;
+const paying = `('${PAYING_PLACES.join("', '")}')`;
+export const isPaidInOrOut = sql.raw(
+  `(from_place in ${paying} or to_place in ${paying})`,
+);
+
 /** One movement of credit. A trigger refuses to change or delete one, so a mistake is put right by another. */
 export const ledgerEntries = pgTable(
   'ledger_entries',
@@ -45,6 +57,9 @@ export const ledgerEntries = pgTable(
     unique('ledger_entries_one_for_a_cause').on(table.causeKey),
     index('ledger_entries_of_supply').on(table.supplyId, table.at, table.id),
     index('ledger_entries_unusual').on(table.deviceId).where(isUnusualEntry),
+    index('ledger_entries_paid_in_or_out')
+      .on(table.at, table.id)
+      .where(isPaidInOrOut),
     check(
       'ledger_entries_move_credit',
       sql`amount > 0 and rounding between 0 and amount and from_place <> to_place`,

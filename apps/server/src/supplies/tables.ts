@@ -15,6 +15,7 @@ import { bigCount, instant } from '../adapters/columns';
 import { devices } from '../devices/tables';
 import { plans } from '../plans/tables';
 import { users } from '../users/tables';
+import { NAME_KEYS } from './nameKeys';
 
 /** One customer's time at one consumer number. Its id is the API's `meterId`. */
 export const supplies = pgTable(
@@ -37,6 +38,10 @@ export const supplies = pgTable(
       .on(table.consumerNumber)
       .where(isNull(table.closedAt)),
     index().on(table.statementDueAt),
+    index('supplies_of_number').on(table.consumerNumber, table.id),
+    ...Object.entries(NAME_KEYS).map(([way, key]) =>
+      index(`supplies_by_${way}_name`).on(key),
+    ),
     check('supplies_close_after_opening', sql`closed_at >= opened_at`),
   ],
 );

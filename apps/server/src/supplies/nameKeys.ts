@@ -1,0 +1,18 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+/** A name without its case, accents or punctuation, in an order that an index can give by prefix. */
+export const plainName = (name: SQL) =>
+  sql`(btrim(regexp_replace(lower(regexp_replace(normalize(${name}, NFKD), '[\\u0300-\\u036f\\u0027\\u2019\\u200b-\\u200f]', '', 'g')), '[\\s.,/()-]+', ' ', 'g')) collate "C")`;
+
+const name = plainName(sql`customer_name`);
+
+/**
+ * The ways in which a caller starts to say a name: whole, without its first
+ * word or title, and surname first. Each is an ordinary index, whose cost does
+ * not grow with the number of namesakes, as a trigram or full-text one's does.
+ */
+export const NAME_KEYS = {
+  whole: name,
+  second: sql`(substr(${name}, strpos(${name}, ' ') + 1))`,
+  last: sql`(regexp_replace(${name}, '^(.*) (.*)$', '\\2 \\1'))`,
+};
