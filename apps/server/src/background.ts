@@ -45,7 +45,7 @@ function startSweep(feature: Feature, services: Services) {
     feature.sweepEveryMs ?? services.settings.SWEEP_SECONDS * SECOND_MS,
   );
   services.wakeUps.on(feature.name, wake);
-  wake();
+  void wake();
   return {
     wake,
     async stop() {

@@ -70,6 +70,13 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
         />
       </SideBySide>
       <Lines>
+        <FactLine
+          label={t('accounts.meter.consumerNumber')}
+          value={meter.consumerNumber}
+        />
+        <FactLine label={t('accounts.meter.serial')} value={serial} />
+      </Lines>
+      <Lines>
         <LinkLine
           icon="bluetooth"
           tone="good"
@@ -87,13 +94,6 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
             onPress={() => navigation.navigate(route, { meterId })}
           />
         ))}
-      </Lines>
-      <Lines>
-        <FactLine
-          label={t('accounts.meter.consumerNumber')}
-          value={meter.consumerNumber}
-        />
-        <FactLine label={t('accounts.meter.serial')} value={serial} />
       </Lines>
     </>
   );
