@@ -8,7 +8,7 @@ import { backOfficeCommands } from '../cli/src/backoffice';
 import { CommandError } from '../cli/src/commandError';
 
 /** Runs a back-office command in this process, and gives what a terminal would show. */
-async function run(...words) {
+export async function run(...words) {
   const shown = { out: '', err: '' };
   const spies = [
     vi

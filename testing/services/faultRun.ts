@@ -1,25 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
-import { HOUR_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { DAY_MS, HOUR_MS } from '@smart-gas-meter/domain/time';
 import fc from 'fast-check';
 import { eventually } from '../demoClient';
 import { balanceBooks } from './books';
 
 const CUSTOMERS_AT_ONCE = 16;
-const TOP_UPS_BETWEEN_FAULTS = 40;
-const SETTLING_MS = 20_000;
+const ROUNDS_BETWEEN_BACKUPS = 3;
+const CLOCK_ERROR_MS = 70 * DAY_MS;
 
 const topUpPlan = meters =>
   fc.record({
     meter: fc.nat(meters - 1),
     amount: fc.integer({ min: 100, max: 10_000 }),
-    /** What the gateway's record goes through. */
+    /** What the gateway's record goes through. At the bank, the payer closes the sheet and then approves. */
     outcomes: fc.constantFrom(
       ...Array(5).fill(['Success']),
       ['Pending', 'Success'],
       ['Failed', 'Success'],
       ['Cancelled', 'Success'],
       ['Failed'],
+      ['AtBank'],
       [],
     ),
     webhookCopies: fc.constantFrom(0, 1, 1, 3),
@@ -39,6 +40,13 @@ const FAULTS = {
   },
   crashPostgres: supplier => supplier.postgres.crashAndRestart(),
   crashBroker: supplier => supplier.broker.crashAndRestart(),
+  async restoreBackup(supplier) {
+    await supplier.stopInstances();
+    await supplier.postgres.restore();
+    await supplier.startInstances();
+  },
+  setClockAhead: supplier => supplier.setServerClockOut(CLOCK_ERROR_MS),
+  setClockBack: supplier => supplier.setServerClockOut(-CLOCK_ERROR_MS),
 };
 
 /** The next kill would restart a crashed instance, and so hide the crash. */
@@ -65,7 +73,7 @@ function insist(supplier, path, body) {
   });
 }
 
-/** The customer walks away at the end and never polls, so the server alone has to finish. */
+/** The customer walks away at the end, so the server alone has to finish. One with no network notes the digits, if they show at once. */
 async function topUp(supplier, meter, plan) {
   const { gateway } = supplier;
   await meter.set({ online: plan.meterOnline });
@@ -78,19 +86,33 @@ async function topUp(supplier, meter, plan) {
     amount: plan.amount,
     guest: true,
   });
-  const cancel =
-    plan.customerCancels &&
+  // A jump of the clock can end a payment before its page has opened.
+  if (!payment.checkoutUrl) return topUp(supplier, meter, plan);
+  const tryOnce = (method, path = '') =>
     supplier
       .anyInstance()
-      .call('POST', `/payments/${payment.id}/cancel`)
+      .call(method, `/payments/${payment.id}${path}`)
       .catch(() => {});
+  const isAtBank = plan.outcomes.includes('AtBank');
+  const cancel =
+    plan.customerCancels && !isAtBank && tryOnce('POST', '/cancel');
   const events = [];
   for (const outcome of plan.outcomes)
     events.push(await gateway.setOutcome(payment.gatewayRef, outcome));
+  if (isAtBank) {
+    await tryOnce('POST', '/cancel');
+    events.push(await gateway.bankTakesMoney(payment.gatewayRef));
+  }
   if (plan.webhooksReversed) events.reverse();
   for (const event of events) await gateway.announce(event, plan.webhookCopies);
   await cancel;
-  return { gatewayRef: payment.gatewayRef, serial: meter.serial };
+  const receipt = plan.meterOnline ? undefined : await tryOnce('GET');
+  return {
+    gatewayRef: payment.gatewayRef,
+    serial: meter.serial,
+    isPaid: isAtBank || plan.outcomes.includes('Success'),
+    digits: receipt?.body.creditToken?.token,
+  };
 }
 
 /** Every kind of fault comes once in each round, in an order that the seed picks. */
@@ -103,17 +125,35 @@ function faultOrder(seed, count) {
   return rounds.flat().slice(0, count);
 }
 
+/** Digits that customers noted still work, whatever the server has forgotten since. */
+async function keyInNotedDigits(fleet, orders) {
+  for (const { serial, digits } of orders)
+    if (digits)
+      await fleet.find(meter => meter.serial === serial).keyIn(digits);
+}
+
+/** Waits until nothing is missing and the server has nothing more to send. */
 async function settle(supplier, orders) {
-  const giveUpAt = Date.now() + SETTLING_MS;
+  const giveUpAt = Date.now() + 20_000 + 20 * orders.length;
   for (;;) {
-    const books = await balanceBooks(supplier, orders);
-    if (books.isSettled || Date.now() > giveUpAt) return books;
+    const { items } = await supplier
+      .anyInstance()
+      .backOffice('GET', '/backoffice/undelivered-credit');
+    const { faults } = await supplier
+      .anyInstance()
+      .backOffice('GET', '/backoffice/audit');
+    const books = balanceBooks(supplier, orders);
+    if (
+      books.lost + items.length + faults.length === 0 ||
+      Date.now() > giveUpAt
+    )
+      return { ...books, undelivered: items, auditFaults: faults };
     await pause(500);
   }
 }
 
-/** Tops up while things break, lets the server's own deadlines pass, and compares the three sets of books. */
-export async function faultRun(supplier, { seed, topUps, meters }) {
+/** Tops up while things break, lets the server's own deadlines pass, and compares the books. */
+export async function faultRun(supplier, { seed, topUps, meters, faults }) {
   const fleet = [];
   while (fleet.length < meters) fleet.push(await supplier.addMeter());
   const plans = fc.sample(topUpPlan(meters), {
@@ -121,11 +161,12 @@ export async function faultRun(supplier, { seed, topUps, meters }) {
     numRuns: topUps,
     unbiased: true,
   });
-  const faults = faultOrder(seed, Math.ceil(topUps / TOP_UPS_BETWEEN_FAULTS));
   const orders = [];
+  await supplier.postgres.backUp();
 
-  for (const [round, fault] of faults.entries()) {
-    const waiting = plans.splice(0, TOP_UPS_BETWEEN_FAULTS);
+  for (const [round, fault] of faultOrder(seed, faults).entries()) {
+    const earlier = orders.slice(-topUps / faults);
+    const waiting = plans.splice(0, topUps / faults);
     const strikeAt = orders.length + waiting.length / 4;
     const customer = async () => {
       for (let plan; (plan = waiting.shift());)
@@ -137,15 +178,25 @@ export async function faultRun(supplier, { seed, topUps, meters }) {
         'top-ups to be under way',
       );
       await FAULTS[fault](supplier, round % supplier.instances.length);
+      if (round % ROUNDS_BETWEEN_BACKUPS === 0)
+        await supplier.postgres.backUp();
     };
     await Promise.all([
       strike(),
       ...Array.from({ length: CUSTOMERS_AT_ONCE }, customer),
     ]);
     requireNoCrash(supplier);
+    await supplier.setServerClockOut(0);
+    await keyInNotedDigits(fleet, earlier);
   }
 
   await Promise.all(fleet.map(meter => meter.set({ online: true })));
-  await supplier.skipAhead(6 * HOUR_MS + 16 * MINUTE_MS);
-  return { ...(await settle(supplier, orders)), faults: faults.length };
+  await supplier.skipAhead(DAY_MS + HOUR_MS);
+  const settled = await settle(supplier, orders);
+  await keyInNotedDigits(fleet, orders);
+  return {
+    ...settled,
+    ...balanceBooks(supplier, orders),
+    payers: orders.filter(order => order.isPaid).length,
+  };
 }

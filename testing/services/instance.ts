@@ -12,8 +12,9 @@ export async function prepareInstance(environment, clock) {
   return {
     ...demoClient(url, environment.BACKOFFICE_KEY),
     async start() {
+      const aheadMs = clock.aheadMs + clock.serverErrorMs;
       const words = [
-        ...(clock.aheadMs ? ['--import', CLOCK_AHEAD] : []),
+        ...(aheadMs ? ['--import', CLOCK_AHEAD] : []),
         'dist/program/main.js',
         'serve',
       ];
@@ -21,8 +22,8 @@ export async function prepareInstance(environment, clock) {
         ...environment,
         PORT: port,
         PUBLIC_URL: url,
-        CLOCK_AHEAD_MS: clock.aheadMs,
-        TIME_CONFIRMED: clock.now().toISOString(),
+        CLOCK_AHEAD_MS: aheadMs,
+        TIME_CONFIRMED: new Date(Date.now() + aheadMs).toISOString(),
       };
       program = await startProgram(process.execPath, words, { port, env });
     },

@@ -63,7 +63,11 @@ async function assemble(cleanup, { meterUsers, environment }) {
   const smtp = await startSmtp(folder);
   cleanup.add(smtp.stop);
 
-  const clock = { aheadMs: 0, now: () => new Date(Date.now() + clock.aheadMs) };
+  const clock = {
+    aheadMs: 0,
+    serverErrorMs: 0,
+    now: () => new Date(Date.now() + clock.aheadMs),
+  };
   const instances = [];
   let turn = 0;
   const anyInstance = () => instances[turn++ % instances.length];
@@ -132,6 +136,13 @@ async function assemble(cleanup, { meterUsers, environment }) {
       clock.aheadMs += ms;
       await startInstances();
       await fleet.reportAll();
+    },
+    /** The worst case: only the instances' clock is wrong, and an operator has vouched for it. */
+    async setServerClockOut(ms) {
+      if (ms === clock.serverErrorMs) return;
+      await stopInstances();
+      clock.serverErrorMs = ms;
+      await startInstances();
     },
     close: () => cleanup.run(),
   };

@@ -13,7 +13,7 @@ import { messageFeatures } from './messages/feature';
 import { meterSettingsFeature } from './meter-settings/feature';
 import { metricsFeature } from './metrics/feature';
 import { noticesFeature } from './notices/feature';
-import { paymentsFeature } from './payments/feature';
+import { gatewayListFeature, paymentsFeature } from './payments/feature';
 import { plansFeature } from './plans/feature';
 import { readingsFeature } from './readings/feature';
 import { reportsFeature } from './reports/feature';
@@ -33,6 +33,7 @@ export const features: Feature[] = [
   limitsFeature,
   // It shares some of the routes that follow it.
   deskFeature,
+  gatewayListFeature,
   paymentsFeature,
   tokensFeature,
   auditFeature,

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { addAuditCommands } from './audit';
 import { addComplaintCommands } from './complaints';
+import { addCreditCommands } from './credits';
 import { addImportCommands } from './import/commands';
 import { addInvoiceCommands } from './invoices';
 import { addLinkCommands } from './links';
@@ -8,6 +9,7 @@ import { addMeterCommands } from './meters';
 import { addPaymentCommands } from './payments';
 import { addPlanCommands } from './plans';
 import { addReadingCommands } from './readings';
+import { addReconcileCommand } from './reconcile';
 import { addStaffCommands } from './staff';
 
 /** Each adds its commands to the program. They reach the server only through its API. */
@@ -19,6 +21,8 @@ export const backOfficeCommands: ((program: Command) => void)[] = [
   addAuditCommands,
   addInvoiceCommands,
   addPaymentCommands,
+  addCreditCommands,
+  addReconcileCommand,
   addComplaintCommands,
   addLinkCommands,
   addStaffCommands,

@@ -1,7 +1,4 @@
-import type {
-  Discrepancy,
-  PaymentFile,
-} from '@smart-gas-meter/server/payments/backOfficeSchemas';
+import type { PaymentFile } from '@smart-gas-meter/server/payments/backOfficeSchemas';
 import type { Command } from 'commander';
 import { CommandError } from '../commandError';
 import {
@@ -11,6 +8,7 @@ import {
   printJson,
   printTable,
 } from './client';
+import { addDiscrepancyCommands } from './discrepancies';
 
 interface Output {
   json?: boolean;
@@ -22,7 +20,7 @@ const pathOf = (reference: string) =>
 const tokenText = ({ tokenState, failure }: PaymentFile) =>
   failure ? `${tokenState} (${failure})` : tokenState;
 
-function printPayment(payment: PaymentFile, { json }: Output) {
+export function printPayment(payment: PaymentFile, { json }: Output) {
   if (json) return printJson(payment);
   const { reference, status, amount, currency, refund } = payment;
   console.log(`${reference}  ${status}  ${amount} ${currency}`);
@@ -31,10 +29,15 @@ function printPayment(payment: PaymentFile, { json }: Output) {
     'Meter': `${payment.serial}, last heard ${payment.lastHeardAt ?? 'never'}`,
     'Lifetime': `${payment.meterCreditTotal} credited to the meter`,
     'Removed': payment.removalNote,
-    'Payer': payment.guest ? 'a guest' : 'an account',
-    'Gateway': payment.gatewayRef,
+    ...(payment.method === 'Gateway'
+      ? {
+          Payer: payment.guest ? 'a guest' : 'an account',
+          Gateway: payment.gatewayRef,
+        }
+      : { Kind: payment.method }),
     'Started': payment.createdAt,
     'Paid': payment.paidAt,
+    'Owed': payment.owed && 'to the customer, and on no meter',
     'Token': tokenText(payment),
     'Digits': payment.token,
     'Credit': payment.credited,
@@ -111,23 +114,6 @@ async function recordRemoval(
   printTable(undelivered.map(undeliveredRow), 'It has no undelivered credit.');
 }
 
-async function printDiscrepancies({ json }: Output) {
-  const list = await listFromBackOffice<Discrepancy>(
-    '/backoffice/discrepancies',
-  );
-  if (json) printJson(list);
-  else printTable(list, 'There are no discrepancies.');
-}
-
-async function resolve(gatewayRef: string, note: string) {
-  await callBackOffice(
-    'POST',
-    `/backoffice/discrepancies/${encodeURIComponent(gatewayRef)}/resolve`,
-    { note },
-  );
-  console.log('Resolved.');
-}
-
 export function addPaymentCommands(program: Command): void {
   const payments = program
     .command('payments')
@@ -190,15 +176,5 @@ export function addPaymentCommands(program: Command): void {
     .argument('<note>', 'who removed it and when')
     .action(recordRemoval);
 
-  printing(
-    'discrepancies',
-    'list money at the gateway that our records do not explain',
-  ).action(printDiscrepancies);
-
-  payments
-    .command('resolve')
-    .description('record that a discrepancy has been put right at the gateway')
-    .argument('<gatewayRef>')
-    .argument('<note>', 'what was done')
-    .action(resolve);
+  addDiscrepancyCommands(payments);
 }

@@ -1,3 +1,4 @@
+import { MOST_SETTLEMENT_ROWS_IN_BATCH } from '@smart-gas-meter/domain/wire/settlements';
 import {
   MOST_METERS_IN_BATCH,
   MOST_READINGS_IN_BATCH,
@@ -29,6 +30,20 @@ export const READINGS_FILE = {
   batchSize: MOST_READINGS_IN_BATCH,
   // A late reading has its neighbours judged again, and a batch locks each meter in it.
   orderBy: ['serial', 'at'],
+} satisfies SheetKind;
+
+export const SETTLEMENT_FILE = {
+  columns: {
+    reference: {
+      read: readText,
+      otherNames: ['merchant reference', 'order id', 'order receipt'],
+    },
+    amount: {
+      read: readDecimal,
+      otherNames: ['gross amount', 'transaction amount'],
+    },
+  },
+  batchSize: MOST_SETTLEMENT_ROWS_IN_BATCH,
 } satisfies SheetKind;
 
 export const METERS_FILE = {

@@ -24,6 +24,11 @@ const STATUSES: Record<
     words: 'Not paid yet',
     offers: UNDECIDED,
   },
+  requires_customer_action: {
+    tone: 'caution',
+    words: 'At the bank',
+    offers: UNDECIDED,
+  },
   processing: { tone: 'caution', words: 'Pending', offers: UNDECIDED },
   succeeded: { tone: 'good', words: 'Paid', offers: [] },
   failed: { tone: 'problem', words: 'Failed', offers: REFUSED },

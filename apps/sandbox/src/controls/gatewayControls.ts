@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { SimulatedGateway } from '../gateway/gateway';
+import { settlementFile } from '../gateway/lists';
 import { OUTCOMES, REFUND_STATUSES } from '../gateway/records';
 import { SandboxRefusal } from '../refusal';
 import { decimalInput } from './decimalInput';
@@ -28,6 +29,15 @@ const switches = z
 export const gatewayControls =
   (gateway: SimulatedGateway): FastifyPluginAsyncZod =>
   async app => {
+    function idOf(reference: string): string {
+      const found = gateway
+        .all()
+        .findLast(({ description }) => description === reference);
+      if (found) return found.id;
+      const message = 'The gateway has no payment with that reference.';
+      throw new SandboxRefusal(404, 'PaymentNotFound', message);
+    }
+
     app.get('/payments', async () => ({
       payments: gateway.all().map(paymentView).reverse(),
     }));
@@ -36,21 +46,25 @@ export const gatewayControls =
       '/payments/:reference',
       { schema: verdict },
       async ({ params, body }) => {
-        const found = gateway
-          .all()
-          .findLast(({ description }) => description === params.reference);
-        if (!found) {
-          const message = 'The gateway has no payment with that reference.';
-          throw new SandboxRefusal(404, 'PaymentNotFound', message);
-        }
         const payment = await gateway.setOutcome(
-          found.id,
+          idOf(params.reference),
           body.outcome,
           body.amountReceived,
         );
         const acknowledged = await gateway.announce(payment, body.webhooks);
         return { ...paymentView(payment), acknowledged };
       },
+    );
+
+    app.post(
+      '/payments/:reference/bank-takes-money',
+      { schema: { params: verdict.params } },
+      async ({ params }) =>
+        paymentView(await gateway.bankTakesMoney(idOf(params.reference))),
+    );
+
+    app.get('/settlement.csv', (_request, reply) =>
+      reply.type('text/csv').send(settlementFile(gateway.all())),
     );
 
     app.patch('/gateway', { schema: { body: switches } }, async ({ body }) => {

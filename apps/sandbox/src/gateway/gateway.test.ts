@@ -114,6 +114,26 @@ test('a return from the bank is signed, and a second choice changes nothing', as
   );
 });
 
+test("a cancel at the bank's step is accepted, and the bank takes the money all the same", async () => {
+  await create();
+  await gateway.setOutcome('pay_1', 'AtBank');
+  expect((await app.inject(LINK)).body).toContain('Approve');
+  expect((await call('/payments/pay_1/cancel', {})).status).toBe('cancelled');
+  await choose('Success&atBank=true');
+  expect((await call('/payments/pay_1?force_sync=true')).status).toBe(
+    'cancelled',
+  );
+  expect(moneyTaken(gateway.payment('pay_1'))).toBe(50_000);
+});
+
+test('the list gives 10 unless told, at most 100, and refuses what it does not know', async () => {
+  for (let count = 0; count < 12; count++)
+    await create({ payment_id: `pay_${count}` });
+  expect((await call('/payments/list')).size).toBe(10);
+  expect(await call('/payments/list?limit=101')).toBe('400 IR_06');
+  expect(await call('/payments/list?status=succeeded')).toBe('400 IR_06');
+});
+
 test('an expired link takes no money, and keeps its status until it is cancelled', async () => {
   await create();
   await clock.advance(900_000);

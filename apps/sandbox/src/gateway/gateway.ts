@@ -20,8 +20,16 @@ export interface GatewayOptions extends WebhookOptions {
 
 type NewPayment = Pick<
   GatewayPayment,
-  'id' | 'description' | 'amount' | 'currency' | 'returnUrl'
+  | 'id'
+  | 'description'
+  | 'amount'
+  | 'currency'
+  | 'returnUrl'
+  | 'metadata'
+  | 'authenticationType'
 >;
+
+const MOST_IN_A_MILLISECOND = 7;
 
 /** The books of a payment gateway that speaks a subset of Hyperswitch. */
 export class SimulatedGateway {
@@ -35,6 +43,7 @@ export class SimulatedGateway {
   };
   readonly #shelf: Shelf<GatewayPayment>;
   readonly #payments = new Map<string, GatewayPayment>();
+  #burst = { at: 0, count: 0 };
 
   private constructor(options: GatewayOptions) {
     this.options = options;
@@ -50,9 +59,14 @@ export class SimulatedGateway {
     return gateway;
   }
 
-  /** Oldest first. */
-  all(): GatewayPayment[] {
+  /** Oldest first, with those that have no link. */
+  records(): GatewayPayment[] {
     return [...this.#payments.values()];
+  }
+
+  /** Those that a customer could pay, oldest first. */
+  all(): GatewayPayment[] {
+    return this.records().filter(({ returnUrl }) => returnUrl);
   }
 
   payment(id: string): GatewayPayment {
@@ -61,17 +75,38 @@ export class SimulatedGateway {
     return payment;
   }
 
-  findRefund(refundId: string) {
+  #findRefund(refundId: string) {
     for (const payment of this.#payments.values()) {
       const refund = payment.refunds.find(({ id }) => id === refundId);
-      if (refund) return refundResource(payment, refund);
+      if (refund) return { payment, refund };
     }
     return undefined;
+  }
+
+  /** The bank is asked about a failed refund only when the merchant insists. */
+  async readRefund(refundId: string, isForced: boolean) {
+    const found = this.#findRefund(refundId);
+    if (!found) throw missing('Refund');
+    const { payment, refund } = found;
+    return isForced && refund.isPaidUnseen && refund.status === 'failed'
+      ? this.#recordRefund(payment, { ...refund, status: 'succeeded' })
+      : refundResource(payment, refund);
+  }
+
+  /** The bank pays a refund that the gateway has recorded as failed. */
+  async bankPaysRefund(refundId: string) {
+    const found = this.#findRefund(refundId);
+    if (!found) throw missing('Refund');
+    await this.#recordRefund(found.payment, {
+      ...found.refund,
+      isPaidUnseen: true,
+    });
   }
 
   /** A link that has expired keeps its status; only its page stops taking money. */
   canBePaid(payment: GatewayPayment): boolean {
     return (
+      payment.returnUrl !== '' &&
       payment.status === 'requires_payment_method' &&
       this.options.clock.now() < new Date(payment.expiresOn)
     );
@@ -84,7 +119,7 @@ export class SimulatedGateway {
       ...details,
       status: 'requires_payment_method',
       amountReceived: null,
-      created: now.toISOString(),
+      created: this.#stamp(now).toISOString(),
       expiresOn: later(now, expirySeconds * SECOND_MS).toISOString(),
       refunds: [],
     });
@@ -92,11 +127,20 @@ export class SimulatedGateway {
 
   async cancel(id: string): Promise<GatewayPayment> {
     const { status } = this.payment(id);
-    if (status !== 'requires_payment_method') {
+    // As upstream, a cancel at the bank's step is accepted and never reaches the bank.
+    if (!status.startsWith('requires_')) {
       const message = `You cannot cancel this payment because it has status ${status}`;
       throw new GatewayError(400, 'IR_16', message);
     }
     return this.conclude(id, 'Cancelled');
+  }
+
+  /** The payer approves at the bank. If the gateway has cancelled meanwhile, it never hears. Tells nobody. */
+  async bankTakesMoney(id: string): Promise<GatewayPayment> {
+    const payment = this.payment(id);
+    return ['cancelled', 'failed'].includes(payment.status)
+      ? this.#record({ ...payment, isTakenUnseen: true })
+      : this.setOutcome(id, 'Success');
   }
 
   /** An outcome that the gateway reached by itself: its webhook races the reply. */
@@ -136,14 +180,15 @@ export class SimulatedGateway {
       throw new GatewayError(400, 'IR_14', message);
     }
     const amount = asked ?? payment.amountReceived;
-    const promised = refundedOf(payment, ['succeeded', 'pending']);
+    const promised = refundedOf(payment, one => one.status !== 'failed');
     // As upstream may, this answers a repeated full refund before it looks at the id.
     if (promised + amount > payment.amountReceived) {
       const message = 'The refund amount exceeds the amount captured';
       throw new GatewayError(400, 'IR_13', message);
     }
-    if (this.findRefund(id)) throw duplicate('refund');
-    const refund = { id, amount, status: this.switches.refundStatus };
+    if (this.#findRefund(id)) throw duplicate('refund');
+    const created = this.options.clock.now().toISOString();
+    const refund = { id, amount, created, status: this.switches.refundStatus };
     return this.#recordRefund(payment, refund);
   }
 
@@ -156,6 +201,16 @@ export class SimulatedGateway {
         await this.#recordRefund(this.payment(id), { ...refund, status });
       }
     }
+  }
+
+  /** A real gateway makes only a few payments in a millisecond, even if a test's clock stands still. */
+  #stamp(now: Date): Date {
+    const at = now.getTime();
+    this.#burst = {
+      at,
+      count: at === this.#burst.at ? this.#burst.count + 1 : 0,
+    };
+    return later(now, Math.floor(this.#burst.count / MOST_IN_A_MILLISECOND));
   }
 
   get #unaskedCopies() {

@@ -1,7 +1,10 @@
 import { HOSTED_PAGE_STYLE } from './hostedPageStyle';
 import type { GatewayPayment, GatewayStatus, PaymentOutcome } from './records';
 
-const OTHER_OUTCOMES: [PaymentOutcome, string][] = [
+type Choice = [outcome: PaymentOutcome, meaning: string, label?: string];
+
+const OTHER_OUTCOMES: Choice[] = [
+  ['AtBank', 'Approve on your bank’s own page', 'Bank step'],
   ['Failed', 'The bank declines'],
   ['Pending', 'The bank has not answered yet'],
   ['Cancelled', 'Go back without paying'],
@@ -9,6 +12,7 @@ const OTHER_OUTCOMES: [PaymentOutcome, string][] = [
 
 const ENDINGS: Record<GatewayStatus, string> = {
   requires_payment_method: 'This link has expired',
+  requires_customer_action: 'Waiting for your approval at the bank',
   processing: 'Waiting for the bank',
   succeeded: 'Payment received',
   failed: 'The bank declined this payment',
@@ -40,9 +44,9 @@ function summaryOf({ amount, currency, description }: GatewayPayment) {
 ${description ? `<p>Reference ${escaped(description)}</p>` : ''}</section>`;
 }
 
-const otherOutcome = ([outcome, meaning]: [PaymentOutcome, string]) =>
-  `<button name="outcome" value="${outcome}" aria-label="${outcome}" aria-describedby="${outcome}">
-<span>${outcome}<small id="${outcome}">${meaning}</small></span></button>`;
+const otherOutcome = ([outcome, meaning, label = outcome]: Choice) =>
+  `<button name="outcome" value="${outcome}" aria-label="${label}" aria-describedby="${outcome}">
+<span>${label}<small id="${outcome}">${meaning}</small></span></button>`;
 
 export const choicePage = (payment: GatewayPayment) =>
   page(`${summaryOf(payment)}
@@ -51,6 +55,16 @@ export const choicePage = (payment: GatewayPayment) =>
 <button class="main" name="outcome" value="Success">Success</button>
 <div class="others">${OTHER_OUTCOMES.map(otherOutcome).join('')}</div>
 <a class="aside" href="upi://pay">Try the hand-off to a UPI app</a>
+</form>`);
+
+/** 3-D Secure or a UPI request. It stays open, and works, whatever the gateway is told meanwhile. */
+export const bankPage = (payment: GatewayPayment) =>
+  page(`${summaryOf(payment)}
+<form method="post">
+<p>Your bank asks you to approve this payment.</p>
+<input type="hidden" name="atBank" value="true">
+<button class="main" name="outcome" value="Success">Approve</button>
+<div class="others">${otherOutcome(['Failed', 'No money is taken', 'Decline'])}</div>
 </form>`);
 
 export const resultPage = (payment: GatewayPayment, returnUrl: string) =>

@@ -3,14 +3,20 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { SimulatedGateway } from './gateway';
 import { GatewayError, internalFault } from './gatewayError';
-import { choicePage, faultPage, resultPage } from './hostedPage';
+import { bankPage, choicePage, faultPage, resultPage } from './hostedPage';
 import { MERCHANT_ID, OUTCOMES, type GatewayPayment } from './records';
 import { signatureOf } from './webhooks';
 
 const LINK_PATH = `/payment_link/${MERCHANT_ID}/:id`;
 const HTML = 'text/html; charset=utf-8';
 const params = z.object({ id: z.string() });
-const body = z.object({ outcome: z.enum(OUTCOMES) });
+const body = z.object({
+  outcome: z.enum(OUTCOMES),
+  atBank: z.stringbool().default(false),
+});
+
+const isAtBank = ({ status }: GatewayPayment) =>
+  status === 'requires_customer_action';
 
 /** Only a return from the bank is signed; upstream's other returns are not. */
 function returnUrlOf(payment: GatewayPayment, signingKey?: string): string {
@@ -59,6 +65,7 @@ export const hostedPageRoutes =
     app.get(LINK_PATH, { schema: { params } }, async (request, reply) => {
       const payment = gateway.payment(request.params.id);
       reply.type(HTML);
+      if (isAtBank(payment)) return bankPage(payment);
       return gateway.canBePaid(payment)
         ? choicePage(payment)
         : resultPage(payment, returnUrlOf(payment));
@@ -68,11 +75,14 @@ export const hostedPageRoutes =
       LINK_PATH,
       { schema: { params, body } },
       async (request, reply) => {
-        const { outcome } = request.body;
+        const { outcome, atBank } = request.body;
         const found = gateway.payment(request.params.id);
-        if (!gateway.canBePaid(found))
+        if (atBank && outcome === 'Success' && found.status === 'cancelled')
+          await gateway.bankTakesMoney(found.id);
+        if (!(atBank ? isAtBank(found) : gateway.canBePaid(found)))
           return reply.redirect(returnUrlOf(found), 303);
         const payment = await gateway.conclude(found.id, outcome);
+        if (isAtBank(payment)) return reply.type(HTML).send(bankPage(payment));
         const key =
           outcome === 'Cancelled' ? undefined : gateway.options.webhookKey;
         return reply.redirect(returnUrlOf(payment, key), 303);

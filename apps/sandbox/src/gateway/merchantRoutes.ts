@@ -3,24 +3,37 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { SimulatedGateway } from './gateway';
-import { GatewayError, internalFault, missing } from './gatewayError';
+import { GatewayError, internalFault } from './gatewayError';
+import {
+  paymentList,
+  paymentListQuery,
+  refundList,
+  refundListBody,
+} from './lists';
 import { MERCHANT_ID, paymentResource } from './records';
 
 const resourceId = z.string().regex(/^[\w-]{1,64}$/);
 const minorUnits = z.int().positive();
 const byId = z.object({ id: z.string() });
 
-const newPayment = z.object({
-  payment_id: resourceId.optional(),
-  amount: minorUnits,
-  currency: z.string().regex(/^[A-Z]{3}$/),
-  payment_link: z.literal(true),
-  profile_id: z.string().min(1),
-  confirm: z.literal(false).optional(),
-  description: z.string().max(255).optional(),
-  return_url: z.url({ protocol: /^https?$/ }),
-  session_expiry: z.int().min(60).max(7_890_000).default(900),
-});
+const newPayment = z
+  .object({
+    payment_id: resourceId.optional(),
+    amount: minorUnits,
+    currency: z.string().regex(/^[A-Z]{3}$/),
+    payment_link: z.boolean().default(false),
+    metadata: z.record(z.string().max(40), z.string().max(500)).optional(),
+    authentication_type: z.enum(['three_ds', 'no_three_ds']).optional(),
+    profile_id: z.string().min(1),
+    confirm: z.literal(false).optional(),
+    description: z.string().max(255).optional(),
+    return_url: z.url({ protocol: /^https?$/ }).optional(),
+    session_expiry: z.int().min(60).max(7_890_000).default(900),
+  })
+  .refine(
+    body => !body.payment_link || body.return_url,
+    'A link needs a return_url',
+  );
 
 const newRefund = z.object({
   payment_id: resourceId,
@@ -69,10 +82,13 @@ export const merchantRoutes =
           description: body.description ?? null,
           amount: body.amount,
           currency: body.currency,
-          returnUrl: body.return_url,
+          returnUrl: (body.payment_link && body.return_url) || '',
+          metadata: body.metadata,
+          authenticationType: body.authentication_type,
         },
         body.session_expiry,
       );
+      if (!body.payment_link) return paymentResource(payment);
       const base = `${publicUrl ?? `${protocol}://${host}`}${app.prefix}`;
       return {
         ...paymentResource(payment),
@@ -83,6 +99,18 @@ export const merchantRoutes =
         },
       };
     });
+
+    app.get(
+      '/payments/list',
+      { schema: { querystring: paymentListQuery } },
+      async ({ query }) => paymentList(gateway.records(), query),
+    );
+
+    app.post(
+      '/refunds/list',
+      { schema: { body: refundListBody } },
+      async ({ body }) => refundList(gateway.records(), body),
+    );
 
     app.get('/payments/:id', { schema: { params: byId } }, async ({ params }) =>
       paymentResource(gateway.payment(params.id)),
@@ -104,11 +132,12 @@ export const merchantRoutes =
 
     app.get(
       '/refunds/:id',
-      { schema: { params: byId } },
-      async ({ params }) => {
-        const refund = gateway.findRefund(params.id);
-        if (!refund) throw missing('Refund');
-        return refund;
+      {
+        schema: {
+          params: byId,
+          querystring: z.object({ force_sync: z.stringbool().default(false) }),
+        },
       },
+      ({ params, query }) => gateway.readRefund(params.id, query.force_sync),
     );
   };

@@ -1,12 +1,19 @@
 /** The statuses of Hyperswitch's that the simulated gateway reaches. */
 export type GatewayStatus =
   | 'requires_payment_method'
+  | 'requires_customer_action'
   | 'processing'
   | 'succeeded'
   | 'failed'
   | 'cancelled';
 
-export const OUTCOMES = ['Success', 'Failed', 'Cancelled', 'Pending'] as const;
+export const OUTCOMES = [
+  'Success',
+  'Failed',
+  'Cancelled',
+  'Pending',
+  'AtBank',
+] as const;
 export type PaymentOutcome = (typeof OUTCOMES)[number];
 
 export const STATUS_OF_OUTCOME: Record<PaymentOutcome, GatewayStatus> = {
@@ -14,6 +21,7 @@ export const STATUS_OF_OUTCOME: Record<PaymentOutcome, GatewayStatus> = {
   Failed: 'failed',
   Cancelled: 'cancelled',
   Pending: 'processing',
+  AtBank: 'requires_customer_action',
 };
 
 export const REFUND_STATUSES = ['succeeded', 'pending', 'failed'] as const;
@@ -25,6 +33,9 @@ export interface GatewayRefund {
   id: string;
   amount: number;
   status: RefundStatus;
+  created?: string;
+  /** The bank has paid it, which the gateway learns only if it is made to ask. */
+  isPaidUnseen?: boolean;
 }
 
 /** Amounts are in minor units and times in ISO 8601, as on the wire. */
@@ -35,21 +46,35 @@ export interface GatewayPayment {
   amountReceived: number | null;
   currency: string;
   status: GatewayStatus;
+  /** Empty for a payment with no link, which nobody can pay. */
   returnUrl: string;
+  metadata?: Record<string, unknown>;
+  authenticationType?: string;
+  /** The bank took the money after the gateway had stopped asking it. */
+  isTakenUnseen?: boolean;
   created: string;
   updated: string;
   expiresOn: string;
   refunds: GatewayRefund[];
 }
 
-export const refundedOf = (payment: GatewayPayment, counts: RefundStatus[]) =>
+export const refundedOf = (
+  payment: GatewayPayment,
+  counts: (refund: GatewayRefund) => unknown,
+) =>
   payment.refunds
-    .filter(refund => counts.includes(refund.status))
+    .filter(counts)
     .reduce((sum, refund) => sum + refund.amount, 0);
 
-/** What the gateway holds of the payer's money. */
+export const isPaidOut = (refund: GatewayRefund) =>
+  refund.status === 'succeeded' || refund.isPaidUnseen;
+
+export const moneyCharged = (payment: GatewayPayment) =>
+  payment.amountReceived ?? (payment.isTakenUnseen ? payment.amount : 0);
+
+/** What the payer is out of pocket, whatever the gateway's status says. */
 export const moneyTaken = (payment: GatewayPayment) =>
-  (payment.amountReceived ?? 0) - refundedOf(payment, ['succeeded']);
+  moneyCharged(payment) - refundedOf(payment, isPaidOut);
 
 const errorFields = (status: GatewayStatus | RefundStatus) =>
   status === 'failed'
@@ -64,7 +89,9 @@ export const paymentResource = (payment: GatewayPayment) => ({
   amount_received: payment.amountReceived,
   currency: payment.currency,
   description: payment.description,
-  return_url: payment.returnUrl,
+  return_url: payment.returnUrl || null,
+  metadata: payment.metadata ?? null,
+  authentication_type: payment.authenticationType ?? 'no_three_ds',
   created: payment.created,
   updated: payment.updated,
   expires_on: payment.expiresOn,

@@ -10,6 +10,8 @@ import { isUnexplained } from '../payments/discrepancies';
 import { lifetimeTotal } from '../devices/condition';
 import { sumDelivered, sumWaiting } from '../ledger/totals';
 import { describeUnexplained, statementFaults } from '../statements/findings';
+import { hasUnknownSettings } from '../meter-settings/tables';
+import { hasNoSuccessor } from '../tokens/tables';
 
 /** Enough to show the trouble, without a broken database making a reply of its own size. */
 export const MOST_FAULTS_LISTED = 1_000;
@@ -31,6 +33,10 @@ const WORDING = {
     `The meter has taken ${moneyText(found)}, and ${moneyText(expected)} is marked delivered.`,
   WrongRunningTotal: (found: Money, expected: Money) =>
     `The ledger's running total shows ${moneyText(found)} issued, and its entries sum to ${moneyText(expected)}.`,
+  UnknownSettings: () =>
+    'The meter holds prices or adjustments that a restore lost. See meters accept-settings.',
+  LostCredit: (found: Money) =>
+    `A restore has forgotten ${moneyText(found)} of cash or goodwill. Check it, then credit it.`,
   Discrepancy: (found: Money) =>
     `The gateway holds or has returned ${moneyText(found)} that our records do not explain.`,
   UnexplainedOnStatement: describeUnexplained,
@@ -58,14 +64,14 @@ const paymentFaults = sql`
   left join (
     select payment_id, count(*) as tokens, max(credited) as credited, count(delivered_at) as delivered,
       (array_agg(device_id))[1] as device_id
-    from credit_tokens group by payment_id
+    from credit_tokens where ${hasNoSuccessor} group by payment_id
   ) as issued on issued.payment_id = payments.id
   left join refunds on refunds.payment_id = payments.id and refunds.state <> 'Failed'
-  left join (select cause_key, amount - rounding as paid_in from ledger_entries) as entry
+  left join (select cause_key, amount - rounding as paid_in, to_place from ledger_entries) as entry
     on cause_key = 'paid:' || payments.reference
   cross join lateral (select case
     when status not in ('Success', 'Refunded') then case when tokens > 0 then 'TokenWithoutPayment' end
-    when tokens is distinct from 1 then 'NotOneToken'
+    when coalesce(tokens, 0) <> (to_place is distinct from 'Owed')::int then 'NotOneToken'
     when credited - amount not between 0 and ${MONEY_PER_WHOLE} then 'WrongCredit'
     when paid_in is distinct from amount then 'WrongEntry'
     when delivered > 0 and refunds.payment_id is not null then 'RefundedButDelivered'
@@ -112,8 +118,14 @@ const deviceFaults = sql`
   ) as rule (kind, expected, broken)
   where broken`;
 
+const settingsFaults = sql`
+  select 'UnknownSettings', null, null, device_id, 0, 0
+  from device_settings where ${hasUnknownSettings}`;
+
 const gatewayFaults = sql`
-  select 'Discrepancy', coalesce(payments.reference, gateway_ref), supply_id, null, discrepancies.amount, 0
+  select case kind when 'LostCredit' then kind else 'Discrepancy' end,
+    coalesce(payments.reference, gateway_ref), supply_id,
+    (select id from devices where serial = discrepancies.serial), discrepancies.amount, 0
   from discrepancies left join payments using (gateway_ref)
   where ${isUnexplained}`;
 
@@ -127,6 +139,7 @@ export async function findFaults(db: Queryable): Promise<Fault[]> {
       ${paymentFaults} union all ${ledgerFaults}
       union all ${deviceFaults} union all ${gatewayFaults}
       union all ${statementFaults}
+      union all ${settingsFaults}
     )
     select kind, reference, found, expected,
       coalesce((select serial from devices where id = fault.device_id),

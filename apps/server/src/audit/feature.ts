@@ -12,7 +12,7 @@ export const auditFeature: Feature = {
     api.get(
       '/backoffice/audit',
       {
-        config: { access: 'backOffice' },
+        config: { access: 'backOffice', role: 'Agent' },
         schema: {
           summary: `Where payments, tokens and meters disagree; the first ${MOST_FAULTS_LISTED} faults`,
           response: { 200: z.object({ faults: z.array(faultSchema) }) },
@@ -24,7 +24,7 @@ export const auditFeature: Feature = {
     api.post(
       '/backoffice/meters/:serial/accept-credit',
       {
-        config: { access: 'backOffice' },
+        config: { access: 'backOffice', role: 'Finance' },
         schema: {
           summary: 'Accept credit on a meter that has no token in our records',
           params: z.object({ serial: storableText }),

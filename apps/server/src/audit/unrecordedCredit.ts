@@ -1,21 +1,18 @@
 import { moneyText, type Money } from '@smart-gas-meter/domain/money';
 import { and, eq } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
+import { isUnexplained } from '../payments/discrepancies';
+import { readGatewayList } from '../payments/gatewayList';
+import { gatewayUnavailable } from '../payments/inquiry';
 import { creditMatching, lockMeterBooks } from '../payments/meterBooks';
-import { isStillOpen, payments } from '../payments/tables';
+import { discrepancies, isStillOpen, payments } from '../payments/tables';
 import { hasSerial } from '../supplies/meterRecords';
 import type { Services } from '../services';
 import { recordEntries } from '../ledger/recordEntries';
 
 const cannotAccept = (why: string) => new Refusal(409, 'CannotAccept', why);
 
-/**
- * A restored backup forgets payments whose credit is on the meter. Until the
- * back office accepts that credit, the audit fails and the meter's waiting
- * credit reads too low. Beside a stranded token it must be told the amount,
- * from the gateway's records. Gives the amount accepted.
- */
-export const acceptUnrecordedCredit = (
+const accept = (
   { db, clock }: Services,
   serial: string,
   by: string,
@@ -31,8 +28,13 @@ export const acceptUnrecordedCredit = (
       .from(payments)
       .where(and(eq(payments.supplyId, meter.id), isStillOpen))
       .limit(1);
+    const [listed] = await tx
+      .select({ reference: discrepancies.reference })
+      .from(discrepancies)
+      .where(and(eq(discrepancies.serial, serial), isUnexplained))
+      .limit(1);
     const unfinished =
-      open ?? undelivered.find(file => !file.stranded)?.payment;
+      open ?? listed ?? undelivered.find(file => !file.stranded)?.payment;
     if (unfinished) {
       throw cannotAccept(
         `Payment ${unfinished.reference} is unfinished and may explain the credit.`,
@@ -41,7 +43,7 @@ export const acceptUnrecordedCredit = (
     const rivals = undelivered.filter(file => !file.neverApplied);
     if (rivals[0] && amount === undefined) {
       throw cannotAccept(
-        `Payment ${rivals[0].payment.reference} may explain the credit. Give the amount that the gateway shows was lost.`,
+        `Payment ${rivals[0].payment.reference} may explain the credit. Give the amount that has no token.`,
       );
     }
     const applied = creditMatching(
@@ -71,3 +73,21 @@ export const acceptUnrecordedCredit = (
     ]);
     return surplus;
   });
+
+/**
+ * A meter can hold credit of which neither we nor the gateway have a record.
+ * Until the back office accepts it, the audit fails and the meter's waiting
+ * credit reads too low. Beside a stranded token it must be told the amount.
+ * Gives the amount accepted.
+ */
+export async function acceptUnrecordedCredit(
+  services: Services,
+  serial: string,
+  by: string,
+  amount?: Money,
+): Promise<Money> {
+  // A payment rebuilt after its credit was accepted would be credited again.
+  if (!(await readGatewayList(services)))
+    throw gatewayUnavailable('It may explain the credit, so try again later.');
+  return accept(services, serial, by, amount);
+}

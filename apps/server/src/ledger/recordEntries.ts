@@ -5,7 +5,11 @@ import { sumDelivered, sumWaiting } from './totals';
 
 export type NewEntry = typeof ledgerEntries.$inferInsert;
 
-const statement = perDatabase(db => {
+/**
+ * The steps that write the `entries` placeholder, a JSON list, if `when` holds.
+ * A hot path puts them in the statement of their cause, and so needs no transaction.
+ */
+export function entrySteps(db: Queryable, when = sql`true`) {
   const entries = db.$with('entries', {}).as(sql`
     insert into ledger_entries (supply_id, device_id, at, amount, rounding,
       from_place, to_place, cause, cause_key, reference, actor, note)
@@ -14,6 +18,7 @@ const statement = perDatabase(db => {
     from json_to_recordset(${sql.placeholder('entries')}) as given (
       "supplyId" uuid, "deviceId" uuid, at timestamptz, amount bigint, rounding bigint,
       "from" text, "to" text, cause text, "causeKey" text, reference text, "by" text, note text)
+    where ${when}
     returning *`);
   const totals = db.$with('totals', {}).as(sql`
     insert into ledger_totals as total (device_id, supply_id, waiting, delivered)
@@ -22,12 +27,16 @@ const statement = perDatabase(db => {
     on conflict (device_id, supply_id) do update set
       waiting = total.waiting + excluded.waiting,
       delivered = total.delivered + excluded.delivered`);
-  return db
-    .with(entries, totals)
+  return [entries, totals];
+}
+
+const statement = perDatabase(db =>
+  db
+    .with(...entrySteps(db))
     .select({ count: sql`count(*)` })
     .from(sql`entries`)
-    .prepare('record_entries');
-});
+    .prepare('record_entries'),
+);
 
 /**
  * The one writer of the ledger. Call it in the transaction of the entries'

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { pageLimit, pageOf, storableText } from '../http/schemas';
+import { pageOf, storableText } from '../http/schemas';
 import type { Services } from '../services';
 import {
   creditFigure,
-  discrepancySchema,
+  paging,
   paymentFileSchema,
+  withNote,
 } from './backOfficeSchemas';
-import { listDiscrepancies, resolveDiscrepancy } from './discrepancies';
 import { askGateway, gatewayUnavailable } from './inquiry';
 import {
   fileView,
@@ -19,12 +19,11 @@ import { readReference } from './references';
 import { refundPayment } from './refunds';
 import { closeAsApplied, recordRemoval } from './stranded';
 
-const config = { access: 'backOffice' } as const;
+const config = { access: 'backOffice', role: 'Finance' } as const;
+const forAgents = { ...config, role: 'Agent' } as const;
 const byReference = z.object({
   reference: storableText.overwrite(readReference),
 });
-const withNote = z.object({ note: storableText.trim().min(1).max(1_000) });
-const paging = z.object({ limit: pageLimit, cursor: storableText.optional() });
 
 export function backOfficeRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -38,7 +37,7 @@ export function backOfficeRoutes(api: Api, services: Services): void {
   api.get(
     '/backoffice/payments/:reference',
     {
-      config,
+      config: forAgents,
       schema: {
         summary: 'A payment, by the reference that the customer quotes',
         ...aboutOnePayment,
@@ -50,7 +49,7 @@ export function backOfficeRoutes(api: Api, services: Services): void {
   api.post(
     '/backoffice/payments/:reference/check',
     {
-      config,
+      config: forAgents,
       schema: {
         summary: 'Ask the gateway about a payment now, however old it is',
         ...aboutOnePayment,
@@ -76,8 +75,8 @@ export function backOfficeRoutes(api: Api, services: Services): void {
       },
     },
     async ({ params: { reference }, body, actor }) => {
-      const { payment } = await findFile(db, reference);
-      await refundPayment(services, payment, { ...body, by: actor });
+      const file = await findFile(db, reference);
+      await refundPayment(services, file, { ...body, by: actor });
       return fileOf(reference);
     },
   );
@@ -124,43 +123,16 @@ export function backOfficeRoutes(api: Api, services: Services): void {
   api.get(
     '/backoffice/undelivered-credit',
     {
-      config,
+      config: forAgents,
       schema: {
         summary: 'Payments whose credit is not on the meter, oldest first',
         querystring: paging.extend({
           state: z.enum(['Issued', 'Failed']).optional(),
+          waitingHours: z.coerce.number().min(0).max(100_000).optional(),
         }),
         response: { 200: pageOf(paymentFileSchema) },
       },
     },
-    ({ query }) => listUndelivered(db, query),
-  );
-
-  api.get(
-    '/backoffice/discrepancies',
-    {
-      config,
-      schema: {
-        summary: 'Money at the gateway that our records do not explain',
-        querystring: paging,
-        response: { 200: pageOf(discrepancySchema) },
-      },
-    },
-    ({ query }) => listDiscrepancies(db, query),
-  );
-
-  api.post(
-    '/backoffice/discrepancies/:gatewayRef/resolve',
-    {
-      config,
-      schema: {
-        summary: 'Record that a discrepancy has been put right at the gateway',
-        params: z.object({ gatewayRef: storableText }),
-        body: withNote,
-        response: { 200: discrepancySchema },
-      },
-    },
-    ({ params, body }) =>
-      resolveDiscrepancy(services, params.gatewayRef, body.note),
+    ({ query }) => listUndelivered(services, query),
   );
 }

@@ -1,6 +1,6 @@
 import { MONEY_PLACES } from '@smart-gas-meter/domain/money';
 import { z } from 'zod';
-import { decimal, instantText } from '../http/schemas';
+import { decimal, instantText, pageLimit, storableText } from '../http/schemas';
 import { decimalField } from '../http/supplierFields';
 import { TOKEN_FAILURES } from '../tokens/tables';
 import { paymentRecordSchema } from './schemas';
@@ -12,6 +12,14 @@ export interface Decision {
   note: string;
 }
 
+export const withNote = z.object({
+  note: storableText.trim().min(1).max(1_000),
+});
+export const paging = z.object({
+  limit: pageLimit,
+  cursor: storableText.optional(),
+});
+
 export const creditFigure = decimalField(MONEY_PLACES, 0, 1_000_000_000);
 
 /** All that the back office sees of a payment. Its id stays the payer's. */
@@ -19,7 +27,9 @@ export const paymentFileSchema = paymentRecordSchema.extend({
   gatewayRef: z.string(),
   guest: z.boolean(),
   serial: z.string(),
+  meterId: z.string(),
   consumerNumber: z.string(),
+  customerName: z.string(),
   lastHeardAt: instantText.nullable(),
   meterCreditTotal: decimal,
   removalNote: z.string().nullable(),
@@ -42,9 +52,16 @@ export const discrepancySchema = z.object({
   gatewayRef: z.string(),
   kind: z.enum(DISCREPANCY_KINDS),
   reference: z.string().nullable(),
+  serial: z.string().nullable(),
   gatewayStatus: z.string(),
   amount: decimal,
   currency: z.string(),
   noticedAt: instantText,
 });
 export type Discrepancy = z.output<typeof discrepancySchema>;
+
+export const settledDifferenceSchema = z.object({
+  outcome: z.enum(['Credited', 'Refunded', 'RefundStarted']),
+  payment: paymentFileSchema.nullable(),
+});
+export type SettledDifference = z.output<typeof settledDifferenceSchema>;

@@ -13,6 +13,10 @@ export const GUEST_RECEIPT_MS = 7 * DAY_MS;
 
 const LONGEST_GAP_MS = 6 * HOUR_MS;
 
+/** No question is put off for longer, unless by a clock that has since been put right. */
+export const latestAsk = (now: Date) =>
+  later(now, LONGEST_GAP_MS + CHECKOUT_LIFE_MS);
+
 /** Each wait is as long as the whole wait so far, within bounds: most answers come early. */
 export function nextTry(since: Date, now: Date, leastMs = MINUTE_MS): Date {
   const waitedMs = now.getTime() - since.getTime();

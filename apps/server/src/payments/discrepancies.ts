@@ -13,6 +13,11 @@ import {
   type DiscrepancyKind,
 } from './tables';
 
+type Finding = Pick<
+  GatewayPayment,
+  'gatewayRef' | 'reference' | 'status' | 'amount' | 'currency'
+> & { serial?: string };
+
 /**
  * Lists money for the back office, and says whether the entry is open. One
  * that they have resolved opens again only if the gateway says something new.
@@ -21,18 +26,12 @@ export async function noteDiscrepancy(
   db: Queryable,
   now: Date,
   kind: DiscrepancyKind,
-  {
-    gatewayRef,
-    reference,
-    status,
-    amount,
-    currency,
-  }: Omit<GatewayPayment, 'state'>,
+  { gatewayRef, reference, status, amount, currency, serial }: Finding,
 ): Promise<boolean> {
   const facts = { kind, gatewayStatus: status, amount, currency };
   const open = await db
     .insert(discrepancies)
-    .values({ gatewayRef, reference, noticedAt: now, ...facts })
+    .values({ gatewayRef, reference, serial, noticedAt: now, ...facts })
     .onConflictDoUpdate({
       target: discrepancies.gatewayRef,
       set: { ...facts, resolvedAt: null },
@@ -52,7 +51,7 @@ export async function noteDiscrepancy(
 export async function noteEarlyReturn(
   db: Queryable,
   now: Date,
-  { status, ...facts }: Omit<GatewayPayment, 'state'>,
+  { status, ...facts }: Finding,
 ): Promise<void> {
   await db
     .insert(discrepancies)
@@ -73,6 +72,7 @@ export const isUnexplained = sql`discrepancies.resolved_at is null and not exist
   select from payments where payments.gateway_ref = discrepancies.gateway_ref
     and case discrepancies.kind
       when 'WrongAmount' then payments.paid_at is not null
+      when 'NotCredited' then payments.paid_at is not null
       when 'Held' then payments.status <> 'Pending'
       when 'TakenBack' then payments.paid_at is null
     end)`;

@@ -1,10 +1,25 @@
 import type { Feature } from '../feature';
 import type { Api } from '../http/api';
 import { backOfficeRoutes } from './backOfficeRoutes';
+import { counterCreditRoute } from './counterCredits';
+import { placeOnReturnedMeters } from './differences';
+import { discrepancyRoutes } from './discrepancyRoutes';
+import {
+  awaitGatewayList,
+  readGatewayList,
+  reviewGatewayList,
+} from './gatewayList';
 import { gatewayRoutes } from './gatewayRoutes';
 import { historyRoute } from './history';
+import { forgetOldSettlements } from './reconcile';
 import { customerRoutes } from './routes';
-import { askAboutDuePayments, completeDueRefunds } from './sweep';
+import { settlementRoutes } from './settlementRoutes';
+import { replaceTakenTokens } from './successors';
+import {
+  askAboutDuePayments,
+  completeDueRefunds,
+  pullBackDeadlines,
+} from './sweep';
 
 export const paymentsFeature: Feature = {
   name: 'payments',
@@ -12,10 +27,27 @@ export const paymentsFeature: Feature = {
     customerRoutes(api, services);
     historyRoute(api, services);
     backOfficeRoutes(api, services);
+    counterCreditRoute(api, services);
+    discrepancyRoutes(api, services);
+    settlementRoutes(api, services);
     api.register(async (scope: Api) => gatewayRoutes(scope, services));
   },
   async sweep(services) {
+    await awaitGatewayList(services);
+    await pullBackDeadlines(services);
     await askAboutDuePayments(services);
+    await replaceTakenTokens(services);
     await completeDueRefunds(services);
+    await forgetOldSettlements(services);
+  },
+};
+
+/** A sweep of its own, since a long list must not hold up today's payments. */
+export const gatewayListFeature: Feature = {
+  name: 'gateway-list',
+  async sweep(services, stopping) {
+    if (!(await readGatewayList(services, stopping))) return;
+    await placeOnReturnedMeters(services);
+    await reviewGatewayList(services, stopping);
   },
 };

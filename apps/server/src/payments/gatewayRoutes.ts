@@ -1,14 +1,17 @@
 import { CHECKOUT_RETURN_PATH } from '@smart-gas-meter/domain/wire/payments';
-import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { askForCustomer } from './inquiry';
-import { settleRefund } from './refunds';
+import { awaitGatewayList } from './gatewayList';
+import {
+  askForCustomer,
+  gatewayUnavailable,
+  unlessGatewayFails,
+} from './inquiry';
+import { settleRefund } from './refundWords';
 import { returnPage } from './returnPage';
-import { settle } from './settle';
-import { payments } from './tables';
+import { findByGatewayRef, settle } from './settle';
 
 const MOST_WEBHOOK_BYTES = 512 * 1024;
 
@@ -22,7 +25,7 @@ const returnQuery = z.object({
 
 /** What the gateway calls, and where it sends the customer back to. */
 export function gatewayRoutes(api: Api, services: Services): void {
-  const { db, gateway } = services;
+  const { gateway } = services;
   // A webhook's signature covers its bytes, and a return's form is not read at all.
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
@@ -44,8 +47,12 @@ export function gatewayRoutes(api: Api, services: Services): void {
       const event = Buffer.isBuffer(body) && gateway.readWebhook(body, headers);
       if (!event)
         throw new Refusal(401, 'BadSignature', 'The signature does not match.');
-      if (event.kind === 'Payment') await settle(services, event.payment);
-      if (event.kind === 'Refund') await settleRefund(services, event.refund);
+      await awaitGatewayList(services);
+      const isTaken = await unlessGatewayFails(services, async () => {
+        if (event.kind === 'Payment') await settle(services, event.payment);
+        if (event.kind === 'Refund') await settleRefund(services, event.refund);
+      });
+      if (!isTaken) throw gatewayUnavailable('Send this again.');
       return {};
     },
   );
@@ -59,12 +66,8 @@ export function gatewayRoutes(api: Api, services: Services): void {
       querystring: returnQuery,
     },
     async handler({ query: { payment_id: gatewayRef } }, reply) {
-      const [payment] = gatewayRef
-        ? await db
-            .select()
-            .from(payments)
-            .where(eq(payments.gatewayRef, gatewayRef))
-        : [];
+      const payment =
+        gatewayRef && (await findByGatewayRef(services, gatewayRef));
       if (payment) await askForCustomer(services, payment, 'cue');
       return reply.type('text/html; charset=utf-8').send(returnPage);
     },

@@ -6,21 +6,33 @@ import {
 } from '../adapters/gateway/paymentGateway';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { CHECKOUT_LIFE_MS, isOpen, LATE_SUCCESS_MS } from './deadlines';
+import { CHECKOUT_LIFE_MS, isOpen } from './deadlines';
+import { gatewayRecordOf } from './gatewayCopy';
 import { recordEnd, settle } from './settle';
 import { isStillOpen, payments, type PaymentRow } from './tables';
 
 /** A customer is watching, so a slow gateway is left to the sweep. */
-const CUSTOMER_WAIT_MS = 4 * SECOND_MS;
+export const CUSTOMER_WAIT_MS = 4 * SECOND_MS;
 
 /** The least time between two questions that a customer prompts about one payment. */
 const GAP_MS = { cue: SECOND_MS, poll: 5 * SECOND_MS, latePoll: MINUTE_MS };
 
-function isAbandoned(payment: PaymentRow, word: GatewayPayment, now: Date) {
-  if (!isOpen(payment)) return false;
-  if (word.state === 'Unpaid') return now >= payment.expiresAt;
-  const givenUpAt = later(payment.expiresAt, LATE_SUCCESS_MS);
-  return word.state === 'InFlight' && now >= givenUpAt;
+/** The gateway does not tell the bank of a cancel, nor ask it again, so one that was attempted is left to end by itself. */
+const isAbandoned = (payment: PaymentRow, word: GatewayPayment, now: Date) =>
+  isOpen(payment) && word.state === 'Unpaid' && now >= payment.expiresAt;
+
+/** There is nothing to ask about cash or goodwill, but a restore must learn of its TID. */
+async function leaveCopy(
+  { db, gateway }: Services,
+  payment: PaymentRow,
+  timeoutMs?: number,
+) {
+  await gateway.keep(await gatewayRecordOf(db, payment), timeoutMs);
+  if (payment.paidAt)
+    await db
+      .update(payments)
+      .set({ askAt: null })
+      .where(eq(payments.id, payment.id));
 }
 
 async function actOn(
@@ -63,6 +75,8 @@ export const askGateway = (
   timeoutMs?: number,
 ): Promise<boolean> =>
   unlessGatewayFails(services, async () => {
+    if (payment.method !== 'Gateway')
+      return leaveCopy(services, payment, timeoutMs);
     const { gateway, clock } = services;
     let word = await gateway.read(payment.gatewayRef, timeoutMs);
     if (word && isAbandoned(payment, word, clock.now()))
@@ -90,6 +104,8 @@ async function takeTurn(
 
 function turnHasCome(payment: PaymentRow, prompt: Prompt, now: Date) {
   const { promptedAt, createdAt } = payment;
+  // A time well ahead was set by a clock that has since been put right.
+  if ((promptedAt ?? createdAt) > later(now, MINUTE_MS)) return true;
   if (prompt === 'cue')
     return !promptedAt || now >= later(promptedAt, GAP_MS.cue);
   const isRecent = now < later(createdAt, CHECKOUT_LIFE_MS);
@@ -122,7 +138,7 @@ export async function cancelPayment(
   services: Services,
   payment: PaymentRow,
 ): Promise<void> {
-  const { db, clock, gateway } = services;
+  const { db, clock } = services;
   const now = clock.now();
   // The wish is written first, so the sweep carries it out if the gateway cannot now.
   const [wished] = await db
@@ -136,12 +152,6 @@ export async function cancelPayment(
       ),
     )
     .returning();
-  if (!wished) {
-    await askForCustomer(services, payment, 'cue');
-    return;
-  }
-  await unlessGatewayFails(services, async () => {
-    const word = await gateway.cancel(wished.gatewayRef, CUSTOMER_WAIT_MS);
-    await actOn(services, wished, word);
-  });
+  if (wished) await askGateway(services, wished, CUSTOMER_WAIT_MS);
+  else await askForCustomer(services, payment, 'cue');
 }

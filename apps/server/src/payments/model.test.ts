@@ -22,10 +22,7 @@ function removeGuardFromCode() {
     ...rest
   ) {
     if (statement.name === 'record_success')
-      statement.text = statement.text.replace(
-        '"paid_at" is null',
-        '"id" is not null',
-      );
+      statement.text = statement.text.replace('paid_at is null', 'true');
     return query.call(this, statement, ...rest);
   });
 }

@@ -204,13 +204,13 @@ test('P11: polls alone settle a payment, asking the gateway once in 5 seconds ho
   expect((await server.receipt(payment)).status).toBe('Success');
 });
 
-test('twenty cancels and returns in a flood cost the gateway three calls', async () => {
+test('twenty cancels and returns in a flood cost the gateway two calls', async () => {
   await server.gatewaySays(payment, 'Pending', lost);
   for (let round = 0; round < 10; round++) {
     await server.cancel(payment);
     await returnFromGateway('GET', `payment_id=${payment.gatewayRef}`);
   }
-  expect(questionsAsked()).toBe(3);
+  expect(questionsAsked()).toBe(2);
 });
 
 test('P7: a payment that the gateway is still working on stays Pending through a cancel, an outage and days of sweeps', async () => {
@@ -244,4 +244,22 @@ test('one sweep works through more payments than it asks about at once', async (
   await server.sweepAfter(15 * MINUTE_MS);
   for (const { gatewayRef } of many)
     expect(server.simulated.payment(gatewayRef).status).toBe('cancelled');
+});
+
+test("P16: closing the sheet at the bank's step cancels nothing, however long the bank takes", async () => {
+  await server.gatewaySays(payment, 'AtBank', lost);
+  expect(await server.cancel(payment)).toMatchObject({
+    status: 'Pending',
+    checkoutUrl: null,
+  });
+  await server.sweepAfter(4 * DAY_MS);
+  expect(server.gatewayCalls).not.toContain(
+    `POST /payments/${payment.gatewayRef}/cancel`,
+  );
+
+  await server.simulated.bankTakesMoney(payment.gatewayRef);
+  await server.sweepAfter(6 * HOUR_MS);
+
+  expect(await storedStatus()).toBe('Success');
+  expect(server.sentTo(meter)).toHaveLength(1);
 });

@@ -51,15 +51,22 @@ test('acceptance 2: a guest pays 500 and gets a reference and a token that the m
   );
 });
 
-test('the gateway learns the reference and the amount, and nothing of the payer, the meter or the key to the receipt', async () => {
+test('the gateway learns what rebuilds the payment, and nothing of the customer or the key to the receipt', async () => {
   const payment = await server.startPayment(meter);
   const record = server.simulated.payment(payment.gatewayRef);
   expect(record).toMatchObject({
     description: payment.reference,
     amount: 50_000,
     currency: 'INR',
+    authenticationType: 'three_ds',
+    metadata: { supplyId: meter.id, serial: meter.serial },
   });
-  for (const secret of [payment.id, meter.id, meter.consumerNumber])
+  for (const secret of [
+    payment.id,
+    meter.consumerNumber,
+    meter.customerName,
+    meter.mobile.slice(3),
+  ])
     expect(JSON.stringify(record)).not.toContain(secret);
 });
 

@@ -1,9 +1,11 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { HOUR_MS, later } from '@smart-gas-meter/domain/time';
+import { and, eq, inArray, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { toPage } from '../http/schemas';
 import { isRemoved, lifetimeTotal } from '../devices/condition';
 import { devices } from '../devices/tables';
+import type { Services } from '../services';
 import { meters } from '../supplies/tables';
 import { isStranded, shownNeverApplied } from '../tokens/evidence';
 import { creditTokens } from '../tokens/tables';
@@ -14,10 +16,12 @@ import { isTokenOfPayment, payments, refunds } from './tables';
 
 const isUndelivered = and(
   eq(payments.status, 'Success'),
+  isNotNull(creditTokens.id),
   isNull(creditTokens.deliveredAt),
+  isNull(creditTokens.withdrawnTo),
 );
 
-const selectFiles = (db: Queryable) =>
+export const selectFiles = (db: Queryable) =>
   db
     .select({
       payment: payments,
@@ -25,6 +29,7 @@ const selectFiles = (db: Queryable) =>
       refund: refunds,
       serial: devices.serial,
       consumerNumber: meters.consumerNumber,
+      customerName: meters.customerName,
       lastHeardAt: devices.lastHeardAt,
       meterCreditTotal: lifetimeTotal,
       removalNote: sql<
@@ -54,7 +59,9 @@ export function fileView(row: FileRow): PaymentFile {
     gatewayRef: payment.gatewayRef,
     guest: payment.guest,
     serial,
+    meterId: payment.supplyId,
     consumerNumber,
+    customerName: row.customerName,
     lastHeardAt: row.lastHeardAt?.toISOString() ?? null,
     meterCreditTotal: moneyText(row.meterCreditTotal),
     removalNote: row.removalNote,
@@ -87,6 +94,8 @@ export const undeliveredFiles = (db: Queryable, deviceId: string) =>
 
 interface UndeliveredQuery {
   state?: 'Issued' | 'Failed';
+  /** Only credit that was paid at least this long ago. */
+  waitingHours?: number;
   /** The reference of the last payment on the page before. */
   cursor?: string;
   limit: number;
@@ -94,8 +103,8 @@ interface UndeliveredQuery {
 
 /** Paid, and neither on the meter nor refunded; the longest wait first. */
 export async function listUndelivered(
-  db: Queryable,
-  { state, cursor, limit }: UndeliveredQuery,
+  { db, clock }: Services,
+  { state, waitingHours, cursor, limit }: UndeliveredQuery,
 ) {
   const afterCursor = sql`(${payments.paidAt}, ${payments.reference}) >
     (select paid_at, reference from payments where reference = ${cursor})`;
@@ -104,6 +113,9 @@ export async function listUndelivered(
       and(
         isUndelivered,
         inArray(creditTokens.state, state ? [state] : ['Issued', 'Failed']),
+        waitingHours
+          ? lte(payments.paidAt, later(clock.now(), -waitingHours * HOUR_MS))
+          : undefined,
         cursor ? afterCursor : undefined,
       ),
     )

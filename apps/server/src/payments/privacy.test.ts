@@ -177,7 +177,7 @@ test('no token, payment id, phone or consumer number reaches the log, even when 
   });
 
   const log = server.logLines.join('');
-  for (const heard of ['gateway gave no', "token's text", 'request failed'])
+  for (const heard of ['gateway gave no', 'be tried again', 'request failed'])
     expect(log).toContain(heard);
   for (const secret of [
     token,

@@ -1,7 +1,7 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
 import { later } from '@smart-gas-meter/domain/time';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { perDatabase, type Queryable } from '../adapters/database';
 import { Refusal } from '../http/refusal';
@@ -13,6 +13,7 @@ import { creditTokens } from '../tokens/tables';
 import { isShown, tokenView } from '../tokens/tokenView';
 import { GUEST_RECEIPT_MS } from './deadlines';
 import { paymentRecord } from './history';
+import { gatewayRefOf } from './references';
 import { isTokenOfPayment, payments } from './tables';
 
 export const paymentNotFound = () =>
@@ -23,18 +24,27 @@ const selectReceipts = (db: Queryable) =>
     .select({
       payment: payments,
       token: creditTokens,
-      serial: meters.serial,
+      serial: sql<string>`coalesce(
+        (select serial from devices where id = credit_tokens.device_id), meters.serial)`,
       meter: creditColumns,
     })
     .from(payments)
     .innerJoin(meters, eq(meters.id, payments.supplyId))
     .leftJoin(creditTokens, and(isTokenOfPayment, isShown));
 
-type Receipt = Awaited<ReturnType<typeof selectReceipts>>[number];
+type Receipt = Awaited<ReturnType<typeof selectReceipts>>[number] & {
+  id: string;
+};
 
 const receiptById = perDatabase(db =>
   selectReceipts(db)
-    .where(eq(payments.id, sql.placeholder('id')))
+    .where(
+      or(
+        eq(payments.id, sql.placeholder('id')),
+        // A payment that was rebuilt has a new id, and its payer holds the old one.
+        eq(payments.gatewayRef, sql.placeholder('gatewayRef')),
+      ),
+    )
     .prepare('receipt_by_id'),
 );
 
@@ -45,10 +55,10 @@ export async function readReceipt(
   id: string,
 ): Promise<Receipt> {
   const [receipt] = anyId.safeParse(id).success
-    ? await receiptById(db).execute({ id })
+    ? await receiptById(db).execute({ id, gatewayRef: gatewayRefOf(id) })
     : [];
   if (!receipt) throw paymentNotFound();
-  return receipt;
+  return { ...receipt, id: id.toLowerCase() };
 }
 
 /** A guest's receipt lasts while money or credit is unaccounted for, and a week more. */
@@ -78,7 +88,7 @@ export function paymentView(receipt: Receipt, now: Date): Payment {
   const meter = guestCreditView(receipt.meter, now);
   return {
     ...paymentRecord(receipt),
-    id: payment.id,
+    id: receipt.id,
     meterId: payment.supplyId,
     serial,
     userId: payment.userId,

@@ -126,6 +126,17 @@ test('a refund that the bank declines can be tried again', async () => {
   expect(moneyTaken(atGateway(payment))).toBe(0);
 });
 
+test('a refund that the gateway called failed, and the bank paid, is not paid again', async () => {
+  const payment = await overtakenPayment();
+  await server.simulated.setSwitches({ refundStatus: 'failed' });
+  await refund(payment);
+  await server.simulated.bankPaysRefund(atGateway(payment).refunds[0].id);
+  await server.simulated.setSwitches({ refundStatus: 'succeeded' });
+
+  expect((await refund(payment)).status).toBe('Refunded');
+  expect(moneyTaken(atGateway(payment))).toBe(0);
+});
+
 test('undelivered credit is listed oldest first, a page at a time', async () => {
   const failed = await overtakenPayment();
   server.clock.advance(MINUTE_MS);

@@ -9,6 +9,7 @@ import {
 } from '../reports/upload';
 import type { Services } from '../services';
 import { requireLink } from '../sign-in/sessions';
+import { awaitGatewayList } from './gatewayList';
 import { askForCustomer, cancelPayment } from './inquiry';
 import { lookUpMeter } from './lookup';
 import { openReceipt, paymentView, readReceipt } from './receipt';
@@ -57,6 +58,7 @@ export function customerRoutes(api: Api, services: Services): void {
         ? null
         : await requireLink(services, bearerOf(request), body.meterId);
       const address = addressOf(request);
+      await awaitGatewayList(services);
       const id = await startPayment(services, { ...body, userId, address });
       const receipt = await openReceipt(services, id, bearerOf(request));
       return paymentView(receipt, clock.now());

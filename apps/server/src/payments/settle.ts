@@ -3,10 +3,10 @@ import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
 import type { Services } from '../services';
 import { perDatabase } from '../adapters/database';
 import { devices } from '../devices/tables';
-import { installations, isLastInstallation } from '../supplies/tables';
-import { nextAsk } from './deadlines';
+import { isOpen, nextAsk } from './deadlines';
 import { noteDiscrepancy, noteEarlyReturn } from './discrepancies';
-import { recordSuccess } from './success';
+import { rebuildOrList } from './rebuild';
+import { creditPayment, recordSuccess } from './success';
 import {
   isStillOpen,
   payments,
@@ -14,11 +14,20 @@ import {
   type PaymentRow,
 } from './tables';
 
-/** The payment that a gateway's word is about, with what its token would need. */
+/** Only what a token needs, since each column costs time on every webhook. */
 const byGatewayRef = perDatabase(db =>
   db
     .select({
-      payment: payments,
+      id: payments.id,
+      supplyId: payments.supplyId,
+      method: payments.method,
+      reference: payments.reference,
+      amount: payments.amount,
+      currency: payments.currency,
+      creditTotalBefore: payments.creditTotalBefore,
+      tid: payments.tid,
+      isTidLate: payments.isTidLate,
+      status: payments.status,
       device: {
         id: devices.id,
         serial: devices.serial,
@@ -26,11 +35,7 @@ const byGatewayRef = perDatabase(db =>
       },
     })
     .from(payments)
-    .innerJoin(
-      installations,
-      and(eq(installations.supplyId, payments.supplyId), isLastInstallation),
-    )
-    .innerJoin(devices, eq(devices.id, installations.deviceId))
+    .innerJoin(devices, eq(devices.id, payments.deviceId))
     .where(eq(payments.gatewayRef, sql.placeholder('gatewayRef')))
     .prepare('payment_by_gateway_ref'),
 );
@@ -78,9 +83,41 @@ async function recordHeldMoney(
   });
 }
 
+const isPaidAsAsked = (
+  word: GatewayPayment,
+  { amount, currency }: Pick<PaymentRow, 'amount' | 'currency'>,
+) =>
+  word.state === 'Paid' && word.amount === amount && word.currency === currency;
+
+/** Nearly every word is of a plain success, or repeats one. Says whether this one was. */
+async function settleUsualSuccess(
+  services: Services,
+  word: GatewayPayment,
+): Promise<boolean> {
+  const { gatewayRef } = word;
+  const [payment] = await byGatewayRef(services.db).execute({ gatewayRef });
+  if (!payment || !isPaidAsAsked(word, payment)) return false;
+  const { status, tid, isTidLate } = payment;
+  if (status === 'Success') return true;
+  if (!isOpen(payment) || tid === null || isTidLate) return false;
+  const witness = { at: services.clock.now(), by: 'gateway' };
+  return recordSuccess(services, services.db, { ...payment, tid }, witness);
+}
+
+export async function findByGatewayRef(
+  { db }: Services,
+  gatewayRef: string,
+): Promise<PaymentRow | undefined> {
+  const [payment] = await db
+    .select()
+    .from(payments)
+    .where(eq(payments.gatewayRef, gatewayRef));
+  return payment;
+}
+
 /**
- * Acts on the gateway's word, from a signed webhook or our own query; nothing
- * else settles a payment. Words repeat and come out of order, so each step is
+ * Acts on the gateway's word, from a signed webhook or our own query.
+ * Words repeat and come out of order, so each step is
  * guarded by the row as it stands when the step writes.
  */
 export async function settle(
@@ -89,23 +126,23 @@ export async function settle(
 ): Promise<void> {
   const { db, clock } = services;
   const { gatewayRef, state } = word;
-  const [found] = await byGatewayRef(db).execute({ gatewayRef });
-  if (!found) {
-    if (state === 'Paid' || state === 'Held')
-      await noteDiscrepancy(db, clock.now(), 'UnknownPayment', word);
-    return;
+  if (state === 'Paid' && (await settleUsualSuccess(services, word))) return;
+  let payment = await findByGatewayRef(services, gatewayRef);
+  if (!payment) {
+    await rebuildOrList(services, word);
+    payment = await findByGatewayRef(services, gatewayRef);
+    if (!payment) return;
   }
-  const { payment, device } = found;
   const ours = { ...word, reference: payment.reference };
   if (payment.paidAt) {
     if (state === 'Voided')
       await noteDiscrepancy(db, clock.now(), 'TakenBack', ours);
     return;
   }
-  const isAsAsked =
-    word.amount === payment.amount && word.currency === payment.currency;
-  if (state === 'Paid' && isAsAsked)
-    return recordSuccess(services, payment, device);
+  if (isPaidAsAsked(word, payment)) {
+    await creditPayment(services, payment, { by: 'gateway' });
+    return;
+  }
   if (!payment.attempted && state !== 'Unpaid' && state !== 'Cancelled') {
     await db
       .update(payments)

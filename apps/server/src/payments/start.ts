@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { AMOUNT_LIMITS, amountProblem } from '@smart-gas-meter/domain/amount';
 import { wholeMoney } from '@smart-gas-meter/domain/money';
-import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { later } from '@smart-gas-meter/domain/time';
 import {
   CHECKOUT_RETURN_PATH,
   type PaymentRequest,
 } from '@smart-gas-meter/domain/wire/payments';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
 import { Refusal } from '../http/refusal';
 import { countStart } from './startLimits';
 import { isRemoved } from '../devices/condition';
@@ -14,12 +16,13 @@ import { lockMeter } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
 import type { Services } from '../services';
 import { CHECKOUT_LIFE_MS } from './deadlines';
+import { gatewayRecordOf } from './gatewayCopy';
 import {
   askForCustomer,
   gatewayUnavailable,
   unlessGatewayFails,
 } from './inquiry';
-import { newGatewayRef, newReference } from './references';
+import { gatewayRefOf, newReference } from './references';
 import { payments, type PaymentRow } from './tables';
 import { tidForUnpaid } from './tids';
 
@@ -29,7 +32,7 @@ export interface Order extends PaymentRequest {
   address: string;
 }
 
-function checkAmount(amount: number): void {
+export function checkAmount(amount: number): void {
   const problem = amountProblem(amount);
   if (!problem) return;
   const { least, most } = AMOUNT_LIMITS;
@@ -42,6 +45,13 @@ function checkAmount(amount: number): void {
   );
 }
 
+export const requestIdReused = () =>
+  new Refusal(
+    409,
+    'RequestIdReused',
+    'This request id belongs to a payment with other details.',
+  );
+
 async function findEarlier({ db }: Services, { requestId }: Order) {
   const [earlier] = await db
     .select()
@@ -50,33 +60,46 @@ async function findEarlier({ db }: Services, { requestId }: Order) {
   return earlier;
 }
 
+/** Locks a meter, and refuses money that could never reach it. */
+export async function lockPayableMeter(tx: Queryable, which: SQL) {
+  const { meter, device } = await lockMeter(tx, which);
+  if (meter.closedAt) {
+    throw new Refusal(
+      409,
+      'SupplyClosed',
+      'This supply has closed. Look the consumer number up again.',
+    );
+  }
+  if (
+    device.removedAt &&
+    (await tx.$count(devices, and(eq(devices.id, device.id), isRemoved)))
+  )
+    throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
+  return { meter, device };
+}
+
 /** Writes the payment and reserves its TID. Gives nothing if a twin of the request got there first. */
 function record({ db, clock, settings }: Services, order: Order) {
   return db.transaction(async tx => {
-    const { device } = await lockMeter(tx, eq(meters.id, order.meterId));
-    const thisDevice = eq(devices.id, device.id);
-    if (
-      device.removedAt &&
-      (await tx.$count(devices, and(thisDevice, isRemoved)))
-    )
-      throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
+    const locked = await lockPayableMeter(tx, eq(meters.id, order.meterId));
+    const id = randomUUID();
     const now = clock.now();
-    const tid = tidForUnpaid(device.lastTid, now);
     const expiresAt = later(now, CHECKOUT_LIFE_MS);
     const [payment] = await tx
       .insert(payments)
       .values({
+        id,
         requestId: order.requestId,
         reference: newReference(),
-        gatewayRef: newGatewayRef(),
+        gatewayRef: gatewayRefOf(id),
         supplyId: order.meterId,
         userId: order.userId,
         guest: order.guest,
         amount: wholeMoney(order.amount),
         currency: settings.CURRENCY,
-        tid,
-        deviceId: tid === null ? null : device.id,
-        creditTotalBefore: device.creditTotal,
+        tid: await tidForUnpaid(tx, locked, now),
+        deviceId: locked.device.id,
+        creditTotalBefore: locked.device.creditTotal,
         status: 'Created',
         createdAt: now,
         expiresAt,
@@ -84,8 +107,6 @@ function record({ db, clock, settings }: Services, order: Order) {
       })
       .onConflictDoNothing({ target: payments.requestId })
       .returning();
-    if (payment && tid !== null)
-      await tx.update(devices).set({ lastTid: tid }).where(thisDevice);
     return payment;
   });
 }
@@ -103,10 +124,7 @@ async function openCheckout(services: Services, payment: PaymentRow) {
   const expiresAt = later(clock.now(), CHECKOUT_LIFE_MS);
   const opened = await unlessGatewayFails(services, async () => {
     const checkoutUrl = await gateway.open({
-      gatewayRef: payment.gatewayRef,
-      reference: payment.reference,
-      amount: payment.amount,
-      currency: payment.currency,
+      ...(await gatewayRecordOf(db, payment)),
       returnUrl: settings.PUBLIC_URL + CHECKOUT_RETURN_PATH,
       lifeMs: CHECKOUT_LIFE_MS,
     });
@@ -131,13 +149,7 @@ export async function startPayment(
     await countStart(services, order);
   payment ??=
     (await record(services, order)) ?? (await findEarlier(services, order));
-  if (!payment || !isFor(payment, order)) {
-    throw new Refusal(
-      409,
-      'RequestIdReused',
-      'This request id belongs to a payment with other details.',
-    );
-  }
+  if (!payment || !isFor(payment, order)) throw requestIdReused();
   if (payment.status !== 'Created') return payment.id;
   if (services.clock.now() < payment.expiresAt)
     await openCheckout(services, payment);

@@ -1,27 +1,106 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { perDatabase, type Queryable } from '../adapters/database';
+import { eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import { recordEntries } from '../ledger/recordEntries';
 import { notifyLinkedUsers } from '../notices/record';
 import type { Services } from '../services';
-import { issueToken } from '../tokens/issue';
-import type { IssuingDevice } from '../adapters/tokenIssuer';
+import type { Reason } from '../tokens/entries';
+import { issueToken, tokenIssuing, type TokenDevice } from '../tokens/issue';
 import { payments, type PaymentRow } from './tables';
-import { reserveTid } from './tids';
+import { lockPayment, tidForPaid, type PaymentKey } from './tids';
 
-/** Of any number that race, the row's lock lets one find the payment unpaid; the rest update nothing. */
-const markPaid = perDatabase(db =>
-  db
+/** Who says that the money came, and when. */
+export type Witness = Omit<Reason, 'cause'>;
+
+const value = sql.placeholder;
+
+const paidIn = (
+  { method, reference }: Pick<PaymentRow, 'method' | 'reference'>,
+  witness: Witness,
+) =>
+  ({
+    ...witness,
+    from: method,
+    cause: 'Paid',
+    causeKey: `paid:${reference}`,
+  }) as const;
+
+/**
+ * Locking the device waits for any move or replacement, and locking the
+ * installation then reads it afresh. Of any that race, one finds the payment unpaid.
+ */
+const payAndIssue = tokenIssuing('record_success', {
+  device: sql`select id from devices where id = ${value('deviceId')} for no key update`,
+  installed: sql`
+    select from installations
+    where device_id = (select id from device) and ended_at is null
+      and supply_id = ${value('supplyId')}
+    for share`,
+  allowed: sql`
+    update payments set status = 'Success', attempted = true, amount = ${value('amount')},
+      paid_at = ${value('paidAt')}, ended_at = null, ask_at = null
+    where id = ${value('paymentId')} and paid_at is null and exists (select from installed)
+    returning id`,
+});
+
+type Reserved = Pick<
+  PaymentRow,
+  | 'id'
+  | 'supplyId'
+  | 'method'
+  | 'reference'
+  | 'amount'
+  | 'currency'
+  | 'creditTotalBefore'
+> & { tid: number; device: TokenDevice };
+
+const forPayment =
+  (issue: typeof issueToken) =>
+  (services: Services, db: Queryable, payment: Reserved, witness: Witness) =>
+    issue(
+      services,
+      db,
+      { ...payment, paymentId: payment.id, paidAt: witness.at },
+      paidIn(payment, witness),
+    );
+
+/** Makes a payment a Success with its token, in one statement. False if it was paid already, or its device has gone. */
+export const recordSuccess = forPayment(payAndIssue);
+
+/** For a payment that was written as paid. */
+export const issuePaidToken = forPayment(issueToken);
+
+/** For money that must not become gas: its payer has left, or it is going back. */
+export async function recordOwed(
+  tx: Queryable,
+  payment: PaymentRow,
+  deviceId: string,
+  witness: Witness,
+): Promise<void> {
+  const { id, supplyId, reference, amount, currency } = payment;
+  await tx
     .update(payments)
     .set({
       status: 'Success',
       attempted: true,
-      paidAt: sql`${sql.placeholder('now')}`,
+      amount,
+      currency,
+      paidAt: witness.at,
       endedAt: null,
       askAt: null,
     })
-    .where(and(eq(payments.id, sql.placeholder('id')), isNull(payments.paidAt)))
-    .prepare('record_success'),
-);
+    .where(eq(payments.id, id));
+  await recordEntries(tx, [
+    {
+      supplyId,
+      deviceId,
+      reference,
+      amount,
+      ...paidIn(payment, witness),
+      to: 'Owed',
+    },
+  ]);
+}
 
 const tellOfLateSuccess = (
   tx: Queryable,
@@ -42,41 +121,33 @@ const tellOfLateSuccess = (
     },
   ]);
 
-/** Makes the payment a Success with its one token, and starts delivery. Safe to repeat and to race. */
-export async function recordSuccess(
+/**
+ * Any success: a token for the supply's present device, or a debt to a customer
+ * who has left. Safe to repeat and to race; says whether this call did it.
+ */
+export async function creditPayment(
   services: Services,
-  payment: PaymentRow,
-  device: IssuingDevice & { id: string },
-): Promise<void> {
-  const { db, clock, tokenIssuer } = services;
-  const tid = payment.tid ?? (await reserveTid(services, payment));
-  // Digits that lose the race are the winner's digits, so making them first gives nothing away.
-  const { digits, credited } = await tokenIssuer.issue(
-    device,
-    tid,
-    payment.amount,
-  );
-  const now = clock.now();
-  await db.transaction(async tx => {
-    const { rowCount } = await markPaid(tx).execute({ id: payment.id, now });
-    if (!rowCount) return;
-    const token = {
-      ...payment,
-      paymentId: payment.id,
-      paidAt: now,
-      deviceId: device.id,
-      serial: device.serial,
-      tid,
-      token: digits,
-      credited,
-    };
-    await issueToken(services, tx, token, {
-      at: now,
-      from: 'Gateway',
-      cause: 'Paid',
-      causeKey: `paid:${payment.reference}`,
-      by: 'gateway',
+  key: PaymentKey,
+  { amount, ...who }: Omit<Witness, 'at'> & Partial<Pick<PaymentRow, 'amount'>>,
+): Promise<boolean> {
+  const { db, clock } = services;
+  // It goes round again if the payment or its device changed while the gateway was answering.
+  for (let due; (due = await tidForPaid(services, key));) {
+    const payment = { ...due, amount: amount ?? due.amount };
+    const at = clock.now();
+    const isDone = await db.transaction(async tx => {
+      if (!(await recordSuccess(services, tx, payment, { ...who, at })))
+        return false;
+      if (payment.endedAt) await tellOfLateSuccess(tx, at, payment);
+      return true;
     });
-    if (payment.endedAt) await tellOfLateSuccess(tx, now, payment);
+    if (isDone) return true;
+  }
+  return db.transaction(async tx => {
+    const { payment, device } = await lockPayment(tx, key);
+    if (payment.paidAt) return false;
+    const owed = { ...payment, amount: amount ?? payment.amount };
+    await recordOwed(tx, owed, device.id, { ...who, at: clock.now() });
+    return true;
   });
 }

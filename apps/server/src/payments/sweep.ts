@@ -1,8 +1,9 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { later } from '@smart-gas-meter/domain/time';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Services } from '../services';
-import { nextAsk, nextTry } from './deadlines';
+import { CHECKOUT_LIFE_MS, latestAsk, nextAsk, nextTry } from './deadlines';
 import { askGateway } from './inquiry';
-import { completeRefund } from './refunds';
+import { askForRefund } from './refunds';
 import { payments, refunds, type PaymentRow } from './tables';
 
 const ASKS_AT_ONCE = 16;
@@ -50,6 +51,24 @@ async function followUp(
   return answered;
 }
 
+/** Deadlines that a wrong clock set in the future start again from now. */
+export async function pullBackDeadlines({ db, clock }: Services) {
+  const now = clock.now();
+  await db
+    .update(payments)
+    .set({
+      askAt: now,
+      createdAt: sql`least(created_at, ${now})`,
+      expiresAt: sql`least(expires_at, ${later(now, CHECKOUT_LIFE_MS)})`,
+      endedAt: sql`case when ended_at > ${now} then ${now} else ended_at end`,
+    })
+    .where(gt(payments.askAt, latestAsk(now)));
+  await db
+    .update(refunds)
+    .set({ askAt: now })
+    .where(gt(refunds.askAt, latestAsk(now)));
+}
+
 /** Finishes every payment that a lost webhook, a closed app or a killed server left open, and watches for late successes. */
 export async function askAboutDuePayments(services: Services): Promise<void> {
   const dueBy = services.clock.now();
@@ -71,21 +90,21 @@ export async function askAboutDuePayments(services: Services): Promise<void> {
 export async function completeDueRefunds(services: Services): Promise<void> {
   const { db, clock } = services;
   const due = await db
-    .select({ refund: refunds, gatewayRef: payments.gatewayRef })
+    .select({ refund: refunds, payment: payments })
     .from(refunds)
     .innerJoin(payments, eq(payments.id, refunds.paymentId))
     .where(lte(refunds.askAt, clock.now()))
     .orderBy(refunds.askAt)
     .limit(ASKS_AT_ONCE);
   await Promise.all(
-    due.map(async ({ refund: { paymentId, startedAt }, gatewayRef }) => {
+    due.map(async ({ refund: { paymentId, startedAt, attempt }, payment }) => {
       await db
         .update(refunds)
         .set({ askAt: nextTry(startedAt, clock.now()) })
         .where(
           and(eq(refunds.paymentId, paymentId), eq(refunds.state, 'Started')),
         );
-      await completeRefund(services, gatewayRef);
+      await askForRefund(services, payment, attempt);
     }),
   );
 }

@@ -8,6 +8,7 @@ import { GatewayFault } from '../adapters/gateway/paymentGateway';
 import { askAboutDuePayments } from '../payments/sweep';
 import { takeReports } from '../reports/takeReports';
 import { resendDueTokens } from '../tokens/sweep';
+import { emptyGateway } from './testGateway';
 import { addMeter } from './testMeters';
 import { startTestServer } from './testServer';
 
@@ -45,6 +46,7 @@ function modelGateway() {
     throw new GatewayFault('The reply was lost');
   }
   return {
+    ...emptyGateway,
     books,
     wordOf,
     move,

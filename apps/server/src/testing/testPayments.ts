@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import {
   decodeCommand,
   encodeCommand,
@@ -98,6 +99,17 @@ export async function startPaymentServer({ environment, ...options } = {}) {
     /** Has the meter answer, and the server hear it. */
     enter: (meter, token, channel) =>
       hear(meter, exchangeWith(meter, token), channel),
+    /** The meter comes online, and answers each token that it is then sent. */
+    async deliverAll(meter) {
+      const { sent } = server.meterNetwork;
+      let heard = sent.length;
+      await hear(meter, exchangeWith(meter));
+      while (heard < sent.length) {
+        const { serial, command } = sent[heard++];
+        if (serial === meter.serial)
+          await hear(meter, exchangeWith(meter, decodeCommand(command).token));
+      }
+    },
     /** The digits of each command sent to the meter so far. */
     sentTo: ({ serial }) =>
       server.meterNetwork.sent
@@ -128,6 +140,16 @@ export async function startPaymentServer({ environment, ...options } = {}) {
       const payment = await startPayment(meter, fields);
       await gatewaySays(payment, 'Success');
       return receipt(payment, fields?.user);
+    },
+    /** As a restart of the database does. */
+    async dropConnections() {
+      const pool = server.db.$client;
+      const [idle, other] = [await pool.connect(), await pool.connect()];
+      const dropped = once(pool, 'error');
+      idle.release();
+      await other.query('select pg_terminate_backend($1)', [idle.processID]);
+      other.release();
+      await dropped;
     },
     async sweepAfter(ms) {
       server.clock.advance(ms);

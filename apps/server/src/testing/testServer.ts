@@ -2,6 +2,7 @@ import { createLog } from '../log';
 import { createServer } from '../server';
 import { readSettings } from '../settings';
 import { createTestDatabase } from './testDatabase';
+import { emptyGateway } from './testGateway';
 import { testEnvironment } from './testSettings';
 
 /** Stands still until it is moved. */
@@ -56,6 +57,7 @@ export async function startTestServer({
       write: line => void logLines.push(line),
     }),
     meterNetwork: recordedNetwork(),
+    gateway: environment.GATEWAY_URL ? undefined : emptyGateway,
     sms: { send: async (to, text) => void messages.push({ to, text }) },
     mail: {
       send: async (to, subject, text) =>

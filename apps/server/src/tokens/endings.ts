@@ -2,8 +2,9 @@ import type { LedgerPlace } from '@smart-gas-meter/domain/wire/ledger';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { recordEntries } from '../ledger/recordEntries';
+import { isIssued } from './delivery';
 import { creditOf, deliveryEntry, type Reason } from './entries';
-import { creditTokens } from './tables';
+import { creditTokens, type TokenFailure } from './tables';
 import { withdrawTexts } from './texts';
 
 // The ways in which a token ends without its meter's signature.
@@ -31,6 +32,20 @@ export async function closeToken(
       deliveryEntry(token, { ...reason, cause: 'ClosedByStaff' }),
     ),
   );
+}
+
+/** A waiting token is no longer sent, texted or given to phones. */
+export async function stopToken(
+  tx: Queryable,
+  tokenId: string,
+  failure: TokenFailure,
+): Promise<void> {
+  const stopped = await tx
+    .update(creditTokens)
+    .set({ state: 'Failed', failure })
+    .where(and(eq(creditTokens.id, tokenId), isIssued))
+    .returning();
+  await withdrawTexts(tx, stopped);
 }
 
 /** Sends a token's credit elsewhere, once. If the token has reached its meter meanwhile, the supplier bears the loss. */

@@ -1,16 +1,18 @@
 import { later } from '@smart-gas-meter/domain/time';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { afterCommit, perDatabase, type Queryable } from '../adapters/database';
-import { recordEntries, type NewEntry } from '../ledger/recordEntries';
+import type { IssuingDevice } from '../adapters/tokenIssuer';
+import { entrySteps, type NewEntry } from '../ledger/recordEntries';
 import type { Services } from '../services';
 import { FIRST_RETRY_MS, sendToken, TEXT_AFTER_MS } from './delivery';
 import { creditOf, type Reason } from './entries';
-import { creditTokens, type TokenRow } from './tables';
+import type { TokenRow } from './tables';
 
-export type NewToken = Pick<
+export type TokenDevice = IssuingDevice & { id: string };
+
+type TokenOrder = Pick<
   TokenRow,
   | 'supplyId'
-  | 'deviceId'
   | 'paymentId'
   | 'paidAt'
   | 'reference'
@@ -18,57 +20,72 @@ export type NewToken = Pick<
   | 'currency'
   | 'creditTotalBefore'
   | 'tid'
-  | 'token'
-  | 'credited'
-> & { serial: string };
+> & { device: TokenDevice };
+
+type Source = Reason & Pick<NewEntry, 'from' | 'causeKey'>;
 
 const value = sql.placeholder;
 
-const insertToken = perDatabase(db =>
-  db
-    .insert(creditTokens)
-    .values({
-      supplyId: value('supplyId'),
-      deviceId: value('deviceId'),
-      paymentId: value('paymentId'),
-      paidAt: value('paidAt'),
-      reference: value('reference'),
-      amount: value('amount'),
-      currency: value('currency'),
-      creditTotalBefore: value('creditTotalBefore'),
-      tid: value('tid'),
-      token: value('token'),
-      credited: value('credited'),
-      state: 'Issued',
-      issuedAt: value('issuedAt'),
-      sendAt: value('sendAt'),
-      textAt: value('textAt'),
-    })
-    .returning({
-      olderToken: sql<string | null>`(
-        select token from credit_tokens as older
-        where older.device_id = credit_tokens.device_id and older.tid < credit_tokens.tid
-          and older.delivered_at is null and older.state = 'Issued'
-        order by older.tid limit 1)`,
-    })
-    .prepare('insert_token'),
-);
+const insertToken = sql`
+  insert into credit_tokens (supply_id, device_id, payment_id, paid_at, reference, amount,
+    currency, credit_total_before, tid, token, credited, state, issued_at, send_at, text_at)
+  select ${value('supplyId')}, ${value('deviceId')}, ${value('paymentId')}, ${value('paidAt')},
+    ${value('reference')}, ${value('amount')}, ${value('currency')}, ${value('creditTotalBefore')},
+    ${value('tid')}, ${value('digits')}, ${value('credited')}, 'Issued',
+    ${value('issuedAt')}, ${value('sendAt')}, ${value('textAt')}
+  from allowed returning device_id, tid, token`;
 
-/** Stores a token with the entry that sets its credit waiting, and then sends its meter the oldest that waits. */
-export async function issueToken(
-  services: Services,
-  tx: Queryable,
-  token: NewToken,
-  source: Reason & Pick<NewEntry, 'from' | 'causeKey'>,
-): Promise<void> {
-  const [stored] = await insertToken(tx).execute({
-    ...token,
-    issuedAt: source.at,
-    sendAt: later(source.at, FIRST_RETRY_MS),
-    textAt: later(source.at, TEXT_AFTER_MS),
-  });
-  await recordEntries(tx, [{ ...creditOf(token), ...source, to: 'Waiting' }]);
-  afterCommit(tx, () =>
-    sendToken(services, token.serial, stored?.olderToken ?? token.token),
+const oldestWaiting = sql<string>`coalesce((
+  select token from credit_tokens as older
+  where older.device_id = issued.device_id and older.tid < issued.tid
+    and older.delivered_at is null and older.state = 'Issued'
+  order by older.tid limit 1), issued.token)`;
+
+/**
+ * Makes a function that, in one statement, stores a token with the entry that
+ * sets its credit waiting, and then sends its meter the oldest that waits.
+ * `steps` run first. If the last, `allowed`, yields no row, it gives false and does nothing.
+ */
+export function tokenIssuing(name: string, steps: Record<string, SQL>) {
+  const statement = perDatabase(db =>
+    db
+      .with(
+        ...Object.entries({ ...steps, issued: insertToken }).map(
+          ([alias, step]) => db.$with(alias, {}).as(step),
+        ),
+        ...entrySteps(db, sql`exists (select from issued)`),
+      )
+      .select({ oldestWaiting })
+      .from(sql`issued`)
+      .prepare(name),
   );
+  return async (
+    services: Services,
+    db: Queryable,
+    order: TokenOrder,
+    source: Source,
+  ): Promise<boolean> => {
+    const { device, tid, amount } = order;
+    const token = {
+      ...order,
+      ...(await services.tokenIssuer.issue(device, tid, amount)),
+      deviceId: device.id,
+    };
+    const entry: NewEntry = { ...creditOf(token), ...source, to: 'Waiting' };
+    const [stored] = await statement(db).execute({
+      ...token,
+      issuedAt: source.at,
+      sendAt: later(source.at, FIRST_RETRY_MS),
+      textAt: later(source.at, TEXT_AFTER_MS),
+      entries: JSON.stringify([entry]),
+    });
+    if (!stored) return false;
+    afterCommit(db, () =>
+      sendToken(services, device.serial, stored.oldestWaiting),
+    );
+    return true;
+  };
 }
+
+/** The caller holds the device's lock. */
+export const issueToken = tokenIssuing('issue_token', { allowed: sql`select` });

@@ -8,6 +8,7 @@ import { afterCommit, perDatabase, type Queryable } from '../adapters/database';
 import { givenRows } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
 import { recordEntries } from '../ledger/recordEntries';
+import { adjustMeter } from '../meter-settings/adjust';
 import { notifyLinkedUsers } from '../notices/record';
 import type { Services } from '../services';
 import { judgeAnswers } from './answers';
@@ -85,6 +86,27 @@ async function recordArrivals(tx: Queryable, now: Date, tokens: TokenRow[]) {
   );
 }
 
+/** A leaver is owed their token's credit, so if its digits are keyed in after all, the meter gives it up again. */
+async function takeBackFromNewcomer(
+  services: Services,
+  tx: Queryable,
+  tokens: TokenRow[],
+) {
+  for (const token of tokens) {
+    if (!token.deliveredAt || token.withdrawnTo !== 'Owed') continue;
+    await adjustMeter(services, tx, {
+      supplyId: token.supplyId,
+      deviceId: token.deviceId,
+      amount: -token.credited,
+      otherPlace: 'WrittenOff',
+      cause: 'MovedOut',
+      causeKey: `takenBack:${token.id}`,
+      by: 'meter',
+      note: `Token ${token.reference} was keyed in after the move`,
+    });
+  }
+}
+
 /** A meter may remember a TID that a restored backup has forgotten; it must not be reserved again. */
 async function learnTids(tx: Queryable, answers: MeterAnswer[]) {
   if (answers.length === 0) return;
@@ -142,11 +164,9 @@ export async function recordTokenOutcomes(
   const counted = new Set(
     found.filter(token => token.deliveredAt).map(({ id }) => id),
   );
-  await recordArrivals(
-    tx,
-    now,
-    judged.filter(({ id }) => !counted.has(id)),
-  );
+  const uncounted = judged.filter(({ id }) => !counted.has(id));
+  await recordArrivals(tx, now, uncounted);
+  await takeBackFromNewcomer(services, tx, uncounted);
   const known = new Set<string | null>(found.map(({ token }) => token));
   await learnTids(
     tx,
@@ -156,5 +176,5 @@ export async function recordTokenOutcomes(
     ),
   );
   if (judged.some(({ failure }) => failure === 'TidTaken'))
-    afterCommit(tx, () => services.wakeUps.emit('gateway-list'));
+    afterCommit(tx, () => services.wakeUps.emit('payments'));
 }

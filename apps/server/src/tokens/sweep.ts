@@ -7,6 +7,7 @@ const RESENDS_AT_ONCE = 1_000;
 /**
  * A meter that comes back reports, which prompts delivery at once. This is for
  * messages lost while it stayed connected, so the gaps grow with the wait.
+ * A time beyond the longest gap was set by a clock that has since been put right.
  */
 export async function resendDueTokens(services: Services): Promise<void> {
   const { db, clock, meterNetwork } = services;
@@ -14,7 +15,8 @@ export async function resendDueTokens(services: Services): Promise<void> {
     const now = sql`${clock.now()}::timestamptz`;
     const { rows } = await db.execute<{ deviceId: string }>(sql`
       with due as materialized (
-        select id from credit_tokens where ${isIssued} and send_at <= ${now}
+        select id from credit_tokens
+        where ${isIssued} and (send_at <= ${now} or send_at > ${now} + interval '2 hours')
         limit ${RESENDS_AT_ONCE} for no key update skip locked
       )
       update credit_tokens set send_at = ${now} + least(

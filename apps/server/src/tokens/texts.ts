@@ -1,4 +1,5 @@
 import type { Money } from '@smart-gas-meter/domain/money';
+import { HOUR_MS, later } from '@smart-gas-meter/domain/time';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { waitingCredit } from '../ledger/totals';
@@ -17,9 +18,12 @@ type DueText = Pick<
 const keyOf = (tokenId: string) => `token:${tokenId}`;
 
 async function queueSome(services: Services, tx: Queryable): Promise<number> {
+  const now = services.clock.now();
+  // A time far ahead was set by a clock that has since been put right.
   const { rows } = await tx.execute<DueText>(sql`
     with due as materialized (
-      select id from credit_tokens where ${isIssued} and text_at <= ${services.clock.now()}
+      select id from credit_tokens
+      where ${isIssued} and (text_at <= ${now} or text_at > ${later(now, HOUR_MS)})
       order by tid limit ${AT_ONCE} for no key update skip locked
     )
     update credit_tokens set text_at = null

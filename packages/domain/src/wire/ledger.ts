@@ -38,6 +38,13 @@ export const HANDOVER_CAUSES = [
 export const LEDGER_CAUSES = [
   'Paid',
   ...DELIVERY_CAUSES,
+  /** Credit left a dead token, or came to its successor. */
+  'Reissued',
+  /** A replaced device's balance went to the new one. */
+  'BalanceMoved',
+  /** The customer left. */
+  'MovedOut',
+
   'Refunded',
   /** Staff entered an adjustment that a meter holds and a restore had lost. */
   'AdjustmentFound',

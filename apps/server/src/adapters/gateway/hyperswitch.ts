@@ -8,13 +8,20 @@ import {
   merchantBody,
   minorUnits,
   paymentBody,
+  paymentListBody,
   refundBody,
+  refundListBody,
   webhookBody,
 } from './hyperswitchBodies';
-import { GatewayFault, type PaymentGateway } from './paymentGateway';
+import {
+  GatewayFault,
+  type GatewayRecord,
+  type PaymentGateway,
+} from './paymentGateway';
 
 const DUPLICATE = 'HE_01';
 const NOT_FOUND = 'HE_02';
+const PAGE_SIZE = 100;
 const SHORTEST_LINK_SECONDS = 60;
 
 interface Reply {
@@ -75,17 +82,23 @@ export function createHyperswitchGateway(settings: Settings): PaymentGateway {
     );
   }
 
+  const newPayment = (record: GatewayRecord) => ({
+    payment_id: record.gatewayRef,
+    description: record.reference,
+    amount: minorUnits(record.amount, record.currency),
+    currency: record.currency,
+    profile_id: settings.GATEWAY_PROFILE_ID,
+    metadata: record.copy,
+  });
+
   return {
     read,
 
-    async open({ gatewayRef, reference, amount, currency, returnUrl, lifeMs }) {
+    async open({ returnUrl, lifeMs, ...record }) {
       const reply = await call('/payments', {
-        payment_id: gatewayRef,
-        description: reference,
-        amount: minorUnits(amount, currency),
-        currency,
-        profile_id: settings.GATEWAY_PROFILE_ID,
+        ...newPayment(record),
         capture_method: 'automatic',
+        authentication_type: 'three_ds',
         payment_link: true,
         payment_link_config: { skip_status_screen: true },
         return_url: returnUrl,
@@ -95,8 +108,56 @@ export function createHyperswitchGateway(settings: Settings): PaymentGateway {
         ),
       });
       return errorOf(reply) === DUPLICATE
-        ? linkOfExisting(gatewayRef)
+        ? linkOfExisting(record.gatewayRef)
         : bodyOf(reply, linkBody);
+    },
+
+    // A paid payment's metadata cannot be changed with every processor, so this is a new one with no link.
+    async keep(record, timeoutMs) {
+      let reply = await call('/payments', newPayment(record), timeoutMs);
+      if (errorOf(reply) === DUPLICATE)
+        reply = await call(
+          `/payments/${record.gatewayRef}`,
+          undefined,
+          timeoutMs,
+        );
+      return bodyOf(reply, paymentBody).copy;
+    },
+
+    async *listPayments(since) {
+      const query = new URLSearchParams({
+        'limit': String(PAGE_SIZE),
+        'created.gte': since.toISOString(),
+      });
+      for (let before = Infinity; ;) {
+        const { data } = bodyOf(
+          await call(`/payments/list?${query}`),
+          paymentListBody,
+        );
+        yield data
+          .filter(
+            ({ profile_id: id }) => !id || id === settings.GATEWAY_PROFILE_ID,
+          )
+          .flatMap(body => paymentBody.safeParse(body).data ?? []);
+        const oldest = data[PAGE_SIZE - 1];
+        if (!oldest) return;
+        // Pages overlap by a millisecond, since payments can share one.
+        before = Math.min(oldest.created.getTime() + 1, before - 1);
+        query.set('created.lt', new Date(before).toISOString());
+      }
+    },
+
+    async *listRefunds(since) {
+      for (let offset = 0; ; offset += PAGE_SIZE) {
+        const reply = await call('/refunds/list', {
+          start_time: since.toISOString(),
+          limit: PAGE_SIZE,
+          offset,
+        });
+        const { data } = bodyOf(reply, refundListBody);
+        yield data;
+        if (data.length < PAGE_SIZE) return;
+      }
     },
 
     async cancel(gatewayRef, timeoutMs) {
@@ -113,7 +174,7 @@ export function createHyperswitchGateway(settings: Settings): PaymentGateway {
       });
       if (reply.status !== 400) return bodyOf(reply, refundBody);
       // A repeat is refused, as a duplicate or as too much, and never replayed.
-      const earlier = await call(`/refunds/${refundRef}`);
+      const earlier = await call(`/refunds/${refundRef}?force_sync=true`);
       return errorOf(earlier) === NOT_FOUND
         ? { refundRef, gatewayRef, amount, currency, state: 'Failed' }
         : bodyOf(earlier, refundBody);

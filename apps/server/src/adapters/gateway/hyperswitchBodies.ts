@@ -46,6 +46,8 @@ export const paymentBody = z
     status: z.string(),
     amount_received: z.int().nullish(),
     description: z.string().nullish(),
+    created: z.coerce.date().nullish().catch(null),
+    metadata: z.unknown().optional(),
   })
   .transform((body): GatewayPayment => {
     const state = STATE_OF_STATUS.get(body.status) ?? 'InFlight';
@@ -57,6 +59,8 @@ export const paymentBody = z
       amount: (received ?? body.amount) * moneyPerMinorUnit(body.currency),
       currency: body.currency,
       reference: body.description ?? null,
+      createdAt: body.created ?? null,
+      copy: body.metadata,
     };
   });
 
@@ -79,6 +83,17 @@ export const refundBody = z
     amount: body.amount * moneyPerMinorUnit(body.currency),
     currency: body.currency,
   }));
+
+export const paymentListBody = z.object({
+  data: z.array(
+    z.looseObject({
+      created: z.coerce.date(),
+      profile_id: z.string().nullish(),
+    }),
+  ),
+});
+
+export const refundListBody = z.object({ data: z.array(refundBody) });
 
 /** The customer's web view loads this, so it must be a web page. */
 export const linkBody = z

@@ -23,6 +23,10 @@ export interface GatewayPayment {
   amount: Money;
   currency: string;
   reference: string | null;
+  /** By the gateway's clock. */
+  createdAt: Date | null;
+  /** Our `Copy`, if the record is ours. */
+  copy?: unknown;
 }
 
 export interface GatewayRefund {
@@ -38,11 +42,18 @@ export type GatewayEvent =
   | { kind: 'Refund'; refund: GatewayRefund }
   | { kind: 'Other' };
 
-export interface Checkout {
+/** Facts of ours that the gateway stores and gives back. */
+export type Copy = Record<string, string>;
+
+export interface GatewayRecord {
   gatewayRef: string;
   reference: string;
   amount: Money;
   currency: string;
+  copy: Copy;
+}
+
+export interface Checkout extends GatewayRecord {
   returnUrl: string;
   lifeMs: number;
 }
@@ -58,9 +69,14 @@ export class GatewayFault extends Error {
 export interface PaymentGateway {
   /** Gives the address of the page on which the customer pays. */
   open(checkout: Checkout): Promise<string>;
+  /** Stores a record that nobody can pay, unless its id is in use. Gives the copy that was stored first. */
+  keep(record: GatewayRecord, timeoutMs?: number): Promise<unknown>;
   /** Null if the gateway has no such payment. */
   read(gatewayRef: string, timeoutMs?: number): Promise<GatewayPayment | null>;
-  /** Gives the payment as it then stands, which is not Cancelled if it was too late. */
+  /** Pages of the payments and kept records made since then. Their states and amounts need not be exact. */
+  listPayments(since: Date): AsyncIterable<GatewayPayment[]>;
+  listRefunds(since: Date): AsyncIterable<GatewayRefund[]>;
+  /** Only for an Unpaid one: the bank is not told. Gives the payment as it then stands, which is not Cancelled if it was too late. */
   cancel(
     gatewayRef: string,
     timeoutMs?: number,

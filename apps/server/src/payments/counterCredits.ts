@@ -1,0 +1,145 @@
+import { randomUUID } from 'node:crypto';
+import { AMOUNT_LIMITS } from '@smart-gas-meter/domain/amount';
+import { wholeMoney } from '@smart-gas-meter/domain/money';
+import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Api } from '../http/api';
+import { invalidInput, Refusal } from '../http/refusal';
+import { storableText } from '../http/schemas';
+import { queueMessages } from '../messages/outbox';
+import type { Services } from '../services';
+import { hasNumber } from '../supplies/meterRecords';
+import { typedConsumerNumber } from '../supplies/schemas';
+import { paymentFileSchema } from './backOfficeSchemas';
+import { awaitGatewayList } from './gatewayList';
+import { askGateway, CUSTOMER_WAIT_MS } from './inquiry';
+import { fileView, selectFiles } from './paymentFiles';
+import { gatewayRefOf, newReference } from './references';
+import { checkAmount, lockPayableMeter, requestIdReused } from './start';
+import { issuePaidToken } from './success';
+import { payments } from './tables';
+import { takeTid } from './tids';
+
+const creditRequest = z.object({
+  requestId: z.guid(),
+  kind: z.enum(['Cash', 'Goodwill']),
+  amount: z.number().meta({
+    description: 'Whole units up to 10,000; cash from 100, goodwill from 1',
+  }),
+  note: storableText.trim().max(1_000).default(''),
+});
+
+type Credit = z.output<typeof creditRequest> & {
+  consumerNumber: string;
+  by: string;
+};
+
+function checkCredit({ kind, amount, note }: Credit): void {
+  if (kind === 'Cash') return checkAmount(amount);
+  if (!Number.isInteger(amount) || amount < 1 || amount > AMOUNT_LIMITS.most) {
+    throw new Refusal(
+      400,
+      'AmountOutOfRange',
+      `Goodwill must be a whole number from 1 to ${AMOUNT_LIMITS.most}.`,
+    );
+  }
+  if (!note) throw invalidInput('Goodwill needs a note that says why.');
+}
+
+/** A payment that is paid from the start. Gives nothing if a twin of the request got there first. */
+const record = (services: Services, credit: Credit) =>
+  services.db.transaction(async tx => {
+    const locked = await lockPayableMeter(tx, hasNumber(credit.consumerNumber));
+    if (await tx.$count(payments, eq(payments.requestId, credit.requestId)))
+      return undefined;
+    const { meter, device } = locked;
+    const id = randomUUID();
+    const at = services.clock.now();
+    const tid = await takeTid(tx, locked, at);
+    const [payment] = await tx
+      .insert(payments)
+      .values({
+        id,
+        requestId: credit.requestId,
+        reference: newReference(),
+        gatewayRef: gatewayRefOf(id),
+        supplyId: meter.id,
+        deviceId: device.id,
+        guest: false,
+        method: credit.kind,
+        amount: wholeMoney(credit.amount),
+        currency: services.settings.CURRENCY,
+        tid,
+        creditTotalBefore: device.creditTotal,
+        status: 'Success',
+        attempted: true,
+        createdAt: at,
+        expiresAt: at,
+        paidAt: at,
+        askAt: later(at, MINUTE_MS),
+      })
+      .onConflictDoNothing({ target: payments.requestId })
+      .returning();
+    if (!payment) return undefined;
+    const witness = { at, by: credit.by, note: credit.note || null };
+    await issuePaidToken(services, tx, { ...payment, tid, device }, witness);
+    if (credit.kind === 'Cash') {
+      const { amount, reference } = payment;
+      await queueMessages(services, tx, [
+        {
+          key: `cash:${reference}`,
+          to: { supplyId: meter.id },
+          content: {
+            kind: 'CashReceived',
+            amount,
+            reference,
+            serial: device.serial,
+          },
+        },
+      ]);
+    }
+    return payment;
+  });
+
+/** Gives the one receipt for this request, however often it is sent. */
+async function giveCredit(services: Services, credit: Credit) {
+  checkCredit(credit);
+  const find = async () =>
+    (
+      await selectFiles(services.db).where(
+        eq(payments.requestId, credit.requestId),
+      )
+    )[0];
+  let file = await find();
+  if (!file) {
+    await awaitGatewayList(services);
+    const payment = await record(services, credit);
+    if (payment) await askGateway(services, payment, CUSTOMER_WAIT_MS);
+    file = await find();
+  }
+  if (
+    file?.consumerNumber !== credit.consumerNumber ||
+    file.payment.method !== credit.kind ||
+    file.payment.amount !== wholeMoney(credit.amount)
+  )
+    throw requestIdReused();
+  return fileView(file);
+}
+
+export function counterCreditRoute(api: Api, services: Services): void {
+  api.post(
+    '/backoffice/consumers/:consumerNumber/credits',
+    {
+      config: { access: 'backOffice', role: 'Finance' },
+      schema: {
+        summary: 'Give credit for cash, or as goodwill',
+        params: z.object({ consumerNumber: typedConsumerNumber }),
+        body: creditRequest,
+        response: { 200: paymentFileSchema },
+      },
+    },
+    ({ params, body, actor }) =>
+      giveCredit(services, { ...body, ...params, by: actor }),
+  );
+}

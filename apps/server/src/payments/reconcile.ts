@@ -1,0 +1,137 @@
+import { moneyText, type Money } from '@smart-gas-meter/domain/money';
+import { DAY_MS, later } from '@smart-gas-meter/domain/time';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
+import {
+  DIFFERENCE_KINDS,
+  type DifferenceKind,
+  type SettlementResult,
+} from '@smart-gas-meter/domain/wire/settlements';
+import { lt, sql } from 'drizzle-orm';
+import { millisecondsOf } from '../adapters/givenRows';
+import { addDays } from '../calendar';
+import { invalidInput } from '../http/refusal';
+import type { Services } from '../services';
+import { noteDiscrepancy } from './discrepancies';
+import { settlementRows } from './tables';
+
+const MOST_LISTED = 1_000;
+
+type Found = {
+  kind: DifferenceKind;
+  reference: string;
+  gatewayRef: string | null;
+  settled: Money;
+  paid: Money;
+  total: number;
+};
+
+const WORDING: Record<
+  DifferenceKind,
+  (settled: string, paid: string) => string
+> = {
+  NotCredited: settled =>
+    `The processor took ${settled}, and no token was made. Credit or refund it.`,
+  WrongAmount: (settled, paid) =>
+    `The processor settled ${settled}, and ${paid} was credited.`,
+  TakenBack: (settled, paid) =>
+    `The processor returned money and kept ${settled}, but ${paid} is still credited.`,
+  UnknownPayment: settled =>
+    `The processor settled ${settled} for a payment that we do not have.`,
+  NotSettled: (_settled, paid) =>
+    `${paid} was credited, and the file does not have it.`,
+};
+
+/** A file's rows summed for each payment, which a row may name by either reference. */
+const filed = (settlementId: string) => sql`
+  select coalesce(named.reference, line.reference) as reference,
+    coalesce(sum(line.amount) filter (where line.amount > 0), 0)::bigint as taken,
+    sum(line.amount)::bigint as settled
+  from settlement_rows as line left join payments as named on named.gateway_ref = line.reference
+  where settlement_id = ${settlementId} group by 1`;
+
+interface Days {
+  from?: CalendarDate;
+  to?: CalendarDate;
+}
+
+/** Unless told, a file covers the days on which its first and last payments began. */
+async function daysCovered(
+  { db, calendar }: Services,
+  settlementId: string,
+  given: Days,
+) {
+  const { rows } = await db.execute<
+    Record<'first' | 'last', number | null>
+  >(sql`
+    select ${millisecondsOf('min(created_at)')} as first, ${millisecondsOf('max(created_at)')} as last
+    from (${filed(settlementId)}) as filed join payments using (reference) where taken > 0`);
+  const dayOf = (ms?: number | null) =>
+    ms ? calendar.dateOf(new Date(ms)) : null;
+  const from = given.from ?? dayOf(rows[0]?.first) ?? given.to ?? null;
+  const to = given.to ?? dayOf(rows[0]?.last) ?? from;
+  if (from && to && from > to)
+    throw invalidInput(`The days run backwards, from ${from} to ${to}.`);
+  return { from, to };
+}
+
+/** Holds a file against our payments, both ways. Money that made no token is also listed as a discrepancy. */
+export async function compareSettlement(
+  services: Services,
+  settlementId: string,
+  given: Days,
+): Promise<SettlementResult> {
+  const { db, calendar, clock, settings } = services;
+  const { from, to } = await daysCovered(services, settlementId, given);
+  const start = from && calendar.startOf(from);
+  const end = to && calendar.startOf(addDays(to, 1));
+  const { rows } = await db.execute<Found>(sql`
+    with filed as (${filed(settlementId)}), compared as (
+      select filed.reference, gateway_ref, settled,
+        case when paid_at is null then 0 else amount end as paid,
+        case
+          when id is null then case when settled <> 0 then 'UnknownPayment' end
+          when paid_at is null then case when settled > 0 then 'NotCredited' end
+          when taken not in (0, amount) and settled <> amount then 'WrongAmount'
+          when settled < least(taken, amount) and status <> 'Refunded' then 'TakenBack'
+        end as kind
+      from filed left join payments on payments.reference = filed.reference and method = 'Gateway'
+      union all
+      select reference, gateway_ref, 0, amount, 'NotSettled' from payments
+      where paid_at >= ${start} and created_at >= ${start} and created_at < ${end}
+        and method = 'Gateway' and status = 'Success'
+        and not exists (select from filed where filed.reference = payments.reference)
+    )
+    select kind, reference, gateway_ref as "gatewayRef", settled, paid, count(*) over () as total
+    from compared where kind is not null
+    order by array_position(${sql.param(DIFFERENCE_KINDS)}::text[], kind), reference
+    limit ${MOST_LISTED}`);
+
+  for (const { kind, gatewayRef, reference, settled } of rows) {
+    if (kind !== 'NotCredited' || !gatewayRef) continue;
+    await noteDiscrepancy(db, clock.now(), kind, {
+      gatewayRef,
+      reference,
+      status: 'in the settlement file',
+      amount: settled,
+      currency: settings.CURRENCY,
+    });
+  }
+  const differences = rows.map(({ kind, reference, gatewayRef, ...sums }) => {
+    const [settled, paid] = [moneyText(sums.settled), moneyText(sums.paid)];
+    return {
+      kind,
+      reference,
+      gatewayRef,
+      settled,
+      paid,
+      message: WORDING[kind](settled, paid),
+    };
+  });
+  return { from, to, differenceCount: rows[0]?.total ?? 0, differences };
+}
+
+export async function forgetOldSettlements({ db, clock }: Services) {
+  await db
+    .delete(settlementRows)
+    .where(lt(settlementRows.receivedAt, later(clock.now(), -DAY_MS)));
+}

@@ -1,0 +1,96 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import type { Services } from '../services';
+import { lockMeter } from '../supplies/meterRecords';
+import { meters } from '../supplies/tables';
+import { stopToken, withdrawToken } from '../tokens/endings';
+import { issueToken, type TokenDevice } from '../tokens/issue';
+import { creditTokens, type TokenRow } from '../tokens/tables';
+import { keepTid } from './gatewayCopy';
+import { unlessGatewayFails } from './inquiry';
+import type { Witness } from './success';
+import { noteTidUsed, takeTid } from './tids';
+
+const AT_ONCE = 200;
+
+/** For a query on `credit_tokens`: its credit is neither on a meter nor on its way elsewhere. */
+export const isStillDue = and(
+  isNull(creditTokens.deliveredAt),
+  isNull(creditTokens.withdrawnTo),
+  sql`not exists (select from refunds
+    where refunds.payment_id = credit_tokens.payment_id and refunds.state <> 'Failed')`,
+);
+
+/** Passes a dead token's credit to a new one. The caller holds the locks of both devices. */
+export async function issueSuccessor(
+  services: Services,
+  tx: Queryable,
+  dead: TokenRow,
+  next: { device: TokenDevice; tid: number },
+  witness: Witness,
+): Promise<void> {
+  const reason = { ...witness, cause: 'Reissued' } as const;
+  await stopToken(tx, dead.id, 'MeterRemoved');
+  await withdrawToken(tx, dead.id, 'Transfer', reason);
+  const creditTotalBefore =
+    next.device.id === dead.deviceId ? dead.creditTotalBefore : 0;
+  await issueToken(
+    services,
+    tx,
+    { ...dead, ...next, creditTotalBefore },
+    { ...reason, from: 'Transfer', causeKey: `successor:${dead.id}` },
+  );
+}
+
+const isTaken = and(isStillDue, eq(creditTokens.failure, 'TidTaken'));
+
+async function replaceTaken(services: Services, dead: TokenRow) {
+  const { db, clock } = services;
+  async function lockIfStillTaken(tx: Queryable) {
+    const locked = await lockMeter(tx, eq(meters.id, dead.supplyId));
+    const isStill = await tx.$count(
+      creditTokens,
+      and(eq(creditTokens.id, dead.id), isTaken),
+    );
+    const isInPlace =
+      !locked.meter.closedAt && locked.device.id === dead.deviceId;
+    return isStill && isInPlace ? locked : null;
+  }
+  const offer = await db.transaction(async tx => {
+    const locked = await lockIfStillTaken(tx);
+    return (
+      locked && {
+        serial: locked.device.serial,
+        tid: await takeTid(tx, locked, clock.now()),
+      }
+    );
+  });
+  if (!offer) return;
+  // By the digits: of two payments that share them, another restore may find the other one dead.
+  const tid = await keepTid(services, dead.token, { ...dead, ...offer });
+  await db.transaction(async tx => {
+    const locked = await lockIfStillTaken(tx);
+    if (!locked) return;
+    await noteTidUsed(tx, { ...offer, tid });
+    await issueSuccessor(
+      services,
+      tx,
+      dead,
+      { device: locked.device, tid },
+      { at: clock.now(), by: 'meter' },
+    );
+  });
+}
+
+/** A token whose TID was taken can never be applied, so a second one cannot double its credit. */
+export async function replaceTakenTokens(services: Services): Promise<void> {
+  const taken = await services.db
+    .select()
+    .from(creditTokens)
+    .where(isTaken)
+    .orderBy(creditTokens.tid)
+    .limit(AT_ONCE);
+  await unlessGatewayFails(services, async () => {
+    for (const token of taken) await replaceTaken(services, token);
+  });
+}
