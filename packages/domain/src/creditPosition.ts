@@ -96,8 +96,13 @@ function creditOffMeter(view: CreditView, known: Knowledge, held: Evidence) {
   return {
     waiting: offMeter - refusedSince,
     refused: refusedBefore + refusedSince,
-    refusesCredit: refusals.some(({ outcome }) =>
-      LASTING_REFUSALS.includes(outcome),
+    refusesCredit: refusals.some(
+      ({ outcome, counter }) =>
+        LASTING_REFUSALS.includes(outcome) &&
+        !held.reports.some(
+          ({ report }) =>
+            report.outcome === 'Applied' && report.counter > counter,
+        ),
     ),
   };
 }

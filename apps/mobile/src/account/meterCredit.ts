@@ -38,14 +38,17 @@ export function meterCredit(
 export function meterCredit(meterId: string, view?: CreditView | null) {
   const linked = linkedMeter(meterId);
   const { reports, ...data } = dataOf(heldSyncData(), meterId);
-  const payments = heldReceipts()
+  const receipts = heldReceipts().filter(
+    ({ request }) => request.meterId === meterId,
+  );
+  const payments = receipts
     .filter(isAnswered)
-    .filter(({ payment, lapsed }) => payment.meterId === meterId && !lapsed)
+    .filter(({ lapsed }) => !lapsed)
     .map(({ payment }) => payment);
   const [first, ...others] = [
     linked,
     data.view,
-    ...payments.map(({ meter }) => meter),
+    ...[...receipts, ...payments].map(({ meter }) => meter),
     view,
   ].flatMap(known => known ?? []);
   if (!first) return null;
