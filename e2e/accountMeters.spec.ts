@@ -107,7 +107,7 @@ test('each state of a meter says what to do, and waiting credit stands apart fro
 
   for (const [name, advice] of [
     ['Farm', 'Your phone can carry the credit'],
-    ['Grandmother’s flat in Kothrud', 'Recharge at least ₹181'],
+    ['Grandmother’s flat in Kothrud', 'Pay at least ₹181'],
     ['Shop', 'a recharge will not reopen the valve'],
   ]) {
     await card(page, name).click();

@@ -4,6 +4,7 @@ import {
   heading,
   openSync,
   paidWhileOffline,
+  tokenEnteredBy,
 } from './support/bluetooth';
 import { expect, test } from './support/fixtures';
 import { layoutFaults, PHONES } from './support/layout';
@@ -25,12 +26,12 @@ const RADIO_PROBLEMS = {
 
 const LINK_CALLS = '**/radio/links/*/*';
 
-/** Holds back the nth command, and gives its route. */
+/** Holds back the nth command that enters a token, and gives its route. */
 const heldCommand = (page, nth) =>
   new Promise(resolve => {
     let writes = 0;
     void page.route(LINK_CALLS, route =>
-      route.request().method() === 'PUT' && ++writes === nth
+      tokenEnteredBy(route.request()) && ++writes === nth
         ? resolve(route)
         : route.fallback(),
     );
@@ -109,7 +110,9 @@ for (const { width, height } of PHONES) {
 
       await button(page, 'Sync to meter now').click();
       await button(page, 'Start sync').click();
-      await expect(page.getByText('The gas is still off')).toBeVisible();
+      await expect(
+        page.getByText('The meter reported tampering').last(),
+      ).toBeVisible();
       await look('valve-closed');
 
       await button(page, 'Done').click();
@@ -152,7 +155,7 @@ for (const { width, height } of PHONES) {
       await openSync(page);
       let writes = 0;
       await page.route(LINK_CALLS, async route => {
-        if (route.request().method() === 'PUT')
+        if (tokenEnteredBy(route.request()))
           await sandbox.setMeter(meter, { keyExpired: ++writes === 2 });
         await route.fallback();
       });

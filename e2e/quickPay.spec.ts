@@ -83,14 +83,14 @@ test('acceptance 5: the balance rises and the token is delivered remotely', asyn
 }) => {
   const meter = await sandbox.addMeter();
   await app.reachGateway(meter);
+  const [{ payment }] = JSON.parse(
+    (await phone.stored())['keychain.receipts'],
+  ).value;
   await phone.pay('Success');
 
   await app.says(ON_METER);
   await expect(app.text('₹750.03')).toBeVisible();
   await expect(page.getByText('Delivered over the network')).toBeVisible();
-  const [{ payment }] = JSON.parse(
-    (await phone.stored())['keychain.receipts'],
-  ).value;
   const { creditToken } = await demo.must('GET', `/payments/${payment.id}`);
   expect(creditToken.state).toBe('DeliveredRemote');
   expect((await sandbox.meter(meter)).balance).toBe('750.02624');
@@ -114,14 +114,15 @@ test('the gateway is the number and five taps from Welcome', async ({
   expect(await page.evaluate('taps')).toBeLessThanOrEqual(5);
 });
 
-test("nothing is left on the device once a guest's receipt is closed", async ({
+test("nothing is left on the device once a guest's receipt has been seen", async ({
   phone,
   sandbox,
 }) => {
   await app.reachGateway(await sandbox.addMeter());
+  expect(await phone.stored()).not.toEqual({});
   await phone.pay('Success');
   await app.says(ON_METER);
-  expect(await phone.stored()).not.toEqual({});
+  await expect.poll(phone.stored).toEqual({});
   await app.button('Done').click();
   await expect(app.button('Quick Pay')).toBeVisible();
   await expect.poll(phone.stored).toEqual({});

@@ -113,8 +113,8 @@ for (const viewport of PHONES) {
       await sandbox.setMeter(tampered, { tamper: true });
       await phone.open({ customer });
       await page.getByRole('button', { name: /^Kitchen.*Tamper/ }).click();
-      await app.button('Recharge').click();
-      await look('amount-tamper', 'Credit will not reopen this valve');
+      await look('detail-tamper', 'paying will not reopen the valve');
+      await expect(app.button('Recharge')).toHaveCount(0);
     });
 
     test('payments that do not go through', async ({
@@ -192,7 +192,7 @@ for (const viewport of PHONES) {
 
       await rewritePayments(page, paid => ({
         ...paid,
-        creditMayBeDelayed: false,
+        meter: { ...paid.meter, creditMayBeDelayed: false },
         paidAt: '2099-01-01T00:00:00Z',
       }));
       await look('sending', 'on its way to your meter');

@@ -1,3 +1,5 @@
+import { GATT } from '@smart-gas-meter/domain/gattProfile';
+import { decodeCommand } from '@smart-gas-meter/domain/meterFrames';
 import { expect } from './fixtures';
 
 export const button = (page, name) => page.getByRole('button', { name });
@@ -28,3 +30,9 @@ export async function openSync(page) {
   await button(page, /^Sync via Bluetooth/).click();
   await expect(heading(page, 'Bluetooth sync')).toBeVisible();
 }
+
+/** The digits in a request of the preview's radio, if it enters a token. */
+export const tokenEnteredBy = request =>
+  request.method() === 'PUT' &&
+  request.url().endsWith(GATT.command) &&
+  decodeCommand(Buffer.from(request.postDataJSON().value, 'base64'))?.token;

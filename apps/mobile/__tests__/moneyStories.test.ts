@@ -49,6 +49,20 @@ const story = fc.record({
   ),
 });
 
+/** With only a lookup to go by, digits that were keyed in and then burnt leave no trace that a phone could read. */
+function untraceable() {
+  const views = world.told.filter(({ fromServer }) => fromServer);
+  const from = Math.max(0, ...views.map(({ counter }) => counter));
+  const next = world.told.find(({ counter }) => counter > from);
+  if (!next || views.some(view => view.counter === from && view.withTotal))
+    return 0;
+  const [before, after] = [from, next.counter].map(
+    at => world.reports[at].report,
+  );
+  const gained = after.creditTotal - before.creditTotal;
+  return after.balance - before.balance < gained ? gained : 0;
+}
+
 function checkWhatTheAppSays() {
   const credit = meterCredit(METER.meterId);
   const { told, tokens } = world;
@@ -70,7 +84,7 @@ function checkWhatTheAppSays() {
 
   const offMeter = tokens.filter(({ id }) => !holds.has(id));
   assert.ok(
-    credit.waiting + credit.refused <= sumOf(offMeter),
+    credit.waiting + credit.refused <= sumOf(offMeter) + untraceable(),
     'it counts credit twice',
   );
   for (const [id, place] of Object.entries(credit.places))

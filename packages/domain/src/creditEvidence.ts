@@ -150,15 +150,22 @@ export function arrivedSince(
   if (view.creditTotal !== undefined)
     return Math.max(0, report.creditTotal - moneyOf(view.creditTotal));
 
-  // A lookup has no lifetime total, so digits that someone keyed in show only
-  // in the balance, less the gas used since. No top-up is as small as that gas.
-  const proved = totalCredit(
+  // A lookup has no lifetime total, so digits that someone keyed in before the first
+  // report show only in its balance, less the gas used since. No top-up is as small as that gas.
+  const first =
+    evidence.reports.find(heard => heard.report.counter > view.reportCounter)
+      ?.report ?? report;
+  const witnessed = report.creditTotal - first.creditTotal;
+  const applied = totalCredit(
     answeredSince(view, evidence).filter(
       ({ outcome, counter }) =>
-        provesDelivery(outcome) && counter > view.reportCounter,
+        outcome === 'Applied' && counter > view.reportCounter,
     ),
   );
-  const rise = report.balance - moneyOf(view.balance);
-  if (rise <= proved) return proved;
-  return waiting - rise < wholeMoney(AMOUNT_LIMITS.least) ? waiting : rise;
+  const certain = Math.max(witnessed, applied);
+  const atLeast = witnessed + first.balance - moneyOf(view.balance);
+  if (atLeast <= certain) return certain;
+  return waiting - atLeast < wholeMoney(AMOUNT_LIMITS.least)
+    ? waiting
+    : atLeast;
 }

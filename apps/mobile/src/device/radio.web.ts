@@ -1,3 +1,5 @@
+import { GATT } from '@smart-gas-meter/domain/gattProfile';
+import { decodeCommand } from '@smart-gas-meter/domain/meterFrames';
 import type { RefusalBody } from '@smart-gas-meter/domain/wire/common';
 import type { Radio } from 'src/types/radio';
 import { fromBase64, toBase64 } from 'src/utils/base64';
@@ -89,7 +91,9 @@ export function openRadio(): Radio {
     async write(characteristic, value) {
       await airTime(AIR_TIME_MS.write);
       await overTheLink('PUT', characteristic, { value: toBase64(value) });
-      if (phoneSwitches().dropLinkAfterWrite) await disconnect();
+      const entersToken =
+        characteristic === GATT.command && decodeCommand(value)?.token;
+      if (entersToken && phoneSwitches().dropLinkAfterWrite) await disconnect();
     },
 
     disconnect,

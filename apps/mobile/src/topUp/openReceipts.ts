@@ -12,6 +12,7 @@ import {
   heldReceipts,
 } from 'src/stores/receiptStore';
 import { releaseMeter, saveSyncData } from 'src/stores/syncDataStore';
+import { uploadReports } from 'src/sync/outbox';
 import type { RechargeMeter } from 'src/types/routes';
 import { checkPayment } from './paying';
 
@@ -64,11 +65,12 @@ const check = (receipts: ReturnType<typeof answered>) =>
 export const checkReceiptsFor = (meterId: string) =>
   check(receiptsFor(meterId));
 
-/** The receipts are asked about too, so that none is older than the balance beside it. */
+/** There is a connection, so all else that the phone holds of the meter is brought up to date too. */
 export const noteLookup = (meter: RechargeMeter) =>
   Promise.all([
     keepWord(meter.meterId, meter),
     checkReceiptsFor(meter.meterId),
+    uploadReports(),
   ]);
 
 export async function followSetAside() {
