@@ -67,8 +67,8 @@ for (const viewport of PHONES) {
       await look('lookup-missing', 'No meter has this number');
       for (let miss = 0; miss < 10; miss++)
         await app.button('Find meter').click();
-      await look('lookup-limited', 'Too many tries');
-      await sandbox.advanceClock(11 * 60);
+      await look('lookup-limited', 'One more check');
+      await app.field(/^Last 4 digits/).fill(meter.serial.slice(-4));
       await phone.set({ airplane: true });
       await look('lookup-offline', 'No connection');
       await phone.set({ airplane: false });
