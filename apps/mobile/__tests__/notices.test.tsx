@@ -40,6 +40,11 @@ test.each([
   ],
   ['GasOn', /^Home has gas again. Check that no burner was left open.$/, HOME],
   ['CreditArrived', /^Home has been credited with ₹500.03/, HOME],
+  [
+    'PriceChange',
+    /^Home will be charged ₹60.00 per SCM and ₹62.00 a month from 15 Feb 2027.$/,
+    HOME,
+  ],
   ['PaymentConfirmedLate', /₹500. There is no need to pay again/, HOME],
   [
     'ComplaintChanged',

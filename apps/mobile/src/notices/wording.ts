@@ -4,6 +4,7 @@ import { t } from 'src/i18n';
 import type { PhoneNotification } from 'src/types/notifications';
 import { amountLabel, moneyLabel } from 'src/utils/format';
 import { meterName } from 'src/utils/meters';
+import { calendarLabel } from 'src/wording/dates';
 import { daysLeftLabel } from 'src/wording/meterWords';
 
 type MeterNotice = Extract<Notice, { meterId: string }>;
@@ -14,6 +15,8 @@ function figureOf(notice: MeterNotice): string {
     case 'GasOff':
     case 'GasOn':
       return moneyLabel(notice.balance, notice.currency);
+    case 'PriceChange':
+      return moneyLabel(notice.ratePerScm, notice.currency);
     case 'CreditArrived':
       return moneyLabel(notice.credited, notice.currency);
     case 'PaymentConfirmedLate':
@@ -66,17 +69,24 @@ export function notificationFor(
     case 'GasOff':
     case 'GasOn':
     case 'CreditArrived':
+    case 'PriceChange':
     case 'PaymentConfirmedLate': {
       const meter = meters.find(({ id }) => id === notice.meterId);
       const name = meter ? meterName(meter) : t('accounts.notices.yourMeter');
       return {
         // Only the latest word on a meter's balance is worth keeping in the tray.
-        id: notice.kind === 'PaymentConfirmedLate' ? notice.id : notice.meterId,
+        id: ['PaymentConfirmedLate', 'PriceChange'].includes(notice.kind)
+          ? notice.id
+          : notice.meterId,
         title: t(`accounts.notices.${notice.kind}.title`),
         body: [
           t(`accounts.notices.${notice.kind}.body`, {
             name,
             figure: figureOf(notice),
+            ...(notice.kind === 'PriceChange' && {
+              fixed: moneyLabel(notice.fixedMonthly, notice.currency),
+              date: calendarLabel(notice.validFrom),
+            }),
           }),
           daysLeftOf(notice),
           nextStepOf(notice),

@@ -5,6 +5,7 @@ import { givenRows, millisecondsOf } from '../adapters/givenRows';
 import { rateOn, readRateBook, type PlanTerm } from '../plans/rateBook';
 import type { Services } from '../services';
 import { planTermsOf } from '../supplies/planTerms';
+import { announcePrices } from './announce';
 import { firstDifference, firstDisagreement, pricesFrom } from './prices';
 import { isAwaited } from './tables';
 
@@ -99,6 +100,15 @@ export async function refreshPrices(
     on conflict (device_id) do update set
       number = greatest(excluded.number, stored.number + 1, stored.held_number + 1),
       prices = excluded.prices, differs_from = excluded.differs_from`);
+  await announcePrices(
+    services,
+    tx,
+    outdated.map(({ device, prices }) => ({
+      supplyId: device.supplyId,
+      was: device.prices ?? [],
+      now: prices,
+    })),
+  );
   return [...awaited, ...outdated.map(row => row.device.id)];
 }
 

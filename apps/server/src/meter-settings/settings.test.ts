@@ -13,6 +13,7 @@ import {
 import { addMeter, testPlan } from '../testing/testMeters';
 import { figuresOf } from '../testing/testReadings';
 import { startTestServer } from '../testing/testServer';
+import { addUser } from '../testing/testUsers';
 import { readHeldSettings } from './held';
 
 let server, meter;
@@ -51,6 +52,22 @@ test('L6: new rates are sent unasked, and only the signature marks them as arriv
   );
   await server.runSweeps();
   expect(takeManagement(server, meter)).toEqual([]);
+});
+
+test('a coming rate is on the plan, with one notice, which a corrected rate replaces', async () => {
+  const { token } = await addUser(server, { meters: [meter] });
+  const read = async path => (await server.call('GET', path, { token })).body;
+  for (const ratePerScm of ['600.00', '60.00', '60.00']) {
+    await setRate(server, testPlan, '2027-01-15', ratePerScm);
+    await server.runSweeps();
+    await connect(server, meter);
+    const coming = [{ validFrom: '2027-01-15', ratePerScm }];
+    expect((await read('/notices')).notices).toMatchObject(coming);
+    expect(await read(`/meters/${meter.id}/plan`)).toMatchObject({
+      ratePerScm: '50.00',
+      comingPrices: coming,
+    });
+  }
 });
 
 test("the price follows the supply's plan terms", async () => {

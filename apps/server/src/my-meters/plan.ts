@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Api } from '../http/api';
 import { meterNotFound } from '../http/refusal';
 import { meterParams } from '../http/schemas';
+import { pricesFrom } from '../meter-settings/prices';
 import { rateOn, readRateBook } from '../plans/rateBook';
 import { planSchema } from '../plans/schemas';
 import { plans } from '../plans/tables';
@@ -19,7 +20,8 @@ export function planRoute(
     {
       config: { access: 'linkedMeter' },
       schema: {
-        summary: "A meter's plan, with the prices in force today",
+        summary:
+          "A meter's plan, with the prices in force today and those to come",
         params: meterParams,
         response: { 200: planSchema },
       },
@@ -32,9 +34,12 @@ export function planRoute(
         .innerJoin(plans, eq(plans.id, planInForce(today)))
         .where(eq(meters.id, params.meterId));
       if (!found) throw meterNotFound();
+      const book = await readRateBook(db);
+      const [, ...coming] = pricesFrom(book, found.terms, today);
       return {
         ...planOnWire(found.plan),
-        ...pricesOnWire(rateOn(await readRateBook(db), found.terms, today)),
+        ...pricesOnWire(rateOn(book, found.terms, today)),
+        comingPrices: coming.map(pricesOnWire),
         currency: settings.CURRENCY,
       };
     },

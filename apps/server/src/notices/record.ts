@@ -50,3 +50,17 @@ export async function notifyLinkedUsers(
     ${unlessBeingRemoved}
     on conflict do nothing`);
 }
+
+/** Takes back news that is no longer true. */
+export async function withdrawNews(
+  tx: Queryable,
+  news: MeterNews[],
+): Promise<void> {
+  if (news.length === 0) return;
+  await tx.execute(sql`
+    delete from notices using meter_links join unnest(
+      ${sql.param(news.map(item => item.meterId))}::uuid[],
+      ${sql.param(news.map(item => item.onceKey))}::text[]
+    ) as news (supply_id, once_key) using (supply_id)
+    where notices.user_id = meter_links.user_id and notices.once_key = news.once_key`);
+}

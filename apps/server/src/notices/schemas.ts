@@ -32,6 +32,12 @@ export const noticeListSchema = z.object({
         kind: z.literal('CreditArrived'),
         credited: decimal,
       }),
+      meterNotice.extend({
+        kind: z.literal('PriceChange'),
+        validFrom: z.string(),
+        ratePerScm: decimal,
+        fixedMonthly: decimal,
+      }),
       anyNotice.extend({
         kind: z.literal('ComplaintChanged'),
         complaintId: z.string(),

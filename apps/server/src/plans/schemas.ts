@@ -61,4 +61,5 @@ export const planSchema = z.object({
   ...terms,
   ...datedRate,
   currency: z.string(),
+  comingPrices: z.array(datedRateSchema),
 }) satisfies z.ZodType<Plan>;

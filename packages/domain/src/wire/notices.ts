@@ -1,5 +1,5 @@
 import type { NextStep } from '../creditPosition';
-import type { Decimal, Instant } from './common';
+import type { CalendarDate, Decimal, Instant } from './common';
 import type { ComplaintStatus } from './complaints';
 
 export const SUPPLY_NOTICES = ['LowBalance', 'GasOff', 'GasOn'] as const;
@@ -27,6 +27,15 @@ export type NoticeContent =
       kind: 'CreditArrived';
       meterId: string;
       credited: Decimal;
+      currency: string;
+    }
+  | {
+      /** The prices that will hold from a coming day. */
+      kind: 'PriceChange';
+      meterId: string;
+      validFrom: CalendarDate;
+      ratePerScm: Decimal;
+      fixedMonthly: Decimal;
       currency: string;
     }
   | {

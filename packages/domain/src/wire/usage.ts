@@ -29,5 +29,7 @@ export interface Plan {
   benefits: string[];
   validFrom: CalendarDate;
   lowBalanceDefault: Decimal;
+  /** Soonest first; absent from a plan that a phone cached before it was given. */
+  comingPrices?: Pick<Plan, 'validFrom' | 'ratePerScm' | 'fixedMonthly'>[];
   currency: string;
 }

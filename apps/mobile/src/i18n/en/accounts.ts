@@ -192,6 +192,10 @@ export const accounts = {
       title: 'Credit arrived',
       body: '{{name}} has been credited with {{figure}}.',
     },
+    PriceChange: {
+      title: 'Your gas price is changing',
+      body: '{{name}} will be charged {{figure}} per SCM and {{fixed}} a month from {{date}}.',
+    },
     PaymentConfirmedLate: {
       title: 'A payment went through after all',
       body: '{{name}} gets the credit for {{figure}}. There is no need to pay again.',

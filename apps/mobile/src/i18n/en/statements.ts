@@ -51,6 +51,8 @@ export const statements = {
     aMonth: '{{amount}} a month',
     none: 'None',
     validFrom: 'Valid from',
+    coming: 'New price from',
+    ratePerScm: '{{amount}} per SCM',
     fixedNote: 'The fixed charge comes off your balance a little each day.',
     benefits: 'Benefits',
     noBenefits: 'This plan lists no benefits.',

@@ -23,9 +23,12 @@ const LOADING_HEIGHTS = [152, 98, 140];
 const Terms = ({ plan }: { plan: PlanTerms }) => {
   const { t } = useTranslation();
   const hasFixedCharge = moneyOf(plan.fixedMonthly) > 0;
-  const fixedCharge = t('statements.plan.aMonth', {
-    amount: moneyLabel(plan.fixedMonthly, plan.currency),
-  });
+  const fixedCharge = (amount: string) =>
+    moneyOf(amount) > 0
+      ? t('statements.plan.aMonth', {
+          amount: moneyLabel(amount, plan.currency),
+        })
+      : t('statements.plan.none');
   return (
     <>
       <SpotlightPanel>
@@ -42,13 +45,31 @@ const Terms = ({ plan }: { plan: PlanTerms }) => {
       <Lines>
         <FactLine
           label={t('statements.plan.fixed')}
-          value={hasFixedCharge ? fixedCharge : t('statements.plan.none')}
+          value={fixedCharge(plan.fixedMonthly)}
         />
         <FactLine
           label={t('statements.plan.validFrom')}
           value={calendarLabel(plan.validFrom)}
         />
       </Lines>
+      {plan.comingPrices?.map(price => (
+        <Lines key={price.validFrom}>
+          <FactLine
+            label={t('statements.plan.coming')}
+            value={calendarLabel(price.validFrom)}
+          />
+          <FactLine
+            label={t('statements.plan.rate')}
+            value={t('statements.plan.ratePerScm', {
+              amount: moneyLabel(price.ratePerScm, plan.currency),
+            })}
+          />
+          <FactLine
+            label={t('statements.plan.fixed')}
+            value={fixedCharge(price.fixedMonthly)}
+          />
+        </Lines>
+      ))}
       <Panel title={t('statements.plan.benefits')}>
         {plan.benefits.map((benefit, index) => (
           <IconLine key={index} name="checkCircle" ink="accent" beside="normal">
