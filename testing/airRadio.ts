@@ -56,13 +56,16 @@ export function cutLink() {
 /** Runs the app's own sync procedure, and gives all that it heard and how it ended. */
 export async function syncOverAir(
   air,
-  { bleId, tokens, meddle = () => {}, cancel = new AbortController() },
+  { bleId, tokens, meddle = () => {}, cancel = new AbortController(), ...job },
 ) {
   const steps = [];
   const answers = [];
+  const log = [];
   const problem = await createRadioLink(() => airRadio(air, meddle), NO_PAUSES)
     .sync({
+      ...job,
       bleId,
+      onLogEntry: entry => void log.push(entry),
       collectTokens: async () => tokens,
       signal: cancel.signal,
       onStep: step => void steps.push(step),
@@ -76,5 +79,5 @@ export async function syncOverAir(
       },
     );
   const outcomes = answers.map(answer => answer.report.outcome);
-  return { problem, steps, answers, outcomes };
+  return { problem, steps, answers, outcomes, log };
 }

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@smart-gas-meter/domain/time';
+import { takeManagement } from '@smart-gas-meter/server/testing/testManagement';
 import { startPaymentServer } from '@smart-gas-meter/server/testing/testPayments';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -10,8 +12,12 @@ const SEED = 62055;
 const HOUSEHOLDS_AT_ONCE = 8;
 const RUNS_IN_HOUSEHOLD = 25;
 
-/** A scan, a connection, the identity, then four commands of one write and three reads; each cut before and after. */
-const STEPS = 2 * (3 + 4 * 4);
+/**
+ * A scan, a connection and the identity. Nine commands of one write and three
+ * reads: two readings, settings, three tokens, two entries of the log and its
+ * end. Four parts of settings, and of two receipts. Each is cut before and after.
+ */
+const STEPS = 2 * (3 + 9 * 4 + 3 * 4);
 
 let server;
 beforeAll(async () => {
@@ -43,10 +49,12 @@ test.each([
   ['lost for good', step => ({ lostFrom: step })],
   ['cancelled', step => ({ cancelAt: step })],
 ])(
-  'a three-token sync whose link is %s at any step',
+  'a sync of settings, three tokens and the log whose link is %s at any step',
   async (_how, troubleAt) => {
     const home = await addHousehold(server);
     for (let step = 0; step <= STEPS; step++) {
+      server.clock.advance(DAY_MS);
+      await home.changeSettings(step % 2 ? 7 : -3);
       await home.pay([200, 500, 1000]);
       const trouble = troubled(troubleAt(step));
       const { problem } = await home.phones[0].sync(trouble);
@@ -72,6 +80,7 @@ const atTheMeter = fc.oneof(
     token: whichToken,
     reply: fc.constantFrom('heard', 'lost', 'late'),
   }),
+  some('settingsByNetwork', { heard: fc.boolean() }),
   some('keypad', { token: whichToken }),
   some('burn', { litres: fc.integer({ min: 1, max: 900 }) }),
   some('sync', { phone: whichPhone }),
@@ -95,6 +104,13 @@ const story = fc.record({
       { weight: 4, arbitrary: syncWithTrouble },
       { weight: 4, arbitrary: atTheMeter },
       some('upload', { phone: whichPhone, replyLost: fc.boolean() }),
+      {
+        weight: 2,
+        arbitrary: some('changeSettings', {
+          amount: fc.integer({ min: -50, max: 50 }),
+        }),
+      },
+      some('midnight'),
       some('refresh', { phone: whichPhone }),
       some('loseOutbox', { phone: whichPhone }),
     ),
@@ -123,6 +139,18 @@ async function live(home, { amounts, events }) {
       if (reply === 'heard') await server.hear(meter, exchange);
       if (reply === 'late') lateReports.push(exchange);
     },
+    changeSettings: ({ amount }) => home.changeSettings(amount),
+    async settingsByNetwork({ heard }) {
+      for (const message of takeManagement(server, meter).reverse()) {
+        const exchange = meter.device.hear(message, server.clock.now());
+        if (heard) await server.hear(meter, exchange);
+      }
+    },
+    // The households share the server's clock, so only the meter sees it.
+    midnight: () =>
+      meter.device.passTime(
+        new Date(Date.parse(meter.device.state.chargedThrough) + DAY_MS),
+      ),
     keypad: ({ token }) =>
       meter.device.keyIn(digits(token), server.clock.now()),
     burn: ({ litres }) => meter.device.burn(litres, server.clock.now()),
@@ -142,7 +170,7 @@ async function live(home, { amounts, events }) {
 }
 
 test(
-  `T4, T5, T6, T8: ${RUNS} random runs of Bluetooth, network, keypad and a second phone`,
+  `T4, T5, T6, T8: ${RUNS} random runs of Bluetooth, network, keypad, settings and a second phone`,
   async () => {
     const stories = fc.sample(story, {
       seed: SEED,

@@ -1,9 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { moneyOf } from '@smart-gas-meter/domain/money';
 import { Airwaves } from '@smart-gas-meter/sandbox/radio/airwaves';
-import { addMeter } from '@smart-gas-meter/server/testing/testMeters';
+import {
+  adjust,
+  setRate,
+} from '@smart-gas-meter/server/testing/testManagement';
+import { addMeter, testPlan } from '@smart-gas-meter/server/testing/testMeters';
 import { addUser } from '@smart-gas-meter/server/testing/testUsers';
 import { expect } from 'vitest';
 import { syncOverAir } from './airRadio';
+
+const OPENING_BALANCE = '5000';
 
 const base64 = bytes => Buffer.from(bytes).toString('base64');
 
@@ -21,15 +28,25 @@ async function addPhone(server, meter, air) {
     outbox: [],
     async refresh() {
       phone.tokens = (await ask('GET', '/waiting-tokens')).tokens;
+      const { settings, logAfter } = await ask('POST', '/quickpay/settings', {
+        meterId: meter.id,
+      });
+      phone.settings = settings ? Buffer.from(settings, 'base64') : undefined;
+      phone.logAfter = logAfter;
     },
     async sync(options) {
-      const { tokens } = phone;
+      const { tokens, settings, logAfter } = phone;
       const end = await syncOverAir(air, {
         bleId: meter.device.pan,
         tokens,
+        settings,
+        logAfter,
         ...options,
       });
-      for (const { commandBytes, reportBytes } of end.answers) {
+      for (const { commandBytes, reportBytes } of [
+        ...end.answers,
+        ...end.log,
+      ]) {
         phone.outbox.push({
           command: base64(commandBytes),
           report: base64(reportBytes),
@@ -51,12 +68,30 @@ async function addPhone(server, meter, air) {
 
 /** One meter on the real server, with two phones beside it. */
 export async function addHousehold(server) {
-  const meter = await addMeter(server);
+  const plan = {
+    ...testPlan,
+    id: randomUUID(),
+    rates: [{ ...testPlan.rates[0], fixedMonthly: '0' }],
+  };
+  const meter = await addMeter(server, { plan, balance: OPENING_BALANCE });
+  let comingRate = 50;
+  let adjusted = 0;
+  let rateHeld = 0;
+  const lastRateHeld = () =>
+    meter.device.state.settings?.prices.at(-1).rate ?? 0;
+  function expectNoPriceToGoBack() {
+    expect(lastRateHeld()).toBeGreaterThanOrEqual(rateHeld);
+    rateHeld = lastRateHeld();
+  }
   const air = new Airwaves(() => [
     {
       pan: meter.device.pan,
       isManaged: meter.device.isManaged,
-      hear: command => meter.device.hear(command, server.clock.now()),
+      hear(message) {
+        const exchange = meter.device.hear(message, server.clock.now());
+        expectNoPriceToGoBack();
+        return exchange;
+      },
     },
   ]);
   const phones = [
@@ -80,6 +115,13 @@ export async function addHousehold(server) {
       return tokens;
     },
 
+    /** Raises a rate that is years off, and adjusts the balance. */
+    async changeSettings(amount) {
+      await setRate(server, plan, '2040-01-01', String(++comingRate));
+      await adjust(server, meter, amount);
+      adjusted += moneyOf(String(amount));
+    },
+
     async syncCleanly() {
       const [phone] = phones;
       await phone.refresh();
@@ -91,6 +133,21 @@ export async function addHousehold(server) {
       const [{ ask }] = phones;
       const { state } = meter.device;
       expect(state.creditTotal).toBe(creditPaidFor);
+      expect(state.balance).toBe(
+        moneyOf(OPENING_BALANCE) +
+          creditPaidFor +
+          adjusted -
+          state.litres * 5000,
+      );
+      expect(lastRateHeld()).toBe(comingRate * 100);
+      const { rows } = await server.db.$client.query(
+        'select rank from readings where device_id = $1',
+        [meter.deviceId],
+      );
+      const stored = new Set(rows.map(row => row.rank));
+      expect(
+        state.log.filter(({ report }) => !stored.has(report.counter)),
+      ).toEqual([]);
       const { items } = await ask('GET', `/meters/${meter.id}/tokens`);
       expect(
         items.filter(token => !token.state.startsWith('Delivered')),

@@ -70,8 +70,11 @@ describe('the sync procedure', () => {
     const { meter, issue, sync } = scene();
     let drops = 1;
     const { answers } = await sync([issue(1)], {
-      meddle: ({ name, when }) =>
-        name === 'write' && when === 'after' && drops-- > 0
+      meddle: ({ name, when, args }) =>
+        name === 'write' &&
+        when === 'after' &&
+        decodeCommand(args[1]).token &&
+        drops-- > 0
           ? cutLink()
           : undefined,
     });

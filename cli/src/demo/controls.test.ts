@@ -179,3 +179,14 @@ test('L6: a rate set through the API is on an online meter before the clock pass
     '60.00',
   );
 });
+
+test("the demo's own rate starts tomorrow, and a bad one is refused by name", async () => {
+  const meter = await sandbox.addMeter();
+  await expect(
+    sandbox.control('POST', '/rate', { ratePerScm: '0' }),
+  ).rejects.toThrow(/400.*ratePerScm/);
+  await sandbox.control('POST', '/rate', { ratePerScm: '42' });
+  expect((await sandbox.meter(meter)).ratePerScm).not.toBe('42.00');
+  await sandbox.advanceClock(86_400);
+  expect((await sandbox.meter(meter)).ratePerScm).toBe('42.00');
+});

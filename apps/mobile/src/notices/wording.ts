@@ -24,6 +24,17 @@ function figureOf(notice: MeterNotice): string {
   }
 }
 
+function newsOf(notice: MeterNotice, name: string): string {
+  const facts = { name, figure: figureOf(notice) };
+  return notice.kind === 'PriceChange'
+    ? t('accounts.notices.PriceChange.body', {
+        ...facts,
+        fixed: moneyLabel(notice.fixedMonthly, notice.currency),
+        date: calendarLabel(notice.validFrom),
+      })
+    : t(`accounts.notices.${notice.kind}.body`, facts);
+}
+
 function daysLeftOf(notice: MeterNotice): string | null {
   const words =
     notice.kind === 'LowBalance' ? daysLeftLabel(notice.daysLeft) : null;
@@ -79,18 +90,7 @@ export function notificationFor(
           ? notice.id
           : notice.meterId,
         title: t(`accounts.notices.${notice.kind}.title`),
-        body: [
-          t(`accounts.notices.${notice.kind}.body`, {
-            name,
-            figure: figureOf(notice),
-            ...(notice.kind === 'PriceChange' && {
-              fixed: moneyLabel(notice.fixedMonthly, notice.currency),
-              date: calendarLabel(notice.validFrom),
-            }),
-          }),
-          daysLeftOf(notice),
-          nextStepOf(notice),
-        ]
+        body: [newsOf(notice, name), daysLeftOf(notice), nextStepOf(notice)]
           .filter(Boolean)
           .join(' '),
         target: { opens: 'meter', id: notice.meterId },

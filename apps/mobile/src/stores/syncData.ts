@@ -2,6 +2,7 @@ import type { HeardReport } from '@smart-gas-meter/domain/creditEvidence';
 import type { Report } from '@smart-gas-meter/domain/meterFrames';
 import { DAY_MS } from '@smart-gas-meter/domain/time';
 import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
+import type { SettingsAndLog } from '@smart-gas-meter/domain/wire/management';
 import type {
   SignedExchange,
   TokenToDeliver,
@@ -26,6 +27,9 @@ export interface MeterData {
   tokens: HeldToken[];
   /** Oldest first. Those not yet confirmed are the outbox. */
   reports: SavedReport[];
+  settingsAndLog?: SettingsAndLog;
+  /** Entries of the meter's log that are yet to be sent. The meter keeps them too, so losing them loses nothing. */
+  log?: SignedExchange[];
 }
 
 export type SyncData = MeterData[];
@@ -78,4 +82,10 @@ export const tidied = (syncData: SyncData, now: Date): SyncData =>
           data.tokens.some(({ token }) => token === heard.token),
       ),
     }))
-    .filter(data => data.view || data.tokens.length + data.reports.length > 0);
+    .filter(
+      data =>
+        data.view ||
+        data.tokens.length + data.reports.length > 0 ||
+        data.log?.length ||
+        (data.ofAccount && data.settingsAndLog),
+    );

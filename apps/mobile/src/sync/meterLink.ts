@@ -14,6 +14,7 @@ export interface MeterAnswer {
   /** Null for a reading of the register. */
   token: string | null;
   report: Report;
+  /** With the receipt after it, if the report is of settings. */
   commandBytes: Uint8Array;
   reportBytes: Uint8Array;
 }
@@ -22,17 +23,25 @@ export interface SyncJob {
   bleId: string;
   /** For the first reading. The server's, if it could be asked. */
   nonce?: Uint8Array;
+  /** The signed settings message, if the meter may lack it. */
+  settings?: Uint8Array;
+  /** The log is read from this counter on. */
+  logAfter?: number;
   /** Called after that reading, for which the server gives out the meter's waiting tokens. */
   collectTokens(): Promise<TokenToSend[]>;
   signal: AbortSignal;
   onStep(step: SyncStep): void;
   /** The next command waits for this, so that an answer is saved before another is asked for. */
   onAnswer(answer: MeterAnswer): Promise<void>;
+  /** The meter has its settings and credit; only the log is left. */
+  onUpdated?(): void;
+  /** For the server alone. With `readUpTo`, nothing is missing from the log up to that counter. */
+  onLogEntry?(answer: MeterAnswer, readUpTo?: number): void;
 }
 
 export interface MeterLink {
   /** Rejects with a SyncFailure if permission was refused before. It raises no prompt. */
   checkPermission(): Promise<void>;
-  /** Reads the register, then enters the tokens, oldest first; or rejects with a SyncFailure. */
+  /** Reads the register, sends settings, enters the tokens and reads the log; or rejects with a SyncFailure. */
   sync(job: SyncJob): Promise<void>;
 }

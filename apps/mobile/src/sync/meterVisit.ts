@@ -2,6 +2,8 @@ import {
   decodeIdentity,
   decodeReportPage,
   GATT,
+  MOST_VALUE_BYTES,
+  partsOf,
 } from '@smart-gas-meter/domain/gattProfile';
 import {
   decodeReport,
@@ -11,6 +13,7 @@ import {
   provesDelivery,
   type Report,
 } from '@smart-gas-meter/domain/meterFrames';
+import { MOST_RECEIPT_BYTES } from '@smart-gas-meter/domain/meterSettings';
 import { SyncFailure } from '../device/syncFailure';
 import type { Radio } from '../types/radio';
 import type { MeterAnswer, SyncJob, SyncStep, TokenToSend } from './meterLink';
@@ -21,9 +24,16 @@ const NONCE_BYTES = 8;
 /** A nonce only has to differ from the last, so it needs no secure source. */
 const randomByte = () => Math.floor(Math.random() * 256);
 
-function answersCommand({ outcome, tid }: Report, sent: TokenToSend | null) {
-  if (sent === null) return outcome === 'Read';
-  return outcome !== 'Read' && (!provesDelivery(outcome) || tid === sent.tid);
+/** At most one of these; with none, a reading of the register. */
+interface Request {
+  token?: TokenToSend;
+  settings?: Uint8Array;
+  logAfter?: number;
+}
+
+function answers({ outcome, tid }: Report, { token, settings }: Request) {
+  if (!token) return outcome === 'Read' || settings !== undefined;
+  return outcome !== 'Read' && (!provesDelivery(outcome) || tid === token.tid);
 }
 
 /** One stay beside one meter, over however many connections it takes. */
@@ -57,13 +67,13 @@ export class MeterVisit {
    * A broken link leaves the outcome unknown, so the same token is sent again.
    * That is safe: the meter remembers a token and answers "Used".
    */
-  async ask(sent: TokenToSend | null, step: SyncStep): Promise<MeterAnswer> {
+  async ask(request: Request, step: SyncStep): Promise<MeterAnswer> {
     const pauses = [...this.timeLimits.retryPauses];
     for (;;) {
       try {
         if (!this.connected) await this.connect();
         this.job.onStep(step);
-        return await this.exchange(sent);
+        return await this.askOnce(request);
       } catch (error) {
         const pause = pauses.shift();
         if (pause === undefined || !this.mayMend(error)) throw error;
@@ -101,14 +111,22 @@ export class MeterVisit {
     this.connected = true;
   }
 
-  private async exchange(sent: TokenToSend | null) {
+  async askOnce(request: Request): Promise<MeterAnswer> {
+    const { settings, logAfter } = request;
+    const token = request.token?.token ?? null;
     this.seq = nextSeq(this.seq);
-    const token = sent?.token ?? null;
-    const nonce =
-      (!sent && this.job.nonce) ||
-      Uint8Array.from({ length: NONCE_BYTES }, randomByte);
-    const commandBytes = encodeCommand({ seq: this.seq, nonce, token });
-    await this.call(() => this.radio.write(GATT.command, commandBytes));
+    const command = encodeCommand({
+      seq: this.seq,
+      nonce:
+        (!token && this.job.nonce) ||
+        Uint8Array.from({ length: NONCE_BYTES }, randomByte),
+      token,
+      logAfter,
+      takeSettings: settings !== undefined,
+    });
+    for (const part of settings ? partsOf(settings) : [])
+      await this.call(() => this.radio.write(GATT.settings, part));
+    await this.call(() => this.radio.write(GATT.command, command));
 
     const bytes: number[] = [];
     for (const page of GATT.reportPages) {
@@ -116,10 +134,24 @@ export class MeterVisit {
     }
     const reportBytes = Uint8Array.from(bytes);
     const report = decodeReport(reportBytes);
-    if (!report || !answersCommand(report, sent)) {
+    if (!report || !answers(report, request)) {
       throw new SyncFailure('UnsupportedMeter');
     }
+    const receipt =
+      report.logged === 'Settings' ? await this.readReceipt() : [];
+    const commandBytes = Uint8Array.of(...command, ...receipt);
     return { token, report, commandBytes, reportBytes };
+  }
+
+  private async readReceipt() {
+    const bytes: number[] = [];
+    for (let index = 0; bytes.length <= MOST_RECEIPT_BYTES; index++) {
+      const part = await this.read(GATT.receipt);
+      if (part[0] !== index) break;
+      bytes.push(...part.subarray(1));
+      if (part.length < MOST_VALUE_BYTES) return bytes;
+    }
+    throw new SyncFailure('UnsupportedMeter');
   }
 
   private async awaitPage(characteristic: string) {

@@ -1,5 +1,6 @@
 import {
   MOST_REPORTS_IN_UPLOAD,
+  type SignedExchange,
   type SyncReply,
 } from '@smart-gas-meter/domain/wire/tokens';
 import { publicApi } from 'src/account/api';
@@ -20,6 +21,11 @@ import { type Verdicts, verdictStore } from 'src/stores/verdicts';
 import { toBase64 } from 'src/utils/base64';
 import type { MeterAnswer } from './meterLink';
 
+const exchangeOf = (answer: MeterAnswer): SignedExchange => ({
+  command: toBase64(answer.commandBytes),
+  report: toBase64(answer.reportBytes),
+});
+
 export function saveAnswer(
   meterId: string,
   serial: string,
@@ -28,10 +34,7 @@ export function saveAnswer(
   const heard: SavedReport = {
     serial,
     token: answer.token,
-    exchange: {
-      command: toBase64(answer.commandBytes),
-      report: toBase64(answer.reportBytes),
-    },
+    exchange: exchangeOf(answer),
     report: answer.report,
     at: serverNow().toISOString(),
     confirmed: false,
@@ -42,20 +45,31 @@ export function saveAnswer(
   }));
 }
 
+/** Until the server is asked again, the next sync starts where this one ended. */
+export const saveLog = (
+  meterId: string,
+  entries: MeterAnswer[],
+  logAfter: number,
+) =>
+  keepWord(meterId, null, ({ log = [], settingsAndLog, ...data }) => ({
+    ...data,
+    settingsAndLog: settingsAndLog && { ...settingsAndLog, logAfter },
+    log: [...log, ...entries.map(exchangeOf)],
+  }));
+
 type Reply = Pick<SyncReply, 'verdicts' | 'tokens' | 'meter'>;
 
 /** It needs no session: the meter's signature is the proof. Null if the server may yet take them. */
 async function replyTo(
   meterId: string,
-  batch: SavedReport[],
+  exchanges: SignedExchange[],
 ): Promise<Reply | null> {
-  const exchanges = batch.map(heard => heard.exchange);
   try {
     const reply = await sendReports(publicApi, { meterId, exchanges });
-    return reply.verdicts.length === batch.length ? reply : null;
+    return reply.verdicts.length === exchanges.length ? reply : null;
   } catch (error) {
     return asFailure(error).code === 'MeterNotFound'
-      ? { verdicts: batch.map(() => 'Rejected'), tokens: null, meter: null }
+      ? { verdicts: exchanges.map(() => 'Rejected'), tokens: null, meter: null }
       : null;
   }
 }
@@ -84,7 +98,10 @@ async function uploadOf(data: MeterData) {
   let sent = 0;
   while (sent < unsent.length) {
     const batch = unsent.slice(sent, sent + MOST_REPORTS_IN_UPLOAD);
-    const reply = await replyTo(data.meterId, batch);
+    const reply = await replyTo(
+      data.meterId,
+      batch.map(heard => heard.exchange),
+    );
     if (!reply) break;
     await settle(data, batch, reply);
     sent += batch.length;
@@ -92,11 +109,23 @@ async function uploadOf(data: MeterData) {
   return sent > 0;
 }
 
+async function uploadLogOf({ meterId, log = [] }: MeterData) {
+  for (let sent = 0; sent < log.length; sent += MOST_REPORTS_IN_UPLOAD) {
+    const batch = log.slice(sent, sent + MOST_REPORTS_IN_UPLOAD);
+    if (!(await replyTo(meterId, batch))) return;
+    await keepWord(meterId, null, data => ({
+      ...data,
+      log: data.log?.filter(entry => !batch.includes(entry)),
+    }));
+  }
+}
+
 async function uploadAll() {
   await restoreSyncData();
   const settled: string[] = [];
   for (const data of heldSyncData())
     if (await uploadOf(data)) settled.push(data.meterId);
+  for (const data of heldSyncData()) await uploadLogOf(data);
   if (settled.length === 0 || !currentSession()) return;
   // The server now has newer figures than the screens.
   void linkedMeters().refresh();

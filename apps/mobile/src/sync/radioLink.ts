@@ -1,28 +1,8 @@
-import { asksToRetry } from '@smart-gas-meter/domain/meterFrames';
-import { SyncFailure } from '../device/syncFailure';
 import type { Radio } from '../types/radio';
-import type { MeterLink, SyncJob } from './meterLink';
+import type { MeterLink } from './meterLink';
 import { MeterVisit } from './meterVisit';
+import { takeSyncSteps } from './syncSteps';
 import { TIME_LIMITS, Waiter } from './waiting';
-
-async function deliver(visit: MeterVisit, job: SyncJob) {
-  await visit.find();
-  await job.onAnswer(await visit.ask(null, { name: 'Reading' }));
-  const tokens = [...(await job.collectTokens())].sort((a, b) => a.tid - b.tid);
-  for (const [index, token] of tokens.entries()) {
-    const answer = await visit.ask(token, {
-      name: 'Sending',
-      position: index + 1,
-      count: tokens.length,
-    });
-    await job.onAnswer(answer);
-    const { outcome } = answer.report;
-    // A newer token that overtook this one could make the meter refuse it as old.
-    if (asksToRetry(outcome)) {
-      throw new SyncFailure(outcome === 'Overflow' ? 'Overflow' : 'LockedOut');
-    }
-  }
-}
 
 const ignore = () => {};
 
@@ -35,6 +15,7 @@ export function createRadioLink(
   timeLimits = TIME_LIMITS,
 ): MeterLink {
   let radioFree = Promise.resolve();
+  let syncsBegun = 0;
 
   const briefly = (call: () => Promise<void>) =>
     new Waiter().within(timeLimits.call, 'RadioNotReady', call);
@@ -55,7 +36,15 @@ export function createRadioLink(
 
   return {
     checkPermission: () => withRadio(radio => briefly(radio.checkPermission)),
-    sync: job =>
-      withRadio(radio => deliver(new MeterVisit(radio, job, timeLimits), job)),
+    sync(job) {
+      const number = ++syncsBegun;
+      return withRadio(radio =>
+        takeSyncSteps(
+          new MeterVisit(radio, job, timeLimits),
+          job,
+          () => syncsBegun > number,
+        ),
+      );
+    },
   };
 }

@@ -1,14 +1,17 @@
 import { answerTo } from '@smart-gas-meter/domain/creditEvidence';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
+import type { SettingsAndLog } from '@smart-gas-meter/domain/wire/management';
 import { publicApi } from 'src/account/api';
 import { meterCredit } from 'src/account/meterCredit';
+import { reportCrash } from 'src/device/crashReports';
 import { fetchChallenge } from 'src/networking';
 import { dataOf, type HeldToken } from 'src/stores/syncData';
 import { heldSyncData, restoreSyncData } from 'src/stores/syncDataStore';
 import { fromBase64 } from 'src/utils/base64';
-import type { MeterAnswer, SyncStep } from './meterLink';
-import { saveAnswer, uploadReports } from './outbox';
+import type { MeterAnswer, SyncJob, SyncStep } from './meterLink';
+import { saveAnswer, saveLog, uploadReports } from './outbox';
 import { meterLink } from './phoneLink';
+import { collectSettings } from './settingsAndLog';
 import { Waiter } from './waiting';
 
 /** A weak signal must not keep the customer at the meter, unless the credit depends on it. */
@@ -40,6 +43,39 @@ function tokensToSend({ meterId, serial }: SyncTarget) {
   );
 }
 
+/** Settles once the meter is updated. Its log is then read, saved and sent with nobody waiting. */
+function syncThenReadLog(
+  meterId: string,
+  job: SyncJob,
+  given?: SettingsAndLog,
+) {
+  const forThisMeter = given?.bleId === job.bleId ? given : undefined;
+  const entries: MeterAnswer[] = [];
+  let logAfter = forThisMeter?.logAfter;
+  return new Promise<void>((updated, failed) => {
+    meterLink
+      .sync({
+        ...job,
+        settings: forThisMeter?.settings
+          ? fromBase64(forThisMeter.settings)
+          : undefined,
+        logAfter,
+        onUpdated: updated,
+        onLogEntry(entry, readUpTo = logAfter) {
+          entries.push(entry);
+          logAfter = readUpTo;
+        },
+      })
+      .then(updated, failed)
+      .then(async () => {
+        if (logAfter === undefined || entries.length === 0) return;
+        await saveLog(meterId, entries, logAfter);
+        await uploadReports();
+      })
+      .catch(reportCrash);
+  });
+}
+
 /** Takes all of a meter's waiting credit to it, whoever paid, and its answers to the outbox. */
 export async function syncMeter(
   target: SyncTarget,
@@ -52,26 +88,31 @@ export async function syncMeter(
       meterCredit(meterId)?.waitingElsewhere ? 'forCredit' : 'usual'
     ];
   const wait = new Waiter(signal);
-  const challenge = await wait.atMost(waitMs, () =>
-    fetchChallenge(publicApi, meterId).catch(() => undefined),
-  );
+  const [challenge, fresh] = await Promise.all([
+    wait.atMost(waitMs, () =>
+      fetchChallenge(publicApi, meterId).catch(() => undefined),
+    ),
+    wait.atMost(SERVER_WAIT_MS.usual, () => collectSettings(meterId)),
+  ]);
+  const job: SyncJob = {
+    bleId,
+    nonce: challenge && fromBase64(challenge.nonce),
+    signal,
+    onStep,
+    async collectTokens() {
+      if (challenge) await wait.atMost(waitMs, uploadReports);
+      const tokens = tokensToSend(target);
+      onTokens(tokens);
+      return tokens;
+    },
+    async onAnswer(answer) {
+      await saveAnswer(meterId, serial, answer);
+      onAnswer(answer);
+    },
+  };
   try {
-    await meterLink.sync({
-      bleId,
-      nonce: challenge && fromBase64(challenge.nonce),
-      signal,
-      onStep,
-      async collectTokens() {
-        if (challenge) await wait.atMost(waitMs, uploadReports);
-        const tokens = tokensToSend(target);
-        onTokens(tokens);
-        return tokens;
-      },
-      async onAnswer(answer) {
-        await saveAnswer(meterId, serial, answer);
-        onAnswer(answer);
-      },
-    });
+    const held = dataOf(heldSyncData(), meterId).settingsAndLog;
+    await syncThenReadLog(meterId, job, fresh ?? held);
   } finally {
     void uploadReports();
   }

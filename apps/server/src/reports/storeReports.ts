@@ -1,3 +1,4 @@
+import { isManagement } from '@smart-gas-meter/domain/meterFrames';
 import { afterCommit, type Queryable } from '../adapters/database';
 import { groupBy } from '../groupBy';
 import { sendSettings, managementCommand } from '../meter-settings/delivery';
@@ -138,6 +139,8 @@ export async function storeReports(
     tx,
     placed
       .filter(({ arrival }) => arrival.result === 'Accepted')
+      // Else each entry of a long log would have the waiting token sent again.
+      .filter(({ arrival }) => !isManagement(arrival.command))
       .map(({ device, arrival: { command, report } }) => ({
         deviceId: device.id,
         serial: device.serial,

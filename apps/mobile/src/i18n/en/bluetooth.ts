@@ -51,6 +51,8 @@ export const bluetooth = {
     refused_other: 'The meter refused {{count}} tokens.',
     alreadyThere: 'Your credit is on the meter. It had arrived already.',
     onlyRead: 'No credit was waiting on this phone.',
+    pricesSet: 'The meter has your supplier’s latest prices.',
+    corrected: 'The balance includes a correction from your supplier.',
     refusedTitle: 'The meter refused the credit',
     nothingAdded: 'Your money is safe, and your supplier can put it right.',
     balance: 'Balance',

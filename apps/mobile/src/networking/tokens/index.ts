@@ -1,3 +1,4 @@
+import type { SettingsAndLog } from '@smart-gas-meter/domain/wire/management';
 import type { Page } from '@smart-gas-meter/domain/wire/common';
 import type {
   CreditToken,
@@ -28,3 +29,6 @@ export const fetchChallenge = (api: PublicApi, meterId: string) =>
 
 export const sendReports = (api: PublicApi, request: SyncRequest) =>
   api.post<SyncReply>('/quickpay/sync', request);
+
+export const fetchSettingsAndLog = (api: PublicApi, meterId: string) =>
+  api.post<SettingsAndLog>('/quickpay/settings', { meterId });

@@ -9,6 +9,7 @@ import { sumLabel } from 'src/topUp/advice';
 import { amountLabel } from 'src/utils/format';
 import {
   creditAdded,
+  settingsTaken,
   type SyncRun,
   tokenDeliveries,
   type TokenDelivery,
@@ -114,11 +115,15 @@ export function resultWords(run: SyncRun) {
   const nothingNew = sent > 0 ? 'alreadyThere' : 'onlyRead';
   const gained = added && t('bluetooth.result.added', { added });
   const lost = refused > 0 && t('bluetooth.result.refused', { count: refused });
+  const credit =
+    [gained, lost].filter(Boolean).join(' ') ||
+    t(`bluetooth.result.${nothingNew}`);
+  const settings = settingsTaken(run);
   return {
     alarm: false,
     title: t('bluetooth.result.title'),
-    message:
-      [gained, lost].filter(Boolean).join(' ') ||
-      t(`bluetooth.result.${nothingNew}`),
+    message: settings
+      ? `${credit} ${t(`bluetooth.result.${settings}`)}`
+      : credit,
   };
 }

@@ -95,3 +95,16 @@ export const problemOf = (run: SyncRun) =>
   run.tokens && tokensThatWere('waiting', run).length === 0
     ? undefined
     : run.failure?.problem;
+
+/** The register is read a second time only once the meter has signed for its settings. */
+export function settingsTaken({ answers }: SyncRun) {
+  const [before, after] = answers
+    .filter(({ token }) => token === null)
+    .map(({ report }) => report);
+  if (!before || !after) return null;
+  const isCorrected =
+    after.balance !== before.balance &&
+    after.litres === before.litres &&
+    after.creditTotal === before.creditTotal;
+  return isCorrected ? 'corrected' : 'pricesSet';
+}

@@ -20,6 +20,8 @@ function failureOf(error: unknown) {
 export function useSyncRun(target: SyncTarget) {
   const [run, setRun] = useState(NOT_STARTED);
   const underWay = useRef<UnderWay | null>(null);
+  /** Outlasts the run, since the meter's log is read after the result is shown. */
+  const lastStop = useRef<AbortController | null>(null);
   const inFront = useInFront();
 
   useEffect(() => () => underWay.current?.stop.abort(), []);
@@ -32,6 +34,10 @@ export function useSyncRun(target: SyncTarget) {
     underWay.current.appWasLeft = true;
     underWay.current.stop.abort();
   }, [inFront, usingRadio]);
+
+  useEffect(() => {
+    if (!inFront && !underWay.current) lastStop.current?.abort();
+  }, [inFront]);
 
   // On opening, and again on the way back from the phone's settings.
   useEffect(() => {
@@ -55,6 +61,7 @@ export function useSyncRun(target: SyncTarget) {
     if (underWay.current) return;
     const stop = new AbortController();
     underWay.current = { stop, appWasLeft: false };
+    lastStop.current = stop;
     const amend = (change: Partial<SyncRun>) =>
       setRun(now => ({ ...now, ...change }));
     setRun({ ...NOT_STARTED, stage: 'running' });
