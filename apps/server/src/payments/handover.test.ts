@@ -192,6 +192,7 @@ test('a success that waits for a move to commit is owed too', async () => {
 
 test("a leaver's waiting token is owed, no longer sent or shown, and taken back if it is keyed in", async () => {
   const user = await addUser(server, { meters: [meter] });
+  await server.enter(meter, null);
   const paid = await server.pay(meter);
   expect(await moveOut()).toBe(500_02624);
 
