@@ -111,3 +111,33 @@ test('Plan shows the terms in force', async ({
     await expect(page.getByText(text).last()).toBeVisible();
   await inspectAtBothWidths({ page, phone }, 'plan');
 });
+
+test('days in a silence are drawn and spoken as estimates', async ({
+  page,
+  demo,
+  phone,
+  sandbox,
+}) => {
+  const meter = await sandbox.addMeter({ online: false });
+  const { lastReadingAt } = await demo.backOffice(
+    'GET',
+    `/backoffice/meters/${meter.serial}`,
+  );
+  const readings = [
+    [6, 10],
+    [3, 11.5],
+    [2, 12.3],
+    [1, 13.2],
+  ].map(([daysAgo, cumulativeScm]) => ({
+    serial: meter.serial,
+    at: new Date(Date.parse(lastReadingAt) - daysAgo * 86_400_000),
+    cumulativeScm,
+  }));
+  await demo.backOffice('POST', '/backoffice/readings', { readings });
+  await openFromMeter({ page, demo, phone }, meter, 'Usage');
+  const estimates = page.getByRole('button', { name: /: Estimated: / });
+  await expect(estimates).toHaveCount(4);
+  await estimates.nth(1).click();
+  await expect(page.getByText('Estimated: 0.50 SCM · ₹24.75')).toBeVisible();
+  await inspectAtBothWidths({ page, phone }, 'usage-estimated');
+});

@@ -89,7 +89,7 @@ async function fillRecords(route) {
   standIn.billing.statements = [standIn.statementRecord('2026-12')];
   standIn.billing.payments = [standIn.historyRecord('REF-1')];
   standIn.billing.buckets.daily = [
-    { start: '2027-01-02', scm: '0.420', cost: '20.79' },
+    { start: '2027-01-02', scm: '0.420', cost: '20.79', estimated: false },
   ];
   standIn.complaints.list = [standIn.moveTo(standIn.aComplaint(), 'Resolved')];
   await ask('POST /payments');

@@ -23,6 +23,7 @@ import {
   sweepAt,
   syncByPhone,
 } from '../testing/testStatements';
+import { addUser } from '../testing/testUsers';
 import { consumptionOf } from './amounts';
 import { issueClosingStatement, takeHandoverFigures } from './closing';
 import { firstStatementDueAt } from './schedule';
@@ -338,4 +339,69 @@ test('cash, goodwill and adjustments are lines by name, in the month when they r
   expect([january.credit, february.credit]).toEqual([moneyOf('500'), 0]);
   expect(linesOf(january)).toEqual({ Cash: '300.00' });
   expect(linesOf(february)).toEqual({ Goodwill: '50.00', Adjusted: '-7.00' });
+});
+
+async function dueOn(meter) {
+  const { token } = await addUser(server, { meters: [meter] });
+  const { body } = await server.call('GET', `/meters/${meter.id}/statements`, {
+    token,
+  });
+  return body.items.map(({ due }) => due);
+}
+
+const enter = ({ id, deviceId }, amount, fields) =>
+  recordEntries(server.db, [
+    {
+      supplyId: id,
+      deviceId,
+      at: server.clock.now(),
+      amount: moneyOf(amount),
+      causeKey: randomUUID(),
+      by: 'key',
+      ...fields,
+    },
+  ]);
+
+test("a leaver's debt is due until the ledger shows it settled", async () => {
+  const leaver = await addMeter(server, { balance: '20' });
+  await burn(leaver, 4_000);
+  at('01-06T13:00');
+  await takeOff(leaver, 'Move');
+  expect(await dueOn(leaver)).toEqual(['180.00']);
+  await enter(leaver, '180', { from: 'Cash', to: 'Owed', cause: 'Paid' });
+  expect(await dueOn(leaver)).toEqual(['0.00']);
+});
+
+test("a debt outlives its meter, whatever the new one's lifetime credit", async () => {
+  const old = await addMeter(server, { balance: '10' });
+  await statementsAt(old, '02-01');
+  at('02-03T10:00');
+  const fitted = await replace(old);
+  const creditTotal = moneyOf('900');
+  await server.db
+    .update(installations)
+    .set({ startCreditTotal: creditTotal })
+    .where(
+      and(eq(installations.supplyId, old.id), isNull(installations.endedAt)),
+    );
+  await server.db
+    .update(devices)
+    .set({ creditTotal: creditTotal + moneyOf('15'), balance: -1 })
+    .where(eq(devices.id, fitted.deviceId));
+  expect(await dueOn(old)).toEqual(['25.00']);
+});
+
+test("a leaver's overcharge is added to the closing balance", async () => {
+  const cut = { validFrom: '2027-01-07', ratePerScm: '40', fixedMonthly: '62' };
+  const leaver = await addMeter(server, {
+    plan: { ...testPlan, id: 'cut', rates: [...testPlan.rates, cut] },
+  });
+  at('01-07T12:00');
+  await burn(leaver, 2_000);
+  at('02-01T10:00');
+  expect(await takeOff(leaver, 'Move')).toBe(moneyOf('357.78572'));
+  expect((await statementsOf(server, leaver)).map(linesOf)).toEqual([
+    { LatePrice: '-10.00' },
+    { GivenBack: '10.00' },
+  ]);
 });

@@ -28,6 +28,7 @@ export interface Position {
   litres: Litres | null;
   /** Without the adjustments that the meter had applied. */
   ownBalance: Money;
+  applied: Money;
   creditTotal: Money;
   /** The part of that which the ledger had entered. */
   ledgerTotal: Money;
@@ -99,11 +100,13 @@ function positionOf(
   const chargedThrough = isRemoved ? dateOf(removedAt) : day;
   const held =
     before && device.held.findLast(one => inSeriesOrder(one, before) <= 0);
+  const applied = held?.adjustmentTotal ?? 0;
   return {
+    applied,
     litres: before && before.litres + total(since, share => share.litres),
     ownBalance:
       read.balance -
-      (held?.adjustmentTotal ?? 0) +
+      applied +
       (creditTotal - read.creditTotal) -
       total(since, share => share.cost) -
       fixedChargeBetween(prices, device.stays, dateOf(read.at), chargedThrough),

@@ -90,13 +90,14 @@ test('L7: a rise that reached the meter late is a named line, and the customer k
 test('L7: what a meter took before it learnt of a cut is given back, once', async () => {
   const [meter, january] = await learnLate('40');
   expect(linesOf(january)).toEqual({ LatePrice: '-25.00' });
-  expect(linesOf(await statementAt(meter, '2027-03-01'))).toEqual({
-    GivenBack: '25.00',
-  });
+  const february = await statementAt(meter, '2027-03-01');
+  expect(linesOf(february)).toEqual({ GivenBack: '25.00' });
+  expect(invoiceOf(server, february).notes.join()).toContain('not reached');
   await syncAt(meter, '2027-03-31T20:00');
   const march = await statementAt(meter, '2027-04-01');
   expect(march).toMatchObject({ lines: [], closingBalance: moneyOf('186') });
   expect(meter.device.state.balance).toBe(moneyOf('186'));
+  expect(invoiceOf(server, march).notes.join()).not.toContain('not reached');
   expect(await faults()).toEqual([]);
 });
 

@@ -106,7 +106,7 @@ export function reckon(
     ]),
   ];
 
-  const { balance, chargedThrough, signedAt } = end;
+  const { balance, chargedThrough, signedAt, awaitsAdjustment } = end;
   return {
     start,
     end,
@@ -123,6 +123,7 @@ export function reckon(
       balance,
       chargedThrough,
       signedAt,
+      awaitsAdjustment,
       adjusted,
       handovers: corrections.soFar,
     },

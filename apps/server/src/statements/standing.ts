@@ -22,7 +22,7 @@ export interface Standing {
 export interface Stretch {
   installed: Installed;
   start: Standing;
-  end: Standing & { readAt: number };
+  end: Standing & { readAt: number; awaitsAdjustment: boolean };
 }
 
 const momentOf = (one: Installed, at: number, day: CalendarDate): Moment => ({
@@ -108,19 +108,22 @@ function standingAtEnd(
       signedAt: ending.at,
       chargedThrough,
       readAt,
+      awaitsAdjustment: false,
     };
   // The ledger's total may hold what the device has taken for a later customer.
   const onDevice = Math.min(
     position.creditTotal,
     one.endCreditTotal ?? Infinity,
   );
+  const ordered =
+    adjustedBefore(one) + sumOf(adjustmentLines(one, period.endsAt));
   return {
     litres: position.litres,
     balance:
       position.ownBalance +
       (Math.max(onDevice, one.startCreditTotal) - position.creditTotal) +
-      adjustedBefore(one) +
-      sumOf(adjustmentLines(one, period.endsAt)),
+      ordered,
+    awaitsAdjustment: ordered !== position.applied,
     creditTotal: supplyTotal(period, one, onDevice),
     signedAt: Math.max(position.signedAt, one.from),
     chargedThrough,

@@ -58,6 +58,8 @@ interface Carried {
   balance: Money;
   chargedThrough: CalendarDate;
   signedAt: number;
+  /** The balance holds an adjustment that the meter had not signed for. */
+  awaitsAdjustment?: boolean;
   /** All the adjustments so far, and the correction so far to each recent handover. */
   adjusted: BalanceLine[];
   handovers: Record<string, Money>;

@@ -8,6 +8,7 @@ import { addUser } from '../../testing/testUsers';
 import { typefaceFor } from './fonts';
 import { describeInvoice } from './invoice';
 import { invoicePdf } from './invoicePdf';
+import { createPrinter } from './printer';
 import { FULL_WIDTH, Sheet } from './sheet';
 
 let server;
@@ -135,6 +136,16 @@ describe('names', () => {
     );
     expect(pagesOf(pdf)).toBe(2);
   });
+});
+
+test('a printer whose process dies fails that invoice alone', async () => {
+  const { print, close } = createPrinter();
+  const [broken, next] = await Promise.allSettled([
+    print({}, meter, server.settings),
+    print(february, meter, server.settings),
+  ]).finally(close);
+  expect(broken.reason.cause.message).toBe('The invoice printer stopped');
+  expect(pagesOf(next.value)).toBe(1);
 });
 
 describe('the download', () => {

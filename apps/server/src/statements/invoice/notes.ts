@@ -62,6 +62,10 @@ export const notesOn = (
     return reason ? [`${LINE_LABELS[line.cause]}: ${reason}`] : [];
   }),
   ...when(
+    statement.carried.awaitsAdjustment === true,
+    'The closing balance includes an adjustment that had not reached your meter. If a Bluetooth sync does not bring it, call us.',
+  ),
+  ...when(
     hasLateGas(statement) || statement.lateCredit !== 0,
     'Prior-period lines come from readings that reached us after an earlier statement was issued.',
   ),
