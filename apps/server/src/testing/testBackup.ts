@@ -7,6 +7,7 @@ export async function takeBackup(server) {
     select table_name as name, string_agg(quote_ident(column_name), ',') as columns
     from information_schema.columns
     where table_schema = 'public' and is_generated = 'NEVER' and is_updatable = 'YES'
+      and table_name not in (select relname from pg_class where relispartition)
     group by table_name`);
   const forEach = statement => rows.map(statement).join(';');
   await run(`create schema backup;
