@@ -35,7 +35,7 @@ export interface Knowledge {
   tokens?: KnownToken[];
   /** Oldest first. */
   reports?: HeardReport[];
-  payments?: Pick<Payment, 'status' | 'amount'>[];
+  payments?: Pick<Payment, 'status' | 'amount' | 'creditToken' | 'meter'>[];
   lowBalanceThreshold?: Money;
 }
 
@@ -124,6 +124,30 @@ export function evidenceOf(view: CreditView, known: Knowledge): Evidence {
     reports,
     latest: reports.filter(isNews).pop(),
   };
+}
+
+export const deliverable = ({
+  waitingCredit,
+  refusedCredit = '0',
+}: CreditView) => moneyOf(waitingCredit) - moneyOf(refusedCredit);
+
+/** A guest's view leaves out a refused token just as it does a delivered one. Its receipt, or an account's view, tells them apart. */
+export function mayBeRefusedUnseen(
+  token: KnownToken,
+  view: CreditView,
+  known: Knowledge,
+) {
+  const receipt = known.payments?.find(
+    ({ creditToken }) => creditToken?.id === token.id,
+  );
+  return ![
+    ...known.views.filter(other => other.refusedCredit),
+    receipt?.meter,
+  ].some(
+    other =>
+      other?.reportCounter === view.reportCounter &&
+      deliverable(other) === deliverable(view),
+  );
 }
 
 /** The tokens that the server had as Issued, each with an answer that its view cannot show yet. */

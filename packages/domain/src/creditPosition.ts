@@ -3,7 +3,9 @@ import {
   answeredSince,
   answerTo,
   arrivedSince,
+  deliverable,
   evidenceOf,
+  mayBeRefusedUnseen,
   newestView,
   totalCredit,
   type Evidence,
@@ -74,10 +76,7 @@ function creditOffMeter(view: CreditView, known: Knowledge, held: Evidence) {
     ({ state, issuedAt }) =>
       state === 'Issued' && Date.parse(issuedAt) > Date.parse(view.asOf),
   );
-  const expected =
-    moneyOf(view.waitingCredit) -
-    moneyOf(view.refusedCredit ?? '0') +
-    totalCredit(issuedSince);
+  const expected = deliverable(view) + totalCredit(issuedSince);
   const offMeter = Math.max(0, expected - arrivedSince(view, held, expected));
   const refusals = answeredSince(view, held).filter(
     ({ outcome }) => !provesDelivery(outcome),
@@ -174,7 +173,10 @@ export function creditPosition(known: Knowledge): CreditPosition {
     places: Object.fromEntries(
       (known.tokens ?? []).map(token => [
         token.id,
-        placeOf(token, figures, answerTo(token, held.reports)),
+        placeOf(token, figures, {
+          answer: answerTo(token, held.reports),
+          inDoubt: mayBeRefusedUnseen(token, view, known),
+        }),
       ]),
     ),
   };

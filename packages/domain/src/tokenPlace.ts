@@ -23,7 +23,7 @@ interface Figures {
 export function placeOf(
   token: TokenFacts,
   { serial, supplierReason, waiting, refused }: Figures,
-  answer?: HeardReport,
+  { answer, inDoubt }: { answer?: HeardReport; inDoubt?: boolean } = {},
 ): TokenPlace {
   if (token.refunded) return 'Refunded';
   if (token.state !== 'Issued' && token.state !== 'Failed') return 'OnMeter';
@@ -33,11 +33,15 @@ export function placeOf(
   if (answer)
     return provesDelivery(answer.report.outcome) ? 'OnMeter' : 'Refused';
   // If too little is off the meter to include it, it has arrived by another way.
-  return Math.max(waiting, refused) < moneyOf(token.credited) && !supplierReason
+  return Math.max(waiting, refused) < moneyOf(token.credited) && !inDoubt
     ? 'OnMeter'
     : 'Waiting';
 }
 
 /** For a token in a list, which may be older than the position, and which the position was not given. */
 export const placeOfListed = (token: TokenFacts, position: Figures) =>
-  placeOf(token, { ...position, waiting: position.waitingElsewhere });
+  placeOf(
+    token,
+    { ...position, waiting: position.waitingElsewhere },
+    { inDoubt: position.supplierReason !== null },
+  );
