@@ -35,7 +35,8 @@ export interface Knowledge {
   tokens?: KnownToken[];
   /** Oldest first. */
   reports?: HeardReport[];
-  payments?: Pick<Payment, 'status' | 'amount' | 'creditToken' | 'meter'>[];
+  payments?: (Pick<Payment, 'status' | 'amount'> &
+    Partial<Pick<Payment, 'creditToken' | 'meter'>>)[];
   lowBalanceThreshold?: Money;
 }
 
