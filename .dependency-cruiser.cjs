@@ -27,7 +27,7 @@ function floors(root, stack) {
   ];
 }
 
-const appProcedures = ['topUp', 'sync', 'notices', 'account'];
+const appProcedures = ['topUp', 'sync', 'complaints', 'notices', 'account'];
 
 module.exports = {
   forbidden: [

@@ -59,9 +59,12 @@ const REQUESTS = {
       meterId: 'meter-1',
       category: 'Other',
       description: 'The cover is loose.',
-      photoIds: ['photo-1'],
     },
   },
+  'POST /complaints/:id/revisions': {
+    body: { requestId: 'request-3', description: 'No gas in flat 21.' },
+  },
+  'POST /complaints/:id/photos': { body: { photoId: 'photo-1' } },
   'POST /complaints/:id/comments': { body: { note: 'Still no gas.' } },
 };
 
@@ -91,7 +94,9 @@ async function fillRecords(route) {
   standIn.billing.buckets.daily = [
     { start: '2027-01-02', scm: '0.420', cost: '20.79', estimated: false },
   ];
-  standIn.complaints.list = [standIn.moveTo(standIn.aComplaint(), 'Resolved')];
+  const status = route.endsWith('/reopen') ? 'Resolved' : 'InProgress';
+  standIn.complaints.list = [standIn.moveTo(standIn.aComplaint(), status)];
+  await ask('POST /complaint-photos');
   await ask('POST /payments');
   if (route !== 'POST /payments') standIn.settlePayment('Success');
 }

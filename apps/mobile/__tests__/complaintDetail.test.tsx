@@ -76,6 +76,18 @@ test('an overdue complaint says so and gives the escalation contact', async () =
   expect(Linking.openURL).toHaveBeenCalledWith('mailto:grievance@example.com');
 });
 
+test('a late complaint that staff have replied to shows the reply, and does not say that nobody has answered', async () => {
+  const late = aComplaint(1, {
+    answerBy: new Date(Date.now() - MINUTE_MS).toISOString(),
+  });
+  await open(
+    moveTo(late, 'Open', { kind: 'Comment', note: 'A part is on order.' }),
+  );
+  expect(screen.getByText(/^We replied /)).toBeVisible();
+  expect(screen.queryByText(/should have answered/)).toBeNull();
+  expect(button(/^Escalation contact/)).toBeVisible();
+});
+
 test('a photo is fetched with the session, and again with a tap if that fails', async () => {
   standIn.fail('GET /complaint-photos/:id', 'timeout');
   await open(aComplaint(1, { photoUrls: ['/complaint-photos/photo-1'] }));
@@ -108,8 +120,8 @@ describe('reopening', () => {
     await setOnline(true);
     standIn.fail(REOPEN, 'fault');
     await tap('Reopen');
-    expect(screen.getByText(/went wrong on our side/)).toBeVisible();
-    await tap('Reopen');
+    expect(screen.getByText(/could not confirm that it arrived/)).toBeVisible();
+    await tap('Try again now');
     expect(complaints.list[0].history.at(-1).note).toBe('It went off again.');
   });
 
@@ -125,9 +137,9 @@ describe('reopening', () => {
     await open(resolved());
     await typeInto('Note (optional)', 'It went off again.');
     standIn.fail(REOPEN, 'lostReply');
-    standIn.fail(REOPEN, refusal(409, 'AlreadyReopened'));
     await tap('Reopen');
-    await tap('Reopen');
+    await tap('Try again now');
+    expect(timeline()).toHaveLength(3);
     expect(screen.getByText('Reopened')).toBeVisible();
     expect(button('Add a comment')).toBeVisible();
   });
@@ -189,27 +201,42 @@ describe('a comment', () => {
     await writeComment('I am home after five.');
     standIn.fail(COMMENT, 'timeout');
     await tap('Send comment');
-    expect(screen.getByText(/taking too long/)).toBeVisible();
+    await sheetsSettle();
+    expect(timeline()).toEqual(['Complaint received', 'Sending your comment']);
     await relaunchApp();
-    await goTo('ComplaintDetail', params);
-    await tap('Finish your comment');
-    await tap('Send comment');
     const [first, second] = standIn.calls(COMMENT);
     expect(second.body).toEqual(first.body);
   });
 
-  test('that arrived unheard closes its sheet, and starts no later follow-up', async () => {
+  test('that arrived unheard shows once, and its words cannot be edited into a second', async () => {
     await open(aComplaint());
     await writeComment('I am home after five.');
-    standIn.fail(COMMENT, 'lostReply');
+    standIn.fail(COMMENT, 'lostReply', Infinity);
     await tap('Send comment');
     await setOnline(false);
     await setOnline(true);
     await sheetsSettle();
     expect(button('Send comment')).toBeNull();
     expect(timeline()).toEqual(['Complaint received', 'Your comment']);
+    await tap('Add a comment');
+    expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('');
+    await tap('Close');
     await goTo('NewComplaint', { followUpOf: 'complaint-1' });
     expect(description()).toHaveDisplayValue('');
+  });
+
+  test('on a leak that has left the account stays readable, with the reason and the helpline', async () => {
+    await open(aComplaint(1, { category: 'Leak' }));
+    await writeComment('The smell is stronger.');
+    complaints.list = [];
+    await tap('Send comment');
+    await relaunchApp();
+    await goTo('Complaints');
+    await tap(/^Leak\..*Not accepted/);
+    expect(
+      screen.getByText(/no longer on your account.*The smell is stronger/),
+    ).toBeVisible();
+    expect(button(/^Call the helpline/)).toBeVisible();
   });
 
   test('overtaken by Resolved becomes the note for reopening', async () => {
@@ -219,7 +246,9 @@ describe('a comment', () => {
     standIn.fail(COMMENT, refusal(409, 'ComplaintNotOpen'));
     await tap('Send comment');
     await sheetsSettle();
-    expect(screen.getByText(/was just resolved/)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/was resolved before this reached it/),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue(
       'It is still off.',
     );

@@ -1,4 +1,5 @@
 import { MOST_PHOTO_BYTES } from '@smart-gas-meter/domain/complaintInput';
+import { DAY_MS } from '@smart-gas-meter/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
@@ -11,6 +12,7 @@ import {
   setOnline,
   storedOnDevice,
   tap,
+  typeInto,
 } from './fixtures/app';
 import {
   description,
@@ -29,17 +31,23 @@ import { filesOnPhone } from './fixtures/libraries/fileSystem';
 import { complaints, refusal, standIn } from './fixtures/standIn';
 
 const UPLOAD = 'POST /complaint-photos';
+let contents;
 const kept = () =>
   [...filesOnPhone.keys()].filter(path => path.endsWith('.jpg'));
-const uploaded = () =>
-  standIn
-    .calls(UPLOAD)
-    .map(({ body }) => filesOnPhone.get(body.uri.replace('file://', '')));
+const uploaded = () => contents;
 const send = () => tap('Send complaint');
 
 beforeEach(async () => {
   resetCamera();
   filesOnPhone.clear();
+  // The file is read as it leaves, since it is erased once it has arrived.
+  contents = [];
+  const { adapter } = http.defaults;
+  http.defaults.adapter = request => {
+    if (request.data?.uri)
+      contents.push(filesOnPhone.get(request.data.uri.replace('file://', '')));
+    return adapter(request);
+  };
   await fillForm();
 });
 
@@ -50,9 +58,9 @@ describe('the camera', () => {
     await screen.findByRole('button', { name: 'View photo 1' });
     expect(VisionCamera.requestCameraPermission).toHaveBeenCalledTimes(1);
     expect(capturePhotoToFile).toHaveBeenCalledWith({ flashMode: 'auto' }, {});
-    expect(uploaded()).toEqual(['captured']);
     expect(kept()).toEqual([expect.stringMatching(/^\/documents\//)]);
     await send();
+    expect(uploaded()).toEqual(['captured']);
     expect(complaints.list[0].photoUrls).toEqual(['/complaint-photos/photo-1']);
     expect(kept()).toEqual([]);
   });
@@ -118,14 +126,11 @@ describe('the gallery', () => {
         maxHeight: 1600,
       }),
     );
-    expect(uploaded()).toEqual(['first', 'second', 'third']);
     expect(screen.queryByRole('button', { name: 'Add a photo' })).toBeNull();
     await tap('Remove photo 2');
     await send();
-    expect(standIn.calls('POST /complaints')[0].body.photoIds).toEqual([
-      'photo-1',
-      'photo-3',
-    ]);
+    expect(uploaded()).toEqual(['first', 'third']);
+    expect(complaints.list[0].photoUrls).toHaveLength(2);
   });
 
   test("never removes the customer's original, and signing out leaves nothing else", async () => {
@@ -145,68 +150,80 @@ describe('the gallery', () => {
   });
 });
 
-describe('an upload', () => {
-  test('shows its progress, and sending waits for it', async () => {
-    const adapter = jest.fn(http.defaults.adapter);
-    http.defaults.adapter = adapter;
+describe('a photo', () => {
+  test('never holds up its complaint, nor a comment', async () => {
     const release = standIn.hold(UPLOAD);
     await pickPhotos(['slow']);
-    const [request] = adapter.mock.calls.find(
-      ([{ url }]) => url === '/complaint-photos',
-    );
-    await act(async () => request.onUploadProgress({ progress: 0.4 }));
+    await send();
     expect(
-      screen.getByRole('button', { name: 'Uploading photo 1, 40%' }),
+      screen.getByRole('button', { name: 'Sending photo 1' }),
     ).toBeVisible();
-    await act(
-      async () =>
-        void fireEvent.press(
-          screen.getByRole('button', { name: 'Send complaint' }),
-        ),
-    );
-    expect(complaints.list).toEqual([]);
-    await act(async () => release());
+    await tap('Add a comment');
+    await typeInto('Your comment', 'I am at home.');
+    await tap('Send comment');
     expect(complaints.list).toMatchObject([
-      { photoUrls: ['/complaint-photos/photo-1'] },
+      { photoUrls: [], history: [{}, { kind: 'Comment' }] },
     ]);
+    await act(async () => release());
+    await screen.findByRole('button', { name: 'View photo 1' });
   });
 
   test('that fails is tried again with a tap', async () => {
     standIn.fail(UPLOAD, 'timeout');
     await pickPhotos(['photo']);
-    expect(screen.getByText(/^Photo 1: It did not upload/)).toBeVisible();
+    await send();
+    expect(screen.getByText(/^We have your complaint/)).toBeVisible();
     await tap('Upload photo 1 again');
-    expect(screen.getByRole('button', { name: 'View photo 1' })).toBeVisible();
+    expect(complaints.list[0].photoUrls).toHaveLength(1);
   });
 
-  test('C1: of a photo that cannot be read costs no text, and the photo is dropped only on request', async () => {
+  test('C1: that cannot be read costs no text and no other photo, and another can take its place', async () => {
     standIn.fail(UPLOAD, refusal(422, 'PhotoUnreadable'));
     await pickPhotos(['damaged', 'whole']);
     await send();
-    expect(screen.getByText(/^Photo 1: It is damaged/)).toBeVisible();
-    expect(description()).toHaveDisplayValue(WORDS);
-    expect(complaints.list).toEqual([]);
-    await tap('Send without that photo');
+    expect(screen.getByText(/^It is damaged/)).toBeVisible();
     expect(complaints.list).toMatchObject([
       { description: WORDS, photoUrls: [expect.any(String)] },
     ]);
+    await tap('Remove photo 2');
+    await tap('Correct or add details');
+    expect(description()).toHaveDisplayValue(WORDS);
+    await pickPhotos(['second', 'third', 'fourth']);
+    await tap('Send correction');
+    expect(uploaded()).toEqual(['damaged', 'whole', 'second', 'third']);
+    expect(complaints.list[0].photoUrls).toHaveLength(3);
+    expect(screen.queryByText(/^It is damaged/)).toBeNull();
   });
 
-  test('is not begun for a file over the limit', async () => {
+  test('over the limit is not uploaded', async () => {
     await pickPhotos([{ length: MOST_PHOTO_BYTES + 1 }]);
-    expect(screen.getByText(/^Photo 1: It is over 15 MB/)).toBeVisible();
+    await send();
+    expect(screen.getByText('It is over 15 MB.')).toBeVisible();
     expect(uploaded()).toEqual([]);
   });
 
-  test('C5: waits through a kill for the signal, and is made again if the server has dropped it', async () => {
+  test('C5: outlives a kill and the system clearing its cache', async () => {
     await setOnline(false);
-    await pickPhotos(['photo']);
+    await pickPhotos(['chosen']);
+    await openSource('Take a photo');
+    await tap('Capture');
+    for (const path of filesOnPhone.keys())
+      if (/^\/(cache|tmp)/.test(path)) filesOnPhone.delete(path);
     await relaunchApp();
-    await goTo('NewComplaint');
+    await goTo('Complaints');
+    await tap(/Not sent yet/);
     await setOnline(true);
-    expect(uploaded()).toEqual(['photo']);
-    standIn.fail('POST /complaints', refusal(404, 'PhotoNotFound'));
     await send();
+    expect(uploaded()).toEqual(['chosen', 'captured']);
+    expect(complaints.list[0].photoUrls).toHaveLength(2);
+  });
+
+  test('is uploaded again if the server has dropped it unused', async () => {
+    standIn.fail('POST /complaints/:id/photos', 'timeout');
+    await pickPhotos(['photo']);
+    await send();
+    standIn.moveClock(2 * DAY_MS);
+    await relaunchApp();
     expect(complaints.list).toMatchObject([
       { photoUrls: ['/complaint-photos/photo-2'] },
     ]);

@@ -76,6 +76,7 @@ test("every one of the account's figures reads the same with no connection", asy
   shows(/^The meter confirmed ₹500.03 by Bluetooth/);
   await goTo('Complaints');
   [UNSENT_WORDS, UNHEARD_WORDS].forEach(shows);
+  hides('Not sent yet');
 });
 
 test("the guest's kept receipt has its digits, and follows its credit to the meter", async () => {
@@ -130,12 +131,14 @@ test('the draft is sent with its photo, and the one that had arrived is not sent
   await screen.findByText('C-100001');
   await tap(/^Billing\. Not sent yet/);
   await screen.findByRole('button', { name: 'View photo 1' });
+  const release = standIn.hold('POST /complaint-photos');
+  await tap('Send complaint');
   expect(
     standIn
       .calls('POST /complaint-photos')
       .map(({ body }) => filesOnPhone.get(body.uri.replace('file://', ''))),
   ).toEqual(['the bill']);
-  await tap('Send complaint');
+  release();
   await restartAndWait();
   await goTo('Complaints');
   hides('Draft');
@@ -143,5 +146,56 @@ test('the draft is sent with its photo, and the one that had arrived is not sent
   expect(complaints.list).toMatchObject([
     { description: UNSENT_WORDS, photoUrls: ['/complaint-photos/photo-1'] },
     { description: UNHEARD_WORDS },
+  ]);
+});
+
+test.each([
+  ['Open', 'Correction not sent yet', 'Send correction', [UNHEARD_WORDS]],
+  [
+    'Resolved',
+    'Not sent yet',
+    'Send complaint',
+    [UNHEARD_WORDS, 'Earlier words.'],
+  ],
+])(
+  'a draft that was changed after it arrived, as a complaint now %s, reads "%s"',
+  async (status, line, action, descriptions) => {
+    Object.assign(complaints.list[0], {
+      status,
+      description: 'Earlier words.',
+    });
+    await launchApp({ route: 'Complaints' });
+    await tap(new RegExp(`^No gas\\. ${line}`));
+    await tap(action);
+    expect(complaints.list.map(({ description }) => description)).toEqual(
+      descriptions,
+    );
+  },
+);
+
+test('of a draft and a comment that had arrived, only the missing photo is sent, and an unsent comment is kept', async () => {
+  const key = 'account/user-1/unsentComplaints';
+  const record = JSON.parse(mmkvEntries.get(key));
+  const { openedWith, photos, ...arrived } = record.value.drafts[0];
+  complaints.list.push(aComplaint(2, arrived));
+  complaints.list[1].history.push({
+    ...aComplaint().history[0],
+    kind: 'Comment',
+    note: 'Any news?',
+  });
+  const note = { text: 'Any news? ', requestId: 'note', entries: 1 };
+  record.value.notes = { 'complaint-1': note, 'complaint-2': note };
+  mmkvEntries.set(key, JSON.stringify(record));
+
+  await launchApp({
+    route: 'ComplaintDetail',
+    params: { complaintId: 'complaint-2' },
+  });
+  shows('Add a comment');
+  await goTo('ComplaintDetail', { complaintId: 'complaint-1' });
+  shows('Finish your comment');
+  expect(complaints.list).toMatchObject([
+    { photoUrls: [] },
+    { photoUrls: ['/complaint-photos/photo-1'] },
   ]);
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { paymentsToOffer } from '../src/components/screens/SignedIn/NewComplaint/newComplaintModel';
 import {
   currentRoute,
   goTo,
@@ -102,6 +103,33 @@ test('an open complaint of the same kind is pointed out, and a resolved one is n
   expect(currentRoute().params).toEqual({ complaintId: 'complaint-2' });
 });
 
+test.each([
+  [{ category: 'Other' }, { category: 'Other' }],
+  [
+    { category: 'RechargeNotCredited', paymentReference: 'FIRST' },
+    { category: 'RechargeNotCredited', paymentReference: 'SECOND' },
+  ],
+])('%j is not called the same thing as %j', async (open, subject) => {
+  complaints.list = [aComplaint(1, open)];
+  await openForm(subject);
+  await screen.findByLabelText('Description');
+  expect(screen.queryByText('You already have one open')).toBeNull();
+});
+
+test('Back from the advice undoes a mis-tapped Leak', async () => {
+  await fillForm();
+  await tap('Leak', 'radio');
+  await tap('Back');
+  expect(screen.getByRole('radio', { name: 'No gas' })).toBeChecked();
+});
+
+test('what cannot be stored is dropped from pasted text', async () => {
+  await fillForm();
+  await typeInto('Description', 'No gas\0 at the hob\ud83d 🔥');
+  await send();
+  expect(requests()).toMatchObject([{ description: 'No gas at the hob 🔥' }]);
+});
+
 describe('a recharge that was not credited', () => {
   const about = { meterId: 'meter-1', category: 'RechargeNotCredited' };
 
@@ -136,8 +164,46 @@ describe('a recharge that was not credited', () => {
         description: expect.stringContaining('REFUSED'),
       },
     ]);
-    await goTo('NewComplaint');
+    await goTo('Complaints');
+    await tap(/Not sent yet/);
     expect(description()).toHaveDisplayValue(WORDS);
+  });
+
+  test('offers the paid top-ups that still wait ahead of later cancelled ones', async () => {
+    const unpaid = { status: 'Cancelled', tokenState: null, creditedAt: null };
+    const waiting = { tokenState: 'Issued', creditedAt: null };
+    const history = [
+      ...[1, 2, 3, 4, 5].map(n => historyRecord(`UNPAID-${n}`, unpaid)),
+      ...[1, 2].map(n => historyRecord(`WAITING-${n}`, waiting)),
+    ];
+    expect(paymentsToOffer(history).slice(0, 3)).toEqual([
+      history[5],
+      history[6],
+      history[0],
+    ]);
+    billing.payments = history.slice(4);
+    await openForm(about);
+    expect(screen.getAllByRole('radio', { name: /₹500/ })[0]).toHaveTextContent(
+      /WAITING-1/,
+    );
+  });
+
+  test("names only the payment that is chosen, in our words or the customer's", async () => {
+    billing.payments = [historyRecord('FIRST'), historyRecord('SECOND')];
+    await openForm({ ...about, paymentReference: 'FIRST' });
+    await tap(/SECOND/, 'radio');
+    expect(description()).toHaveDisplayValue(
+      /^I paid for recharge SECOND, but/,
+    );
+    await typeInto('Description', 'My bank shows SECOND as paid.');
+    await tap(/FIRST/, 'radio');
+    await send();
+    expect(requests()).toMatchObject([
+      {
+        paymentReference: 'FIRST',
+        description: 'My bank shows FIRST as paid.',
+      },
+    ]);
   });
 });
 
@@ -169,26 +235,10 @@ describe('a draft', () => {
         screen.getByText(/^We could not confirm that it arrived/),
       ).toBeVisible();
       await relaunchApp();
-      await goTo('NewComplaint');
-      await send();
       expect(requests()[1]).toEqual(requests()[0]);
       expect(complaints.list).toHaveLength(1);
     },
   );
-
-  test.each([
-    [
-      refusal(429, 'TooManyTries', { retryAfterSeconds: 600 }),
-      /Wait 10 minutes/,
-    ],
-    [refusal(404, 'MeterNotFound'), /no longer on your account/],
-  ])('is kept when it is refused (%#)', async (refused, words) => {
-    await fillForm();
-    standIn.fail(RAISE, refused);
-    await send();
-    expect(screen.getByText(words)).toBeVisible();
-    expect(description()).toHaveDisplayValue(WORDS);
-  });
 
   test.each([
     ['FollowUpNotAllowed', 'followUpOf'],
@@ -217,7 +267,38 @@ describe('a draft', () => {
     expect(description()).toHaveDisplayValue(WORDS);
     await tap('Discard draft');
     await tap('Discard');
-    await goTo('NewComplaint');
-    expect(description()).toHaveDisplayValue('');
+    expect(currentRoute().name).toBe('Meters');
+    await goTo('Complaints');
+    expect(await screen.findByText('No complaints')).toBeVisible();
+  });
+
+  test('is one of several', async () => {
+    await fillForm();
+    await tap('Back');
+    await goTo('Complaints');
+    await tap('New complaint');
+    await typeInto('Description', 'The bill is too high.');
+    await tap('Back');
+    expect(screen.getAllByText('Not sent yet')).toHaveLength(2);
+  });
+
+  test('can be read and discarded once its only meter is gone', async () => {
+    await fillForm();
+    meters.list = [];
+    await relaunchApp();
+    await goTo('Complaints');
+    await tap(/Not sent yet/);
+    expect(description()).toHaveDisplayValue(WORDS);
+    expect(screen.getByText(/no longer on your account/)).toBeVisible();
+    await tap('Discard draft');
+    await tap('Discard');
+    expect(await screen.findByText('No complaints')).toBeVisible();
+  });
+
+  test('is named before a sign-out erases it', async () => {
+    await fillForm();
+    await goTo('Settings');
+    await tap('Sign out');
+    expect(screen.getByText(`No gas (Draft): “${WORDS}”`)).toBeVisible();
   });
 });

@@ -1,7 +1,7 @@
 import { getGenericPassword } from 'react-native-keychain';
 import { keepWord } from '../src/account/meterCredit';
 import { signOut, startSession } from '../src/account/signInAndOut';
-import { draftAbout, saveDraft } from '../src/stores/complaintDrafts';
+import { heldDraft, saveDraft } from '../src/complaints/drafts';
 import { putReceipt } from '../src/stores/receiptStore';
 import { secretRecord } from '../src/stores/secretRecord';
 import { heldSyncData, restoreSyncData } from '../src/stores/syncDataStore';
@@ -102,7 +102,7 @@ describe("an account's token and draft, and a guest's token", () => {
 
   beforeEach(async () => {
     await signInAs('first');
-    saveDraft({ openedWith: {}, description: 'No gas', photos: [] });
+    saveDraft({ id: 'draft', description: 'No gas', photos: [] });
     await keepToken(aToken(1));
     await putReceipt({
       request: { requestId: 'guest', meterId: 'meter-2', guest: true },
@@ -143,7 +143,7 @@ describe("an account's token and draft, and a guest's token", () => {
       putSecretText('session', '{"vers');
       forgetMemory();
       await signInAs(id);
-      expect(draftAbout({})?.description).toBe(description);
+      expect(heldDraft('draft')?.description).toBe(description);
       expect(await tokensAfterRestart()).toEqual(tokenIds);
     },
   );

@@ -1,5 +1,4 @@
 import { textLength } from './typedText';
-import type { Complaint } from './wire/complaints';
 
 export interface TextLimits {
   least: number;
@@ -34,12 +33,10 @@ export function textProblem(
   return length > most ? 'TooLong' : null;
 }
 
-/** The description as its author last wrote it. */
-export const latestWords = ({
-  description,
-  history,
-}: Pick<Complaint, 'description' | 'history'>) =>
-  history.reduce(
-    (words, { kind, note }) => (kind === 'Revision' && note) || words,
-    description,
-  );
+/** A paste can bring a NUL or half of a surrogate pair, which nobody can see and the server cannot store. */
+export const storableWords = (typed: string) =>
+  Array.from(typed)
+    .filter(
+      character => character !== '\0' && !/^[\ud800-\udfff]$/.test(character),
+    )
+    .join('');

@@ -2,6 +2,7 @@ import ComplaintDetail from 'src/components/screens/SignedIn/ComplaintDetail';
 import Complaints from 'src/components/screens/SignedIn/Complaints';
 import NewComplaint from 'src/components/screens/SignedIn/NewComplaint';
 import LeakNotice from 'src/components/screens/SignedOut/LeakNotice';
+import { useComplaintOutbox } from 'src/hooks';
 import { type FeatureScreens, Stack } from './stack';
 
 export const complaintScreens: FeatureScreens = {
@@ -13,4 +14,5 @@ export const complaintScreens: FeatureScreens = {
     </>
   ),
   either: <Stack.Screen name="LeakNotice" component={LeakNotice} />,
+  useBackground: useComplaintOutbox,
 };

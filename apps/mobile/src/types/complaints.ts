@@ -1,4 +1,7 @@
-import type { ComplaintCategory } from '@smart-gas-meter/domain/wire/complaints';
+import type {
+  ComplaintCategory,
+  ComplaintRequest,
+} from '@smart-gas-meter/domain/wire/complaints';
 
 /** What the screen that opens a new complaint already knows. */
 export interface ComplaintSubject {
@@ -9,27 +12,74 @@ export interface ComplaintSubject {
   followUpOf?: string;
 }
 
-export interface DraftPhoto {
-  /** The name of its file on the phone. */
-  name: string;
-  /** The server's id for it, once it is uploaded. */
+/** Names a complaint from the moment that it is sent. */
+export interface SentComplaint {
+  requestId: string;
+  /** Null until the server has answered. */
   id: string | null;
 }
 
+/** Still the customer's to change. Nothing of it has left the phone, unless it has `earlierSend`. */
 export interface ComplaintDraft extends ComplaintSubject {
-  /** How the form was opened. Each subject has a draft of its own, so none replaces another. */
-  openedWith: ComplaintSubject;
-  requestId: string;
+  id: string;
   description: string;
-  photos: DraftPhoto[];
+  /** The names of their files on the phone. */
+  photos: string[];
+  corrects?: SentComplaint;
+  /** A correction that has been opened and not yet changed. */
+  untouched?: boolean;
+  /** The code with which the server turned it back. */
+  refusal?: string;
+  /** The id of the complaint that it was to correct when it was turned back. */
+  refusedFor?: string | null;
+  /** The first release sent drafts as they stood, and did not record whether it had. */
+  earlierSend?: { requestId: string; uploadIds: Record<string, string | null> };
 }
 
-/** A comment, or the note for a reopening, that has not been sent. */
-export interface UnsentNote {
+/** The draft of a comment, or of the note for a reopening. */
+export interface NoteDraft {
   text: string;
+  refused?: { code: string; category: ComplaintCategory };
+  /** As for a complaint's draft. `entries` is the length of the history when it was written. */
+  earlierSend?: { entries: number };
+}
+
+export type ReportDetails = Omit<ComplaintRequest, 'requestId' | 'photoIds'>;
+
+interface Frozen {
   requestId: string;
-  /** The length of the history when it was written. */
-  entries: number;
+  about: SentComplaint;
+  category: ComplaintCategory;
+}
+
+export interface OutgoingReport extends Frozen {
+  kind: 'Report' | 'Correction';
+  draftId: string;
+  details: ReportDetails;
+}
+
+export interface OutgoingNote extends Frozen {
+  kind: 'Comment' | 'Reopening';
+  note: string;
+}
+
+export interface OutgoingPhoto extends Frozen {
+  kind: 'Photo';
+  name: string;
+  uploadId: string | null;
+}
+
+/** Sent by the customer and not yet answered by the server. It may have arrived, so it never changes. */
+export type Outgoing = OutgoingReport | OutgoingNote | OutgoingPhoto;
+
+/** All that the customer has written and the server is not known to hold. */
+export interface Unsent {
+  drafts: ComplaintDraft[];
+  /** By the complaint's id. */
+  notes: Partial<Record<string, NoteDraft>>;
+  /** Oldest first. */
+  outbox: Outgoing[];
+  refusedPhotos: (OutgoingPhoto & { refusal: string })[];
 }
 
 /** What the gallery gives: the files chosen, which may be none, or a refusal. */

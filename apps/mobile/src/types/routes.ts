@@ -28,7 +28,10 @@ export type RouteParams = {
   Statements: OfMeter;
   Settings: undefined;
   Complaints: undefined;
-  NewComplaint: (ComplaintSubject & { leakAdviceSeen?: boolean }) | undefined;
+  /** Starts a fresh draft, unless `draftId` names one. */
+  NewComplaint:
+    | (ComplaintSubject & { draftId?: string; leakAdviceSeen?: boolean })
+    | undefined;
   ComplaintDetail: { complaintId: string };
 
   LeakNotice: undefined;

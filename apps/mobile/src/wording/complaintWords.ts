@@ -1,18 +1,26 @@
 import {
+  PHOTO_LIMITS,
   type TextLimits,
   textProblem,
 } from '@smart-gas-meter/domain/complaintInput';
-import { isOpen, isOverdue } from '@smart-gas-meter/domain/complaintStates';
+import {
+  isOpen,
+  isOverdue,
+  REOPEN_DAYS,
+} from '@smart-gas-meter/domain/complaintStates';
 import { textLength } from '@smart-gas-meter/domain/typedText';
 import type {
   Complaint,
   ComplaintCategory,
+  ComplaintEntry,
   ComplaintStatus,
 } from '@smart-gas-meter/domain/wire/complaints';
 import type { IconName } from 'src/assets/icons/outlines';
 import { t } from 'src/i18n';
+import type { CallFailure } from 'src/networking';
 import type { Tone } from 'src/theme';
 import { dateTimeLabel } from './dates';
+import { waitText } from './failureWords';
 
 const CATEGORY_ICONS: Record<ComplaintCategory, IconName> = {
   NoGas: 'flame',
@@ -41,6 +49,32 @@ export const complaintTag = (status: ComplaintStatus) => ({
   tone: STATUS_TONES[status],
 });
 
+/** For what has had no answer. It never says "not sent": an earlier try may have arrived. */
+export const unconfirmedLine = (failure?: CallFailure) =>
+  failure?.code === 'TooManyTries'
+    ? t('complaints.outbox.tooMany', { wait: waitText(failure) })
+    : t('complaints.outbox.unconfirmed');
+
+/** Why the server turned something back. A later server may have a reason that this release cannot word. */
+export function refusalReason(code: string) {
+  const { megabytes, megapixels, count: most } = PHOTO_LIMITS;
+  const reasons: Partial<Record<string, string>> = t('complaints.reasons', {
+    returnObjects: true,
+    megabytes,
+    megapixels,
+    most,
+    days: REOPEN_DAYS,
+  });
+  return reasons[code] ?? t('complaints.otherReason', { code });
+}
+
+/** The supplier's last words since the complaint was raised or reopened. */
+export const lastReply = ({ history }: Complaint) =>
+  history.reduce<ComplaintEntry | null>((reply, entry) => {
+    if (entry.by === 'Customer') return entry.kind === 'Change' ? null : reply;
+    return entry.note ? entry : reply;
+  }, null);
+
 /** The one date that matters in the complaint's present state. */
 export function statusNote(
   complaint: Complaint,
@@ -48,6 +82,13 @@ export function statusNote(
 ): { text: string; icon: IconName; overdue: boolean } {
   const { status, answerBy, history } = complaint;
   const overdue = isOverdue(complaint, now);
+  const reply = overdue && lastReply(complaint);
+  if (reply) {
+    const text = t('complaints.statusNote.replied', {
+      at: dateTimeLabel(reply.at),
+    });
+    return { text, icon: 'message', overdue: false };
+  }
   if (isOpen(status)) {
     const text = t(
       `complaints.statusNote.${overdue ? 'overdue' : 'answerBy'}`,

@@ -45,6 +45,7 @@ export const complaints = {
           'Use your phone only outside. Stay out until we say it is safe.',
       },
     },
+    still: 'Still smell gas? Get outside, then call us',
     notInstead: 'A complaint does not replace the call.',
     complain: 'Also raise a complaint',
     carryOn: 'Continue with the complaint',
@@ -55,17 +56,24 @@ export const complaints = {
     emptyTitle: 'No complaints',
     emptyMessage:
       'If something is wrong with your gas, meter or bill, tell us and follow the answer here.',
-    leakDetail: 'What to do and who to call',
+    leakDetail: 'What to do. Helpline: {{number}}',
     unread: 'New update',
-    draft: 'Draft',
+    corrected: '{{reference}} · Corrected',
     untitled: 'Your complaint',
-    notSent: 'Not sent yet',
-    changesNotSent: 'Changes not sent yet',
+    unsent: {
+      notSent: { tag: 'Draft', line: 'Not sent yet' },
+      correctionNotSent: { tag: 'Draft', line: 'Correction not sent yet' },
+      checking: { tag: 'Draft', line: 'Checking whether it was sent' },
+      refused: { tag: 'Not accepted', line: 'Open it to see why' },
+      unconfirmed: { tag: 'Sending', line: 'Not confirmed yet' },
+    },
+    reopening: 'Your request to reopen',
     photosOnly: 'Photos, with no description yet',
   },
   statusNote: {
     answerBy: 'Answer by {{at}}',
     overdue: 'Overdue since {{at}}',
+    replied: 'We replied {{at}}',
     resolved: 'Resolved {{at}}',
     closed: 'Closed {{at}}',
   },
@@ -98,24 +106,80 @@ export const complaints = {
       '{{reference}} is about the same thing. You can add a comment there instead.',
     incomplete: 'Check the marked fields, then send.',
     send: 'Send complaint',
-    sent: 'Complaint {{reference}} sent',
-    alreadySent: '{{reference}} had already reached us',
-    revised: '{{reference}} now has your changes',
-    arrived:
-      '{{reference}} has reached us. Send again to add your changes to it.',
-    unconfirmed:
-      'We could not confirm that it arrived. Send it again: it will not be raised twice.',
-    photoFailed: 'Not sent yet: not every photo has uploaded.',
-    sendWithout_one: 'Send without that photo',
-    sendWithout_other: 'Send without those photos',
-    refused: {
-      MeterNotFound: 'That meter is no longer on your account. Choose another.',
-      PaymentNotFound:
-        'That payment is not for this meter, so we took it off. Send again.',
-      FollowUpNotAllowed:
-        'The earlier complaint cannot take this follow-up. Send again to raise it as a new one.',
-    },
+    sendAsNew: 'Send as a new complaint',
+    sendCorrection: 'Send correction',
+    correctTitle: 'Correction',
+    correcting:
+      'This changes the complaint that you sent. It does not raise another.',
+    checking:
+      'We are checking whether you had already sent this. You can send it once we know.',
+    meterGone: 'The meter that you chose is no longer on your account.',
   },
+  outbox: {
+    sendingTitle: 'Sending your complaint',
+    sending: 'It is saved on this phone until we confirm that we have it.',
+    unconfirmedTitle: 'Not confirmed yet',
+    unconfirmed:
+      'We could not confirm that it arrived. The app keeps trying while it is open, and we will get it only once.',
+    tooMany:
+      'Too much has been sent just now. The app will try again within {{wait}}.',
+    written: 'What you wrote',
+    tryNow: 'Try again now',
+    correct: 'Correct or add details',
+    onItsWay: {
+      Report: 'Sending your complaint',
+      Correction: 'Sending your correction',
+      Comment: 'Sending your comment',
+      Reopening: 'Sending your request to reopen',
+      Photo: 'Sending your photo',
+    },
+    arrived: {
+      Report: 'Complaint {{reference}} sent',
+      Correction: '{{reference}} now has your changes',
+      Comment: 'Comment added',
+      Reopening: 'Complaint reopened',
+    },
+    refused: {
+      Report: 'Your complaint was not accepted',
+      Correction: 'Your correction was not accepted',
+      Comment: 'Your comment was not accepted',
+      Reopening: 'Your complaint was not reopened',
+      Photo: 'A photo could not be added',
+      Leak: 'Your message about the leak was not accepted. Call the helpline.',
+    },
+    refusedTitle: 'We could not accept this',
+    kept: '{{reason}} Your words are kept: “{{words}}”',
+    openDraft: 'See what you wrote',
+    dismiss: 'Dismiss',
+    discardWords: 'Discard these words',
+  },
+  signOut: {
+    title: 'Signing out erases what we may not have yet',
+    item: '{{title}} ({{state}})',
+    quoted: '{{title}}: “{{words}}”',
+  },
+  reasons: {
+    MeterNotFound: 'That meter is no longer on your account.',
+    SupplyClosed:
+      'Your supply at this meter has ended, so it takes nothing new. Call the helpline instead.',
+    PaymentNotFound:
+      'That payment is not for this meter, so we took it off. Send again.',
+    FollowUpNotAllowed:
+      'The earlier complaint cannot take this follow-up. Send again to raise it as a new one.',
+    ComplaintNotFound:
+      'The complaint that this was for is no longer on your account.',
+    ComplaintNotOpen: 'The complaint was resolved before this reached it.',
+    TooManyComments:
+      'The complaint has as many changes and comments as it can take. Raise a new one to say more.',
+    AlreadyReopened: 'The complaint had already been reopened.',
+    ReopenTimeOver: 'It reached us after the {{days}} days for reopening.',
+    TooManyPhotos: 'The complaint already has {{most}} photos.',
+    PhotoTooLarge: 'It is over {{megabytes}} MB.',
+    PhotoTooManyPixels: 'It is over {{megapixels}} megapixels.',
+    NotAPhoto: 'It is not a JPEG, PNG, WebP or HEIC photo.',
+    PhotoUnreadable: 'It is damaged and cannot be read.',
+  },
+  otherReason: 'Call the helpline and quote “{{code}}”.',
   payment: {
     which: 'Which payment?',
     none: 'This meter has no recent payments. Say in the description when and how you paid.',
@@ -142,23 +206,11 @@ export const complaints = {
     retry: 'Upload photo {{number}} again',
     load: 'Load photo {{number}}',
     retryShort: 'Retry',
-    uploading: 'Uploading photo {{number}}, {{percent}}%',
-    percent: '{{percent}}%',
+    uploading: 'Sending photo {{number}}',
     unusable: 'Not usable',
-    waiting: 'Photos will upload when you are back online.',
-    failed: 'Photo {{number}}: {{reason}}',
-    tooMany: 'Too many uploads just now. Try again in {{wait}}.',
-    notUploaded: 'It did not upload. Tap it to try again.',
     offline: 'Offline',
     leakHint: 'Never go back inside to take a photo.',
     openSettings: 'Open settings',
-    refused: {
-      PhotoTooLarge: 'It is over {{megabytes}} MB. Choose a smaller one.',
-      PhotoTooManyPixels:
-        'It is over {{megapixels}} megapixels. Choose a smaller one.',
-      NotAPhoto: 'It is not a JPEG, PNG, WebP or HEIC photo. Choose another.',
-      PhotoUnreadable: 'It is damaged and cannot be read. Choose another.',
-    },
     trouble: {
       cameraDenied:
         'The camera is not allowed for this app. You can still send the complaint without photos.',
@@ -180,9 +232,19 @@ export const complaints = {
     lateTitle: 'We are late',
     late: 'We should have answered by now, and we are sorry. You can take it further, quoting {{reference}}.',
     escalate: 'Escalation contact',
-    photosFollow: 'We have your complaint. Its photos are still uploading.',
-    unsent: 'We have your complaint, but not all that you added to it.',
-    finish: 'Finish sending',
+    slowTitle: 'Taking too long?',
+    slow: 'We have replied, but this is not resolved yet. You can take it further, quoting {{reference}}.',
+    photosFollow:
+      'We have your complaint. Its photos follow while the app is open.',
+    finishCorrection: 'Finish your correction',
+    corrected: 'Corrected {{at}}',
+    before: {
+      description: 'Before: “{{value}}”',
+      category: 'Category before: {{value}}',
+      serial: 'Meter before: {{value}}',
+      paymentReference: 'Payment before: {{value}}',
+      none: 'none',
+    },
     timeline: 'Timeline',
     yours: 'What you told us',
     meter: 'Meter',
@@ -194,7 +256,7 @@ export const complaints = {
       Resolved: 'Marked as resolved',
       Closed: 'Closed automatically',
       Reopened: 'You reopened it',
-      revised: 'You changed the details',
+      revised: 'You corrected it',
       yourComment: 'Your comment',
       ourReply: 'Our reply',
     },
@@ -205,11 +267,6 @@ export const complaints = {
     label: 'Your comment',
     example: 'Anything new that we should know',
     send: 'Send comment',
-    sent: 'Comment added',
-    notOpen:
-      'This complaint was just resolved, so your comment was not sent. Your words are kept.',
-    tooMany:
-      'This complaint has as many comments as it can take. Raise a new one to say more.',
   },
   reopen: {
     title: 'Still not fixed?',
@@ -225,7 +282,6 @@ export const complaints = {
     noteExample: 'What is still wrong?',
     noteTooLong: 'Shorten your note, then reopen.',
     action: 'Reopen',
-    done: 'Complaint reopened',
     used: 'A complaint can be reopened only once, and this one has been.',
     tooLate: 'The {{days}} days for reopening this complaint have passed.',
     followUpAdvice:

@@ -38,8 +38,17 @@ export const reviseComplaint = (
   revision: RevisionRequest,
 ) => api.post<Complaint>(`${pathOf(id)}/revisions`, revision);
 
-export const reopenComplaint = (api: AccountApi, id: string, note: string) =>
-  api.post<Complaint>(`${pathOf(id)}/reopen`, { note });
+export const reopenComplaint = (
+  api: AccountApi,
+  id: string,
+  reopening: CommentRequest,
+) => api.post<Complaint>(`${pathOf(id)}/reopen`, reopening);
+
+export const addPhotoToComplaint = (
+  api: AccountApi,
+  id: string,
+  photoId: string,
+) => api.post<Complaint>(`${pathOf(id)}/photos`, { photoId });
 
 export const commentOnComplaint = (
   api: AccountApi,
@@ -53,19 +62,12 @@ export const markComplaintSeen = (
   entries: number,
 ) => api.post<Complaint>(`${pathOf(id)}/seen`, { entries });
 
-export const uploadPhoto = (
-  api: AccountApi,
-  file: object,
-  onProgress: (share: number) => void,
-  signal: AbortSignal,
-) =>
+export const uploadPhoto = (api: AccountApi, file: object) =>
   api.post<UploadedPhoto>('/complaint-photos', file, {
     headers: { 'Content-Type': 'application/octet-stream' },
     // Left to itself, axios would send a phone's `{uri}` as JSON.
     transformRequest: [(body: object) => body],
     timeout: PHOTO_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-    signal,
   });
 
 /** Gives a data address, so a private photo never enters the phone's image cache on disk. */

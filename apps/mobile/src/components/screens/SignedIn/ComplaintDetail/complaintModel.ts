@@ -4,11 +4,14 @@ import type { Instant } from '@smart-gas-meter/domain/wire/common';
 import type {
   ComplaintEntry,
   ComplaintStatus,
+  ReplacedDetails,
 } from '@smart-gas-meter/domain/wire/complaints';
 import type { IconName } from 'src/assets/icons/outlines';
+import { wordsOf } from 'src/complaints/unsentItems';
 import type { TimelineStep } from 'src/components/common';
 import { t } from 'src/i18n';
-import { complaintTag } from 'src/wording/complaintWords';
+import type { Outgoing } from 'src/types/complaints';
+import { categoryLook, complaintTag } from 'src/wording/complaintWords';
 import { dateTimeLabel } from 'src/wording/dates';
 
 const STATUS_ICONS: Record<ComplaintStatus, IconName> = {
@@ -19,12 +22,27 @@ const STATUS_ICONS: Record<ComplaintStatus, IconName> = {
   Reopened: 'reopen',
 };
 
+function replacedLines({ category, ...others }: ReplacedDetails) {
+  const before = {
+    ...others,
+    category: category && categoryLook(category).label,
+  };
+  return (['description', 'category', 'serial', 'paymentReference'] as const)
+    .filter(field => before[field] !== undefined)
+    .map(field =>
+      t(`complaints.detail.before.${field}`, {
+        value: before[field] ?? t('complaints.detail.before.none'),
+      }),
+    );
+}
+
 export function timelineStep({
   kind,
   status,
   by,
   at,
   note,
+  before,
 }: ComplaintEntry): TimelineStep {
   const step = {
     state: 'done',
@@ -41,7 +59,14 @@ export function timelineStep({
   }
   if (kind === 'Revision') {
     const title = t('complaints.detail.entry.revised');
-    return { ...step, title, icon: 'edit', tone: 'neutral' };
+    const lines = [note, ...replacedLines(before ?? {})].filter(Boolean);
+    return {
+      ...step,
+      title,
+      note: lines.join('\n'),
+      icon: 'edit',
+      tone: 'neutral',
+    };
   }
   return by === 'Customer'
     ? {
@@ -57,6 +82,15 @@ export function timelineStep({
         tone: 'notice',
       };
 }
+
+export const unconfirmedStep = (item: Outgoing): TimelineStep => ({
+  state: 'active',
+  title: t(`complaints.outbox.onItsWay.${item.kind}`),
+  detail: t('complaints.outbox.unconfirmedTitle'),
+  note: wordsOf(item),
+  icon: 'clock',
+  tone: 'caution',
+});
 
 /** Rounded down, so that nobody counts on time they do not have. */
 export function timeLeftToReopen(resolvedAt: Instant, now: Date): string {

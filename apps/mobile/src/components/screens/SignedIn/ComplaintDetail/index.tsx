@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { NoticePanel, ResourceView, ScreenFrame } from 'src/components/common';
-import { useComplaint } from 'src/hooks';
+import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
+import { useComplaint, useUnsent } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import LoadedComplaint from './components/LoadedComplaint';
+import RefusedNote from './components/RefusedNote';
 
 const PANEL_HEIGHTS = [190, 160, 120];
 
@@ -11,7 +13,9 @@ const ComplaintDetail = ({
   route,
 }: ScreenProps<'ComplaintDetail'>) => {
   const { t } = useTranslation();
-  const complaint = useComplaint(route.params.complaintId);
+  const { complaintId } = route.params;
+  const complaint = useComplaint(complaintId);
+  const refused = useUnsent().notes[complaintId]?.refused;
   return complaint.data ? (
     // A notification can turn this screen to another complaint.
     <LoadedComplaint
@@ -22,6 +26,8 @@ const ComplaintDetail = ({
     />
   ) : (
     <ScreenFrame title={t('complaints.detail.title')}>
+      <RefusedNote complaintId={complaintId} />
+      {refused?.category === 'Leak' && <LeakReminder />}
       {complaint.failure?.code === 'ComplaintNotFound' ? (
         <NoticePanel
           icon="message"

@@ -6,27 +6,16 @@ import {
 } from '@smart-gas-meter/domain/complaintInput';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { accountApi } from 'src/account/api';
-import {
-  complaintResource,
-  heldComplaint,
-  keepComplaint,
-  useAction,
-  useRepeat,
-  useUnsentNote,
-} from 'src/hooks';
-import { t } from 'src/i18n';
-import {
-  asFailure,
-  commentOnComplaint,
-  markComplaintSeen,
-  reopenComplaint,
-} from 'src/networking';
-import { forgetNote, hasArrived, saveNote } from 'src/stores/complaintDrafts';
-import { flashMessage } from 'src/utils/toast';
+import { saveNote } from 'src/complaints/drafts';
+import { keepComplaint } from 'src/complaints/held';
+import { freezeNote, isAbout } from 'src/complaints/outbox';
+import { sendOutbox } from 'src/complaints/sending';
+import { useRepeat, useUnsent } from 'src/hooks';
+import { markComplaintSeen } from 'src/networking';
+import type { OutgoingNote } from 'src/types/complaints';
 import { measuredField } from 'src/wording/complaintWords';
-import { failureLine } from 'src/wording/failureWords';
 
 const MARK_AGAIN_MS = 30 * SECOND_MS;
 
@@ -43,93 +32,23 @@ export function useMarkAsRead({ id, unread, history }: Complaint) {
   );
 }
 
-/** A refusal with 409 means that the complaint has moved on; this catches the screen up. */
-async function catchUpAfter(error: unknown, id: string) {
-  if (asFailure(error).status === 409) await complaintResource(id).refresh();
-}
-
-export function useReopening(complaint: Complaint) {
-  const { id } = complaint;
-  const text = useUnsentNote(id)?.text ?? '';
-  const tooLong = textProblem(text, NOTE_LIMITS) !== null;
-  const action = useAction(async () => {
-    if (tooLong) return;
-    try {
-      keepComplaint(await reopenComplaint(accountApi, id, text));
-      forgetNote(id);
-    } catch (error) {
-      await catchUpAfter(error, id);
-      // An earlier try, or another phone, may have done it.
-      if (heldComplaint(id)?.status !== 'Reopened') throw error;
-    }
-    flashMessage(t('complaints.reopen.done'));
-  });
-  return {
-    run: action.run,
-    busy: action.busy,
-    // The note's own message may be scrolled out of sight of the button.
-    problem: tooLong
-      ? t('complaints.reopen.noteTooLong')
-      : action.failure && failureLine(action.failure),
-    field: {
-      ...measuredField(text, NOTE_LIMITS, false),
-      editable: !action.busy,
-      onChangeText: (typed: string) => saveNote(complaint, typed),
-    },
-  };
-}
-
-export function useCommenting(complaint: Complaint, onSent: () => void) {
-  const { id } = complaint;
-  const note = useUnsentNote(id);
+/** A comment and a reopening share one draft, so words that come too late for one serve the other. */
+export function useNoteForm(kind: OutgoingNote['kind'], complaint: Complaint) {
+  const text = useUnsent().notes[complaint.id]?.text ?? '';
   const [tried, setTried] = useState(false);
-  const action = useAction(async () => {
-    setTried(true);
-    if (!note || textProblem(note.text, COMMENT_LIMITS)) return;
-    try {
-      keepComplaint(
-        await commentOnComplaint(accountApi, id, {
-          requestId: note.requestId,
-          note: note.text,
-        }),
-      );
-    } catch (error) {
-      if (asFailure(error).code === 'ComplaintNotOpen')
-        flashMessage(t('complaints.comment.notOpen'), 'notice');
-      await catchUpAfter(error, id);
-      throw error;
-    }
-    flashMessage(t('complaints.comment.sent'));
-    finish();
-  });
-
-  function finish() {
-    forgetNote(id);
-    setTried(false);
-    action.clearFailure();
-    onSent();
-  }
-  const arrivedUnheard = !action.busy && !!note && hasArrived(note, complaint);
-  const finishUnheard = useEffectEvent(finish);
-  useEffect(() => {
-    if (arrivedUnheard) finishUnheard();
-  }, [arrivedUnheard]);
-
+  const limits = kind === 'Comment' ? COMMENT_LIMITS : NOTE_LIMITS;
+  const isValid = textProblem(text, limits) === null;
   return {
-    run: action.run,
-    busy: action.busy,
-    problem:
-      action.failure &&
-      failureLine(action.failure, {
-        TooManyComments: t('complaints.comment.tooMany'),
-      }),
+    isValid,
     field: {
-      ...measuredField(note?.text ?? '', COMMENT_LIMITS, tried),
-      editable: !action.busy,
-      onChangeText(typed: string) {
-        action.clearFailure();
-        saveNote(complaint, typed);
-      },
+      ...measuredField(text, limits, tried),
+      onChangeText: (typed: string) => saveNote(complaint.id, typed),
+    },
+    send() {
+      setTried(!isValid);
+      if (!isValid) return;
+      freezeNote(kind, complaint);
+      void sendOutbox(isAbout(complaint));
     },
   };
 }

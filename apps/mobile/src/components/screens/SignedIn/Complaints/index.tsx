@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { useTranslation } from 'react-i18next';
+import { sendOutbox } from 'src/complaints/sending';
+import { unsentItems } from 'src/complaints/unsentItems';
 import {
   ActionButton,
   Lines,
@@ -9,25 +11,20 @@ import {
   ResourceList,
   ScreenFrame,
 } from 'src/components/common';
-import { useComplaints, useDrafts } from 'src/hooks';
-import { hasContent, settleDraft } from 'src/stores/complaintDrafts';
+import { useComplaints, useHelpline, useRepeat, useUnsent } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
-import { revises } from 'src/utils/sentDraft';
 import ComplaintCard from './components/ComplaintCard';
-import DraftCard from './components/DraftCard';
+import UnsentCard from './components/UnsentCard';
 
 const CARD_HEIGHTS = [140, 140, 140];
 
 const Complaints = ({ navigation }: ScreenProps<'Complaints'>) => {
   const { t } = useTranslation();
   const list = useComplaints();
-  const drafts = useDrafts().filter(hasContent);
-  const focused = useIsFocused();
-
-  // A draft that turns up in the list was sent just before the signal, or the app, went.
-  useEffect(() => {
-    if (focused) list.data?.forEach(settleDraft);
-  }, [focused, list.data]);
+  const number = useHelpline();
+  const unsent = unsentItems(useUnsent(), list.data ?? []);
+  // Someone who has come to look should not wait out a pause between tries.
+  useRepeat(() => void sendOutbox(), useIsFocused() ? MINUTE_MS : null);
 
   return (
     <ScreenFrame
@@ -50,24 +47,25 @@ const Complaints = ({ navigation }: ScreenProps<'Complaints'>) => {
                 icon="call"
                 tone="problem"
                 label={t('complaints.leak.title')}
-                detail={t('complaints.list.leakDetail')}
+                detail={t('complaints.list.leakDetail', { number })}
                 onPress={() => navigation.navigate('LeakNotice')}
               />
             </Lines>
-            {drafts.map(draft => (
-              <DraftCard
-                key={draft.requestId}
-                draft={draft}
-                arrived={!!list.data?.some(row => revises(draft, row))}
+            {unsent.map(item => (
+              <UnsentCard
+                key={JSON.stringify(item.opens)}
+                item={item}
                 onPress={() =>
-                  navigation.navigate('NewComplaint', draft.openedWith)
+                  'draftId' in item.opens
+                    ? navigation.navigate('NewComplaint', item.opens)
+                    : navigation.navigate('ComplaintDetail', item.opens)
                 }
               />
             ))}
           </>
         }
         empty={
-          drafts.length === 0 && (
+          unsent.length === 0 && (
             <NoticePanel
               icon="message"
               title={t('complaints.list.emptyTitle')}

@@ -1,52 +1,37 @@
-import { PHOTO_LIMITS } from '@smart-gas-meter/domain/complaintInput';
+import { isOpen } from '@smart-gas-meter/domain/complaintStates';
+import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
+import type { PaymentRecord } from '@smart-gas-meter/domain/wire/payments';
 import { t } from 'src/i18n';
-import type { CallFailure } from 'src/networking';
-import { unsentNoteText } from 'src/stores/complaintDrafts';
 import type { ComplaintDraft, ComplaintSubject } from 'src/types/complaints';
-import { newRequestId } from 'src/utils/requestId';
-import { failureLine, waitText } from 'src/wording/failureWords';
-import { PHOTO_NOT_UPLOADED } from './sendDraft';
 
-/** A follow-up begins with any words that came too late for the earlier complaint. */
-function openingWords({
-  category,
-  followUpOf,
-  paymentReference,
-}: ComplaintSubject) {
-  if (followUpOf) return unsentNoteText(followUpOf) ?? '';
-  if (category === 'Leak') return t('complaints.form.aboutLeak');
-  return paymentReference
-    ? t('complaints.form.aboutPayment', { reference: paymentReference })
-    : '';
+const RECENT_PAYMENTS = 5;
+
+export function formTitle({ corrects, followUpOf }: ComplaintDraft) {
+  if (corrects) return t('complaints.form.correctTitle');
+  return t(`complaints.form.${followUpOf ? 'followUpTitle' : 'title'}`);
 }
 
-export const freshDraft = (subject: ComplaintSubject): ComplaintDraft => ({
-  ...subject,
-  openedWith: subject,
-  requestId: newRequestId(),
-  description: openingWords(subject),
-  photos: [],
-});
+/** Two complaints filed under Other need have nothing in common, nor two about different payments. */
+export const isOpenAboutSame =
+  ({ meterId, category, paymentReference }: ComplaintSubject) =>
+  (other: Complaint) =>
+    isOpen(other.status) &&
+    other.meterId === meterId &&
+    other.category === category &&
+    category !== 'Other' &&
+    (category !== 'RechargeNotCredited' ||
+      other.paymentReference === paymentReference);
 
-export const sendingProblem = (failure: CallFailure) =>
-  failure.kind === 'refused'
-    ? failureLine(failure, {
-        ...t('complaints.form.refused', { returnObjects: true }),
-        [PHOTO_NOT_UPLOADED]: t('complaints.form.photoFailed'),
-      })
-    : t('complaints.form.unconfirmed');
+const isPaidAndWaiting = ({ status, creditedAt }: PaymentRecord) =>
+  status === 'Success' && creditedAt === null;
 
-export function photoProblem(failure: CallFailure, number: number) {
-  const { megabytes, megapixels } = PHOTO_LIMITS;
-  const reasons: Partial<Record<string, string>> = {
-    ...t('complaints.photos.refused', {
-      returnObjects: true,
-      megabytes,
-      megapixels,
-    }),
-    TooManyTries: t('complaints.photos.tooMany', { wait: waitText(failure) }),
-  };
-  const reason =
-    reasons[failure.code ?? ''] ?? t('complaints.photos.notUploaded');
-  return t('complaints.photos.failed', { number, reason });
+/** Every paid one whose credit has not arrived, then the latest others, and always the chosen one. */
+export function paymentsToOffer(history: PaymentRecord[], chosen?: string) {
+  const waiting = history.filter(isPaidAndWaiting);
+  const others = history
+    .filter(payment => !isPaidAndWaiting(payment))
+    .filter(
+      ({ reference }, at) => at < RECENT_PAYMENTS || reference === chosen,
+    );
+  return [...waiting, ...others];
 }

@@ -1,92 +1,51 @@
-import {
-  DESCRIPTION_LIMITS,
-  textProblem,
-} from '@smart-gas-meter/domain/complaintInput';
-import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
-import { useEffect, useState } from 'react';
-import { linkedMeters } from 'src/account/linkedMeters';
-import { keepNewComplaint, useAction, useDraft } from 'src/hooks';
-import { t } from 'src/i18n';
-import { asFailure } from 'src/networking';
+import { useState } from 'react';
 import {
-  discardDraft,
-  draftAbout,
-  hasContent,
+  detailsOf,
+  editedDraft,
+  heldDraft,
   saveDraft,
-} from 'src/stores/complaintDrafts';
-import type { ComplaintDraft, ComplaintSubject } from 'src/types/complaints';
-import { flashMessage } from 'src/utils/toast';
-import { freshDraft } from './newComplaintModel';
-import { sendDraft } from './sendDraft';
+} from 'src/complaints/drafts';
+import { freezeDraft } from 'src/complaints/outbox';
+import { sendOutbox } from 'src/complaints/sending';
+import type { ComplaintDraft } from 'src/types/complaints';
 
-/** A follow-up keeps its meter, linked or not. Otherwise an only meter needs no choosing. */
+/** A follow-up or a correction keeps its meter, linked or not. Otherwise an only meter needs no choosing. */
 function chosenMeterId(
-  { meterId, followUpOf }: ComplaintDraft,
-  meters: Meter[],
+  { meterId, followUpOf, corrects }: ComplaintDraft,
+  meters: Meter[] | null,
 ) {
-  if (followUpOf) return meterId;
+  if (followUpOf || corrects || !meters) return meterId;
   if (meterId) return meters.find(({ id }) => id === meterId)?.id;
   return meters.length === 1 ? meters[0]?.id : undefined;
 }
 
 export function useComplaintForm(
-  subject: ComplaintSubject,
-  meters: Meter[],
-  onSent: (complaint: Complaint) => void,
+  draft: ComplaintDraft,
+  meters: Meter[] | null,
 ) {
-  // Shown before the first change is saved, and again while the screen leaves.
-  const [unsaved, setUnsaved] = useState(() => freshDraft(subject));
-  const saved = useDraft(subject);
-  const draft = saved ?? unsaved;
-  const meterId = chosenMeterId(draft, meters);
   const [tried, setTried] = useState(false);
-  const complete =
-    !!meterId &&
-    !!draft.category &&
-    !textProblem(draft.description, DESCRIPTION_LIMITS);
-
-  useEffect(
-    () => () => {
-      const left = draftAbout(subject);
-      if (left && !hasContent(left)) discardDraft(subject);
-    },
-    [subject],
-  );
-
-  const save = (changes: Partial<ComplaintDraft>) =>
-    saveDraft({ ...(draftAbout(subject) ?? unsaved), ...changes });
-
-  const sending = useAction(async () => {
-    setTried(true);
-    if (!complete) return;
-    save({ meterId });
-    setUnsaved(draft);
-    const { complaint, outcome } = await sendDraft(subject).catch(error => {
-      if (asFailure(error).code === 'MeterNotFound')
-        void linkedMeters().refresh();
-      throw error;
-    });
-    keepNewComplaint(complaint);
-    flashMessage(
-      t(`complaints.form.${outcome}`, { reference: complaint.reference }),
-    );
-    onSent(complaint);
-  });
-
+  const meterId = chosenMeterId(draft, meters);
+  const details = detailsOf({ ...draft, meterId });
+  /** Work that was awaited may end after further changes. */
+  const latest = () => heldDraft(draft.id) ?? draft;
   return {
-    subject,
     draft,
+    latest,
     meterId,
     tried,
-    complete,
-    sending,
-    isSaved: !!saved && hasContent(saved),
-    /** What is on its way must not change under it. */
+    complete: details !== null,
     edit(changes: Partial<ComplaintDraft>) {
-      if (sending.busy) return;
-      sending.clearFailure();
-      save(changes);
+      const held = latest();
+      saveDraft(
+        editedDraft(held, { meterId: held.meterId ?? meterId, ...changes }),
+      );
+    },
+    send() {
+      setTried(true);
+      if (!details) return;
+      freezeDraft(draft, details);
+      void sendOutbox();
     },
   };
 }

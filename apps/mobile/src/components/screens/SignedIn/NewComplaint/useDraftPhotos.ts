@@ -1,29 +1,23 @@
-import { PHOTO_LIMITS } from '@smart-gas-meter/domain/complaintInput';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { erasePhotos } from 'src/complaints/drafts';
+import { roomForPhotos } from 'src/complaints/unsentItems';
 import { askForCamera } from 'src/device/camera';
 import { reportCrash } from 'src/device/crashReports';
 import { chooseFromGallery } from 'src/device/gallery';
 import { keepPhotoFile } from 'src/device/photoFiles';
-import { useOnline } from 'src/hooks';
-import { draftAbout } from 'src/stores/complaintDrafts';
+import { heldUnsent } from 'src/stores/complaintDrafts';
 import { newRequestId } from 'src/utils/requestId';
-import { removePhoto, startUpload, uploadMissing } from './photoUploads';
 import type { ComplaintForm } from './useComplaintForm';
 
 type Trouble = 'cameraDenied' | 'galleryDenied' | 'cameraFailed' | 'notAdded';
 
 /** Adding and removing a draft's photos. Nothing that goes wrong here stops the complaint. */
-export function useDraftPhotos({ subject, edit, sending }: ComplaintForm) {
-  const online = useOnline();
+export function useDraftPhotos({ latest, edit }: ComplaintForm) {
   const [sheet, setSheet] = useState<'source' | 'camera' | null>(null);
   const [trouble, setTrouble] = useState<Trouble | null>(null);
+  const [adding, setAdding] = useState(false);
 
-  useEffect(() => {
-    if (online) void uploadMissing(subject);
-  }, [online, subject]);
-
-  const held = () => draftAbout(subject)?.photos ?? [];
-  const room = () => PHOTO_LIMITS.count - held().length;
+  const room = () => roomForPhotos(heldUnsent(), latest());
 
   function giveUp(reason: Trouble) {
     setSheet(null);
@@ -32,12 +26,16 @@ export function useDraftPhotos({ subject, edit, sending }: ComplaintForm) {
 
   async function add(uris: string[]) {
     setSheet(null);
-    // Older Android galleries ignore the limit on how many may be chosen.
-    for (const uri of uris.slice(0, room())) {
-      const name = newRequestId();
-      await keepPhotoFile(name, uri);
-      edit({ photos: [...held(), { name, id: null }] });
-      if (online) void startUpload(subject, name);
+    setAdding(true);
+    try {
+      // Older Android galleries ignore the limit on how many may be chosen.
+      for (const uri of uris.slice(0, room())) {
+        const name = newRequestId();
+        await keepPhotoFile(name, uri);
+        edit({ photos: [...latest().photos, name] });
+      }
+    } finally {
+      setAdding(false);
     }
   }
 
@@ -48,6 +46,8 @@ export function useDraftPhotos({ subject, edit, sending }: ComplaintForm) {
     });
 
   return {
+    adding,
+    room: room(),
     sheet,
     trouble,
     closeSheet: () => setSheet(null),
@@ -69,8 +69,8 @@ export function useDraftPhotos({ subject, edit, sending }: ComplaintForm) {
         return choice === 'denied' ? giveUp('galleryDenied') : add(choice.uris);
       }),
     remove(name: string) {
-      sending.clearFailure();
-      removePhoto(subject, name);
+      edit({ photos: latest().photos.filter(other => other !== name) });
+      erasePhotos([name]);
     },
   };
 }

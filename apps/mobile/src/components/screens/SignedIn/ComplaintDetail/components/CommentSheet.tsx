@@ -2,13 +2,13 @@ import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
-  Banner,
   EntryField,
   OfflineBanner,
   Sheet,
 } from 'src/components/common';
+import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
 import { useOnline } from 'src/hooks';
-import { useCommenting } from '../useComplaintActions';
+import { useNoteForm } from '../useComplaintActions';
 
 interface CommentSheetProps {
   complaint: Complaint;
@@ -20,7 +20,11 @@ interface CommentSheetProps {
 const CommentSheet = ({ complaint, open, onClose }: CommentSheetProps) => {
   const { t } = useTranslation();
   const online = useOnline();
-  const comment = useCommenting(complaint, onClose);
+  const comment = useNoteForm('Comment', complaint);
+  function send() {
+    comment.send();
+    if (comment.isValid) onClose();
+  }
   return (
     <Sheet
       open={open}
@@ -32,15 +36,14 @@ const CommentSheet = ({ complaint, open, onClose }: CommentSheetProps) => {
         label={t('complaints.comment.label')}
         placeholder={t('complaints.comment.example')}
       />
-      {online && comment.problem && <Banner message={comment.problem} />}
       <OfflineBanner />
       <ActionButton
         icon="send"
         label={t('complaints.comment.send')}
         disabled={!online}
-        busy={comment.busy}
-        onPress={comment.run}
+        onPress={send}
       />
+      {complaint.category === 'Leak' && <LeakReminder />}
     </Sheet>
   );
 };

@@ -1,7 +1,16 @@
+import { isOpen } from '@smart-gas-meter/domain/complaintStates';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useTranslation } from 'react-i18next';
 import { heldMeters } from 'src/account/linkedMeters';
 import {
+  detailsOfComplaint,
+  hasContent,
+  startCorrection,
+} from 'src/complaints/drafts';
+import { isAbout } from 'src/complaints/outbox';
+import { onItsWayTo } from 'src/complaints/unsentItems';
+import {
+  ActionButton,
   FactLine,
   Label,
   Lines,
@@ -11,13 +20,17 @@ import {
   type ShownPhoto,
   StepTimeline,
 } from 'src/components/common';
-import { timelineStep } from '../complaintModel';
+import { useUnsent } from 'src/hooks';
+import { dateTimeLabel } from 'src/wording/dates';
+import { timelineStep, unconfirmedStep } from '../complaintModel';
+import FollowingPhoto from './FollowingPhoto';
 import SentPhoto from './SentPhoto';
 
 interface ComplaintRecordProps {
   complaint: Complaint;
   onViewPhoto(photo: ShownPhoto): void;
   onOpen(complaintId: string): void;
+  onOpenDraft(draftId: string): void;
 }
 
 /** What has happened, and what was reported. */
@@ -25,11 +38,13 @@ const ComplaintRecord = ({
   complaint,
   onViewPhoto,
   onOpen,
+  onOpenDraft,
 }: ComplaintRecordProps) => {
   const { t } = useTranslation();
   const {
     history,
     description,
+    correctedAt,
     photoUrls,
     meterId,
     serial,
@@ -37,14 +52,46 @@ const ComplaintRecord = ({
     followUpOf,
   } = complaint;
   const nickname = heldMeters().find(({ id }) => id === meterId)?.nickname;
+  const unsent = useUnsent();
+  const waiting = onItsWayTo(unsent, complaint);
+  const steps = [
+    ...history.map(timelineStep),
+    ...waiting.filter(({ kind }) => kind !== 'Photo').map(unconfirmedStep),
+  ];
+  const following = [
+    ...waiting.filter(item => item.kind === 'Photo'),
+    ...unsent.refusedPhotos.filter(isAbout(complaint)),
+  ];
+  const isCorrecting = unsent.drafts.some(
+    draft =>
+      draft.corrects?.requestId === complaint.requestId && hasContent(draft),
+  );
+
+  function correct() {
+    const latest = waiting.filter(item => 'details' in item).pop();
+    onOpenDraft(
+      startCorrection(
+        complaint,
+        latest?.details ?? detailsOfComplaint(complaint),
+      ),
+    );
+  }
+
   return (
     <>
       <Panel title={t('complaints.detail.timeline')}>
-        <StepTimeline steps={history.map(timelineStep)} />
+        <StepTimeline steps={steps} />
       </Panel>
       <Panel title={t('complaints.detail.yours')}>
         <Label selectable>{description}</Label>
-        {photoUrls.length > 0 && (
+        {correctedAt ? (
+          <Label size="note" ink="soft">
+            {t('complaints.detail.corrected', {
+              at: dateTimeLabel(correctedAt),
+            })}
+          </Label>
+        ) : null}
+        {photoUrls.length + following.length > 0 && (
           <PhotoRow>
             {photoUrls.map((path, index) => (
               <SentPhoto
@@ -54,7 +101,27 @@ const ComplaintRecord = ({
                 onView={onViewPhoto}
               />
             ))}
+            {following.map((photo, index) => (
+              <FollowingPhoto
+                key={photo.name}
+                photo={photo}
+                number={photoUrls.length + index + 1}
+                onView={onViewPhoto}
+              />
+            ))}
           </PhotoRow>
+        )}
+        {(isOpen(complaint.status) || isCorrecting) && (
+          <ActionButton
+            kind="outline"
+            icon="edit"
+            label={t(
+              isCorrecting
+                ? 'complaints.detail.finishCorrection'
+                : 'complaints.outbox.correct',
+            )}
+            onPress={correct}
+          />
         )}
       </Panel>
       <Lines>

@@ -2,6 +2,7 @@ import { isOpen, needsFollowUp } from '@smart-gas-meter/domain/complaintStates';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { onItsWayTo } from 'src/complaints/unsentItems';
 import {
   ActionButton,
   Banner,
@@ -13,15 +14,15 @@ import {
   StaleNotice,
 } from 'src/components/common';
 import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
-import { type ResourceStatus, useClock, useOnline } from 'src/hooks';
+import { type ResourceStatus, useClock, useOnline, useUnsent } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import { categoryLook } from 'src/wording/complaintWords';
-import { useMarkAsRead, useReopening } from '../useComplaintActions';
+import { useMarkAsRead, useNoteForm } from '../useComplaintActions';
 import CommentSheet from './CommentSheet';
 import ComplaintRecord from './ComplaintRecord';
 import NextStep from './NextStep';
+import SendingNotices from './SendingNotices';
 import StatusPanel from './StatusPanel';
-import UnsentChanges from './UnsentChanges';
 
 interface LoadedComplaintProps extends Pick<
   ScreenProps<'ComplaintDetail'>,
@@ -39,17 +40,28 @@ const LoadedComplaint = ({
   const { t } = useTranslation();
   const now = useClock();
   const online = useOnline();
-  const reopening = useReopening(complaint);
+  const reopening = useNoteForm('Reopening', complaint);
+  const unsent = useUnsent();
+  const waiting = onItsWayTo(unsent, complaint);
+  const isReopening = waiting.some(({ kind }) => kind === 'Reopening');
+  const turnedBack = unsent.drafts.filter(
+    draft => draft.refusedFor === complaint.id,
+  );
+  const isAboutLeak = [complaint, ...waiting, ...turnedBack].some(
+    one => one.category === 'Leak',
+  );
   const [commenting, setCommenting] = useState(false);
   const [photo, setPhoto] = useState<ShownPhoto | null>(null);
   useMarkAsRead(complaint);
 
   const { id, meterId, category, paymentReference, followUp } = complaint;
   const open = isOpen(complaint.status);
-  const canReopen = !open && !needsFollowUp(complaint, now);
+  const canReopen = !open && (isReopening || !needsFollowUp(complaint, now));
   if (commenting && !open) setCommenting(false);
   const openComplaint = (complaintId: string) =>
     navigation.push('ComplaintDetail', { complaintId });
+  const openDraft = (draftId: string) =>
+    navigation.push('NewComplaint', { draftId });
 
   function mainAction(): ButtonAction {
     if (open) {
@@ -65,8 +77,8 @@ const LoadedComplaint = ({
         icon: 'reopen',
         label: t('complaints.reopen.action'),
         disabled: !online,
-        busy: reopening.busy,
-        onPress: reopening.run,
+        busy: isReopening,
+        onPress: reopening.send,
       };
     }
     if (followUp)
@@ -94,8 +106,8 @@ const LoadedComplaint = ({
         pullToRefresh={status}
         footer={
           <>
-            {canReopen && online && reopening.problem && (
-              <Banner message={reopening.problem} />
+            {canReopen && online && !reopening.isValid && (
+              <Banner message={t('complaints.reopen.noteTooLong')} />
             )}
             {canReopen && <OfflineBanner />}
             <ActionButton {...mainAction()} />
@@ -103,21 +115,20 @@ const LoadedComplaint = ({
         }>
         <StaleNotice status={status} />
         <StatusPanel complaint={complaint} now={now} />
-        {open && category === 'Leak' && <LeakReminder />}
-        <UnsentChanges
-          complaint={complaint}
-          onFinish={subject =>
-            navigation.replace('NewComplaint', {
-              ...subject,
-              leakAdviceSeen: true,
-            })
-          }
-        />
-        <NextStep complaint={complaint} now={now} noteField={reopening.field} />
+        {isAboutLeak && <LeakReminder answered={!open} />}
+        <SendingNotices complaint={complaint} onOpenDraft={openDraft} />
+        {!isReopening && (
+          <NextStep
+            complaint={complaint}
+            now={now}
+            noteField={reopening.field}
+          />
+        )}
         <ComplaintRecord
           complaint={complaint}
           onViewPhoto={setPhoto}
           onOpen={openComplaint}
+          onOpenDraft={openDraft}
         />
       </ScreenFrame>
       <CommentSheet

@@ -17,9 +17,10 @@ import {
   Rule,
   StateTag,
 } from 'src/components/common';
+import { lastReply } from 'src/wording/complaintWords';
 import { dateTimeLabel } from 'src/wording/dates';
 import { timeLeftToReopen } from '../complaintModel';
-import type { useReopening } from '../useComplaintActions';
+import type { useNoteForm } from '../useComplaintActions';
 import Escalation from './Escalation';
 
 interface AdviceProps {
@@ -49,7 +50,7 @@ const Advice = ({ title, message, tag, children }: AdviceProps) => (
 interface NextStepProps {
   complaint: Complaint;
   now: Date;
-  noteField: ReturnType<typeof useReopening>['field'];
+  noteField: ReturnType<typeof useNoteForm>['field'];
 }
 
 /** What the customer can do when waiting is not enough. Draws nothing while an answer is on time. */
@@ -63,11 +64,12 @@ const NextStep = ({ complaint, now, noteField }: NextStepProps) => {
     </Down>
   );
   if (isOpen(status) || !resolvedAt) {
+    const delay = lastReply(complaint) ? 'slow' : 'late';
     return (
       isOverdue(complaint, now) && (
         <Advice
-          title={t('complaints.detail.lateTitle')}
-          message={t('complaints.detail.late', { reference })}>
+          title={t(`complaints.detail.${delay}Title`)}
+          message={t(`complaints.detail.${delay}`, { reference })}>
           {escalation}
         </Advice>
       )

@@ -1,4 +1,4 @@
-import { isOpen } from '@smart-gas-meter/domain/complaintStates';
+import { isOpen, isOverdue } from '@smart-gas-meter/domain/complaintStates';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,6 +15,7 @@ import {
 import {
   categoryLook,
   complaintTag,
+  lastReply,
   statusNote,
 } from 'src/wording/complaintWords';
 
@@ -28,7 +29,10 @@ const StatusPanel = ({
   const { t } = useTranslation();
   const { status, category, reference, history } = complaint;
   const { text, icon, overdue } = statusNote(complaint, now);
-  const answer = status === 'Resolved' && history[history.length - 1]?.note;
+  const answer =
+    status === 'Resolved'
+      ? history[history.length - 1]?.note
+      : isOverdue(complaint, now) && lastReply(complaint)?.note;
   return (
     <SpotlightPanel alarm={overdue || (category === 'Leak' && isOpen(status))}>
       <Across spread align="flex-start">

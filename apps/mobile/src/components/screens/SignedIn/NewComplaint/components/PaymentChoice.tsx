@@ -17,9 +17,8 @@ import type { RouteParams } from 'src/types/routes';
 import { hasWaitingCredit } from 'src/utils/meters';
 import { dateTimeLabel } from 'src/wording/dates';
 import { paymentLine } from '../../Statements/historyModel';
+import { paymentsToOffer } from '../newComplaintModel';
 import Question from './Question';
-
-const RECENT = 5;
 
 interface PaymentChoiceProps {
   meter: Meter;
@@ -33,9 +32,7 @@ const PaymentChoice = ({ meter, chosen, onChoose }: PaymentChoiceProps) => {
   const styles = useStyles();
   const navigation = useNavigation<NativeStackNavigationProp<RouteParams>>();
   const { data, failure } = usePaymentHistory(meter.id);
-  const payments = (data ?? []).filter(
-    ({ reference }, index) => index < RECENT || reference === chosen,
-  );
+  const payments = paymentsToOffer(data ?? [], chosen);
   const payment = payments.find(({ reference }) => reference === chosen);
   const syncWouldHelp = payment
     ? payment.tokenState === 'Issued'

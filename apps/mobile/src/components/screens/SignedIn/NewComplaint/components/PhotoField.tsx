@@ -11,35 +11,23 @@ import {
 } from 'src/components/common';
 import { openAppSettings } from 'src/device/appSettings';
 import { reportCrash } from 'src/device/crashReports';
-import { useOnline } from 'src/hooks';
-import { photoProblem } from '../newComplaintModel';
-import { startUpload, useUploads } from '../photoUploads';
-import type { ComplaintForm } from '../useComplaintForm';
+import type { ComplaintDraft } from 'src/types/complaints';
 import type { DraftPhotos } from '../useDraftPhotos';
-import DraftPhotoTile from './DraftPhotoTile';
+import PhonePhotoTile from './PhonePhotoTile';
 import Question from './Question';
 
 interface PhotoFieldProps {
-  form: ComplaintForm;
+  draft: ComplaintDraft;
   photos: DraftPhotos;
   onView(photo: ShownPhoto): void;
 }
 
-const PhotoField = ({ form, photos, onView }: PhotoFieldProps) => {
+const PhotoField = ({ draft, photos, onView }: PhotoFieldProps) => {
   const { t } = useTranslation();
-  const uploads = useUploads();
-  const online = useOnline();
-  const { draft, subject, sending } = form;
   const { trouble } = photos;
-  const problems = draft.photos.flatMap(({ name }, index) => {
-    const upload = uploads[name];
-    return upload?.state === 'failed'
-      ? photoProblem(upload.failure, index + 1)
-      : [];
-  });
   const leakHint =
     draft.category === 'Leak' ? t('complaints.photos.leakHint') : undefined;
-  const waiting = !online && draft.photos.some(({ id }) => id === null);
+  if (photos.room === 0 && draft.photos.length === 0) return null;
 
   return (
     <>
@@ -60,21 +48,18 @@ const PhotoField = ({ form, photos, onView }: PhotoFieldProps) => {
       )}
       <Question
         label={t('complaints.photos.title', { most: PHOTO_LIMITS.count })}
-        problem={problems.join('\n')}
-        hint={waiting ? t('complaints.photos.waiting') : leakHint}>
+        hint={leakHint}>
         <PhotoRow>
-          {draft.photos.map(({ name }, index) => (
-            <DraftPhotoTile
+          {draft.photos.map((name, index) => (
+            <PhonePhotoTile
               key={name}
               name={name}
               number={index + 1}
-              upload={uploads[name]}
               onView={onView}
-              onRetry={() => startUpload(subject, name)}
-              onRemove={sending.busy ? undefined : () => photos.remove(name)}
+              onRemove={() => photos.remove(name)}
             />
           ))}
-          {draft.photos.length < PHOTO_LIMITS.count && !sending.busy && (
+          {photos.room > 0 && (
             <PhotoTile
               uri={null}
               label={t('complaints.photos.add')}

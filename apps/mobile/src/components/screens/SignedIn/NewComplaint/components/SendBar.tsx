@@ -6,30 +6,24 @@ import {
   OfflineBanner,
 } from 'src/components/common';
 import { useOnline } from 'src/hooks';
-import { sendingProblem } from '../newComplaintModel';
-import { PHOTO_NOT_UPLOADED } from '../sendDraft';
+import type { ComplaintDraft } from 'src/types/complaints';
 import type { ComplaintForm } from '../useComplaintForm';
-import type { DraftPhotos } from '../useDraftPhotos';
 
 interface SendBarProps {
   form: ComplaintForm;
-  photos: DraftPhotos;
+  /** A photo that is still being copied would be left behind. */
+  addingPhoto: boolean;
 }
 
-const SendBar = ({ form, photos }: SendBarProps) => {
+function actionOf({ corrects, refusal }: ComplaintDraft) {
+  if (corrects) return 'sendCorrection';
+  return refusal === 'ComplaintNotOpen' ? 'sendAsNew' : 'send';
+}
+
+const SendBar = ({ form, addingPhoto }: SendBarProps) => {
   const { t } = useTranslation();
   const online = useOnline();
-  const { sending, draft, tried, complete } = form;
-  const notUploaded = draft.photos.filter(({ id }) => id === null);
-  const aboutPhotos = sending.failure?.code === PHOTO_NOT_UPLOADED;
-  const failure =
-    aboutPhotos && notUploaded.length === 0 ? null : sending.failure;
-
-  function sendWithoutThem() {
-    notUploaded.forEach(({ name }) => photos.remove(name));
-    return sending.run();
-  }
-
+  const { draft, tried, complete } = form;
   return (
     <>
       {tried && !complete && (
@@ -37,26 +31,15 @@ const SendBar = ({ form, photos }: SendBarProps) => {
           {t('complaints.form.incomplete')}
         </Label>
       )}
-      {failure && online && (
-        <Banner message={sendingProblem(failure)}>
-          {aboutPhotos && (
-            <ActionButton
-              kind="link"
-              label={t('complaints.form.sendWithout', {
-                count: notUploaded.length,
-              })}
-              onPress={sendWithoutThem}
-            />
-          )}
-        </Banner>
+      {draft.earlierSend && online && (
+        <Banner tone="notice" message={t('complaints.form.checking')} />
       )}
       <OfflineBanner />
       <ActionButton
         icon="send"
-        label={t('complaints.form.send')}
-        disabled={!online}
-        busy={sending.busy}
-        onPress={sending.run}
+        label={t(`complaints.form.${actionOf(draft)}`)}
+        disabled={!online || !!draft.earlierSend || addingPhoto}
+        onPress={form.send}
       />
     </>
   );

@@ -1,78 +1,78 @@
-import { isOpen } from '@smart-gas-meter/domain/complaintStates';
-import { COMPLAINT_CATEGORIES } from '@smart-gas-meter/domain/wire/complaints';
+import {
+  COMPLAINT_CATEGORIES,
+  type ComplaintCategory,
+} from '@smart-gas-meter/domain/wire/complaints';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { useTranslation } from 'react-i18next';
 import { ActionButton, Banner, ChoiceChips } from 'src/components/common';
-import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
-import { heldComplaint, useComplaints } from 'src/hooks';
+import { useComplaints } from 'src/hooks';
+import type { ScreenProps } from 'src/types/routes';
 import { meterName } from 'src/utils/meters';
-import { revises } from 'src/utils/sentDraft';
 import { categoryLook } from 'src/wording/complaintWords';
+import { isOpenAboutSame } from '../newComplaintModel';
 import type { ComplaintForm } from '../useComplaintForm';
 import PaymentChoice from './PaymentChoice';
 import Question from './Question';
 
-interface SubjectFieldsProps {
+interface SubjectFieldsProps extends Pick<
+  ScreenProps<'NewComplaint'>,
+  'navigation'
+> {
   form: ComplaintForm;
-  meters: Meter[];
-  onOpen(complaintId: string): void;
+  /** Null until they have loaded. */
+  meters: Meter[] | null;
+  onCategory(category: ComplaintCategory): void;
 }
 
-/** What the complaint is about, and what the customer should know before writing it. */
-const SubjectFields = ({ form, meters, onOpen }: SubjectFieldsProps) => {
+/** What the complaint is about. */
+const SubjectFields = ({
+  form,
+  meters,
+  onCategory,
+  navigation,
+}: SubjectFieldsProps) => {
   const { t } = useTranslation();
   const { draft, meterId, tried, edit } = form;
-  const { category, followUpOf, paymentReference } = draft;
-  const meter = meters.find(({ id }) => id === meterId);
-  const earlier = followUpOf && heldComplaint(followUpOf);
-  const listed = useComplaints().data;
-  const arrived = listed?.find(other => revises(draft, other));
-  const alike = listed?.find(
-    other =>
-      isOpen(other.status) &&
-      other.meterId === meterId &&
-      other.category === category &&
-      other.requestId !== draft.requestId,
+  const { category, followUpOf, paymentReference, corrects } = draft;
+  const meter = meters?.find(({ id }) => id === meterId);
+  const alike = useComplaints().data?.find(
+    isOpenAboutSame({ ...draft, meterId }),
   );
+
+  function meterHint() {
+    if (meter)
+      return t('complaints.form.meterSerial', { serial: meter.serial });
+    return draft.meterId && t('complaints.form.meterGone');
+  }
 
   return (
     <>
-      {arrived && (
-        <Banner
-          tone="notice"
-          message={t('complaints.form.arrived', {
-            reference: arrived.reference,
-          })}
-        />
-      )}
-      {earlier && (
-        <Banner
-          tone="notice"
-          icon="reopen"
-          message={t('complaints.form.follows', {
-            reference: earlier.reference,
-          })}
-        />
-      )}
-      {!followUpOf && (
+      {meters && !followUpOf && (
         <Question
           label={t('complaints.form.meter')}
-          hint={
-            meter && t('complaints.form.meterSerial', { serial: meter.serial })
-          }
+          hint={meterHint()}
           problem={tried && !meterId ? t('complaints.form.chooseMeter') : null}>
-          <ChoiceChips
-            label={t('complaints.form.meter')}
-            options={meters.map(option => ({
-              value: option.id,
-              label: meterName(option),
-            }))}
-            value={meterId ?? null}
-            onChange={chosen =>
-              chosen !== meterId &&
-              edit({ meterId: chosen, paymentReference: undefined })
-            }
-          />
+          {meters.length > 0 ? (
+            <ChoiceChips
+              label={t('complaints.form.meter')}
+              options={meters.map(option => ({
+                value: option.id,
+                label: meterName(option),
+              }))}
+              value={meterId ?? null}
+              onChange={chosen =>
+                chosen !== meterId &&
+                edit({ meterId: chosen, paymentReference: undefined })
+              }
+            />
+          ) : (
+            <ActionButton
+              kind="outline"
+              icon="plus"
+              label={t('complaints.form.addMeter')}
+              onPress={() => navigation.navigate('AddMeter')}
+            />
+          )}
         </Question>
       )}
       <Question
@@ -87,11 +87,10 @@ const SubjectFields = ({ form, meters, onOpen }: SubjectFieldsProps) => {
             ...categoryLook(value),
           }))}
           value={category ?? null}
-          onChange={chosen => edit({ category: chosen })}
+          onChange={onCategory}
         />
       </Question>
-      {category === 'Leak' && <LeakReminder />}
-      {alike && (
+      {alike && !corrects && (
         <Banner
           tone="notice"
           title={t('complaints.form.alreadyOpenTitle')}
@@ -101,7 +100,9 @@ const SubjectFields = ({ form, meters, onOpen }: SubjectFieldsProps) => {
           <ActionButton
             kind="link"
             label={t('complaints.view', { reference: alike.reference })}
-            onPress={() => onOpen(alike.id)}
+            onPress={() =>
+              navigation.push('ComplaintDetail', { complaintId: alike.id })
+            }
           />
         </Banner>
       )}

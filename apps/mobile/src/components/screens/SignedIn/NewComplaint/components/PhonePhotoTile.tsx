@@ -11,31 +11,31 @@ import {
 } from 'src/components/common';
 import { photoFileUri } from 'src/device/photoFiles';
 import { corners, gaps, paletteStyles } from 'src/theme';
-import { isUnusable, type Upload } from '../photoUploads';
 
-interface DraftPhotoTileProps {
+interface PhonePhotoTileProps {
   name: string;
   number: number;
-  upload?: Upload;
+  /** Left out in a draft. */
+  state?: 'sending' | 'failed' | 'refused';
   onView(photo: ShownPhoto): void;
-  onRetry(): void;
-  /** Left out while the complaint is on its way. */
+  onRetry?(): void;
   onRemove?(): void;
 }
 
-const DraftPhotoTile = ({
+/** A photo whose file is still on the phone. */
+const PhonePhotoTile = ({
   name,
   number,
-  upload,
+  state,
   onView,
   onRetry,
   onRemove,
-}: DraftPhotoTileProps) => {
+}: PhonePhotoTileProps) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
-    // A missing file shows as a failed upload.
+    // A missing file is refused when it is sent.
     photoFileUri(name).then(setUri, () => {});
   }, [name]);
 
@@ -48,24 +48,20 @@ const DraftPhotoTile = ({
   };
 
   function tile() {
-    if (!upload) return <PhotoTile {...view} />;
-    if (upload.state === 'running') {
-      const percent = Math.round(upload.share * 100);
+    if (!state) return <PhotoTile {...view} />;
+    if (state === 'sending') {
       return (
         <PhotoTile
           {...view}
-          label={t('complaints.photos.uploading', { number, percent })}>
+          label={t('complaints.photos.uploading', { number })}>
           <Spinner />
-          <Label size="tiny">
-            {t('complaints.photos.percent', { percent })}
-          </Label>
         </PhotoTile>
       );
     }
-    const unusable = isUnusable(upload);
+    const unusable = state === 'refused';
     const retry = {
       label: t('complaints.photos.retry', { number }),
-      onPress: onRetry,
+      onPress: () => onRetry?.(),
     };
     return (
       <PhotoTile {...view} {...(!unusable && retry)}>
@@ -113,4 +109,4 @@ const useStyles = paletteStyles(palette => ({
   },
 }));
 
-export default DraftPhotoTile;
+export default PhonePhotoTile;

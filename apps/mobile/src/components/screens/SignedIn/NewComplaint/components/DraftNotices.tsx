@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { heldComplaint } from 'src/complaints/held';
+import { ActionButton, Banner } from 'src/components/common';
+import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
+import { useHelpline } from 'src/hooks';
+import type { ComplaintDraft } from 'src/types/complaints';
+import { openContact } from 'src/utils/contact';
+import { refusalReason } from 'src/wording/complaintWords';
+
+/** What the customer should know before writing. */
+const DraftNotices = ({ draft }: { draft: ComplaintDraft }) => {
+  const { t } = useTranslation();
+  const number = useHelpline();
+  const { category, refusal, corrects, followUpOf } = draft;
+  const earlier = followUpOf && !corrects ? heldComplaint(followUpOf) : null;
+  return (
+    <>
+      {refusal !== undefined && (
+        <Banner
+          tone="caution"
+          title={t('complaints.outbox.refusedTitle')}
+          message={refusalReason(refusal)}>
+          {category !== 'Leak' && (
+            <ActionButton
+              kind="link"
+              icon="call"
+              label={number}
+              spoken={t('complaints.leak.callSpoken', { number })}
+              onPress={() => openContact(number)}
+            />
+          )}
+        </Banner>
+      )}
+      {category === 'Leak' && <LeakReminder />}
+      {corrects && (
+        <Banner
+          tone="notice"
+          icon="edit"
+          message={t('complaints.form.correcting')}
+        />
+      )}
+      {earlier && (
+        <Banner
+          tone="notice"
+          icon="reopen"
+          message={t('complaints.form.follows', {
+            reference: earlier.reference,
+          })}
+        />
+      )}
+    </>
+  );
+};
+
+export default DraftNotices;
