@@ -18,7 +18,7 @@ import { complaints, STAGES } from './tables';
 import { addComment } from './timeline';
 import { forBackOffice, requireComplaint, type FullComplaint } from './views';
 
-const config = { access: 'backOffice' } as const;
+const config = { access: 'backOffice', role: 'Agent' } as const;
 const params = z.object({ id: z.string().describe('The id or the reference') });
 const response = { 200: queuedComplaintSchema };
 

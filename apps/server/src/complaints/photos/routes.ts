@@ -82,7 +82,7 @@ export function photoRoutes(api: Api, services: Services): void {
   api.get(
     `${BACK_OFFICE_PHOTOS_PATH}/:id`,
     {
-      config: { access: 'backOffice' },
+      config: { access: 'backOffice', role: 'Agent' },
       schema: { summary: "A complaint's photo", params, produces },
     },
     async ({ params: { id } }, reply) =>
