@@ -98,12 +98,14 @@ function checkScreens(meant, seen) {
   for (const { kind } of unsent.outbox) seen.add(kind);
 }
 
-function checkEnding({ reports, notes, photos }) {
+function checkEnding({ reports, notes, photos, correctedTooLate }) {
   const unsent = heldUnsent();
   assert.equal(unsent.outbox.length, 0, 'The outbox is stuck');
   assert.equal(complaints.list.length, reports.size);
   for (const [name, details] of reports) {
     const [complaint] = raisedAs(name);
+    assert(complaint, `${name} was never raised`);
+    if (correctedTooLate.has(name)) continue;
     for (const field of ['meterId', 'category', 'description'])
       assert.equal(complaint[field], details[field]);
   }
