@@ -31,11 +31,13 @@ const send = () => tap('Send complaint');
 const helpline = () =>
   screen.getByRole('button', { name: /^Call the helpline/ });
 
-beforeEach(() => filesOnPhone.clear());
+beforeEach(() => {
+  jest.useFakeTimers();
+  filesOnPhone.clear();
+});
 
 describe('C5: a complaint whose reply is lost', () => {
   beforeEach(async () => {
-    jest.useFakeTimers();
     await fillForm();
     await typeInto('Description', 'No gas in flat 12.');
     standIn.fail(RAISE, 'lostReply');

@@ -3,11 +3,13 @@ import { paymentsToOffer } from '../src/components/screens/SignedIn/NewComplaint
 import {
   currentRoute,
   goTo,
+  launchApp,
   relaunchApp,
   setOnline,
   tap,
   typeInto,
 } from './fixtures/app';
+import { tokensWait } from './fixtures/bluetooth';
 import {
   description,
   fillForm,
@@ -18,6 +20,7 @@ import {
 import {
   aComplaint,
   aMeter,
+  aToken,
   billing,
   complaints,
   historyRecord,
@@ -167,6 +170,20 @@ describe('a recharge that was not credited', () => {
     await goTo('Complaints');
     await tap(/Not sent yet/);
     expect(description()).toHaveDisplayValue(WORDS);
+  });
+
+  test.each([
+    ['MeterDetail', undefined],
+    ['MeterTokens', aToken(1).paymentReference],
+    ['Statements', 'LISTED'],
+  ])('can be reported from %s', async (route, paymentReference) => {
+    tokensWait(1);
+    billing.payments = [historyRecord('LISTED')];
+    await launchApp({ signedIn: true, route, params: { meterId: 'meter-1' } });
+    if (route === 'Statements') await tap(/Payment/, 'tab');
+    await tap(/^Report a problem/);
+    expect(currentRoute().name).toBe('NewComplaint');
+    expect(currentRoute().params).toEqual({ ...about, paymentReference });
   });
 
   test('offers the paid top-ups that still wait ahead of later cancelled ones', async () => {

@@ -10,7 +10,7 @@ interface AdviceBannersProps {
   advice: Advice[];
   onSync?(): void;
   /** Complaints need an account, so without this the way to the supplier is the helpline. */
-  onComplain?(): void;
+  onComplain?(topic: Advice['topic']): void;
   choice?: { currency: string; onChoose(amount: number): void };
 }
 
@@ -25,6 +25,7 @@ const AdviceBanners = ({
   const helpline = useHelpline();
 
   function actionFor({
+    topic,
     remedy,
     betterAmount,
   }: Advice): ButtonAction | undefined {
@@ -32,7 +33,10 @@ const AdviceBanners = ({
       return onSync && { label: t('credit.remedy.sync'), onPress: onSync };
     if (remedy === 'supplier') {
       return onComplain
-        ? { label: t('credit.remedy.complain'), onPress: onComplain }
+        ? {
+            label: t('credit.remedy.complain'),
+            onPress: () => onComplain(topic),
+          }
         : {
             label: t('credit.remedy.call', { helpline }),
             onPress: () => openContact(helpline),
@@ -48,10 +52,18 @@ const AdviceBanners = ({
 
   return advice.map(item => {
     const { tone, title, message } = item;
-    const action = actionFor(item);
+    const complaint = item.remedy === 'sync' &&
+      onComplain && {
+        label: t('complaints.reportProblem'),
+        onPress: () => onComplain(item.topic),
+      };
+    const actions = [actionFor(item), complaint].flatMap(one => one || []);
     return (
       <Banner key={title} tone={tone} title={title} message={message}>
-        {action && <ActionButton kind="link" {...action} />}
+        {actions.length > 0 &&
+          actions.map(action => (
+            <ActionButton key={action.label} kind="link" {...action} />
+          ))}
       </Banner>
     );
   });

@@ -9,6 +9,7 @@ import {
 } from 'src/components/common';
 import { useClock } from 'src/hooks';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
+import type { Advice } from 'src/topUp/advice';
 import type { ScreenProps } from 'src/types/routes';
 import { ageLabel } from 'src/wording/dates';
 import { adviceFor } from '../detailModel';
@@ -38,10 +39,13 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
       bleId,
       currency: meter.currency,
     });
-  const complain = () =>
+  const complain = (topic: Advice['topic']) =>
     navigation.navigate('NewComplaint', {
       meterId,
-      category: meter.credit.refused > 0 ? 'RechargeNotCredited' : 'MeterFault',
+      category:
+        topic === 'waiting' || meter.credit.refused > 0
+          ? 'RechargeNotCredited'
+          : 'MeterFault',
     });
 
   return (

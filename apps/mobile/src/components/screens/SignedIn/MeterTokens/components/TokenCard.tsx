@@ -40,14 +40,16 @@ const TokenCard = ({ card, onComplain }: TokenCardProps) => {
         </Label>
       </Down>
       {card.digits && <TokenDigits token={card.digits} />}
-      {card.refused && (
-        <ActionButton
-          kind="outline"
-          icon="message"
-          label={t('bluetooth.tokens.complain')}
-          onPress={onComplain}
-        />
-      )}
+      <ActionButton
+        kind={card.refused ? 'outline' : 'link'}
+        icon="message"
+        label={t(
+          card.refused
+            ? 'bluetooth.tokens.complain'
+            : 'complaints.reportProblem',
+        )}
+        onPress={onComplain}
+      />
     </Panel>
   );
 };

@@ -5,6 +5,7 @@ import { Banner, ConfirmSheet } from 'src/components/common';
 import { useAction } from 'src/hooks';
 import { hasWaitingCredit } from 'src/utils/meters';
 import { failureLine } from 'src/wording/failureWords';
+import UnsentWarning from '../../Complaints/components/UnsentWarning';
 
 interface LeavingSheetsProps {
   signingOut: boolean;
@@ -35,6 +36,7 @@ const LeavingSheets = ({
         }}
         onClose={onClose}>
         {warning}
+        <UnsentWarning />
       </ConfirmSheet>
       <ConfirmSheet
         danger
@@ -52,6 +54,7 @@ const LeavingSheets = ({
           onClose();
         }}>
         {warning}
+        <UnsentWarning />
       </ConfirmSheet>
     </>
   );
