@@ -10,6 +10,15 @@ export const refusal = (status, code) => route =>
   route.fulfill({ status, json: { code, message: '' } });
 export const fault = refusal(500, 'ServerFault');
 
+export const onPost = answer => route =>
+  route.request().method() === 'POST' ? answer(route) : route.fallback();
+
+/** The server acts, and the phone never hears. */
+export async function loseReply(route) {
+  await route.fetch();
+  await route.abort();
+}
+
 export const asFile = (buffer, name = 'photo.jpg') => ({
   name,
   mimeType: 'image/jpeg',
@@ -63,6 +72,10 @@ export const test = base.extend({
       async openForm() {
         await app.openList();
         await button('New complaint').click();
+      },
+      async smellGas() {
+        await page.getByRole('button', { name: /Smell gas/ }).click();
+        await button('Also raise a complaint').click();
       },
       async open({ reference }) {
         await app.openList();

@@ -11,6 +11,22 @@ const SHIPPED_CONFIGURATION = new URL(
   import.meta.url,
 );
 
+/** A program that a test can take down for a while. */
+async function startRestartable(...launch) {
+  let program = await startProgram(...launch);
+  return {
+    stop: () => program.stop(),
+    async whileDown(work) {
+      await program.stop();
+      try {
+        return await work();
+      } finally {
+        program = await startProgram(...launch);
+      }
+    },
+  };
+}
+
 /** Kannel's two programs on the configuration that operators get, in front of a stand-in for the carrier. */
 export async function startKannel(folder) {
   const carrier = await startCarrier();
@@ -44,13 +60,14 @@ export async function startKannel(folder) {
   const bearerbox = await startProgram('/usr/sbin/bearerbox', [configuration], {
     port: boxPort,
   });
-  const smsbox = await startProgram('/usr/sbin/smsbox', [configuration], {
+  const smsbox = await startRestartable('/usr/sbin/smsbox', [configuration], {
     port,
   });
   const receivedBy = mobile =>
     carrier.texts.filter(({ to }) => mobile.endsWith(to));
   return {
     url: `http://127.0.0.1:${port}/cgi-bin/sendsms?username=gas&password=${password}&from=GAS`,
+    whileDown: smsbox.whileDown,
     receivedBy,
     textsTo: mobile => receivedBy(mobile).map(({ text }) => text),
     async stop() {
@@ -74,11 +91,16 @@ export async function startSmtp(folder) {
     'aiosmtpd.handlers.Mailbox',
     mailbox,
   ];
-  const { stop } = await startProgram('/usr/bin/python3', words, { port });
+  const { stop, whileDown } = await startRestartable(
+    '/usr/bin/python3',
+    words,
+    { port },
+  );
   const delivered = join(mailbox, 'new');
   return {
     url: `smtp://127.0.0.1:${port}`,
     stop,
+    whileDown,
     mail: () =>
       Promise.all(
         readdirSync(delivered).map(name =>

@@ -157,3 +157,8 @@ test('permission is asked for only once there is a meter, and a guest collects n
     expect(notifee.requestPermission).toHaveBeenCalledTimes(1),
   );
 });
+
+test('a reply to a complaint is announced as one', async () => {
+  await arrive({ ...NOTICES.ComplaintChanged, status: 'Open', replied: true });
+  expect(shown()).toMatchObject([{ body: 'We have replied. Tap to read it.' }]);
+});

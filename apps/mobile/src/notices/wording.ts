@@ -71,9 +71,12 @@ export function notificationFor(
         title: t('accounts.notices.ComplaintChanged.title', {
           reference: notice.reference,
         }),
-        body: t('accounts.notices.ComplaintChanged.body', {
-          status: t(`complaints.status.${notice.status}`),
-        }),
+        body:
+          notice.replied && notice.status !== 'Resolved'
+            ? t('complaints.repliedNotice')
+            : t('accounts.notices.ComplaintChanged.body', {
+                status: t(`complaints.status.${notice.status}`),
+              }),
         target: { opens: 'complaint', id: notice.complaintId },
       };
     case 'LowBalance':
