@@ -19,13 +19,14 @@ export default defineConfig(
   globalIgnores([
     '**/dist',
     '.data',
+    '**/openapi.d.ts',
     'test-results',
     'playwright-report',
     'apps/mobile/{android,ios}',
   ]),
   js.configs.recommended,
   {
-    files: ['apps/mobile/**/*.{ts,tsx}', 'apps/sandbox/page/**/*.tsx'],
+    files: ['apps/mobile/**/*.{ts,tsx}', 'apps/{sandbox/page,desk}/**/*.tsx'],
     extends: [reactNative],
   },
   typescript.configs.recommended,

@@ -32,6 +32,10 @@ const builds = {
     runs: ['scripts/bundleProgram.js'],
   },
   app: { reads: ['apps/mobile'], runs: vite('apps/mobile/web/vite.config.ts') },
+  desk: {
+    reads: ['apps/desk', 'apps/mobile/src/assets/fonts'],
+    runs: vite('apps/desk/vite.config.ts'),
+  },
   page: {
     reads: ['apps/sandbox', 'apps/mobile/src/assets/fonts'],
     runs: vite('apps/sandbox/page/vite.config.ts'),
@@ -39,7 +43,7 @@ const builds = {
 };
 
 const NOT_BUILT_FROM =
-  /^(node_modules|android|ios|__tests__|testing)$|\.test\./;
+  /^(node_modules|android|ios|__tests__|testing)$|\.(test|d)\./;
 
 function* filesUnder(path) {
   if (statSync(path).isFile()) return yield path;

@@ -7,6 +7,7 @@ import { MeterCard } from './cards/MeterCard';
 import { MeterList } from './cards/MeterList';
 import { PhoneCard } from './cards/PhoneCard';
 import { RateCard } from './cards/RateCard';
+import { StaffCard } from './cards/StaffCard';
 import { ComplaintsDesk } from './complaints/ComplaintsDesk';
 import flame from './flame.svg';
 import { Tag } from './parts/Tag';
@@ -29,6 +30,7 @@ function SandboxCards({ overview, onRestartApp }: SandboxCardsProps) {
           <MeterList meters={meters} chosen={chosen} onChoose={setSerial} />
         )}
         <InboxCard messages={messages} />
+        <StaffCard />
         <ComplaintsDesk />
         <GatewayCard payments={payments} switches={gateway} />
       </div>

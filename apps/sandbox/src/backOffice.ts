@@ -9,7 +9,7 @@ import type {
   RegistrationResult,
 } from '@smart-gas-meter/domain/wire/supplierData';
 import type { ManagementState } from '@smart-gas-meter/domain/wire/management';
-import { PLAN, TARIFF } from './demoTerms';
+import { PLAN, STAFF, TARIFF } from './demoTerms';
 import type { FleetMeter, StoredMeter } from './meters/fleetMeter';
 import { SandboxRefusal } from './refusal';
 
@@ -55,6 +55,13 @@ export class BackOffice {
     const fixedMonthly = moneyText(TARIFF.fixedMonthly);
     const rates = [{ validFrom, ratePerScm, fixedMonthly }];
     await this.#call('POST', '/plans', { id: PLAN.id, rates });
+  }
+
+  /** Only where there are none, so that changes made at the desk last. */
+  async registerStaff() {
+    const { items } = await this.#call<{ items: unknown[] }>('GET', '/staff');
+    if (items.length > 0) return;
+    for (const member of STAFF) await this.#call('POST', '/staff', member);
   }
 
   /** Hands the server a meter's keys, and its figures at `openedAt`. */

@@ -23,3 +23,9 @@ export const PLAN = {
     'A warning before your balance runs out',
   ],
 };
+
+export const STAFF = [
+  { email: 'agent@gas.example', name: 'Demo Agent', role: 'Agent' },
+  { email: 'finance@gas.example', name: 'Demo Finance', role: 'Finance' },
+  { email: 'admin@gas.example', name: 'Demo Admin', role: 'Admin' },
+];

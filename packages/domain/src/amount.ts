@@ -21,9 +21,21 @@ const CURRENCY_MARK =
 /** Commas must group thousands or lakhs: "100,50" may be a decimal, so it is not read. */
 const GROUPED_NUMBER = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;
 
+const bareNumber = (typed: string) =>
+  plainDigits(typed).replace(/\s/g, '').replace(CURRENCY_MARK, '');
+
+/** The plain form of a figure such as "−₹1,250.50"; null if it is not one. */
+export function readTypedDecimal(typed: string): string | null {
+  const unsigned = typed.replace(/^\s*[-−]/, '');
+  const [, whole, fraction] = GROUPED_NUMBER.exec(bareNumber(unsigned)) ?? [];
+  if (whole === undefined) return null;
+  const sign = unsigned === typed ? '' : '-';
+  return sign + whole.replace(/,/g, '') + (fraction ? `.${fraction}` : '');
+}
+
 /** Reads a whole amount of any size as typed or pasted: "1,000", "₹500", "Rs. 500/-". */
 export function readWholeAmount(typed: string): AmountReading {
-  const text = plainDigits(typed).replace(/\s/g, '').replace(CURRENCY_MARK, '');
+  const text = bareNumber(typed);
   if (!text) return { ok: false, problem: 'Empty' };
   if (/^\d+,\d{1,2}$/.test(text)) return { ok: false, problem: 'NotWhole' };
   const [, whole, fraction = ''] = GROUPED_NUMBER.exec(text) ?? [];

@@ -98,6 +98,10 @@
   white-space: nowrap;
   transition: scale 120ms;
 }
+a.chip {
+  align-content: center;
+  text-decoration: none;
+}
 .chip:enabled:hover {
   border-color: var(--accent-ink);
 }

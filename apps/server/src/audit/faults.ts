@@ -9,6 +9,7 @@ import type { Queryable } from '../adapters/database';
 import { isUnexplained } from '../payments/discrepancies';
 import { lifetimeTotal } from '../devices/condition';
 import { sumDelivered, sumWaiting } from '../ledger/totals';
+import { invoiceNumberText } from '../statements/amounts';
 import { describeUnexplained, statementFaults } from '../statements/findings';
 import { hasUnknownSettings } from '../meter-settings/tables';
 import { hasNoSuccessor } from '../tokens/tables';
@@ -47,6 +48,7 @@ export const faultSchema = z.object({
   /** The payment's, or for one that we do not know the gateway's. */
   reference: z.string().nullable(),
   serial: z.string().nullable(),
+  invoice: z.string().optional(),
   message: z.string(),
 });
 export type Fault = z.output<typeof faultSchema>;
@@ -149,6 +151,9 @@ export async function findFaults(db: Queryable): Promise<Fault[]> {
     kind,
     reference,
     serial,
+    ...(kind === 'UnexplainedOnStatement' && {
+      invoice: invoiceNumberText(expected),
+    }),
     message: WORDING[kind](found, expected),
   }));
 }

@@ -62,6 +62,7 @@ export async function listQueue({ db, clock }: Services, query: QueueQuery) {
       and(
         inStatus(query.status),
         query.category && eq(complaints.category, query.category),
+        query.category && eq(complaints.canWait, query.category !== 'Leak'),
         query.overdue
           ? and(isWaiting, lt(complaints.answerBy, now))
           : undefined,

@@ -57,6 +57,7 @@ export const discrepancySchema = z.object({
   amount: decimal,
   currency: z.string(),
   noticedAt: instantText,
+  canBeSettled: z.boolean(),
 });
 export type Discrepancy = z.output<typeof discrepancySchema>;
 

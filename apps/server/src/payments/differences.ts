@@ -15,15 +15,13 @@ import { askForRefund, completeRefund, recordIntent } from './refunds';
 import { recordRefunded } from './refundWords';
 import { findByGatewayRef, settle } from './settle';
 import { creditPayment, recordOwed } from './success';
-import { discrepancies, type DiscrepancyKind, type PaymentRow } from './tables';
+import { canBeSettled, discrepancies, type PaymentRow } from './tables';
 import { lockPayment } from './tids';
 
 // Money that came and made no token is credited or refunded, once. Either marks
 // its payment paid, which can happen only once; money with no payment is claimed on its entry.
 
 type Difference = typeof discrepancies.$inferSelect;
-
-const NOT_OURS_TO_MOVE: DiscrepancyKind[] = ['Held', 'TakenBack'];
 
 const refuse = (why: string) => new Refusal(409, 'CannotSettle', why);
 const alreadySettled = () =>
@@ -54,7 +52,7 @@ export async function findDifference(
     throw new Refusal(404, 'NotFound', 'There is no such discrepancy.');
   if (!(await db.$count(discrepancies, isThisOpen(found))))
     throw alreadySettled();
-  if (NOT_OURS_TO_MOVE.includes(found.kind))
+  if (!canBeSettled(found.kind))
     throw refuse(
       'The gateway holds this money back, or has returned it. Deal with it there, then resolve it.',
     );

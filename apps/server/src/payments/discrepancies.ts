@@ -7,6 +7,7 @@ import { toPage } from '../http/schemas';
 import type { Services } from '../services';
 import type { Discrepancy } from './backOfficeSchemas';
 import {
+  canBeSettled,
   discrepancies,
   isStillOpen,
   payments,
@@ -81,6 +82,7 @@ const discrepancyView = (
   row: typeof discrepancies.$inferSelect,
 ): Discrepancy => ({
   ...row,
+  canBeSettled: canBeSettled(row.kind),
   amount: moneyText(row.amount),
   noticedAt: row.noticedAt.toISOString(),
 });

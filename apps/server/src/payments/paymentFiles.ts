@@ -106,7 +106,7 @@ export async function listUndelivered(
   { db, clock }: Services,
   { state, waitingHours, cursor, limit }: UndeliveredQuery,
 ) {
-  const afterCursor = sql`(${payments.paidAt}, ${payments.reference}) >
+  const afterCursor = sql`(${creditTokens.paidAt}, ${creditTokens.reference}) >
     (select paid_at, reference from payments where reference = ${cursor})`;
   const rows = await selectFiles(db)
     .where(
@@ -114,12 +114,15 @@ export async function listUndelivered(
         isUndelivered,
         inArray(creditTokens.state, state ? [state] : ['Issued', 'Failed']),
         waitingHours
-          ? lte(payments.paidAt, later(clock.now(), -waitingHours * HOUR_MS))
+          ? lte(
+              creditTokens.paidAt,
+              later(clock.now(), -waitingHours * HOUR_MS),
+            )
           : undefined,
         cursor ? afterCursor : undefined,
       ),
     )
-    .orderBy(payments.paidAt, payments.reference)
+    .orderBy(creditTokens.paidAt, creditTokens.reference)
     .limit(limit + 1);
   return toPage(rows, limit, fileView, row => row.payment.reference);
 }

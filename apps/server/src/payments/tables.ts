@@ -118,25 +118,37 @@ export const DISCREPANCY_KINDS = [
 ] as const;
 export type DiscrepancyKind = (typeof DISCREPANCY_KINDS)[number];
 
+/** Money that the gateway is holding, or has taken back, is not ours to credit or refund. */
+export const canBeSettled = (kind: DiscrepancyKind) =>
+  kind !== 'Held' && kind !== 'TakenBack';
+
 /** Money that the gateway holds, or has given back, in a way that our records do not explain. */
-export const discrepancies = pgTable('discrepancies', {
-  gatewayRef: text().primaryKey(),
-  kind: text({ enum: DISCREPANCY_KINDS }).notNull(),
-  /** Ours, or the gateway's copy of it for a payment that we do not know. */
-  reference: text(),
-  /** Of a payment that we do not know, from the gateway's copy. */
-  serial: text(),
-  /** The next three are as the gateway gave them. */
-  gatewayStatus: text().notNull(),
-  amount: bigCount().notNull(),
-  currency: text().notNull(),
-  noticedAt: instant().notNull(),
-  resolvedAt: instant(),
-  resolution: text(),
-  /** Who is refunding it. While that is under way nobody can credit it. */
-  refundingBy: text(),
-  failedRefunds: integer().notNull().default(0),
-});
+export const discrepancies = pgTable(
+  'discrepancies',
+  {
+    gatewayRef: text().primaryKey(),
+    kind: text({ enum: DISCREPANCY_KINDS }).notNull(),
+    /** Ours, or the gateway's copy of it for a payment that we do not know. */
+    reference: text(),
+    /** Of a payment that we do not know, from the gateway's copy. */
+    serial: text(),
+    /** The next three are as the gateway gave them. */
+    gatewayStatus: text().notNull(),
+    amount: bigCount().notNull(),
+    currency: text().notNull(),
+    noticedAt: instant().notNull(),
+    resolvedAt: instant(),
+    resolution: text(),
+    /** Who is refunding it. While that is under way nobody can credit it. */
+    refundingBy: text(),
+    failedRefunds: integer().notNull().default(0),
+  },
+  table => [
+    index('discrepancies_open')
+      .on(table.gatewayRef)
+      .where(sql`resolved_at is null`),
+  ],
+);
 
 export const REFUND_STATES = ['Started', 'Succeeded', 'Failed'] as const;
 

@@ -25,7 +25,7 @@ export const plansFeature: Feature = {
     api.get(
       '/backoffice/plans',
       {
-        config: { access: 'backOffice' },
+        config: { access: 'backOffice', role: 'Agent' },
         schema: {
           summary: 'Every plan, with its dated rates',
           response: { 200: z.object({ plans: z.array(supplierPlanSchema) }) },

@@ -90,7 +90,7 @@ export function statementRoutes(api: Api, services: Services): void {
         produces: ['application/pdf'],
       },
     },
-    async ({ params: { meterId, month }, userId }, reply) => {
+    async ({ params: { meterId, month }, userId, actor }, reply) => {
       const [found] = await newestFirst(meterId, eq(statements.month, month));
       if (!found) {
         throw new Refusal(
@@ -100,7 +100,7 @@ export function statementRoutes(api: Api, services: Services): void {
         );
       }
       await countTry(services, {
-        key: `invoices:${userId}`,
+        key: `invoices:${userId || actor}`,
         most: INVOICES_PER_MINUTE,
         windowMs: MINUTE_MS,
       });

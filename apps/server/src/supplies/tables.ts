@@ -38,6 +38,7 @@ export const supplies = pgTable(
       .on(table.consumerNumber)
       .where(isNull(table.closedAt)),
     index().on(table.statementDueAt),
+    index('supplies_of_mobile').on(table.mobile),
     index('supplies_of_number').on(table.consumerNumber, table.id),
     ...Object.entries(NAME_KEYS).map(([way, key]) =>
       index(`supplies_by_${way}_name`).on(key),

@@ -82,6 +82,9 @@ export const creditTokens = pgTable(
     index('credit_tokens_undelivered')
       .on(table.deviceId, table.tid)
       .where(isNull(table.deliveredAt)),
+    index('credit_tokens_longest_waiting')
+      .on(table.state, table.paidAt, table.reference)
+      .where(sql`delivered_at is null and withdrawn_to is null`),
     index('credit_tokens_route_unknown').on(table.token).where(isRouteUnknown),
     check('credit_tokens_digits', sql`${table.token} ~ '^[0-9]{20}$'`),
     check(

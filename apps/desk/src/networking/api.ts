@@ -1,0 +1,83 @@
+import {
+  SERVER_TIME_HEADER,
+  type RefusalBody,
+} from '@smart-gas-meter/domain/wire/common';
+import { REASON_HEADER } from '@smart-gas-meter/domain/wire/staff';
+import createClient, { type MethodResponse } from 'openapi-fetch';
+import createHooks from 'openapi-react-query';
+import { supplier } from '../utils/format';
+import { session } from '../utils/kept';
+import type { paths } from './openapi';
+
+/** The server's own words, or ours if it gave none. A status of 0 means no answer. */
+export class CallFailed extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+
+  get isRefusal() {
+    return this.status >= 400 && this.status < 500;
+  }
+}
+
+const noAnswer = (status = 0) =>
+  new CallFailed(
+    status,
+    'NoAnswer',
+    'The server did not answer. Check the connection, and try again.',
+  );
+
+async function send(request: Request): Promise<Response> {
+  const token = session.get();
+  if (token) request.headers.set('authorization', `Bearer ${token}`);
+  const response = await fetch(request).catch(() => {
+    throw noAnswer();
+  });
+  const serverTime = response.headers.get(SERVER_TIME_HEADER);
+  if (serverTime) supplier.clockAheadMs = Date.parse(serverTime) - Date.now();
+  if (response.ok) return response;
+
+  const body = (await response.json().catch(() => null)) as RefusalBody | null;
+  if (!body?.code) throw noAnswer(response.status);
+  if (body.code === 'NotBackOffice' && token === session.get())
+    session.set(null);
+  throw new CallFailed(response.status, body.code, body.message);
+}
+
+export const api = createClient<paths>({ fetch: send });
+
+export const { useQuery: useApi } = createHooks(api);
+
+/** A call that fails has thrown by then, so the data is there. */
+export const dataOf = async <Data>(call: Promise<{ data?: Data }>) =>
+  (await call).data as Data;
+
+export const fetchFile = async (path: string) =>
+  (await send(new Request(path))).blob();
+
+/** For the action log, on a call whose body takes no note. */
+export const because = (why: string) => ({
+  [REASON_HEADER]: encodeURIComponent(why),
+});
+
+type PathsWith<Method extends string> = {
+  [Path in keyof paths]: paths[Path] extends Record<Method, object>
+    ? Path
+    : never;
+}[keyof paths];
+
+export type Call =
+  | `GET ${PathsWith<'get'>}`
+  | `POST ${PathsWith<'post'>}`
+  | `PATCH ${PathsWith<'patch'>}`
+  | `DELETE ${PathsWith<'delete'>}`;
+
+export type Reply<Path extends PathsWith<'get'>> = MethodResponse<
+  typeof api,
+  'get',
+  Path
+>;

@@ -1,0 +1,143 @@
+import { isOpen } from '@smart-gas-meter/domain/complaintStates';
+import { useState } from 'react';
+import { Link, Redirect, useLocation, useParams } from 'wouter';
+import { howLongAgo } from '../../common/cells';
+import { Empty } from '../../common/Empty';
+import { Loaded } from '../../common/Loaded';
+import { ShowMore } from '../../common/Table';
+import { Tag } from '../../common/Tag';
+import { useMember } from '../../hooks/useMember';
+import { usePages } from '../../hooks/usePages';
+import { useShortcuts } from '../../hooks/useShortcuts';
+import { api } from '../../networking/api';
+import { LIVE } from '../../networking/cache';
+import type { Complaint } from '../../networking/records';
+import { inWords } from '../../utils/format';
+import { complaintPage } from '../../utils/places';
+import { ComplaintFile } from './ComplaintFile';
+import { StatusTag } from './StatusTag';
+
+const STAGES = ['Waiting', 'Resolved', 'Closed'] as const;
+
+const reveal = (row: HTMLElement | null) =>
+  void row?.scrollIntoView({ block: 'nearest' });
+
+function QueueRow({
+  complaint,
+  isChosen,
+}: {
+  complaint: Complaint;
+  isChosen: boolean;
+}) {
+  const { reference, category, status, takenBy, overdue } = complaint;
+  const { actor } = useMember();
+  return (
+    <li ref={isChosen ? reveal : null}>
+      <Link
+        href={complaintPage(reference)}
+        className="queued"
+        aria-current={isChosen}>
+        <span className="spread">
+          {category === 'Leak' ? (
+            <Tag tone="problem">Gas leak</Tag>
+          ) : (
+            <b>{inWords(category)}</b>
+          )}
+          <StatusTag status={status} />
+        </span>
+        <span className="clipped">
+          <bdi>{complaint.customerName}</bdi> ·{' '}
+          <bdi>
+            {(category === 'Leak' && complaint.address) ||
+              complaint.description}
+          </bdi>
+        </span>
+        <span className="soft clipped">
+          {isOpen(status) ? (
+            <span className={overdue ? 'wrong' : undefined}>
+              {overdue ? 'Was due' : 'Due'} {howLongAgo(complaint.answerBy)}
+            </span>
+          ) : (
+            reference
+          )}
+          {' · '}
+          {takenBy === actor ? 'Yours' : (takenBy ?? 'Not taken')}
+        </span>
+      </Link>
+    </li>
+  );
+}
+
+export function Complaints() {
+  const { chosen } = useParams();
+  const [, navigate] = useLocation();
+  const [status, setStatus] = useState<(typeof STAGES)[number]>('Waiting');
+  const pages = usePages(
+    ['complaints', status],
+    query =>
+      api.GET('/backoffice/complaints', {
+        params: { query: { ...query, status } },
+      }),
+    LIVE,
+  );
+  const queue = pages.data ?? [];
+
+  function step(by: number) {
+    const next =
+      queue[
+        Math.max(
+          0,
+          queue.findIndex(({ reference }) => reference === chosen) + by,
+        )
+      ];
+    if (next) navigate(complaintPage(next.reference), { replace: true });
+  }
+  useShortcuts({ j: () => step(1), k: () => step(-1) });
+
+  return (
+    <div className="with-list">
+      <section className="stack queue" aria-label="Queue">
+        <h1>Complaints</h1>
+        <div className="tabs" role="group" aria-label="Show">
+          {STAGES.map(stage => (
+            <button
+              key={stage}
+              aria-pressed={stage === status}
+              onClick={() => setStatus(stage)}>
+              {stage}
+            </button>
+          ))}
+        </div>
+        <Loaded query={pages}>
+          {items =>
+            items.length === 0 ? (
+              <Empty icon="tick">{`No complaint is ${status.toLowerCase()}.`}</Empty>
+            ) : (
+              <ul>
+                {items.map(one => (
+                  <QueueRow
+                    key={one.id}
+                    complaint={one}
+                    isChosen={one.reference === chosen}
+                  />
+                ))}
+              </ul>
+            )
+          }
+        </Loaded>
+        <ShowMore pages={pages} />
+      </section>
+      {chosen ? (
+        <ComplaintFile key={chosen} reference={chosen} />
+      ) : queue[0] && !pages.isFetching ? (
+        <Redirect to={complaintPage(queue[0].reference)} replace />
+      ) : (
+        <div className="panel">
+          <Empty icon="complaint">
+            New complaints appear here by themselves, leaks first.
+          </Empty>
+        </div>
+      )}
+    </div>
+  );
+}

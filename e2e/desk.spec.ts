@@ -1,0 +1,171 @@
+import { test } from './support/desk';
+import { expect } from './support/fixtures';
+
+const MARKUP = '<img src=x onerror=alert(1)><b>bold</b>';
+
+const inFours = token => token.match(/\d{4}/g).join(' ');
+
+test("a caller's mobile leads to the waiting digits", async ({
+  page,
+  desk,
+  demo,
+  sandbox,
+}) => {
+  const meter = await sandbox.addMeter({
+    customerName: 'Meena Example',
+    balance: 200,
+  });
+  await demo.topUp(meter, 300);
+  await sandbox.burn(meter, 10.9);
+  await sandbox.setMeter(meter, { online: false });
+  const { creditToken } = await demo.topUp(meter, 500);
+  const member = await desk.signIn('Agent');
+
+  await page.keyboard.type(meter.mobile.replace(/^\+91(\d{5})/, '0$1 '));
+  await page.keyboard.press('Enter');
+  await expect(desk.region('Next step')).toContainText(
+    inFours(creditToken.token),
+  );
+  await expect(desk.region('Balance')).toContainText('Valve closed');
+  await expect(page.getByText(/Cash or goodwill|Exports|Staff/)).toHaveCount(0);
+  await desk.look('supply-waiting');
+
+  await demo.backOffice('DELETE', `/backoffice/staff/${member.id}`);
+  await page.keyboard.press('2');
+  await expect(page.getByLabel('Work e-mail')).toBeVisible();
+  await desk.look('sign-in');
+});
+
+test('a clerk takes and resolves a leak, and the customer reopens it', async ({
+  page,
+  desk,
+  demo,
+  household,
+}) => {
+  const complaint = await household.raise({
+    category: 'Leak',
+    description: `A smell of gas ${MARKUP}`,
+  });
+  const { id, reference } = complaint;
+  const file = desk.region(`Complaint ${reference}`);
+  await desk.signIn('Agent');
+  await expect(page.getByRole('alert')).toContainText('Gas leak');
+  await expect(page).toHaveTitle(/gas leak/);
+
+  await desk.find(reference);
+  await expect(file).toContainText(MARKUP);
+  await page.keyboard.press('t');
+  await expect(file).toContainText('Taken by you');
+
+  await page.keyboard.press('r');
+  await page.keyboard.insertText('The hose is replaced.');
+  await demo.backOffice('POST', `/backoffice/complaints/${id}/comments`, {
+    note: 'An engineer is on the way.',
+  });
+  await desk.press('Send and resolve');
+  await expect(file.getByRole('alert')).toBeVisible();
+  await expect(file).toContainText('An engineer is on the way.');
+  await expect(file.getByRole('textbox')).toHaveValue('The hose is replaced.');
+  expect(await household.complaints()).toMatchObject([
+    { status: 'InProgress' },
+  ]);
+  await desk.look('complaint-changed');
+
+  await desk.press('Send and resolve');
+  await expect(file).toContainText('The customer can reopen it until');
+  const [seen] = await household.complaints();
+  expect(seen.history.at(-1)).toMatchObject({
+    status: 'Resolved',
+    note: 'The hose is replaced.',
+  });
+  await household.customer.must('POST', `/complaints/${id}/reopen`, {
+    note: 'I can still smell it.',
+  });
+  await expect(file).toContainText('I can still smell it.');
+  await expect(
+    file.getByRole('button', { name: 'Take', exact: true }),
+  ).toBeVisible();
+  await household.answer(complaint, 'Resolved', 'Checked again.');
+});
+
+test('cash is shown before it is confirmed, and given once though its reply is lost', async ({
+  page,
+  desk,
+  sandbox,
+}) => {
+  const meter = await sandbox.addMeter({ balance: 0 });
+  await desk.signIn('Finance');
+  await desk.find(meter.consumerNumber);
+  await desk.press('Cash or goodwill');
+  await desk.submit({ 'Amount': '₹1,000', 'Receipt number': 'R-17' });
+  await expect(desk.region('What will happen')).toContainText('₹1,000.00');
+  expect((await sandbox.meter(meter)).balance).toBe('0.00');
+  await desk.look('cash-effect');
+
+  await page.route(
+    '**/credits',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await desk.press('Give the credit');
+  await expect(desk.dialog).toContainText('It may have been done');
+  await desk.press('Give the credit');
+  await desk.press('Done');
+  await expect(
+    desk.region('History').getByRole('row', { name: /Cash/ }),
+  ).toHaveCount(1);
+  await expect
+    .poll(async () => Math.floor((await sandbox.meter(meter)).balance))
+    .toBe(1000);
+});
+
+test('an upload names its refused rows, and an export is saved', async ({
+  page,
+  desk,
+  demo,
+  sandbox,
+}) => {
+  const meter = await sandbox.addMeter();
+  const { reference } = await demo.topUp(meter, 500);
+  async function upload(text) {
+    await page.getByLabel('File', { exact: true }).setInputFiles({
+      name: 'rows.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    });
+    await desk.press('Upload');
+  }
+  await desk.signIn('Admin');
+  await page.goto('/desk/#/uploads');
+  await upload(`reference,amount\n${reference},450\n`);
+  await expect(page.getByRole('row', { name: reference })).toContainText(
+    '₹450.00',
+  );
+  await desk.press('Readings');
+  await upload(
+    `serial,at,reading\n${meter.serial},2027-01-01 10:00,<b>x</b>\n`,
+  );
+  await expect(desk.region('rows.csv')).toContainText(
+    /1 row refused.*<b>x<\/b>/,
+  );
+  await desk.look('upload-refused');
+
+  await page.goto('/desk/#/exports');
+  const download = page.waitForEvent('download');
+  await desk.press('Download payments');
+  const saved = await (await (await download).createReadStream()).toArray();
+  expect(saved.join('')).toContain(reference);
+});
+
+test('the pages allow only their own scripts, styles and host', async ({
+  demo,
+}) => {
+  const { headers } = await demo.call('GET', '/desk');
+  const policy = headers.get('content-security-policy');
+  expect(policy).toContain("default-src 'none'; script-src 'self'");
+  expect(policy).not.toMatch(/unsafe|\*|http/);
+  expect((await demo.call('GET', '/desk/assets/missing.js')).status).toBe(404);
+  expect((await demo.call('GET', '/desk/assets/..%2Findex.html')).status).toBe(
+    403,
+  );
+});

@@ -1,0 +1,102 @@
+import { jpegPhoto } from '@smart-gas-meter/server/testing/testPhotos';
+import { test } from './support/desk';
+import { expect } from './support/fixtures';
+
+const PAGES = [
+  'search',
+  'search/nobody',
+  'complaints',
+  'work/silent',
+  'plans',
+  'exports',
+  'uploads',
+  'staff',
+  'actions',
+];
+
+async function lookAt({ page, desk }, path, name = path.replace('/', '-')) {
+  await page.goto(`/desk/#/${path}`);
+  await desk.look(name);
+}
+
+test('each page meets WCAG AA', async ({ page, desk }) => {
+  await desk.signIn('Admin');
+  for (const path of PAGES) await lookAt({ page, desk }, path);
+});
+
+test.describe('rare states', () => {
+  test.skip(!process.env.SCREENSHOT_DIR, 'They are only pictured');
+  test.slow();
+
+  test('full pages', async ({ page, desk, demo, sandbox, household }) => {
+    const { device, customer, raise, answer } = household;
+    await sandbox.setMeter(device, { online: false });
+    const { reference } = await demo.topUp(device, 500, customer);
+    const photo = await page.request.post('/complaint-photos', {
+      headers: {
+        'authorization': `Bearer ${customer.token}`,
+        'content-type': 'image/jpeg',
+      },
+      data: await jpegPhoto(),
+    });
+    const complaint = await raise({
+      category: 'RechargeNotCredited',
+      description: 'I paid 500 this morning, and the meter has not changed.',
+      paymentReference: reference,
+      photoIds: [(await photo.json()).id],
+    });
+    await answer(complaint, 'InProgress', 'We are looking at your meter now.');
+    await raise({ category: 'Billing', description: 'Longword'.repeat(100) });
+    await sandbox.addMeter();
+    await sandbox.advanceClock(26 * 3_600);
+
+    await desk.signIn('Admin');
+    const { meterId } = await demo.lookUp({ consumerNumber: '1000000001' });
+    for (const tab of ['payments', 'ledger', 'use', 'statements'])
+      await lookAt({ page, desk }, `supplies/${meterId}/${tab}`, tab);
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: /^PDF/ }).first().click();
+    expect((await download).suggestedFilename()).toMatch(/^invoice-.*pdf$/);
+
+    await page.goto('/desk/#/uploads');
+    await page.getByLabel('File', { exact: true }).setInputFiles({
+      name: 'settlement.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(`reference,amount\n${reference},450\nZZ34567890,300`),
+    });
+    await desk.press('Upload');
+    await expect(page.getByText('Credit or refund')).toBeVisible();
+    await desk.look('settlement');
+    for (const list of ['refused', 'waiting', 'differences', 'audit'])
+      await lookAt({ page, desk }, `work/${list}`);
+    await lookAt({ page, desk }, 'search/ravi');
+    await lookAt({ page, desk }, 'search/1000000005', 'supply-tampered');
+
+    await raise({ category: 'Leak', description: 'A smell by the meter.' });
+    await page.reload();
+    await lookAt({ page, desk }, `complaints/${complaint.reference}`, 'queue');
+    await desk.press('Photo 1');
+    await desk.look('photo');
+    await page.keyboard.press('Escape');
+    await page.keyboard.press('?');
+    await desk.look('keys');
+    await page.keyboard.press('Escape');
+    await page.setViewportSize({ width: 1024, height: 768 });
+    await lookAt({ page, desk }, `search/${reference}`, 'narrow');
+  });
+
+  test('failing pages', async ({ page, desk, household }) => {
+    await desk.signIn('Admin');
+    await page.route('**/backoffice/**', route => route.abort());
+    const supply = `supplies/${household.meter.id}`;
+    for (const path of [supply, ...PAGES.slice(1)]) {
+      if (path === 'uploads') continue;
+      await page.goto(`/desk/#/${path}`);
+      if (path === 'exports') await desk.press('Download payments');
+      await expect(page.getByRole('main').getByRole('alert')).toContainText(
+        'did not answer',
+      );
+      await desk.look(`failing-${path.split('/')[0]}`);
+    }
+  });
+});
