@@ -1,4 +1,4 @@
-import { index, pgTable } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../adapters/columns';
 import { deviceId } from '../supplies/tables';
 
@@ -8,3 +8,17 @@ export const silentDevices = pgTable(
   { deviceId: deviceId().primaryKey(), since: instant().notNull() },
   table => [index('silent_devices_in_order').on(table.since, table.deviceId)],
 );
+
+/** Devices that have never been fitted. */
+export const stock = pgTable('stock', {
+  serial: text().primaryKey(),
+  deviceId: deviceId(),
+});
+
+/** Moves, replacements and the like, kept so that a repeated request gets its first reply. */
+export const doneActs = pgTable('done_acts', {
+  requestId: uuid().primaryKey(),
+  /** Of what was asked. */
+  digest: text().notNull(),
+  reply: jsonb().notNull(),
+});

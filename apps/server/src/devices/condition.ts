@@ -16,3 +16,8 @@ export const isRemoved = sql<boolean>`coalesce(
 export const lifetimeTotal = sql<Money>`case when ${isRemoved}
   then greatest(devices.credit_total, devices.final_credit_total)
   else devices.credit_total end`;
+
+/** Of a query's `devices` row: what the ledger has adjusted, less what the device has signed for. */
+export const pendingAdjustment = sql<Money>`coalesce((
+  select given - taken - (held_given - held_taken)
+  from device_settings where device_settings.device_id = devices.id), 0)`;

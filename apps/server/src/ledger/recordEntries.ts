@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { perDatabase, type Queryable } from '../adapters/database';
 import type { ledgerEntries } from './tables';
-import { sumDelivered, sumWaiting } from './totals';
+import { sumDelivered, sumOwed, sumWaiting } from './totals';
 
 export type NewEntry = typeof ledgerEntries.$inferInsert;
 
@@ -21,12 +21,13 @@ export function entrySteps(db: Queryable, when = sql`true`) {
     where ${when}
     returning *`);
   const totals = db.$with('totals', {}).as(sql`
-    insert into ledger_totals as total (device_id, supply_id, waiting, delivered)
-    select device_id, supply_id, ${sumWaiting}, ${sumDelivered}
+    insert into ledger_totals as total (device_id, supply_id, waiting, delivered, owed)
+    select device_id, supply_id, ${sumWaiting}, ${sumDelivered}, ${sumOwed}
     from entries group by device_id, supply_id order by device_id, supply_id
     on conflict (device_id, supply_id) do update set
       waiting = total.waiting + excluded.waiting,
-      delivered = total.delivered + excluded.delivered`);
+      delivered = total.delivered + excluded.delivered,
+      owed = total.owed + excluded.owed`);
   return [entries, totals];
 }
 

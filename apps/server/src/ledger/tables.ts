@@ -67,6 +67,8 @@ export const ledgerEntries = pgTable(
   ],
 );
 
+export const hasOwed = sql.raw('owed <> 0');
+
 /** Sums of the entries for one supply on one device, so that no read sums a history. */
 export const ledgerTotals = pgTable(
   'ledger_totals',
@@ -76,6 +78,11 @@ export const ledgerTotals = pgTable(
     waiting: bigCount().notNull(),
     /** What the entries explain of the device's lifetime total. */
     delivered: bigCount().notNull(),
+    /** To the customer; below zero, by them. */
+    owed: bigCount().notNull().default(0),
   },
-  table => [primaryKey({ columns: [table.deviceId, table.supplyId] })],
+  table => [
+    primaryKey({ columns: [table.deviceId, table.supplyId] }),
+    index('ledger_totals_owed').on(table.supplyId).where(hasOwed),
+  ],
 );

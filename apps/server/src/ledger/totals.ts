@@ -1,11 +1,20 @@
 import type { Money } from '@smart-gas-meter/domain/money';
-import { DELIVERY_CAUSES } from '@smart-gas-meter/domain/wire/ledger';
+import {
+  DELIVERY_CAUSES,
+  type LedgerPlace,
+} from '@smart-gas-meter/domain/wire/ledger';
 import { sql } from 'drizzle-orm';
 import { lifetimeTotal } from '../devices/condition';
+import { hasOwed } from './tables';
 
-/** What a group of entries leaves waiting. */
-export const sumWaiting = sql<Money>`coalesce(sum(case 'Waiting'
+/** What a group of entries leaves in a place. */
+const sumIn = (
+  place: LedgerPlace,
+) => sql<Money>`coalesce(sum(case '${sql.raw(place)}'
   when to_place then amount when from_place then -amount end), 0)::bigint`;
+
+export const sumWaiting = sumIn('Waiting');
+export const sumOwed = sumIn('Owed');
 
 /** What a group of entries explains of a device's lifetime total. */
 export const sumDelivered = sql<Money>`coalesce(
@@ -29,3 +38,8 @@ export const waitingCredit = sql<Money>`greatest(0, (
   where ledger_totals.device_id = meters.device_id
     and ledger_totals.supply_id = meters.id and waiting > 0
 ))`;
+
+/** Of a query's `meters` row; below zero it is the leaver's debt, and null while the supply is open. */
+export const owedToLeaver = sql<Money | null>`case when meters.closed_at is not null then (
+  select coalesce(sum(owed), 0)::bigint from ledger_totals
+  where ledger_totals.supply_id = meters.id and ${hasOwed}) end`;

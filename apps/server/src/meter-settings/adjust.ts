@@ -18,11 +18,6 @@ interface MeterAdjustment extends Pick<
   otherPlace: LedgerPlace;
 }
 
-/** Of a query's `devices` row: what the ledger has adjusted, less what the device has signed for. */
-export const pendingAdjustment = sql<Money>`coalesce((
-  select given - taken - (held_given - held_taken)
-  from device_settings where device_settings.device_id = devices.id), 0)`;
-
 /**
  * Changes a meter's balance without a token. The ledger has the entry at once,
  * and the meter takes it with its next settings, by network or by phone. The

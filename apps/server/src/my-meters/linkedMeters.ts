@@ -7,6 +7,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { perDatabase, type Queryable } from '../adapters/database';
 import { meterNotFound } from '../http/refusal';
 import { creditColumns, creditView } from '../ledger/creditView';
+import { owedToLeaver } from '../ledger/totals';
 import type { Services } from '../services';
 import {
   planInForce,
@@ -35,6 +36,8 @@ const selectLinked = (db: Queryable, which?: SQL) =>
       nickname: meterLinks.nickname,
       id: meters.id,
       consumerNumber: meters.consumerNumber,
+      closedAt: meters.closedAt,
+      owed: owedToLeaver,
       valveOpen: meters.valveOpen,
       tamper: meters.tamper,
       lastSyncAt: meters.lastSyncAt,
@@ -70,6 +73,12 @@ const meterOnWire = (
   ...creditView(meter, now),
   consumerNumber: meter.consumerNumber,
   nickname: meter.nickname,
+  ...(meter.closedAt && {
+    closed: {
+      at: meter.closedAt.toISOString(),
+      owed: moneyText(meter.owed ?? 0),
+    },
+  }),
   userId: meter.userId,
   planId: meter.planId,
   currency,

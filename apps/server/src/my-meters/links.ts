@@ -8,14 +8,19 @@ import { and, eq } from 'drizzle-orm';
 import { stillThere } from '../users/views';
 import type { Queryable } from '../adapters/database';
 import { meterNotFound, Refusal } from '../http/refusal';
-import { findMeter, hasNumber, requireMeter } from '../supplies/meterRecords';
+import {
+  findMeter,
+  hasNumber,
+  requireMeter,
+  type MeterRow,
+} from '../supplies/meterRecords';
 import type { Services } from '../services';
 import { redeemCode, sendCode, wasRedeemed } from '../sign-in/codes';
 import type { CodePurpose } from '../sign-in/purposes';
 import { allowancesFor, dailyLimit } from '../sign-in/sendingLimits';
 import { users } from '../users/tables';
 import { findWithinLimits } from '../payments/lookup';
-import { meterLinks, meters } from '../supplies/tables';
+import { meterLinks, meters, supplies } from '../supplies/tables';
 
 export interface Claimant {
   userId: string;
@@ -24,7 +29,10 @@ export interface Claimant {
 
 const UNUSED_CODES_OF_AN_ACCOUNT = 30;
 
-/** A code serves only the account that asked for it, so a stranger's guesses lock nobody else out. */
+/**
+ * A code serves only the account that asked for it, so a stranger's guesses lock
+ * nobody else out; and only while the mobile that it went to is the registered one.
+ */
 async function claiming(
   services: Services,
   { userId, address }: Claimant,
@@ -42,7 +50,7 @@ async function claiming(
     UNUSED_CODES_OF_AN_ACCOUNT,
   );
   return {
-    subject: `link:${userId}:${consumerNumber}`,
+    subject: `link:${userId}:${consumerNumber}:${mobile}`,
     target,
     caller: userId,
     allowances: allowancesFor(services, target, address, holdsMobile > 0).map(
@@ -92,6 +100,16 @@ async function requireRoom(
   }
 }
 
+/** Keeps a change of mobile, which ends every link, from passing one that is being made. */
+async function holdMobile(tx: Queryable, { id, mobile }: MeterRow) {
+  const held = await tx
+    .select({ id: supplies.id })
+    .from(supplies)
+    .where(and(eq(supplies.id, id), eq(supplies.mobile, mobile)))
+    .for('share');
+  return held.length > 0;
+}
+
 /**
  * Gives the linked meter's id, also when asked again after a lost reply. An
  * unknown number is answered like a wrong code, so this call tells nobody
@@ -117,7 +135,7 @@ export async function linkMeter(
   if (isRepeat) return meter.id;
   await requireRoom(services.db, userId, meter?.id);
   return redeemCode(services, purpose, code, async tx => {
-    if (!meter) throw meterNotFound();
+    if (!meter || !(await holdMobile(tx, meter))) throw meterNotFound();
     // One account's links are added in turn, so requests sent together cannot pass the limit.
     const isUser = eq(users.id, userId);
     const user = stillThere(

@@ -22,6 +22,7 @@ export const meterSchema = z.object({
   ...creditDetailsSchema.partial().shape,
   consumerNumber: z.string(),
   nickname: z.string().nullable(),
+  closed: z.object({ at: instantText, owed: decimal }).optional(),
   userId: z.string(),
   planId: z.string(),
   currency: z.string(),

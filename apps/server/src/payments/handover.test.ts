@@ -213,8 +213,8 @@ test("a leaver's waiting token is owed, no longer sent or shown, and taken back 
   expect(entries.map(({ from, to }) => `${from} ${to}`)).toEqual([
     'Gateway Waiting',
     'Waiting Owed',
-    'WrittenOff Meter',
-    'Meter WrittenOff',
+    'Owed Meter',
+    'Meter Owed',
   ]);
   expect(await server.receipt(paid)).toMatchObject({
     owed: true,

@@ -123,6 +123,7 @@ function accept(
     notes.logAfter ??= device.reportCounter;
   if (report.isManaged && isLive && !isManagement(command))
     hearing.invitesManagement = true;
+  notes.knowsOnlyTokens = !report.isManaged;
   device.reportCounter = counter;
   device.reportedAt = at;
   device.news.valveOpen = report.valveOpen;

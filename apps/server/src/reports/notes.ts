@@ -22,6 +22,7 @@ export async function readNotes(db: Queryable, deviceIds: string[]) {
     logAfter: null,
     clockSlowBy: 0,
     lastLag: null,
+    knowsOnlyTokens: false,
     restarts: [],
     ...stored.get(deviceId),
   });
@@ -30,19 +31,22 @@ export async function readNotes(db: Queryable, deviceIds: string[]) {
 export const haveChanged = (now: Notes, was: Notes) =>
   now.logAfter !== was.logAfter ||
   now.clockSlowBy !== was.clockSlowBy ||
+  now.knowsOnlyTokens !== was.knowsOnlyTokens ||
   now.lastLag !== was.lastLag;
 
 export async function saveNotes(tx: Queryable, notes: Notes[]): Promise<void> {
   if (notes.length === 0) return;
   await tx.execute(sql`
-    insert into report_notes (device_id, log_after, clock_slow_by, last_lag, restarts)
+    insert into report_notes (device_id, log_after, clock_slow_by, last_lag, restarts, knows_only_tokens)
     select * from ${givenRows(notes, {
       device_id: ['uuid', row => row.deviceId],
       log_after: ['bigint', row => row.logAfter],
       clock_slow_by: ['bigint', row => row.clockSlowBy],
       last_lag: ['jsonb', row => row.lastLag && JSON.stringify(row.lastLag)],
       restarts: ['jsonb', row => JSON.stringify(row.restarts)],
+      knows_only_tokens: ['boolean', row => row.knowsOnlyTokens],
     })}
     on conflict (device_id) do update set log_after = excluded.log_after,
-      clock_slow_by = excluded.clock_slow_by, last_lag = excluded.last_lag, restarts = excluded.restarts`);
+      clock_slow_by = excluded.clock_slow_by, last_lag = excluded.last_lag, restarts = excluded.restarts,
+      knows_only_tokens = excluded.knows_only_tokens`);
 }

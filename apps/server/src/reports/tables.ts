@@ -1,5 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+} from 'drizzle-orm/pg-core';
 import { bigCount, bytes, instant } from '../adapters/columns';
 import { deviceId } from '../supplies/tables';
 
@@ -41,6 +47,8 @@ export const reportNotes = pgTable(
     clockSlowBy: bigCount().notNull().default(0),
     /** A lag seen once, which may yet prove to be a delay on the way. */
     lastLag: jsonb().$type<{ ms: number; seenAt: number }>(),
+    /** Its newest report says that its firmware takes no settings. */
+    knowsOnlyTokens: boolean().notNull().default(false),
     /** Those that staff have accepted, oldest first. */
     restarts: jsonb().$type<CounterRestart[]>().notNull().default([]),
   },

@@ -6,7 +6,9 @@ import { unsignedReading } from '../readings/reading';
 import { addToSeries } from '../readings/series';
 import type { Services } from '../services';
 import { readDeviceBooks } from './deviceBooks';
+import { handoverCorrections, handoversOf, startKey } from './handovers';
 import { issueNext } from './issue';
+import { readPeriods } from './periods';
 import { readPositions } from './positions';
 import { sumOf } from './total';
 
@@ -40,6 +42,27 @@ export async function takeHandoverFigures(
   const { litres, ownBalance, creditTotal } = positionAt(moment);
   const adjusted = sumOf(device.entries.filter(entry => entry.isAdjustment));
   return { litres, balance: ownBalance + adjusted, creditTotal };
+}
+
+/**
+ * By how much later readings show that a meter held less than its installation's
+ * first balance. Nothing, if a statement has found that and so gives it back itself.
+ */
+export async function firstBalanceShortfall(
+  { calendar }: Services,
+  tx: Queryable,
+  installation: { id: string; supplyId: string },
+): Promise<Money> {
+  const key = startKey(installation);
+  const [period] = await readPeriods(tx, calendar, [installation.supplyId]);
+  if (!period || period.previous?.carried.handovers[key]) return 0;
+  const positionAt = await readPositions(
+    tx,
+    { calendar, book: await readRateBook(tx) },
+    handoversOf(calendar, period).map(({ moment }) => moment),
+  );
+  const { soFar } = handoverCorrections(calendar, period, positionAt);
+  return Math.max(0, -(soFar[key] ?? 0));
 }
 
 /**

@@ -61,9 +61,13 @@ const namedEntries = (deviceIds: string[]) => sql`
     and cause not in ${DELIVERY_CAUSES}
   order by id`;
 
-/** A handover's entries are written within moments of it, and count as at it. */
+/** A handover's entries count as at it. They are written within moments, or later to put a first balance right. */
 function atItsHandover(entry: NamedEntry, stays: Stay[]): NamedEntry {
   if (!entry.isHandover) return entry;
+  if (entry.cause === 'MovedIn' || entry.cause === 'MeterFitted') {
+    const stay = stays.findLast(({ supplyId }) => supplyId === entry.supplyId);
+    return { ...entry, at: stay?.from ?? entry.at };
+  }
   const at = stays
     .flatMap(({ from, until }) => [from, until ?? Infinity])
     .findLast(time => time <= entry.at && entry.at - time <= STAMP_DOUBT_MS);

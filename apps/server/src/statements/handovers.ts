@@ -17,6 +17,8 @@ interface Handover {
   recorded: Money;
 }
 
+export const startKey = ({ id }: { id: string }) => `${id} start`;
+
 export const startOf = (calendar: Calendar, one: Installed): Moment => ({
   device: one.device,
   at: one.from,
@@ -45,7 +47,7 @@ export function handoversOf(calendar: Calendar, period: Period): Handover[] {
   for (const one of period.installed) {
     if (one.from > one.device.openedAt)
       handovers.push({
-        key: `${one.id} start`,
+        key: startKey(one),
         cause: 'FirstBalance',
         moment: startOf(calendar, one),
         adjusted: adjustedBefore(one),

@@ -12,6 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
+import { pendingAdjustment } from '../devices/condition';
 import { devices } from '../devices/tables';
 import { plans } from '../plans/tables';
 import { users } from '../users/tables';
@@ -73,6 +74,8 @@ export const installations = pgTable(
     startLitres: bigCount(),
     startBalance: bigCount().notNull(),
     startCreditTotal: bigCount().notNull(),
+    /** It began at a handover, and the meter's own word on that moment is still to come. */
+    isStartUnconfirmed: boolean().notNull().default(false),
 
     endedAt: instant(),
     endedBy: text({ enum: ['Move', 'Replacement'] }),
@@ -89,6 +92,9 @@ export const installations = pgTable(
       .where(isLastInstallation),
     index('installations_of_device').on(table.deviceId),
     index('installations_of_supply').on(table.supplyId),
+    index('installations_unconfirmed')
+      .on(table.id)
+      .where(sql`is_start_unconfirmed`),
     check(
       'installations_end_whole',
       sql`num_nulls(ended_at, ended_by, end_balance, end_credit_total) in (0, 4)`,
@@ -145,9 +151,16 @@ export const supplyChanges = pgTable(
   table => [index().on(table.supplyId)],
 );
 
+const isHandedOver = sql`started_at > devices.opened_at`;
+
+/** All that is known of the device is from before this customer had it. */
+const isUnreadSinceHandover = sql`(${isHandedOver}
+  and last_reading_at <= started_at and credit_total <= start_credit_total)`;
+
 /**
  * The API's Meter: a supply with its present device. A closed supply keeps the
  * figures that it closed with, and shows nothing of what the device did later.
+ * Nor does a newcomer see an earlier balance: a reset counts from when it is sent.
  */
 export const meters = pgView('meters', {
   id: uuid().notNull(),
@@ -171,14 +184,18 @@ export const meters = pgView('meters', {
 }).as(sql`
   select supplies.id, consumer_number, customer_name, mobile, address, language,
     supplies.opened_at, closed_at, device_id, serial,
-    coalesce(end_balance, balance) as balance,
+    case when ended_at is not null then end_balance
+      when ${isUnreadSinceHandover} then start_balance
+      when ${isHandedOver} then balance + ${pendingAdjustment}
+      else balance end as balance,
     coalesce(end_credit_total, credit_total) as credit_total,
-    coalesce(ended_at, last_reading_at) as last_reading_at,
-    ended_at is null and valve_open as valve_open,
+    coalesce(ended_at, greatest(last_reading_at, started_at)) as last_reading_at,
+    ended_at is null and valve_open and not ${isUnreadSinceHandover} as valve_open,
     ended_at is null and tamper as tamper,
     case when ended_at is null then report_counter else 0 end as report_counter,
     case when ended_at is null then last_heard_at end as last_heard_at,
-    case when ended_at is null then last_sync_at end as last_sync_at
+    case when ended_at is null and last_sync_at >= date_trunc('second', started_at)
+      then last_sync_at end as last_sync_at
   from supplies
   join installations on supply_id = supplies.id and ${isLastInstallation}
   join devices on devices.id = device_id`);

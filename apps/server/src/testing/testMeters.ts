@@ -38,25 +38,17 @@ export async function meterRow({ db }, { serial }) {
   return device && { ...device, ...(await findMeter(db, hasSerial(serial))) };
 }
 
-/**
- * Registers a meter, opened now with its register at 0, and gives its row with
- * `device`, the simulated meter itself. `firmware` goes to the device alone.
- */
-export async function addMeter(
+/** Makes a simulated meter, and registers it at `path` with its keys and opening figures. */
+async function addDevice(
   server,
-  {
-    balance = '500',
-    plan = testPlan,
-    openedAt = server.clock.now(),
-    firmware = {},
-    ...fields
-  } = {},
+  path,
+  row,
+  { balance, plan = testPlan, openedAt = server.clock.now(), firmware },
 ) {
-  const registration = newRegistration({ planId: plan.id, ...fields });
   const [{ ratePerScm, fixedMonthly }] = plan.rates;
   const state = factoryState(
     {
-      serial: registration.serial,
+      serial: row.serial,
       balance: moneyOf(String(balance)),
       tariff: {
         rate: rateOf(ratePerScm),
@@ -67,9 +59,7 @@ export async function addMeter(
     },
     new Date(openedAt),
   );
-  const saved = await server.backOffice('POST', '/backoffice/plans', plan);
-  if (saved.status !== 200) throw new Error(saved.body.message);
-  const { body } = await server.backOffice('POST', '/backoffice/meters', {
+  const { body } = await server.backOffice('POST', path, {
     meters: [
       {
         decoderKey: state.decoderKey,
@@ -77,13 +67,39 @@ export async function addMeter(
         openedAt: new Date(openedAt).toISOString(),
         openingBalance: balance,
         openingScm: state.litres / 1000,
-        ...registration,
+        ...row,
       },
     ],
   });
   if (body.registered !== 1) throw new Error(JSON.stringify(body));
   return {
-    ...(await meterRow(server, registration)),
+    ...(await meterRow(server, row)),
     device: new SimulatedMeter(state),
   };
+}
+
+/**
+ * Registers a meter, opened now with its register at 0, and gives its row with
+ * `device`, the simulated meter itself. `firmware` goes to the device alone.
+ */
+export async function addMeter(
+  server,
+  { balance = '500', plan = testPlan, openedAt, firmware, ...fields } = {},
+) {
+  const saved = await server.backOffice('POST', '/backoffice/plans', plan);
+  if (saved.status !== 200) throw new Error(saved.body.message);
+  const row = newRegistration({ planId: plan.id, ...fields });
+  const made = { balance, plan, openedAt, firmware };
+  return addDevice(server, '/backoffice/meters', row, made);
+}
+
+/** The same, empty and in stock. */
+export function addSpare(server, made = {}) {
+  const { serial } = newRegistration();
+  return addDevice(
+    server,
+    '/backoffice/stock',
+    { serial },
+    { balance: '0', ...made },
+  );
 }

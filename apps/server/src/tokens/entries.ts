@@ -17,11 +17,17 @@ export const creditOf = (
   rounding: token.credited - token.amount,
 });
 
-/** A token that reaches the meter after its credit went elsewhere is the supplier's loss. */
+/**
+ * A token that reaches the meter after its credit went elsewhere is the supplier's
+ * loss, unless it is a leaver's, which is taken off the meter and owed again.
+ */
+const whereCreditIs = ({ withdrawnTo }: TokenRow) =>
+  withdrawnTo === 'Owed' ? 'Owed' : withdrawnTo ? 'WrittenOff' : 'Waiting';
+
 export const deliveryEntry = (token: TokenRow, reason: Reason): NewEntry => ({
   ...creditOf(token),
   ...reason,
-  from: token.withdrawnTo ? 'WrittenOff' : 'Waiting',
+  from: whereCreditIs(token),
   to: 'Meter',
   causeKey: `delivered:${token.id}`,
 });

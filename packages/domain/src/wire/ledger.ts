@@ -42,9 +42,10 @@ export const LEDGER_CAUSES = [
   'Reissued',
   /** A replaced device's balance went to the new one. */
   'BalanceMoved',
-  /** The customer left. */
-  'MovedOut',
-
+  /** A leaver's token reached the meter after all, and was taken off again. */
+  'KeyedInAfterMove',
+  /** Staff paid, collected or wrote off what a leaver was owed or owed. */
+  'Settled',
   'Refunded',
   /** Staff entered an adjustment that a meter holds and a restore had lost. */
   'AdjustmentFound',

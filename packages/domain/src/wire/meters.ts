@@ -18,6 +18,8 @@ export interface Meter extends CreditView {
   id: string;
   consumerNumber: string;
   nickname: string | null;
+  /** Once the customer has moved out. An `owed` below zero is their debt. */
+  closed?: { at: Instant; owed: Decimal };
   userId: string;
   planId: string;
   currency: string;

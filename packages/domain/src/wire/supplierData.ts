@@ -34,6 +34,10 @@ export interface MeterRegistration {
   customerName: string;
   mobile: string;
   planId: string;
+  address?: string;
+  language?: string;
+  /** Which it is, when both the name and the mobile differ from those registered. */
+  change?: 'move' | 'correction';
   /** Hex. Left out, it is derived from the vending key. */
   decoderKey?: string;
   /** Hex. Until it is given, no report of the meter's can be verified. */

@@ -1,7 +1,7 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../../adapters/database';
-import { devices } from '../../devices/tables';
+import { devices, type DeviceRow } from '../../devices/tables';
 import { OPENING_RANK } from '../../readings/reading';
 import type { MeterRecords } from '../../supplies/meterRecords';
 import { installations, planTerms, supplies } from '../../supplies/tables';
@@ -21,7 +21,16 @@ async function insertAll<Table extends PgTable>(
     .select(sql`select * from unnest(${sql.join(arrays, sql`, `)})`);
 }
 
-/** Stores new meters, and starts the series of each that has an opening register. */
+/** Stores new devices, and starts the series of each that has an opening register. */
+export async function insertDevices(tx: Queryable, added: DeviceRow[]) {
+  await insertAll(tx, devices, added);
+  await tx.execute(sql`
+    insert into readings (device_id, at, rank, litres, balance, credit_total, verdict)
+    select id, opened_at, ${OPENING_RANK}, litres, balance, credit_total, 'First'
+    from devices
+    where id = any(${sql.param(added.map(({ id }) => id))}::uuid[]) and litres is not null`);
+}
+
 export async function insertMeters(
   tx: Queryable,
   added: MeterRecords[],
@@ -33,13 +42,8 @@ export async function insertMeters(
   const newTerms = added.flatMap(({ supply, terms }) =>
     terms.map(term => ({ ...term, supplyId: supply.id, setAt: null })),
   );
-  await insertAll(tx, devices, newDevices);
+  await insertDevices(tx, newDevices);
   await insertAll(tx, supplies, newSupplies);
   await insertAll(tx, installations, newInstallations);
   await insertAll(tx, planTerms, newTerms);
-  await tx.execute(sql`
-    insert into readings (device_id, at, rank, litres, balance, credit_total, verdict)
-    select id, opened_at, ${OPENING_RANK}, litres, balance, credit_total, 'First'
-    from devices
-    where id = any(${sql.param(newDevices.map(({ id }) => id))}::uuid[]) and litres is not null`);
 }

@@ -1,138 +1,118 @@
 import type { RegistrationResult } from '@smart-gas-meter/domain/wire/supplierData';
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../adapters/database';
-import { plans } from '../../plans/tables';
+import { devices } from '../../devices/tables';
+import { RowProblem } from '../../http/supplierFields';
 import { noteBalances } from '../../notices/changes';
 import type { Services } from '../../services';
-import { insertMeters } from './insertMeters';
-import { changesTo, isEmpty, newMeterRecords, type Changes } from './meterRows';
-import { registrationSchema, type Registration } from './registration';
-import { quoted, RowProblem } from '../../http/supplierFields';
-import { devices } from '../../devices/tables';
 import {
   selectMeterRecords,
   type MeterRecords,
 } from '../../supplies/meterRecords';
-import { installations, supplies } from '../../supplies/tables';
+import { supplies } from '../../supplies/tables';
+import { asRowProblem } from '../acts/act';
+import { saveDetails } from '../acts/changeDetails';
+import { readRow } from '../fields';
+import { noSuchPlan, planMeant, readPlanIds } from '../planChoice';
+import { insertMeters } from './insertMeters';
+import { newMeterRecords } from './meterRows';
+import { registrationSchema, type Registration } from './registration';
+import {
+  lockKnownDevices,
+  takeRegistryTurn,
+  tally,
+  wasReplaced,
+  type Outcome,
+} from './registry';
+import { changesTo, deviceChanges, isEmpty, type Changes } from './reimport';
+import { connectByRow, moveByRow, type RowAct } from './rowActs';
 
-type Outcome = 'registered' | 'updated' | 'unchanged' | RowProblem;
+type Verdict = Outcome | { act: RowAct; row: Registration };
 
-const MOST_PLANS_NAMED = 10;
-
-/** A plan's code may be in another case, unless two plans differ only by that. */
-function planMeant(planIds: string[], given: string) {
-  const [only, other] = planIds.filter(
-    id => id.toLowerCase() === given.toLowerCase(),
-  );
-  return only && !other ? only : given;
-}
-
-function readRows(services: Services, rows: unknown[]) {
-  const schema = registrationSchema(services);
-  return rows.map(row => {
-    const { data, error } = schema.safeParse(row);
-    if (data) return data;
-    const problems = error.issues.map(({ path, message }) =>
-      [...path, message].join(' '),
-    );
-    return new RowProblem(problems.join('; ').slice(0, 500));
-  });
-}
-
-/** The meters that have these serials, locked, and those that have these consumer numbers. */
-async function readKnownMeters(tx: Queryable, given: Registration[]) {
-  const serials = given.map(row => row.serial);
-  const numbers = given.map(row => row.consumerNumber);
-  const withSerial = await selectMeterRecords(tx)
-    .where(and(inArray(devices.serial, serials), isNull(installations.endedAt)))
-    .orderBy(devices.id)
-    .for('no key update', { of: devices });
-  const withNumber = await selectMeterRecords(tx).where(
-    and(inArray(supplies.consumerNumber, numbers), isNull(supplies.closedAt)),
-  );
-  return {
-    bySerial: new Map(withSerial.map(meter => [meter.device.serial, meter])),
-    byConsumer: new Map(
-      withNumber.map(meter => [meter.supply.consumerNumber, meter]),
-    ),
-  };
-}
-
-async function saveChanges(
-  tx: Queryable,
-  meter: MeterRecords,
-  { supply, device }: Changes,
-) {
-  if (!isEmpty(supply))
-    await tx
-      .update(supplies)
-      .set(supply)
-      .where(eq(supplies.id, meter.supply.id));
-  if (!isEmpty(device))
-    await tx.update(devices).set(device).where(eq(devices.id, meter.device.id));
+/** Each consumer number's open supply or, if its home is empty, the last. */
+async function readHomes(tx: Queryable, numbers: string[]) {
+  const oldestFirst = await selectMeterRecords(tx)
+    .where(inArray(supplies.consumerNumber, numbers))
+    .orderBy(supplies.closedAt, supplies.openedAt);
+  return new Map(oldestFirst.map(one => [one.supply.consumerNumber, one]));
 }
 
 async function register(
   services: Services,
   tx: Queryable,
   rows: (Registration | RowProblem)[],
-): Promise<Outcome[]> {
-  // Imports take turns, so that two cannot give one consumer number to two meters.
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('registry'))`);
-  const planIds = (await tx.select({ id: plans.id }).from(plans)).map(
-    plan => plan.id,
-  );
-  const { bySerial, byConsumer } = await readKnownMeters(
-    tx,
-    rows.flatMap(row => (row instanceof RowProblem ? [] : row)),
-  );
+): Promise<Verdict[]> {
+  await takeRegistryTurn(tx);
+  const planIds = await readPlanIds(tx);
+  const every = (field: 'serial' | 'consumerNumber') =>
+    rows.flatMap(row => (row instanceof RowProblem ? [] : row[field]));
+  const known = await lockKnownDevices(tx, every('serial'));
+  const homes = await readHomes(tx, every('consumerNumber'));
   const taken = new Set<string>();
   const added: MeterRecords[] = [];
   const edits: [MeterRecords, Changes][] = [];
 
-  function edit(meter: MeterRecords, given: Registration): Outcome {
-    const changes = changesTo(services, meter, given);
+  function edit(meter: MeterRecords, row: Registration): Verdict {
+    const changes = changesTo(services, meter, row);
     if (changes instanceof RowProblem) return changes;
-    if (isEmpty(changes.supply) && isEmpty(changes.device)) return 'unchanged';
+    if (changes !== 'move' && Object.values(changes).every(isEmpty))
+      return 'unchanged';
     // Otherwise the two rows would undo each other at every run.
-    if (taken.has(given.serial)) {
+    if (taken.has(row.serial)) {
       return new RowProblem(
-        `An earlier row gives meter ${given.serial} another name, mobile or key; keep only the right one`,
+        `An earlier row gives meter ${row.serial} another name, mobile or key; keep only the right one`,
       );
     }
-    Object.assign(meter.supply, changes.supply);
-    Object.assign(meter.device, changes.device);
+    if (changes === 'move') return { act: moveByRow, row };
     edits.push([meter, changes]);
+    homes.set(row.consumerNumber, {
+      ...meter,
+      supply: { ...meter.supply, ...changes.supply },
+      device: { ...meter.device, ...changes.device },
+    });
     return 'updated';
   }
 
-  function add(given: Registration): Outcome {
-    const holder = byConsumer.get(given.consumerNumber);
-    if (holder) {
-      return new RowProblem(
-        `Consumer number ${given.consumerNumber} belongs to meter ${holder.device.serial}; a pairing cannot be changed`,
-      );
+  function add(row: Registration): Verdict {
+    if (!planIds.includes(row.planId))
+      return new RowProblem(noSuchPlan(planIds, row.planId));
+    const spare = known.get(row.serial)?.device;
+    if (spare) {
+      const changes = deviceChanges(services, spare, row);
+      if (changes instanceof RowProblem) return changes;
+      return isEmpty(changes)
+        ? { act: connectByRow, row }
+        : new RowProblem(`Meter ${row.serial} is in stock with other keys`);
     }
-    if (!planIds.includes(given.planId)) {
-      const choice = planIds.slice(0, MOST_PLANS_NAMED).join(', ');
-      return new RowProblem(
-        `There is no plan ${quoted(given.planId)}; ${choice ? `give one such as ${choice}, or make it` : 'make it first'}`,
-      );
-    }
-    const meter = newMeterRecords(services, given);
-    bySerial.set(given.serial, meter);
-    byConsumer.set(given.consumerNumber, meter);
+    const meter = newMeterRecords(services, row);
+    const hangsAt = row.consumerNumber;
+    known.set(row.serial, { device: meter.device, hangsAt, isInStock: false });
+    homes.set(hangsAt, meter);
     added.push(meter);
     return 'registered';
   }
 
-  const outcomes = rows.map(row => {
+  function judge(row: Registration): Verdict {
+    const { serial, consumerNumber } = row;
+    const [place, home] = [known.get(serial), homes.get(consumerNumber)];
+    if (home?.device.serial === serial) return edit(home, row);
+    if (place?.hangsAt) {
+      return new RowProblem(
+        `Meter ${serial} belongs to consumer number ${place.hangsAt}`,
+      );
+    }
+    if (place && !place.isInStock) return wasReplaced(serial);
+    if (!home) return add(row);
+    return new RowProblem(
+      `Consumer number ${consumerNumber} belongs to meter ${home.device.serial}; only a replacement changes that pairing`,
+    );
+  }
+
+  const verdicts = rows.map(row => {
     if (row instanceof RowProblem) return row;
-    const given = { ...row, planId: planMeant(planIds, row.planId) };
-    const meter = bySerial.get(given.serial);
-    const outcome = meter ? edit(meter, given) : add(given);
-    if (!(outcome instanceof RowProblem)) taken.add(given.serial);
-    return outcome;
+    const verdict = judge({ ...row, planId: planMeant(planIds, row.planId) });
+    if (!(verdict instanceof RowProblem)) taken.add(row.serial);
+    return verdict;
   });
   await insertMeters(tx, added);
   await noteBalances(
@@ -144,29 +124,34 @@ async function register(
       after: balance,
     })),
   );
-  for (const [meter, changes] of edits) await saveChanges(tx, meter, changes);
-  return outcomes;
+  for (const [meter, { supply, device }] of edits) {
+    if (!isEmpty(supply)) await saveDetails(tx, meter.supply, supply);
+    if (!isEmpty(device))
+      await tx
+        .update(devices)
+        .set(device)
+        .where(eq(devices.id, meter.device.id));
+  }
+  return verdicts;
 }
 
 /** Adds meters, or brings their customers' details up to date. Safe to repeat. */
 export async function registerMeters(
   services: Services,
   given: unknown[],
+  by: string,
 ): Promise<RegistrationResult> {
-  const rows = readRows(services, given);
-  const outcomes = await services.db.transaction(tx =>
+  const schema = registrationSchema(services);
+  const rows = given.map(row => readRow(schema, row));
+  const verdicts = await services.db.transaction(tx =>
     register(services, tx, rows),
   );
-  const result: RegistrationResult = {
-    registered: 0,
-    updated: 0,
-    unchanged: 0,
-    rejected: [],
-  };
-  outcomes.forEach((outcome, index) => {
-    if (outcome instanceof RowProblem)
-      result.rejected.push({ index, message: outcome.message });
-    else result[outcome]++;
-  });
-  return result;
+  const outcomes: Outcome[] = [];
+  for (const verdict of verdicts)
+    outcomes.push(
+      typeof verdict === 'object' && 'act' in verdict
+        ? await verdict.act(services, verdict.row, by).catch(asRowProblem)
+        : verdict,
+    );
+  return tally(outcomes);
 }

@@ -4,6 +4,7 @@ import {
   type RegisteredMeter,
   type RegistrationResult,
 } from '@smart-gas-meter/domain/wire/supplierData';
+import type { StockMeter } from '@smart-gas-meter/domain/wire/supplyActs';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../../http/api';
@@ -11,13 +12,15 @@ import { planOn } from '../../plans/rateBook';
 import type { Services } from '../../services';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { meterNotFound } from '../../http/refusal';
-import { decimal, instantText, storableText } from '../../http/schemas';
+import { decimal, instantText, pageOf, storableText } from '../../http/schemas';
 import {
   selectMeterRecords,
   type MeterRecords,
 } from '../../supplies/meterRecords';
 import { installations } from '../../supplies/tables';
 import { registerMeters } from './registerMeters';
+import { listStock, registerStock } from './stock';
+import { paging } from '../../payments/backOfficeSchemas';
 import { rejectedRowsSchema } from '../../http/supplierFields';
 import { devices } from '../../devices/tables';
 
@@ -72,8 +75,18 @@ const viewOf = (
 /** Rows are checked one by one, so that a bad one is named and the rest are taken. */
 const registrationRow = z.unknown().meta({
   description:
-    '{serial, consumerNumber, customerName, mobile, planId}, and optionally decoderKey, receiptKey, openedAt, openingBalance, openingScm, openingCreditTotal',
+    '{serial, consumerNumber, customerName, mobile, planId}, and optionally address, language, change, decoderKey, receiptKey, openedAt, openingBalance, openingScm, openingCreditTotal',
 });
+
+const stockRow = z.unknown().meta({
+  description:
+    '{serial}, and optionally decoderKey, receiptKey, openedAt, openingBalance, openingScm, openingCreditTotal',
+});
+
+const stockMeterSchema = z.object({
+  serial: z.string(),
+  lastHeardAt: instantText.nullable(),
+}) satisfies z.ZodType<StockMeter>;
 
 export function registrationRoutes(api: Api, services: Services): void {
   const { db, calendar, clock } = services;
@@ -90,7 +103,34 @@ export function registrationRoutes(api: Api, services: Services): void {
         response: { 200: registrationResultSchema },
       },
     },
-    request => registerMeters(services, request.body.meters),
+    request => registerMeters(services, request.body.meters, request.actor),
+  );
+
+  api.post(
+    '/backoffice/stock',
+    {
+      config: { access: 'backOffice', role: 'Admin' },
+      bodyLimit: MOST_METERS_IN_BATCH * 1_000,
+      schema: {
+        summary: 'Add meters to stock',
+        body: z.object({ meters: z.array(stockRow).max(MOST_METERS_IN_BATCH) }),
+        response: { 200: registrationResultSchema },
+      },
+    },
+    request => registerStock(services, request.body.meters),
+  );
+
+  api.get(
+    '/backoffice/stock',
+    {
+      config: { access: 'backOffice', role: 'Agent' },
+      schema: {
+        summary: 'Meters that have no customer yet, by serial',
+        querystring: paging,
+        response: { 200: pageOf(stockMeterSchema) },
+      },
+    },
+    request => listStock(services, request.query),
   );
 
   api.get(
