@@ -170,6 +170,28 @@ for (const viewport of PHONES) {
       await look('detail-payment', reference);
     });
 
+    test('from where the money shows', async ({
+      look,
+      page,
+      app,
+      phone,
+      demo,
+      household,
+      sandbox,
+    }) => {
+      await sandbox.setMeter(household.device, { online: false });
+      await demo.topUp(household.device, 500);
+      await phone.open({ customer: household.customer });
+      await page.getByRole('button', { name: /^Home/ }).click();
+      await look('from-banner', 'Report a problem');
+      await page.getByRole('button', { name: /^(Credit )?tokens/i }).click();
+      await look('from-token', 'Report a problem');
+      await app.button('Back').click();
+      await page.getByRole('button', { name: /^Statements/ }).click();
+      await page.getByRole('tab', { name: /Payment/ }).click();
+      await look('from-history', 'Report a problem');
+    });
+
     test('a camera that fails', async ({ look, page, app, expectedErrors }) => {
       expectedErrors.push(/Storage is full/);
       await app.openForm();
