@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { Overview } from '../src/wire';
 import { ClockCard } from './cards/ClockCard';
 import { GatewayCard } from './cards/GatewayCard';
+import { HomeCard } from './cards/HomeCard';
 import { InboxCard } from './cards/InboxCard';
 import { MeterCard } from './cards/MeterCard';
 import { MeterList } from './cards/MeterList';
@@ -37,6 +38,9 @@ function SandboxCards({ overview, onRestartApp }: SandboxCardsProps) {
       <div className="column">
         {chosen && <MeterCard key={chosen.serial} meter={chosen} />}
         <PhoneCard onRestart={onRestartApp} />
+        {chosen?.consumerNumber && (
+          <HomeCard meter={chosen} onChoose={setSerial} />
+        )}
         {chosen && <RateCard meter={chosen} />}
         <ClockCard clock={clock} />
       </div>

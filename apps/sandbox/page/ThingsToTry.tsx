@@ -2,8 +2,9 @@ import type { MeterView } from '../src/wire';
 import { Copyable } from './parts/Copyable';
 
 export function ThingsToTry({ meters }: { meters: MeterView[] }) {
-  const online = meters.find(meter => meter.online);
-  const offline = meters.find(meter => !meter.online);
+  const livedIn = meters.filter(meter => meter.customerName);
+  const online = livedIn.find(meter => meter.online);
+  const offline = livedIn.find(meter => !meter.online);
   const number = online ? (
     <Copyable text={online.consumerNumber} />
   ) : (

@@ -1,5 +1,6 @@
 import type { Decimal, Instant } from '@smart-gas-meter/domain/wire/common';
 import { CURRENCY, TARIFF } from '../src/demoTerms';
+import type { MeterView } from '../src/wire';
 
 const money = new Intl.NumberFormat('en-IN', {
   style: 'currency',
@@ -18,3 +19,6 @@ export const shownMoney = (amount: Decimal) =>
 
 /** In the supplier's zone. */
 export const shownTime = (at: Instant) => moment.format(new Date(at));
+
+export const whoseMeter = ({ customerName, consumerNumber }: MeterView) =>
+  customerName || (consumerNumber ? 'Empty home' : 'Not fitted');

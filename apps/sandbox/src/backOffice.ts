@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { moneyText, rateText, scmText } from '@smart-gas-meter/domain/money';
 import type {
@@ -6,11 +7,13 @@ import type {
 } from '@smart-gas-meter/domain/wire/common';
 import type {
   MeterRegistration,
+  RegisteredMeter,
   RegistrationResult,
 } from '@smart-gas-meter/domain/wire/supplierData';
 import type { ManagementState } from '@smart-gas-meter/domain/wire/management';
 import { PLAN, STAFF, TARIFF } from './demoTerms';
 import type { FleetMeter, StoredMeter } from './meters/fleetMeter';
+import type { MeterState } from './meters/meterState';
 import { SandboxRefusal } from './refusal';
 
 const LONGEST_WAIT_MS = 20_000;
@@ -64,27 +67,45 @@ export class BackOffice {
     for (const member of STAFF) await this.#call('POST', '/staff', member);
   }
 
-  /** Hands the server a meter's keys, and its figures at `openedAt`. */
   async registerMeter({ premises, state }: StoredMeter, openedAt: Date) {
-    const meter: MeterRegistration = {
-      consumerNumber: premises.consumerNumber,
-      customerName: premises.customerName,
-      mobile: premises.mobile,
-      serial: state.serial,
+    const { consumerNumber, customerName, mobile, address } = premises;
+    const customer = { consumerNumber, customerName, mobile, address };
+    await this.#register('/meters', state, openedAt, {
+      ...customer,
       planId: PLAN.id,
-      decoderKey: state.decoderKey,
-      receiptKey: state.receiptKey,
-      openedAt: openedAt.toISOString(),
-      openingBalance: moneyText(state.balance),
-      openingScm: scmText(state.litres),
-    };
-    const { rejected } = await this.#call<RegistrationResult>(
-      'POST',
-      '/meters',
-      { meters: [meter] },
-    );
-    if (rejected[0])
-      throw new SandboxRefusal(400, 'InvalidInput', rejected[0].message);
+    });
+  }
+
+  async registerSpare(state: MeterState, openedAt: Date) {
+    await this.#register('/stock', state, openedAt, {});
+  }
+
+  /** Null for a meter in stock, in an empty home or off the wall. */
+  async customerOf(serial: string) {
+    try {
+      const { consumerNumber, customerName, mobile } =
+        await this.#call<RegisteredMeter>('GET', `/meters/${serial}`);
+      return { consumerNumber, customerName, mobile };
+    } catch (error) {
+      if (error instanceof SandboxRefusal && error.statusCode === 404)
+        return null;
+      throw error;
+    }
+  }
+
+  async move(meter: FleetMeter, newcomer: object) {
+    await this.#actOn(meter, 'move', newcomer);
+  }
+
+  /** As a fitter does, with the figures on the old meter's display. */
+  async replace(old: FleetMeter, { serial }: FleetMeter) {
+    const { litres, balance, creditTotal } = old.display;
+    await this.#actOn(old, 'meter', {
+      serial,
+      finalScm: scmText(litres),
+      finalBalance: moneyText(balance),
+      finalCreditTotal: moneyText(creditTotal),
+    });
   }
 
   /** Waits until the server has taken in all that these meters have sent, and wants nothing more of them. */
@@ -108,6 +129,34 @@ export class BackOffice {
     const owesAnswer =
       premises.online && isManaged && (settingsAwaited || logAwaited);
     return reportCounter >= lastSent.counter && !owesAnswer;
+  }
+
+  #actOn({ premises }: FleetMeter, act: string, fields: object) {
+    const path = `/consumers/${premises.consumerNumber}/${act}`;
+    return this.#call('POST', path, { requestId: randomUUID(), ...fields });
+  }
+
+  /** Hands the server a meter's keys, and its figures at `openedAt`. */
+  async #register(
+    path: string,
+    state: MeterState,
+    openedAt: Date,
+    customer: Partial<MeterRegistration>,
+  ) {
+    const meter = {
+      ...customer,
+      serial: state.serial,
+      decoderKey: state.decoderKey,
+      receiptKey: state.receiptKey,
+      openedAt: openedAt.toISOString(),
+      openingBalance: moneyText(state.balance),
+      openingScm: scmText(state.litres),
+    };
+    const { rejected } = await this.#call<RegistrationResult>('POST', path, {
+      meters: [meter],
+    });
+    if (rejected[0])
+      throw new SandboxRefusal(400, 'InvalidInput', rejected[0].message);
   }
 
   async #call<Reply>(

@@ -2,6 +2,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { backOfficeWindow } from './controls/backOfficeWindow';
 import { gatewayControls } from './controls/gatewayControls';
+import { homeControls } from './controls/homeControls';
 import { meterControls } from './controls/meterControls';
 import { worldControls } from './controls/worldControls';
 import { gatewayRoutes } from './gateway/gatewayRoutes';
@@ -34,6 +35,7 @@ export const sandboxRoutes =
     });
 
     await app.register(meterControls(sandbox), { prefix });
+    await app.register(homeControls(sandbox), { prefix });
     await app.register(gatewayControls(gateway), { prefix });
     await app.register(worldControls(sandbox, runSweeps), { prefix });
     await app.register(backOfficeWindow(backOffice), { prefix });

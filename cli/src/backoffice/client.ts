@@ -26,7 +26,7 @@ function connection() {
 
 /** Calls the API at SERVER_URL. A refusal ends the command with the server's own words. */
 export async function backOfficeResponse(
-  method: 'GET' | 'POST' | 'DELETE',
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE',
   path: string,
   body?: unknown,
 ): Promise<Response> {

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { readWholeAmount } from '@smart-gas-meter/domain/amount';
 import type { PaymentFile } from '@smart-gas-meter/server/payments/backOfficeSchemas';
 import type { Command } from 'commander';
 import { CommandError } from '../commandError';
 import { callBackOffice } from './client';
 import { printPayment } from './payments';
+import { requestIdFor, takingRequestId } from './requestId';
 
 interface Options {
   requestId?: string;
@@ -22,12 +22,7 @@ const giving =
     const reading = readWholeAmount(typed);
     if (!reading.ok)
       throw new CommandError('Give the amount as a whole number, such as 300.');
-    const requestId = options.requestId ?? randomUUID();
-    // Shown first, since it is needed exactly when no reply comes.
-    if (!options.requestId)
-      console.error(
-        `If no receipt follows, run this again with --request-id ${requestId}`,
-      );
+    const requestId = requestIdFor('receipt', options.requestId);
     const receipt = await callBackOffice<PaymentFile>(
       'POST',
       `/backoffice/consumers/${encodeURIComponent(consumerNumber)}/credits`,
@@ -41,15 +36,10 @@ export function addCreditCommands(program: Command): void {
     .command('credit')
     .description('give a token and a receipt for cash, or as goodwill');
   const command = (name: string, description: string) =>
-    credit
-      .command(name)
+    takingRequestId(credit.command(name))
       .description(description)
       .argument('<consumerNumber>')
       .argument('<amount>')
-      .option(
-        '--request-id <uuid>',
-        'of a try that got no answer, so that it counts once',
-      )
       .option('--json', 'print every field as JSON');
 
   command('cash', 'credit cash taken at the counter')

@@ -1,6 +1,7 @@
 import type { Command } from 'commander';
 import { addAuditCommands } from './audit';
 import { addComplaintCommands } from './complaints';
+import { addConsumerCommands } from './consumers';
 import { addCreditCommands } from './credits';
 import { addImportCommands } from './import/commands';
 import { addInvoiceCommands } from './invoices';
@@ -15,6 +16,7 @@ import { addStaffCommands } from './staff';
 /** Each adds its commands to the program. They reach the server only through its API. */
 export const backOfficeCommands: ((program: Command) => void)[] = [
   addImportCommands,
+  addConsumerCommands,
   addPlanCommands,
   addReadingCommands,
   addMeterCommands,

@@ -4,6 +4,11 @@ import { addListCommand } from './listCommand';
 
 const LISTS = [
   {
+    name: 'stock',
+    description: 'list meters that have no customer yet',
+    whenEmpty: 'No meter is in stock.',
+  },
+  {
     name: 'late-prices',
     description: "list meters that are not charging their plan's price",
     whenEmpty: "Every meter has its plan's price.",
@@ -40,7 +45,7 @@ const pathOf = (serial: string) =>
 export function addMeterCommands(program: Command): void {
   const meters = program
     .command('meters')
-    .description("look after meters' prices, clocks and counters");
+    .description("look after meters' stock, prices, clocks and counters");
 
   for (const list of LISTS)
     addListCommand(meters, { ...list, path: `/backoffice/${list.name}` });

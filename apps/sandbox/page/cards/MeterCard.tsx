@@ -3,7 +3,7 @@ import { Card } from '../parts/Card';
 import { Copyable } from '../parts/Copyable';
 import { Toggle } from '../parts/Toggle';
 import { useSandboxAction } from '../sandboxApi';
-import { shownMoney } from '../wording';
+import { shownMoney, whoseMeter } from '../wording';
 import { Keypad } from './Keypad';
 
 const SCM_TO_BURN = ['0.1', '1', '5'];
@@ -15,12 +15,17 @@ const SWITCHES: [keyof MeterSwitches, string][] = [
   ['keyExpired', 'Key expired: refuses tokens'],
 ];
 
+const FACTS = [
+  ['consumerNumber', 'Consumer number'],
+  ['mobile', 'Registered mobile'],
+] as const;
+
 export function MeterCard({ meter }: { meter: MeterView }) {
   const { act, problem } = useSandboxAction();
   const path = `/meters/${meter.serial}`;
   return (
     <Card
-      title={meter.customerName}
+      title={whoseMeter(meter)}
       note={`Meter ${meter.serial}`}
       problem={problem}>
       <div className={meter.valveOpen ? 'display' : 'display alarm'}>
@@ -32,18 +37,12 @@ export function MeterCard({ meter }: { meter: MeterView }) {
         <span className="figure">{meter.cumulativeScm} SCM</span>
       </div>
       <dl className="tiles">
-        <div>
-          <dt>Consumer number</dt>
-          <dd>
-            <Copyable text={meter.consumerNumber} />
-          </dd>
-        </div>
-        <div>
-          <dt>Registered mobile</dt>
-          <dd>
-            <Copyable text={meter.mobile} />
-          </dd>
-        </div>
+        {FACTS.map(([name, label]) => (
+          <div key={name}>
+            <dt>{label}</dt>
+            <dd>{meter[name] ? <Copyable text={meter[name]} /> : 'None'}</dd>
+          </div>
+        ))}
       </dl>
       <div className="rows">
         {SWITCHES.map(([name, label]) => (

@@ -2,7 +2,7 @@ import type { MeterStatus } from '@smart-gas-meter/domain/wire/meters';
 import type { MeterView } from '../../src/wire';
 import { Card } from '../parts/Card';
 import { Tag, type Tone } from '../parts/Tag';
-import { shownMoney } from '../wording';
+import { shownMoney, whoseMeter } from '../wording';
 
 const STATUS_TAGS: Record<MeterStatus, [Tone, string]> = {
   Active: ['good', 'Active'],
@@ -29,10 +29,11 @@ export const MeterList = ({ meters, chosen, onChoose }: MeterListProps) => (
             type="button"
             aria-pressed={meter.serial === chosen.serial}
             onClick={() => onChoose(meter.serial)}>
-            <b>{meter.customerName}</b>
+            <b>{whoseMeter(meter)}</b>
             <b className="figure">{shownMoney(meter.balance)}</b>
             <span className="soft">
-              {meter.consumerNumber} · Gas {meter.valveOpen ? 'on' : 'off'}
+              {meter.consumerNumber || meter.serial} · Gas{' '}
+              {meter.valveOpen ? 'on' : 'off'}
             </span>
             <Tag tone={tone}>{words}</Tag>
           </button>

@@ -6,6 +6,7 @@ import { withLuhnDigit } from '@smart-gas-meter/sts/meterNumber';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { TARIFF } from '../demoTerms';
+import type { Fleet } from '../meters/fleet';
 import type { FleetMeter } from '../meters/fleetMeter';
 import { factoryState } from '../meters/meterState';
 import { SandboxRefusal } from '../refusal';
@@ -13,11 +14,12 @@ import type { Sandbox } from '../sandbox';
 import { decimalInput } from './decimalInput';
 import { meterView } from './views';
 
-const params = z.object({ serial: z.string() });
+export const params = z.object({ serial: z.string() });
 
 const newMeter = z.object({
   customerName: z.string(),
   mobile: z.string(),
+  address: z.string().default('1 Trial Lane, Sampleton'),
   balance: decimalInput(MONEY_PLACES, -9_999_999, 9_999_999),
   online: z.boolean().default(true),
   tokensOnly: z.boolean().default(false),
@@ -46,18 +48,23 @@ const keying = z.object({
 
 const tenRandomDigits = () => String(randomInt(1e9, 1e10));
 
+export const newSerial = () => withLuhnDigit(tenRandomDigits());
+
+export function requireMeter(fleet: Fleet, serial: string): FleetMeter {
+  const meter = fleet.find(serial);
+  if (meter) return meter;
+  throw new SandboxRefusal(
+    404,
+    'MeterNotFound',
+    'No simulated meter has that serial.',
+  );
+}
+
 export const meterControls =
   ({ fleet, clock, backOffice }: Sandbox): FastifyPluginAsyncZod =>
   async app => {
-    function meterAt({ serial }: { serial: string }): FleetMeter {
-      const meter = fleet.find(serial);
-      if (meter) return meter;
-      throw new SandboxRefusal(
-        404,
-        'MeterNotFound',
-        'No simulated meter has that serial.',
-      );
-    }
+    const meterAt = ({ serial }: { serial: string }) =>
+      requireMeter(fleet, serial);
 
     async function viewOnceHeard(meter: FleetMeter) {
       await backOffice.untilHeard([meter]);
@@ -71,7 +78,7 @@ export const meterControls =
     app.post('/meters', { schema: { body: newMeter } }, async ({ body }) => {
       const { balance, tokensOnly, ...customer } = body;
       const now = clock.now();
-      const serial = withLuhnDigit(tenRandomDigits());
+      const serial = newSerial();
       const made = {
         state: factoryState(
           { serial, balance, tokensOnly, tariff: TARIFF },

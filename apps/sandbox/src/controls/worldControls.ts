@@ -8,9 +8,11 @@ import type { FleetMeter } from '../meters/fleetMeter';
 import { SandboxRefusal } from '../refusal';
 import type { Sandbox } from '../sandbox';
 import type { Overview } from '../wire';
+import { followCustomers } from './homeControls';
 import { clockView, meterView, paymentView } from './views';
 
 const MOST_IN_OVERVIEW = 30;
+const FOLLOW_EVERY_MS = 5 * SECOND_MS;
 
 const recipient = z.object({ to: z.string().optional() });
 const outage = z.object({ down: z.boolean() });
@@ -23,11 +25,20 @@ const isWorthShowing = (meter: FleetMeter, place: number, all: FleetMeter[]) =>
 
 /** The inbox, the rate, the clock, and the view of everything that the demo page polls. */
 export const worldControls =
-  (
-    { clock, fleet, gateway, inbox, backOffice }: Sandbox,
-    runSweeps: () => Promise<void>,
-  ): FastifyPluginAsyncZod =>
+  (sandbox: Sandbox, runSweeps: () => Promise<void>): FastifyPluginAsyncZod =>
   async app => {
+    const { clock, fleet, gateway, inbox, backOffice } = sandbox;
+    let followedAt = 0;
+
+    async function shownMeters() {
+      const shown = fleet.all().filter(isWorthShowing);
+      if (Date.now() - followedAt > FOLLOW_EVERY_MS) {
+        followedAt = Date.now();
+        await followCustomers(sandbox, shown);
+      }
+      return shown.map(meter => meterView(meter, clock.now()));
+    }
+
     async function hearEveryMeter() {
       await fleet.reportAll();
       await backOffice.untilHeard(fleet.all());
@@ -76,10 +87,7 @@ export const worldControls =
 
     app.get('/overview', async (): Promise<Overview> => ({
       clock: clockView(clock),
-      meters: fleet
-        .all()
-        .filter(isWorthShowing)
-        .map(meter => meterView(meter, clock.now())),
+      meters: await shownMeters(),
       payments: gateway
         .all()
         .slice(-MOST_IN_OVERVIEW)

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Outcome } from '@smart-gas-meter/domain/meterFrames';
 import type { Price } from '@smart-gas-meter/domain/meterSettings';
 import type { Litres, Money } from '@smart-gas-meter/domain/money';
@@ -7,11 +8,12 @@ import type { MeterSwitches } from '../wire';
 import type { MeterState } from './meterState';
 import { SimulatedMeter, type Exchange } from './simulatedMeter';
 
-/** Where a meter hangs: whose it is, and what can reach it. */
+/** Where a meter hangs, and what can reach it. An empty home has no name, and an unfitted meter no number. */
 export interface Premises {
   consumerNumber: string;
   customerName: string;
   mobile: string;
+  address?: string;
   online: boolean;
   inRange: boolean;
   /** The household burns gas by itself while the balance is above this; with null, only when told. */
@@ -108,6 +110,12 @@ export class FleetMeter {
     if (tamper !== undefined) this.#firmware.setTamper(tamper);
     if (keyExpired !== undefined) this.#firmware.setKeyExpired(keyExpired);
     await this.report();
+  }
+
+  async rehouse(changes: Partial<Premises>) {
+    const before = this.#premises;
+    this.#premises = { ...before, ...changes };
+    if (!isDeepStrictEqual(before, this.#premises)) await this.save();
   }
 
   save(): Promise<void> {

@@ -19,6 +19,12 @@ type Job = { consumerNumber: string; job: string; note?: string };
 /** Saving a file in a spreadsheet can drop leading zeros. */
 const plainJob = (number: string) => number.toLowerCase().replace(/^0+/, '');
 
+/** A file gives an empty cell as empty text. */
+const withoutBlanks = (row: unknown) =>
+  Object.fromEntries(
+    Object.entries(row ?? {}).filter(([, cell]) => cell !== ''),
+  );
+
 const resultSchema = z.object({
   done: z.number(),
   repeated: z.number(),
@@ -31,7 +37,7 @@ export function batchRoutes(api: Api, services: Services): void {
     act: Act<NoInfer<Omit<Row, 'job' | 'note'>>, unknown>,
   ) {
     async function doRow(given: unknown, by: string) {
-      const row = readRow(rowSchema, given);
+      const row = readRow(z.preprocess(withoutBlanks, rowSchema), given);
       if (row instanceof RowProblem) return row;
       const { job: number, note, ...order } = row;
       const requestId = requestIdOf(
