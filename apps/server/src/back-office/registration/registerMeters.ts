@@ -98,7 +98,7 @@ async function register(
     if (home?.device.serial === serial) return edit(home, row);
     if (place?.hangsAt) {
       return new RowProblem(
-        `Meter ${serial} belongs to consumer number ${place.hangsAt}`,
+        `Meter ${serial} belongs to consumer number ${place.hangsAt}; an import cannot change a pairing`,
       );
     }
     if (place && !place.isInStock) return wasReplaced(serial);
