@@ -2,12 +2,15 @@ import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { endSessionOfEarlierInstall } from 'src/account/reinstall';
 import { CrashGuard, TapGuard, ToastHost } from 'src/components/common';
 import { buildSettings } from 'src/config/buildSettings';
 import { startCrashReports } from 'src/device/crashReports';
 import {
+  useAccountLanguage,
   useConnectionWatch,
   useLeftSessions,
+  usePhoneLanguage,
   useSupplierRefresh,
 } from 'src/hooks';
 import AppNavigation from 'src/routes';
@@ -19,12 +22,14 @@ startCrashReports(buildSettings.sentryDsn);
 
 async function restoreFromDevice() {
   await restoreSession();
+  await endSessionOfEarlierInstall();
   restoreSupplier();
 }
 
 const Restored = () => {
   useSupplierRefresh();
   useLeftSessions();
+  useAccountLanguage();
   return <AppNavigation />;
 };
 
@@ -34,6 +39,7 @@ const App = () => {
   const { dark } = usePalette();
   const [restored, setRestored] = useState(false);
   useConnectionWatch();
+  usePhoneLanguage();
   useEffect(() => {
     void restoreFromDevice().then(() => setRestored(true));
   }, []);

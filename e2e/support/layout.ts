@@ -8,7 +8,10 @@ const LEAST_TARGET = 44;
 export function layoutFaults(page) {
   const controls = page
     .getByRole('button')
+    .or(page.getByRole('link'))
     .or(page.getByRole('radio'))
+    .or(page.getByRole('switch'))
+    .or(page.getByRole('tab'))
     .or(page.getByRole('textbox'));
   return controls.evaluateAll(
     (elements, least) =>

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { inHindi } from './hindi';
 import { inspectLooks } from './looks';
 import { textFaults } from './textFaults';
 
@@ -15,19 +16,27 @@ export function phoneOn(page, fontScale = 1) {
     if (page.url() === 'about:blank') await page.goto('/health');
   }
 
+  async function inspectAsShown(name) {
+    await inspectLooks(page, fontScale > 1 ? `${name}-large` : name);
+    expect.soft(await textFaults(page), `${name}, text`).toEqual([]);
+  }
+
   const phone = {
     /** Launches the app, or kills and relaunches it. A customer is one from `demo.addCustomer()`. */
     async open({ customer } = {}) {
       await phone.set({ fontScale });
-      const session =
-        customer && record({ token: customer.token, user: customer.user });
+      const session = customer && {
+        [SESSION]: record({ token: customer.token, user: customer.user }),
+        // A session with nothing in MMKV is an earlier install's.
+        [`mmkv.default\\account/${customer.user.id}/noted`]: record(true),
+      };
       await page.evaluate(
-        ([appearanceKey, appearance, sessionKey, signedIn]) => {
+        ([appearanceKey, appearance, signedIn]) => {
           // Following the system lets a test change the theme without a relaunch.
           localStorage[appearanceKey] ??= appearance;
-          if (signedIn) localStorage[sessionKey] = signedIn;
+          Object.assign(localStorage, signedIn);
         },
-        [APPEARANCE, record('system'), SESSION, session],
+        [APPEARANCE, record('system'), session],
       );
       await page.goto('/app/');
     },
@@ -63,8 +72,9 @@ export function phoneOn(page, fontScale = 1) {
         .click(),
 
     async inspect(name) {
-      await inspectLooks(page, fontScale > 1 ? `${name}-large` : name);
-      expect.soft(await textFaults(page), `${name}, text`).toEqual([]);
+      if (process.env.INSPECT_IN_HINDI)
+        await inHindi(page, () => inspectAsShown(`hindi-${name}`));
+      else await inspectAsShown(name);
     },
   };
   return phone;

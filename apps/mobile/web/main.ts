@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import i18next from 'i18next';
 import { AppRegistry } from 'react-native';
 import { http } from 'src/networking';
 import App from '../App';
@@ -9,6 +10,10 @@ http.interceptors.request.use(request => {
   if (phoneSwitches().airplane)
     throw new AxiosError('Airplane mode', AxiosError.ERR_NETWORK);
   return request;
+});
+
+i18next.on('languageChanged', language => {
+  document.documentElement.lang = language;
 });
 
 AppRegistry.registerComponent('preview', () => App);

@@ -113,6 +113,10 @@ const settingsSchema = z.object({
   SUPPLIER_TAX_ID: text.max(60).optional(),
   HELPLINE: text,
   ESCALATION_CONTACT: text,
+  PRIVACY_POLICY_URL: address(
+    /^https?$/,
+    'https://gas.example/privacy',
+  ).optional(),
   LEAK_CONTACTS: contacts,
   CURRENCY: z.string().regex(/^[A-Z]{3}$/, 'must be a code such as INR'),
   TIME_ZONE: text.refine(

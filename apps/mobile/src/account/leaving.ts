@@ -36,13 +36,17 @@ export async function endLeftSessions() {
 }
 
 /** Leaving never waits for the server. */
-export async function leaveAccount() {
-  const token = currentSession()?.token;
-  if (!token) return;
+export function endSessionOnServer(token: string) {
   leftSessions
     .update(tokens => [...(tokens ?? []), token])
     .finally(() => endOnServer(token))
     .catch(reportCrash);
+}
+
+export async function leaveAccount() {
+  const token = currentSession()?.token;
+  if (!token) return;
+  endSessionOnServer(token);
   await signOut();
 }
 

@@ -2,7 +2,11 @@ import type { SignedIn } from '@smart-gas-meter/domain/wire/account';
 import { reportCrash } from 'src/device/crashReports';
 import { eraseDownloads } from 'src/device/files';
 import { notificationTray } from 'src/device/notifications';
-import { eraseAccountRecords, hasRecordsOf } from 'src/stores/accountRecord';
+import {
+  eraseAccountRecords,
+  hasRecordsOf,
+  noteAccount,
+} from 'src/stores/accountRecord';
 import { erasePermissionHistory } from 'src/stores/bluetoothPermission';
 import { forgetCachedResources } from 'src/stores/cachedResource';
 import { forgetDrafts } from 'src/stores/complaintDrafts';
@@ -43,6 +47,7 @@ export async function startSession(session: SignedIn) {
   // account's data behind. Only that same account may have it back.
   if (!hasRecordsOf(session.user.id)) await eraseAccountData();
   await saveSession(session);
+  noteAccount(session.user.id);
   holdSession(session);
   forgetSignInCaller();
 }

@@ -1,4 +1,5 @@
 import AddMeter from 'src/components/screens/SignedIn/AddMeter';
+import Licences from 'src/components/screens/SignedIn/Licences';
 import MeterDetail from 'src/components/screens/SignedIn/MeterDetail';
 import Meters from 'src/components/screens/SignedIn/Meters';
 import Settings from 'src/components/screens/SignedIn/Settings';
@@ -14,6 +15,7 @@ export const accountScreens: FeatureScreens = {
       <Stack.Screen name="AddMeter" component={AddMeter} />
       <Stack.Screen name="MeterDetail" component={MeterDetail} />
       <Stack.Screen name="Settings" component={Settings} />
+      <Stack.Screen name="Licences" component={Licences} />
     </>
   ),
   useBackground: useNoticeDelivery,

@@ -14,6 +14,10 @@ export const eraseAccountRecords = () => eraseStoredRecords(PREFIX);
 export const hasRecordsOf = (accountId: string) =>
   storedRecordNames(`${PREFIX}${accountId}/`).length > 0;
 
+/** Says whose data the keychain holds, before any reply has been cached. */
+export const noteAccount = (accountId: string) =>
+  storedRecord<true>(`${PREFIX}${accountId}/noted`).write(true);
+
 /** An MMKV record of the signed-in account, erased at sign-out. A guest's is never written. */
 export function accountRecord<Value>(
   name: string,

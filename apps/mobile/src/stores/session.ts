@@ -22,9 +22,9 @@ export async function restoreSession() {
 }
 
 /** Even an unreadable session goes, or a later release could sign its account back in. */
-export const eraseSavedSession = () => saved.destroy().catch(reportCrash);
+export const eraseSavedSession = () => saved.destroy();
 
 export async function saveSession(session: SignedIn) {
-  await eraseSavedSession();
+  await eraseSavedSession().catch(reportCrash);
   await saved.write(session).catch(reportCrash);
 }

@@ -36,6 +36,26 @@ export const lettering = {
 
 export type Lettering = keyof typeof lettering;
 
+const DEVANAGARI = /[\u0900-\u097f]/;
+
+/** In font sizes. A phone cuts off the vowel signs of Poppins in a shorter line. */
+const DEVANAGARI_LINE = 1.55;
+
+/** No spacing, which would break the stroke that joins a word's letters. */
+const devanagariLettering = Object.fromEntries(
+  Object.entries(lettering).map(([size, style]) => [
+    size,
+    {
+      ...style,
+      lineHeight: Math.ceil(style.fontSize * DEVANAGARI_LINE),
+      letterSpacing: 0,
+    },
+  ]),
+) as typeof lettering;
+
+export const letteringFor = (text: string) =>
+  DEVANAGARI.test(text) ? devanagariLettering : lettering;
+
 /** How far the system's text size may enlarge ours. */
 export const MOST_FONT_SCALE = 1.6;
 /** Titles and tabs stay on screen, so they grow less and leave room for the rest. */

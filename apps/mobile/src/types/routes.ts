@@ -27,6 +27,7 @@ export type RouteParams = {
   Plan: OfMeter;
   Statements: OfMeter;
   Settings: undefined;
+  Licences: undefined;
   Complaints: undefined;
   /** Starts a fresh draft, unless `draftId` names one. */
   NewComplaint:

@@ -10,11 +10,14 @@ export function contactLink(contact: string): string | null {
   return number ? `tel:${number.replace(/[^+\d]/g, '')}` : null;
 }
 
-/** A tablet may have no dialler, so a failure repeats the contact. */
-export async function openContact(contact: string) {
+/** A tablet may have no dialler or browser, so a failure repeats where the link led. */
+export async function openLink(url: string, contact = url) {
   try {
-    await Linking.openURL(contactLink(contact) ?? contact);
+    await Linking.openURL(url);
   } catch {
     flashMessage(t('complaints.cannotOpen', { contact }), 'problem');
   }
 }
+
+export const openContact = (contact: string) =>
+  openLink(contactLink(contact) ?? contact, contact);

@@ -1,4 +1,5 @@
 import { DAY_MS, later } from '@smart-gas-meter/domain/time';
+import { LANGUAGES } from '@smart-gas-meter/domain/wire/account';
 import { eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import { userOnWire } from '../users/views';
@@ -56,7 +57,9 @@ export const signInFeature: Feature = {
         config: { access: 'public' },
         schema: {
           summary: 'Sends a sign-in code, whether or not the account exists',
-          body: codeRequestSchema,
+          body: codeRequestSchema.extend({
+            language: z.enum(LANGUAGES).optional(),
+          }),
           response: { 200: codeSentSchema },
         },
       },
@@ -71,7 +74,7 @@ export const signInFeature: Feature = {
           purpose,
           contact,
           code => ({ kind: 'SignInCode', code }),
-          await languageOf(services.db, contact),
+          request.body.language ?? (await languageOf(services.db, contact)),
         );
       },
     );

@@ -46,6 +46,16 @@ test('the first correct code creates the account, and the next finds it', async 
   expect((await account(second.token)).body).toEqual(first.user);
 });
 
+test('a code comes in the language that the app asks for', async () => {
+  await server.call('POST', '/auth/otp/request', {
+    body: { identifier: phone, language: 'hi' },
+  });
+  expect(server.messages.at(-1)).toMatchObject({
+    to: phone,
+    text: expect.stringContaining('साइन इन करने का कोड'),
+  });
+});
+
 test('R5: a number that starts 91 is one account, however it is written', async () => {
   const ids = new Set();
   for (const typed of [

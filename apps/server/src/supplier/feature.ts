@@ -10,6 +10,7 @@ const supplierConfigSchema = z.object({
   utcOffsetMinutes: z.number(),
   helpline: z.string(),
   escalationContact: z.string(),
+  privacyPolicyUrl: z.string().optional(),
 }) satisfies z.ZodType<SupplierConfig>;
 
 export const supplierFeature: Feature = {
@@ -33,6 +34,7 @@ export const supplierFeature: Feature = {
         ),
         helpline: settings.HELPLINE,
         escalationContact: settings.ESCALATION_CONTACT,
+        privacyPolicyUrl: settings.PRIVACY_POLICY_URL,
       }),
     );
   },

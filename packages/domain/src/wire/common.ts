@@ -31,4 +31,6 @@ export interface SupplierConfig {
   utcOffsetMinutes: number;
   helpline: string;
   escalationContact: string;
+  /** Left out until the supplier sets one. */
+  privacyPolicyUrl?: string;
 }

@@ -143,6 +143,8 @@ export const accounts = {
     thresholdInvalid: 'Enter a whole amount, up to {{most}}.',
     thresholdSaved: 'Threshold saved',
     followPlan: 'Use the plan’s threshold',
+    language: 'Language',
+    languageDetail: 'Our SMS and e-mail follow your choice too.',
     appearance: 'Appearance',
     appearances: { system: 'System', light: 'Light', dark: 'Dark' },
     signOut: 'Sign out',
@@ -158,6 +160,10 @@ export const accounts = {
     deleteConfirm: 'Delete my account',
     deleted: 'Account deleted',
     version: 'Version {{version}}',
+  },
+  licences: {
+    title: 'Open-source licences',
+    lead: 'The app is built with these libraries and this font. Tap one to read its licence.',
   },
   daysLeft: {
     underADay: 'Less than a day left',

@@ -6,6 +6,7 @@ export const common = {
   copied: 'Copied',
   done: 'Done',
   loading: 'Loading',
+  privacyPolicy: 'Privacy policy',
   tryAgain: 'Try again',
   noConnection: 'No connection',
   lastUpdated: 'Last updated {{age}}',

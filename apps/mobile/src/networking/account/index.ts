@@ -1,6 +1,7 @@
 import type {
   AccountSettings,
   CodeSent,
+  Language,
   SettingsChange,
   SignedIn,
   User,
@@ -12,8 +13,11 @@ interface Asker {
   callerId: string;
 }
 
-export const requestSignInCode = (api: PublicApi, asker: Asker) =>
-  api.post<CodeSent>('/auth/otp/request', asker);
+export const requestSignInCode = (
+  api: PublicApi,
+  asker: Asker,
+  language?: Language,
+) => api.post<CodeSent>('/auth/otp/request', { ...asker, language });
 
 export const verifySignInCode = (api: PublicApi, asker: Asker, code: string) =>
   api.post<SignedIn>('/auth/otp/verify', { ...asker, code });

@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { IconName } from 'src/assets/icons/outlines';
+import { useAnnouncement } from 'src/hooks';
 import { corners, gaps, type Tone, usePalette } from 'src/theme';
 import IconLine from '../IconLine';
 import Label from '../Label';
@@ -18,29 +19,27 @@ interface BannerProps {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  /** It is news, to be read out when it appears. A problem always is. */
+  announced?: boolean;
   /** Sits under the message: a link button. */
   children?: ReactNode;
 }
 
-/** A tinted message in the flow of a screen. A problem is read out when it appears. */
+/** A tinted message in the flow of a screen. */
 const Banner = ({
   message,
   title,
   tone = 'problem',
   icon = ICONS[tone],
+  announced = tone === 'problem',
   children,
 }: BannerProps) => {
   const backgroundColor = usePalette().tones[tone].wash;
-  const urgent = tone === 'problem';
-  useEffect(() => {
-    // iOS has no live regions.
-    if (urgent && Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibility(message);
-  }, [urgent, message]);
+  useAnnouncement(announced && title, announced && message);
   return (
     <View
-      role={urgent ? 'alert' : undefined}
-      aria-live="polite"
+      role={tone === 'problem' ? 'alert' : undefined}
+      aria-live={announced ? undefined : 'polite'}
       style={[styles.banner, { backgroundColor }]}>
       <IconLine name={icon} ink={tone} size={18} beside="small">
         {title !== undefined && (

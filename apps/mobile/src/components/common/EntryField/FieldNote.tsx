@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from 'src/hooks';
 import { gaps } from 'src/theme';
 import Label from '../Label';
 
@@ -8,17 +9,18 @@ export interface FieldNoteProps {
   hint?: string;
 }
 
-const FieldNote = ({ problem, hint }: FieldNoteProps) =>
-  problem || hint ? (
+const FieldNote = ({ problem, hint }: FieldNoteProps) => {
+  useAnnouncement(problem);
+  return problem || hint ? (
     <Label
       size="note"
       ink={problem ? 'problem' : 'faint'}
       role={problem ? 'alert' : undefined}
-      aria-live={problem ? 'polite' : undefined}
       style={styles.note}>
       {problem || hint}
     </Label>
   ) : null;
+};
 
 const styles = StyleSheet.create({ note: { paddingHorizontal: gaps.gutter } });
 

@@ -1,8 +1,8 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useLettering } from 'src/hooks';
 import {
   fontFamilies,
   type Lettering,
-  lettering,
   MOST_FONT_SCALE,
   type Weight,
 } from 'src/theme';
@@ -28,7 +28,9 @@ const Label = ({
     maxFontSizeMultiplier={MOST_FONT_SCALE}
     {...text}
     style={[
-      lettering[size],
+      useLettering(typeof text.children === 'string' ? text.children : '')[
+        size
+      ],
       { color: useInk(ink) },
       weight && { fontFamily: fontFamilies[weight] },
       centred && styles.centred,

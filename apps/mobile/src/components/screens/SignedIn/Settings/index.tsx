@@ -15,18 +15,23 @@ import {
 import { appVersion } from 'src/device/appVersion';
 import { useResource, useSupplier } from 'src/hooks';
 import { APPEARANCES, chooseAppearance, useAppearance } from 'src/theme';
+import type { ScreenProps } from 'src/types/routes';
+import { openLink } from 'src/utils/contact';
 import AccountHolder from './components/AccountHolder';
 import AlertChoices from './components/AlertChoices';
+import LanguageChoice from './components/LanguageChoice';
 import LeavingSheets from './components/LeavingSheets';
 import ThresholdForm from './components/ThresholdForm';
 
 const BLOCK_HEIGHTS = [130];
 
-const Settings = () => {
+const Settings = ({ navigation }: ScreenProps<'Settings'>) => {
   const { t } = useTranslation();
   const settings = useResource(accountSettings());
   const appearance = useAppearance();
-  const currency = useSupplier()?.currency ?? heldMeters()[0]?.currency;
+  const supplier = useSupplier();
+  const policyUrl = supplier?.privacyPolicyUrl;
+  const currency = supplier?.currency ?? heldMeters()[0]?.currency;
   const [sheet, setSheet] = useState<'threshold' | 'signOut' | 'delete' | null>(
     null,
   );
@@ -45,6 +50,7 @@ const Settings = () => {
             />
           )}
         </ResourceView>
+        <LanguageChoice />
         <Panel title={t('accounts.settings.appearance')}>
           <ChoiceChips
             grow
@@ -57,6 +63,21 @@ const Settings = () => {
             onChange={chooseAppearance}
           />
         </Panel>
+        <Lines>
+          {policyUrl !== undefined && (
+            <LinkLine
+              role="link"
+              icon="shield"
+              label={t('common.privacyPolicy')}
+              onPress={() => openLink(policyUrl)}
+            />
+          )}
+          <LinkLine
+            icon="document"
+            label={t('accounts.licences.title')}
+            onPress={() => navigation.navigate('Licences')}
+          />
+        </Lines>
         <Lines>
           <LinkLine
             icon="signOut"

@@ -16,6 +16,7 @@ import {
 } from 'src/components/common';
 import { useAction, useJustSignedIn } from 'src/hooks';
 import { requestSignInCode, verifySignInCode } from 'src/networking';
+import { preferredLanguage } from 'src/stores/language';
 import { signInCallerId } from 'src/stores/signInCaller';
 import { gaps } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
@@ -38,7 +39,11 @@ const SignIn = ({ navigation }: ScreenProps<'SignIn'>) => {
   const identifier = typed.trim();
   const [customersOnly, setCustomersOnly] = useState(false);
   async function askForCode(to: string) {
-    const sent = await requestSignInCode(publicApi, askerFor(to));
+    const sent = await requestSignInCode(
+      publicApi,
+      askerFor(to),
+      preferredLanguage(),
+    );
     setCustomersOnly(!!sent.customersOnly);
   }
   const sending = useAction(async () => {

@@ -8,17 +8,21 @@ import {
   Label,
   RoundButton,
   ScreenFrame,
+  Tappable,
 } from 'src/components/common';
-import { useKeptReceipts } from 'src/hooks';
+import { useKeptReceipts, useSupplier } from 'src/hooks';
 import { chooseAppearance, gaps, useCramped, usePalette } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
+import { openLink } from 'src/utils/contact';
 import BurnerArt from './components/BurnerArt';
+import LanguageButton from './components/LanguageButton';
 
 const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   const { t } = useTranslation();
   const { dark } = usePalette();
   const cramped = useCramped();
   const kept = useKeptReceipts();
+  const policyUrl = useSupplier()?.privacyPolicyUrl;
 
   return (
     <ScreenFrame
@@ -29,13 +33,18 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
         </View>
       }
       trailing={
-        <RoundButton
-          icon={dark ? 'sun' : 'moon'}
-          label={t(
-            dark ? 'quickPay.welcome.lightTheme' : 'quickPay.welcome.darkTheme',
-          )}
-          onPress={() => chooseAppearance(dark ? 'light' : 'dark')}
-        />
+        <>
+          <LanguageButton />
+          <RoundButton
+            icon={dark ? 'sun' : 'moon'}
+            label={t(
+              dark
+                ? 'quickPay.welcome.lightTheme'
+                : 'quickPay.welcome.darkTheme',
+            )}
+            onPress={() => chooseAppearance(dark ? 'light' : 'dark')}
+          />
+        </>
       }>
       <KeptReceipts
         receipts={kept}
@@ -69,12 +78,28 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
           onPress={() => navigation.navigate('LeakNotice')}
         />
       </Down>
+      {policyUrl !== undefined && (
+        <Tappable
+          role="link"
+          onPress={() => openLink(policyUrl)}
+          style={styles.policy}>
+          <Label size="note" ink="soft" centred style={styles.underlined}>
+            {t('common.privacyPolicy')}
+          </Label>
+        </Tappable>
+      )}
     </ScreenFrame>
   );
 };
 
 const styles = StyleSheet.create({
   mark: { paddingLeft: gaps.small },
+  policy: {
+    alignSelf: 'center',
+    justifyContent: 'center',
+    marginVertical: -gaps.gutter,
+  },
+  underlined: { textDecorationLine: 'underline' },
   middle: { flexGrow: 1, justifyContent: 'center', paddingBottom: gaps.small },
 });
 

@@ -88,6 +88,7 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
           {refused.length > 0 && <CreditHelp onComplain={complain} />}
           {!problem && verdict !== 'rejected' && (
             <Banner
+              announced
               tone={verdict === 'confirmed' ? 'good' : 'notice'}
               message={t(`bluetooth.result.${verdict}`)}
             />

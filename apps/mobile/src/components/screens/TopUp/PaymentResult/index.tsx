@@ -38,6 +38,7 @@ const LiveReceipt = ({
   const undecided = watch.checking || flow.checkoutOpen;
   const lateSuccess = flow.lateSuccess && (
     <Banner
+      announced
       tone="good"
       title={flow.lateSuccess.title}
       message={flow.lateSuccess.message}
@@ -73,12 +74,12 @@ const LiveReceipt = ({
           )
         }>
         {watch.staleness !== null && (
-          <Banner tone="caution" message={watch.staleness} />
+          <Banner announced tone="caution" message={watch.staleness} />
         )}
         {unsaved && <Banner message={t('quickPay.result.unsaved')} />}
         {!flow.checkoutOpen && lateSuccess}
         {!undecided && flow.cancelWords && (
-          <Banner tone="notice" {...flow.cancelWords} />
+          <Banner announced tone="notice" {...flow.cancelWords} />
         )}
         {flow.checkoutBroke && flow.checkout && (
           <Banner message={t('quickPay.checkout.broken')}>

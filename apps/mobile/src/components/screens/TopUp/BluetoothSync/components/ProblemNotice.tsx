@@ -1,6 +1,5 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { NoticePanel } from 'src/components/common';
+import { useAnnouncement } from 'src/hooks';
 import { problemNotice, type ShownProblem } from '../syncModel';
 
 const ProblemNotice = ({
@@ -11,11 +10,7 @@ const ProblemNotice = ({
   serial: string;
 }) => {
   const notice = problemNotice(problem, serial);
-  // The panel's live region arrives with its words, so it has no change to read out.
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(notice.title),
-    [notice.title],
-  );
+  useAnnouncement(notice.title, notice.message);
   return <NoticePanel {...notice} />;
 };
 

@@ -1,7 +1,6 @@
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Across,
   Down,
@@ -13,6 +12,7 @@ import {
   SpotlightPanel,
   StateTag,
 } from 'src/components/common';
+import { useAnnouncement } from 'src/hooks';
 import { gaps } from 'src/theme';
 import { sumLabel } from 'src/topUp/advice';
 import { PHASE_LOOKS, type PaymentProgress } from 'src/topUp/progress';
@@ -31,10 +31,7 @@ const Outcome = ({ payment, progress }: OutcomeProps) => {
   const { icon, tone } = PHASE_LOOKS[progress.phase];
   const { credit, delivery } = progress;
   const justCredited = delivery?.balanceAfter === credit.balance;
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${status}. ${title}`),
-    [status, title],
-  );
+  useAnnouncement(status, title, message);
 
   const content = (
     <>
