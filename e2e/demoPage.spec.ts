@@ -78,6 +78,9 @@ test('a meter, a payment, the clock and the keypad are worked from the page', as
     .click();
 
   await expect(meter).toContainText('Valve closed');
+  await meter.getByLabel('Keypad').fill('O'.repeat(20));
+  await meter.getByLabel('Keypad').press('Enter');
+  await expect(meter).toContainText('A token has only digits.');
   await meter.getByLabel('Keypad').fill('1234');
   await meter.getByLabel('Keypad').press('Enter');
   await expect(meter).toContainText('A token has 20 digits, and that has 4.');

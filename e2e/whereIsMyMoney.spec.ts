@@ -84,8 +84,10 @@ test('after "key expired", owner and guest are sent to the supplier', async ({
 
   await app.button('Back').click();
   await sees('The meter refused ₹500.03', 'meters-refused');
+  await page.evaluate('localStorage.clear()');
+  await phone.open();
   await app.lookUp(meter);
-  await sees(/^Call/, 'lookup-supplier');
+  await sees('This meter needs the supplier', 'lookup-supplier');
   await app.button('Continue').click();
   await expect(heading(page, 'Recharge')).toBeVisible();
   await sees(/^Call/, 'amount-supplier');

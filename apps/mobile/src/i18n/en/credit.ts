@@ -29,9 +29,8 @@ export const credit = {
   waiting: {
     title: '{{waiting}} paid, not yet on your meter',
     enough: 'It will turn the gas back on, so there is no need to pay again.',
-    here: 'We keep sending it. To add it now, sync beside the meter or key in its token. Neither needs a connection.',
-    elsewhere:
-      'We keep sending it. To add it now, sync beside the meter while online, or key in the token from the receipt or SMS.',
+    here: 'To add it now, sync beside the meter or key in its token.',
+    elsewhere: 'To add it now, sync beside the meter while online.',
     appliances: 'Turn off every gas appliance first.',
     reminder: '{{waiting}} is already paid and waiting',
   },

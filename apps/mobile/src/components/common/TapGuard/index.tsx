@@ -18,7 +18,12 @@ const TapGuard = () => {
 };
 
 const styles = StyleSheet.create({
-  cover: { position: 'absolute', width: 2 * STRAY, height: 2 * STRAY },
+  cover: {
+    position: 'absolute',
+    width: 2 * STRAY,
+    height: 2 * STRAY,
+    userSelect: 'none',
+  },
 });
 
 export default TapGuard;

@@ -37,6 +37,10 @@ export function summaryOf(meter: SyncedMeter, now: Date) {
     balance,
     reading,
     waiting,
+    waitingLook:
+      credit.refused > 0
+        ? ({ name: 'alert', ink: 'problem' } as const)
+        : ({ name: 'clock', ink: 'notice' } as const),
     today: todayLabel(meter, now),
     spoken: spoken.filter(Boolean).join(', '),
   };

@@ -18,6 +18,7 @@ import { amountLabel, currencySign } from 'src/utils/format';
 import GasEstimate from './components/GasEstimate';
 import PayeePanel from './components/PayeePanel';
 import PayTwiceSheet from './components/PayTwiceSheet';
+import SupplierNeeded from './components/SupplierNeeded';
 import { useRecharge } from './useRecharge';
 
 const LONGEST_PASTE = 32;
@@ -50,14 +51,8 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
     advice.find(item => item.reminder)?.reminder;
   const payee = <PayeePanel meter={meter} balance={credit.balance} />;
 
-  if (credit.supplierReason) {
-    return (
-      <ScreenFrame title={t('quickPay.amount.title')}>
-        {payee}
-        <AdviceBanners advice={advice} />
-      </ScreenFrame>
-    );
-  }
+  if (credit.supplierReason)
+    return <SupplierNeeded payee={payee} advice={advice} />;
 
   const warnings = (
     <>

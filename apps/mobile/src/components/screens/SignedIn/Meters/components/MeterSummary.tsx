@@ -65,8 +65,8 @@ const MeterSummary = ({ meter, onPress }: MeterSummaryProps) => {
           {summary.balance}
         </Label>
         {summary.waiting && (
-          <IconLine name="clock" size={16} ink="notice" beside="note">
-            <Label size="note" weight="medium" ink="notice">
+          <IconLine {...summary.waitingLook} size={16} beside="note">
+            <Label size="note" weight="medium" ink={summary.waitingLook.ink}>
               {summary.waiting}
             </Label>
           </IconLine>
