@@ -216,9 +216,11 @@ for (const viewport of PHONES) {
 
       expectedErrors.push(/Keychain is locked/);
       await breakKeychain(page);
-      await app.reachGateway(await sandbox.addMeter({ balance: -800 }));
+      await app.reachGateway(
+        await sandbox.addMeter({ balance: -800, online: false }),
+      );
       await phone.pay('Success');
-      await app.says('Credit is on your meter');
+      await app.says('Paid, not yet on your meter');
       await look('unsaved', 'could not save the receipt');
     });
   });

@@ -1,6 +1,5 @@
-import { AMOUNT_LIMITS } from './amount';
 import { asksToRetry, provesDelivery, type Report } from './meterFrames';
-import { moneyOf, moneyText, wholeMoney, type Money } from './money';
+import { moneyOf, moneyText, type Money } from './money';
 import { MINUTE_MS } from './time';
 import type { Instant } from './wire/common';
 import type { CreditView } from './wire/creditView';
@@ -149,48 +148,4 @@ export function mayBeRefusedUnseen(
       other?.reportCounter === view.reportCounter &&
       deliverable(other) === deliverable(view),
   );
-}
-
-/** The tokens that the server had as Issued, each with an answer that its view cannot show yet. */
-export const answeredSince = (
-  view: CreditView,
-  { tokens, reports }: Evidence,
-) =>
-  tokens.flatMap(token => {
-    const answer = token.state === 'Issued' && answerTo(token, reports);
-    return answer &&
-      (!answer.confirmed || answer.report.counter > view.reportCounter)
-      ? { ...token, ...answer.report }
-      : [];
-  });
-
-/** The credit that has reached the meter since the view, by whatever way. */
-export function arrivedSince(
-  view: CreditView,
-  evidence: Evidence,
-  waiting: Money,
-): Money {
-  const report = evidence.latest?.report;
-  if (!report) return 0;
-  if (view.creditTotal !== undefined)
-    return Math.max(0, report.creditTotal - moneyOf(view.creditTotal));
-
-  // A lookup has no lifetime total, so digits that someone keyed in before the first
-  // report show only in its balance, less the gas used since. No top-up is as small as that gas.
-  const first =
-    evidence.reports.find(heard => heard.report.counter > view.reportCounter)
-      ?.report ?? report;
-  const witnessed = report.creditTotal - first.creditTotal;
-  const applied = totalCredit(
-    answeredSince(view, evidence).filter(
-      ({ outcome, counter }) =>
-        outcome === 'Applied' && counter > view.reportCounter,
-    ),
-  );
-  const certain = Math.max(witnessed, applied);
-  const atLeast = witnessed + first.balance - moneyOf(view.balance);
-  if (atLeast <= certain) return certain;
-  return waiting - atLeast < wholeMoney(AMOUNT_LIMITS.least)
-    ? waiting
-    : atLeast;
 }

@@ -1,9 +1,6 @@
 import { leastAmountToRestore } from './amount';
 import {
-  answeredSince,
   answerTo,
-  arrivedSince,
-  deliverable,
   evidenceOf,
   mayBeRefusedUnseen,
   newestView,
@@ -11,18 +8,11 @@ import {
   type Evidence,
   type Knowledge,
 } from './creditEvidence';
-import { provesDelivery } from './meterFrames';
+import { creditOffMeter } from './creditOffMeter';
 import { moneyOf, type Money } from './money';
 import { placeOf, type TokenPlace } from './tokenPlace';
 import type { Instant } from './wire/common';
 import type { CreditView, SupplierReason } from './wire/creditView';
-
-/** Refusals that are about the meter, so that a new token would fare no better. */
-export const LASTING_REFUSALS: readonly string[] = [
-  'KeyExpired',
-  'NotAuthentic',
-  'Unsupported',
-];
 
 export const NEXT_STEPS = [
   /** There is nothing more to do: the customer has moved out. */
@@ -69,41 +59,6 @@ export interface CreditPosition {
   nextStep: NextStep;
   /** By token id. */
   places: Record<string, TokenPlace>;
-}
-
-function creditOffMeter(view: CreditView, known: Knowledge, held: Evidence) {
-  const issuedSince = held.tokens.filter(
-    ({ state, issuedAt }) =>
-      state === 'Issued' && Date.parse(issuedAt) > Date.parse(view.asOf),
-  );
-  const expected = deliverable(view) + totalCredit(issuedSince);
-  const offMeter = Math.max(0, expected - arrivedSince(view, held, expected));
-  const refusals = answeredSince(view, held).filter(
-    ({ outcome }) => !provesDelivery(outcome),
-  );
-  const refusedSince = Math.min(offMeter, totalCredit(refusals));
-  // A guest's view says nothing of refusals.
-  const told = known.views.find(
-    other => other.serial === view.serial && other.refusedCredit,
-  );
-  const refusedBefore = Math.max(
-    moneyOf(view.refusedCredit ?? told?.refusedCredit ?? '0'),
-    totalCredit(
-      held.tokens.filter(token => token.state === 'Failed' && !token.refunded),
-    ),
-  );
-  return {
-    waiting: offMeter - refusedSince,
-    refused: refusedBefore + refusedSince,
-    refusesCredit: refusals.some(
-      ({ outcome, counter }) =>
-        LASTING_REFUSALS.includes(outcome) &&
-        !held.reports.some(
-          ({ report }) =>
-            report.outcome === 'Applied' && report.counter > counter,
-        ),
-    ),
-  };
 }
 
 function reasonFor(

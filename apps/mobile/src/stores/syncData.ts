@@ -51,7 +51,10 @@ export const withData = (syncData: SyncData, changed: MeterData): SyncData =>
 export const unsentReports = ({ reports }: MeterData) =>
   reports.filter(heard => !heard.confirmed);
 
-/** Takes the server's whole list. A token that came while it was answering may be newer than the list. */
+/**
+ * Takes the server's whole list. A token that came while it was answering may be newer
+ * than the list, and one whose answer is unsent says how much that answer was about.
+ */
 export function withWaitingTokens(
   data: MeterData,
   waiting: HeldToken[],
@@ -64,7 +67,10 @@ export function withWaitingTokens(
     tokens: [
       ...waiting.map(token => ({ ...among(data.tokens, token), ...token })),
       ...data.tokens.filter(
-        held => !among(whenAsked.tokens, held) && !among(waiting, held),
+        held =>
+          !among(waiting, held) &&
+          (!among(whenAsked.tokens, held) ||
+            unsentReports(data).some(({ token }) => token === held.token)),
       ),
     ],
   };

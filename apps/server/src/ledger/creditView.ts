@@ -1,5 +1,5 @@
 import { moneyText, type Money } from '@smart-gas-meter/domain/money';
-import { LASTING_REFUSALS } from '@smart-gas-meter/domain/creditPosition';
+import { LASTING_REFUSALS } from '@smart-gas-meter/domain/creditOffMeter';
 import {
   SUPPLIER_REASONS,
   type CreditDetails,
