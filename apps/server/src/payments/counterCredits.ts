@@ -12,7 +12,7 @@ import type { Services } from '../services';
 import { hasNumber } from '../supplies/meterRecords';
 import { typedConsumerNumber } from '../supplies/schemas';
 import { paymentFileSchema } from './backOfficeSchemas';
-import { awaitGatewayList } from './gatewayList';
+import { awaitGatewayList, noteLastPayment } from './gatewayList';
 import { askGateway, CUSTOMER_WAIT_MS } from './inquiry';
 import { fileView, selectFiles } from './paymentFiles';
 import { gatewayRefOf, newReference } from './references';
@@ -124,6 +124,7 @@ async function giveCredit(services: Services, credit: Credit) {
     file.payment.amount !== wholeMoney(credit.amount)
   )
     throw requestIdReused();
+  noteLastPayment(services, file.payment.id);
   return fileView(file);
 }
 

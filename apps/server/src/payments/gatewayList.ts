@@ -7,6 +7,7 @@ import {
   SECOND_MS,
 } from '@smart-gas-meter/domain/time';
 import { and, eq, inArray, isNotNull, isNull, max, or, sql } from 'drizzle-orm';
+import { perDatabase } from '../adapters/database';
 import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
 import type { Services } from '../services';
 import { unlessGatewayFails } from './inquiry';
@@ -141,6 +142,8 @@ async function readOn(services: Services, stopping?: AbortSignal) {
 
 interface Reader {
   isUpToDate: boolean;
+  /** The last payment that this instance wrote. Only a restore can make it vanish. */
+  lastPaymentId?: string;
   reading?: Promise<boolean>;
 }
 
@@ -169,13 +172,35 @@ export function readGatewayList(
   return reader.reading;
 }
 
+export function noteLastPayment(services: Services, id: string): void {
+  readerOf(services).lastPaymentId = id;
+}
+
+const paymentById = perDatabase(db =>
+  db
+    .select({ id: payments.id })
+    .from(payments)
+    .where(eq(payments.id, sql.placeholder('id')))
+    .prepare('payment_exists'),
+);
+
+async function isUpToDate(services: Services): Promise<boolean> {
+  const reader = readerOf(services);
+  const id = reader.lastPaymentId;
+  if (id && (await paymentById(services.db).execute({ id })).length === 0) {
+    reader.lastPaymentId = undefined;
+    reader.isUpToDate = false;
+  }
+  return reader.isUpToDate;
+}
+
 /**
- * Call it before taking a TID, so that an instance that has just started first
+ * Call it before taking a TID, so that after a start or a restore an instance first
  * learns which are in use. It waits only briefly: a TID given twice costs a
  * successor token, which is better than turning a customer away.
  */
 export async function awaitGatewayList(services: Services): Promise<void> {
-  if (readerOf(services).isUpToDate) return;
+  if (await isUpToDate(services)) return;
   await Promise.race([
     // The sweep meets the same failure, and logs it.
     readGatewayList(services).catch(() => {}),

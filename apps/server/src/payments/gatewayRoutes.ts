@@ -11,7 +11,7 @@ import {
 } from './inquiry';
 import { settleRefund } from './refundWords';
 import { returnPage } from './returnPage';
-import { findByGatewayRef, settle } from './settle';
+import { findByGatewayRef, settle, settleUsualSuccess } from './settle';
 
 const MOST_WEBHOOK_BYTES = 512 * 1024;
 
@@ -47,6 +47,11 @@ export function gatewayRoutes(api: Api, services: Services): void {
       const event = Buffer.isBuffer(body) && gateway.readWebhook(body, headers);
       if (!event)
         throw new Refusal(401, 'BadSignature', 'The signature does not match.');
+      if (
+        event.kind === 'Payment' &&
+        (await settleUsualSuccess(services, event.payment))
+      )
+        return {};
       await awaitGatewayList(services);
       const isTaken = await unlessGatewayFails(services, async () => {
         if (event.kind === 'Payment') await settle(services, event.payment);

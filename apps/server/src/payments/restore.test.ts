@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { GatewayFault } from '../adapters/gateway/paymentGateway';
 import { takeBackup } from '../testing/testBackup';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
@@ -83,7 +84,6 @@ test('400 paid several times before a restore and again after it all arrives onc
   const paid = [];
   while (paid.length < 4) paid.push(await payAndDeliver({ amount: 400 }));
   await restore();
-  await server.dropConnections();
 
   for (const amount of [400, 150])
     paid.push(await server.pay(meter, { amount }));
@@ -165,7 +165,13 @@ test.each([
     if (where === 'on the meter') keyIn(forgotten);
     await restore();
 
+    const listing = vi
+      .spyOn(server.gateway, 'listPayments')
+      .mockImplementation(() => {
+        throw new GatewayFault('Only its list is down');
+      });
     const { creditToken } = await payAndDeliver({ amount });
+    listing.mockRestore();
 
     expect(creditToken.tid).toBe(forgotten.creditToken.tid);
     const both = 500_02624 + amount * 100_000 + 2624;

@@ -9,7 +9,7 @@ import {
 } from '../reports/upload';
 import type { Services } from '../services';
 import { requireLink } from '../sign-in/sessions';
-import { awaitGatewayList } from './gatewayList';
+import { awaitGatewayList, noteLastPayment } from './gatewayList';
 import { askForCustomer, cancelPayment } from './inquiry';
 import { lookUpMeter } from './lookup';
 import { openReceipt, paymentView, readReceipt } from './receipt';
@@ -60,6 +60,7 @@ export function customerRoutes(api: Api, services: Services): void {
       const address = addressOf(request);
       await awaitGatewayList(services);
       const id = await startPayment(services, { ...body, userId, address });
+      noteLastPayment(services, id);
       const receipt = await openReceipt(services, id, bearerOf(request));
       return paymentView(receipt, clock.now());
     },

@@ -89,12 +89,13 @@ const isPaidAsAsked = (
 ) =>
   word.state === 'Paid' && word.amount === amount && word.currency === currency;
 
-/** Nearly every word is of a plain success, or repeats one. Says whether this one was. */
-async function settleUsualSuccess(
+/** A short way for the plain success that nearly every webhook tells or repeats. If it gives false, call `settle`. */
+export async function settleUsualSuccess(
   services: Services,
   word: GatewayPayment,
 ): Promise<boolean> {
-  const { gatewayRef } = word;
+  const { gatewayRef, state } = word;
+  if (state !== 'Paid') return false;
   const [payment] = await byGatewayRef(services.db).execute({ gatewayRef });
   if (!payment || !isPaidAsAsked(word, payment)) return false;
   const { status, tid, isTidLate } = payment;
@@ -126,7 +127,6 @@ export async function settle(
 ): Promise<void> {
   const { db, clock } = services;
   const { gatewayRef, state } = word;
-  if (state === 'Paid' && (await settleUsualSuccess(services, word))) return;
   let payment = await findByGatewayRef(services, gatewayRef);
   if (!payment) {
     await rebuildOrList(services, word);

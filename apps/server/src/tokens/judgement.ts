@@ -43,13 +43,15 @@ export function judgeByTotal(
   if (gained < token.credited) return 'TidTaken';
   const isPartOf = (sum: Money, rest: Weighed[]) =>
     tokensMaking(sum - token.credited, rest);
-  // Such a token should not be on the meter, so every other explanation comes first.
-  const isUnlikely =
-    token.withdrawnTo !== null ||
-    delivered.some(({ tid }) => tid === token.tid);
+  const isTwin = ({ tid }: Weighed) => tid === token.tid;
   const likelier = others.filter(
-    other => !other.withdrawnTo && other.tid !== token.tid,
+    other =>
+      !other.withdrawnTo &&
+      !(isTwin(other) && other.credited === token.credited),
   );
+  // One that is withdrawn, or shares its TID, counts only if nothing else explains the total.
+  const isUnlikely =
+    token.withdrawnTo !== null || [...delivered, ...likelier].some(isTwin);
   const isOnMeter = isUnlikely
     ? isPartOf(unexplained, others) && !tokensMaking(unexplained, likelier)
     : // The second holds even if the total was in doubt before the payment began.
