@@ -21,6 +21,9 @@ type InstalledDevice = {
   isAwaited: boolean | null;
 };
 
+/** In stock, or in an empty home. It keeps its prices, but may still be owed an adjustment. */
+type LooseDevice = { id: string; supplyId: null; isAwaited: boolean | null };
+
 interface NewPrices {
   device: InstalledDevice;
   prices: DatedPrice[];
@@ -36,12 +39,12 @@ export async function reviewPrices(
   db: Queryable,
   deviceIds: string[],
 ) {
-  const { rows: devices } = await db.execute<InstalledDevice>(sql`
+  const { rows: devices } = await db.execute<InstalledDevice | LooseDevice>(sql`
     select devices.id, supply_id as "supplyId", ${millisecondsOf('opened_at')} as "openedAt",
       ${planTermsOf(sql`installations.supply_id`)} as terms,
       prices, held_prices as "heldPrices", ${isAwaited} as "isAwaited"
     from devices
-    join installations on installations.device_id = devices.id and ended_at is null
+    left join installations on installations.device_id = devices.id and ended_at is null
     left join device_settings on device_settings.device_id = devices.id
     where ${isAmong(deviceIds)}`);
   const book = await readRateBook(db);
@@ -55,6 +58,10 @@ export async function reviewPrices(
   const outdated: NewPrices[] = [];
   const awaited: string[] = [];
   for (const device of devices) {
+    if (device.supplyId === null) {
+      if (device.isAwaited) awaited.push(device.id);
+      continue;
+    }
     const prices = pricesFrom(book, device.terms, today);
     if (!device.prices || firstDifference(device.prices, prices, today)) {
       const heldPrices = device.heldPrices ?? pricesAtOpening(device);

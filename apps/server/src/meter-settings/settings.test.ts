@@ -1,6 +1,6 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { planTerms } from '../supplies/tables';
+import { installations, planTerms } from '../supplies/tables';
 import { takeBackup } from '../testing/testBackup';
 import {
   adjust,
@@ -125,6 +125,20 @@ test('adjustments whose messages are lost arrive with the next report, once', as
   await connect(server, meter);
   expect(balance()).toBe('317.60');
   expect((await figuresOf(server, meter)).balance).toBe('317.60');
+});
+
+test('an adjustment still reaches a meter whose home has since been left empty', async () => {
+  await adjust(server, meter, -500);
+  await server.db
+    .update(installations)
+    .set({
+      endedAt: server.clock.now(),
+      endedBy: 'Move',
+      endBalance: 0,
+      endCreditTotal: 0,
+    });
+  await connect(server, meter);
+  expect(balance()).toBe('0.00');
 });
 
 describe('after a restore', () => {
