@@ -42,8 +42,9 @@ test('staff list late prices and drifting clocks, and accept a restarted counter
   });
   await connect(desk, fast);
   expect((await accept()).status).toBe(0);
+  await connect(desk, fast);
   expect(await json('settings', fast.serial)).toMatchObject({
-    reportCounter: 1,
+    reportCounter: fast.device.state.counter,
     settingsAwaited: false,
   });
 });

@@ -129,14 +129,12 @@ test('adjustments whose messages are lost arrive with the next report, once', as
 
 test('an adjustment still reaches a meter whose home has since been left empty', async () => {
   await adjust(server, meter, -500);
-  await server.db
-    .update(installations)
-    .set({
-      endedAt: server.clock.now(),
-      endedBy: 'Move',
-      endBalance: 0,
-      endCreditTotal: 0,
-    });
+  await server.db.update(installations).set({
+    endedAt: server.clock.now(),
+    endedBy: 'Move',
+    endBalance: 0,
+    endCreditTotal: 0,
+  });
   await connect(server, meter);
   expect(balance()).toBe('0.00');
 });

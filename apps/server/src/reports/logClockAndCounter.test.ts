@@ -131,11 +131,11 @@ test.each([
       { note: 'New board' },
     );
     expect(status).toBe(200);
-    expect((await figuresOf(server, meter)).balance).toBe('450.00');
     expect(await hear(withheld, heard, withheldNewest)).toEqual(
       Array(3).fill('Rejected'),
     );
     expect(await hear(report())).toEqual(['Accepted']);
+    expect((await figuresOf(server, meter)).balance).toBe('450.00');
 
     server.clock.advance(HOUR_MS);
     const payment = await server.pay(meter);

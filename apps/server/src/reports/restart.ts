@@ -6,13 +6,12 @@ import type { Services } from '../services';
 import { hasSerial, lockMeter } from '../supplies/meterRecords';
 import { rankOf } from './counters';
 import { readNotes, saveNotes } from './notes';
-import { storeReports } from './storeReports';
 import { counterClashes } from './tables';
 import { decodeMessage } from './takeReports';
 
 /**
- * Staff's word that a meter's counter started again, as after a repair. The
- * reports that were refused since its last good one are then taken in.
+ * Staff's word that a meter's counter started again, as after a repair. Its
+ * next report makes up for those that were refused, since registers are cumulative.
  */
 export async function acceptCounterRestart(
   services: Services,
@@ -30,20 +29,19 @@ export async function acceptCounterRestart(
         ),
       )
       .returning();
-    const refused = clashes
-      .sort((a, b) => a.counter - b.counter)
-      .flatMap(({ message }) => decodeMessage({ serial, message }) ?? []);
-    if (!clashes[0] || !refused[0]) {
+    const [first] = clashes.sort((a, b) => a.counter - b.counter);
+    const refused = first && decodeMessage({ serial, message: first.message });
+    if (!first || !refused) {
       const message = `Meter ${serial} has reused no counter since its last good report.`;
       throw new Refusal(409, 'NothingToAccept', message);
     }
 
     const notes = (await readNotes(tx, [device.id]))(device.id);
-    const { meterTime, creditTotal } = refused[0].report;
+    const { meterTime, creditTotal } = refused.report;
     const restart = {
       base: rankOf(notes, device.reportCounter),
       meterAt: meterTime * SECOND_MS,
-      heardAt: clashes[0].at.getTime(),
+      heardAt: first.at.getTime(),
       creditTotal,
       by,
       note,
@@ -55,7 +53,5 @@ export async function acceptCounterRestart(
       .update(devices)
       .set({ reportCounter: 0 })
       .where(eq(devices.id, device.id));
-    // They were kept waiting, as a phone's are, so they say nothing of the meter's clock or network.
-    await storeReports(services, tx, 'bluetooth', refused);
   });
 }
