@@ -51,6 +51,3 @@ export function pricesHeld(
   const held = history.findLast(change => change.at <= at);
   return held ? priceOn(held.prices, date) : (history[0]?.before ?? atOpening);
 }
-
-export const adjustmentHeld = (history: HeldSettings[], at: number): Money =>
-  history.findLast(change => change.at <= at)?.adjustmentTotal ?? 0;
