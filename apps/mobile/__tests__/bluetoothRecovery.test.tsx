@@ -3,7 +3,6 @@ import { act, cleanupAsync } from '@testing-library/react-native';
 import { StackActions } from '@react-navigation/native';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { refreshWaitingTokens } from '../src/account/waitingTokens';
-import { SyncFailure } from '../src/device/syncFailure';
 import { navigationHandle } from '../src/routes/navigationHandle';
 import {
   goTo,

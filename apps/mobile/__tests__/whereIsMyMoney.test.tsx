@@ -19,7 +19,6 @@ import {
 import { fakeMeter } from './fixtures/fakeMeterLink';
 import {
   aMeter,
-  aToken,
   billing,
   historyRecord,
   lastPayment,

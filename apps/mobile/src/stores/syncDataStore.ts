@@ -39,7 +39,11 @@ const ofGuests = (syncData: SyncData) =>
 /** In the keychain, since even a report repeats its token's digits. Phones already hold this key, so it cannot be renamed. */
 const saved = secretRecord<SyncData>('carried', {
   ...SYNC_DATA_FORMAT,
-  guestPart: syncData => orNull(ofGuests(syncData)),
+  // The receipts may not have been read yet, so what was a guest's is not judged here.
+  guestPart: syncData =>
+    orNull(
+      syncData.flatMap(data => (data.ofAccount ? ofGuests([data]) : data)),
+    ),
 });
 
 export const syncDataStore = createStore<{ syncData: SyncData }>(() => ({
