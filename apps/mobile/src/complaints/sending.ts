@@ -16,7 +16,7 @@ import { request } from './requests';
 /** A photo is too much data to try as often as words are. */
 const PHOTO_PAUSE_SECONDS = 60;
 
-export interface Attempt {
+interface Attempt {
   running: boolean;
   /** Why the last try gave no answer. */
   failure?: CallFailure;

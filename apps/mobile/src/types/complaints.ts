@@ -37,7 +37,7 @@ export interface ComplaintDraft extends ComplaintSubject {
 }
 
 /** The draft of a comment, or of the note for a reopening. */
-export interface NoteDraft {
+interface NoteDraft {
   text: string;
   refused?: { code: string; category: ComplaintCategory };
   /** As for a complaint's draft. `entries` is the length of the history when it was written. */

@@ -14,7 +14,7 @@ import {
   queuedComplaintSchema,
   status,
 } from './schemas';
-import { complaints, STAGES } from './tables';
+import { complaints } from './tables';
 import { addComment } from './timeline';
 import { forBackOffice, requireComplaint, type FullComplaint } from './views';
 

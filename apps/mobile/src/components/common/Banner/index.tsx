@@ -62,7 +62,11 @@ const styles = StyleSheet.create({
     borderRadius: corners.banner,
   },
   // Takes back a link's padding, so that its words line up with the message.
-  action: { marginLeft: -gaps.small, marginBottom: -gaps.small },
+  action: {
+    alignItems: 'flex-start',
+    marginLeft: -gaps.small,
+    marginBottom: -gaps.small,
+  },
 });
 
 export default Banner;

@@ -21,7 +21,8 @@ const CARD_HEIGHTS = [140, 140, 140];
 const Complaints = ({ navigation }: ScreenProps<'Complaints'>) => {
   const { t } = useTranslation();
   const list = useComplaints();
-  const number = useHelpline();
+  // No-break spaces keep the number on one line.
+  const number = useHelpline().replace(/(\d) (?=\d)/g, '$1\u00a0');
   const unsent = unsentItems(useUnsent(), list.data ?? []);
   // Someone who has come to look should not wait out a pause between tries.
   useRepeat(() => void sendOutbox(), useIsFocused() ? MINUTE_MS : null);
