@@ -405,3 +405,22 @@ test("a leaver's overcharge is added to the closing balance", async () => {
     { GivenBack: '10.00' },
   ]);
 });
+
+test("a leaver's token that is keyed in and taken off again is not on the newcomer's statement", async () => {
+  const leaver = await addMeter(server);
+  at('01-16T12:00');
+  await takeOff(leaver, 'Move');
+  const newcomer = await moveIn(leaver);
+  at('01-20T12:00');
+  await enter(leaver, '500', {
+    from: 'WrittenOff',
+    to: 'Meter',
+    cause: 'Delivered',
+  });
+  await server.db.transaction(tx =>
+    adjust(tx, leaver, 'TakenBack', moneyOf('-500'), 'WrittenOff'),
+  );
+  expect(await statementsAt(newcomer, '02-01')).toMatchObject([
+    { credit: 0, lines: [], closingBalance: moneyOf('-30') },
+  ]);
+});

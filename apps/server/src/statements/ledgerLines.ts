@@ -9,7 +9,6 @@ const BY_PLACE: Partial<Record<LedgerPlace, LineCause>> = {
   Cash: 'Cash',
   Goodwill: 'Goodwill',
   Transfer: 'Transfer',
-  Owed: 'EarlierCustomer',
 };
 
 const lineOf = ({ cause, otherPlace, amount }: NamedEntry): BalanceLine => ({
@@ -29,7 +28,11 @@ export const adjustmentLines = (one: Installed, by: number) =>
     .filter(
       entry => entry.isAdjustment && entry.at <= by && isDuring(entry, one),
     )
-    .map(lineOf);
+    .map((entry): BalanceLine =>
+      entry.supplyId === one.supplyId
+        ? lineOf(entry)
+        : { cause: 'EarlierCustomer', amount: entry.amount },
+    );
 
 /** What brought the meter to the installation's first balance. It tells of others' time, so it is never a line. */
 export const adjustedBefore = (one: Installed): Money =>

@@ -16,7 +16,7 @@ import {
   replacementLines,
 } from './handovers';
 import { adjustmentLines, namedCredit } from './ledgerLines';
-import { amountFor, linesSince } from './lines';
+import { amountFor, linesSince, type BalanceLine } from './lines';
 import type { Period } from './periods';
 import type { PositionAt } from './positions';
 import { creditAtStart, stretchesOf, type Stretch } from './standing';
@@ -74,16 +74,23 @@ export function reckon(
     period,
     previous ? earlier.known - earlier.entered : 0,
   );
-  const credit =
-    end.creditTotal - start.creditTotal - lateCredit - sumOf(named);
+  const added = end.creditTotal - start.creditTotal - lateCredit - sumOf(named);
 
   const adjusted = linesSince(
     period.installed.flatMap(one => adjustmentLines(one, period.endsAt)),
   );
+  const adjustments = linesSince(adjusted, previous?.carried.adjusted);
+  // A leaver's token that was keyed in and taken off again is none of this customer's business.
+  const hidden = Math.min(
+    Math.max(0, added),
+    -amountFor(adjustments, 'EarlierCustomer'),
+  );
+  const credit = added - hidden;
   const corrections = handoverCorrections(calendar, period, positionAt);
-  const known = [
+  const known: BalanceLine[] = [
     ...named,
-    ...linesSince(adjusted, previous?.carried.adjusted),
+    ...adjustments,
+    { cause: 'EarlierCustomer', amount: hidden },
     ...replacementLines(period),
     ...corrections.lines.filter(({ cause }) => cause === 'FirstBalance'),
   ];
