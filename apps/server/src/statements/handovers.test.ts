@@ -418,7 +418,7 @@ test("a leaver's token that is keyed in and taken off again is not on the newcom
     cause: 'Delivered',
   });
   await server.db.transaction(tx =>
-    adjust(tx, leaver, 'TakenBack', moneyOf('-500'), 'WrittenOff'),
+    adjust(tx, leaver, 'KeyedInAfterMove', moneyOf('-500'), 'WrittenOff'),
   );
   expect(await statementsAt(newcomer, '02-01')).toMatchObject([
     { credit: 0, lines: [], closingBalance: moneyOf('-30') },

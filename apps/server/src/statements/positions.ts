@@ -130,10 +130,14 @@ export async function readPositions(
   moments: Moment[],
 ): Promise<PositionAt> {
   const { rows } = await db.execute<Surroundings>(surroundings(moments));
-  const found = new Map(moments.map((one, place) => [keyOf(one), rows[place]]));
+  const found = new Map<string, Position>();
+  moments.forEach((one, place) => {
+    const around = rows[place];
+    if (around) found.set(keyOf(one), positionOf(prices, one, around));
+  });
   return wanted => {
-    const around = found.get(keyOf(wanted));
-    if (!around) throw new Error('That moment was not asked for');
-    return positionOf(prices, wanted, around);
+    const position = found.get(keyOf(wanted));
+    if (!position) throw new Error('That moment was not asked for');
+    return position;
   };
 }

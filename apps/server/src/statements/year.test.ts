@@ -28,6 +28,8 @@ import { sumOf, total } from './total';
 
 const METERS = Number(process.env.YEAR_METERS ?? 8);
 const KINDS = ['online', 'patchy', 'phone only', 'tokens only'];
+/** The midnights that a simulated meter's log holds beside a settings entry. */
+const LOGGED_DAYS = 179;
 const LAST_DAY = '2027-12-31';
 const rates = [
   ['2020-01-01', '49.50', '60'],
@@ -104,6 +106,10 @@ test(
         await syncByPhone(server, home);
         home.isHeard = true;
       }
+      for (const home of homes.filter(({ isHeard }) => isHeard)) {
+        home.hasLostLog ||= day - (home.heardOn ?? 0) > LOGGED_DAYS;
+        home.heardOn = day;
+      }
       const tomorrow = addDays(date, 1);
       if (!tomorrow.endsWith('-01')) continue;
       for (const home of homes)
@@ -141,8 +147,8 @@ test(
       }
       const { litres, creditTotal } = home.device.state;
       expect(total(all, consumptionOf)).toBe(litres);
-      if (home.kind === 'tokens only') continue;
-      // With its log read, a year is billed at the plan's price, and no more than that was taken.
+      if (home.kind === 'tokens only' || home.hasLostLog) continue;
+      // With its whole log read, a year is billed at the plan's price, and no more than that was taken.
       const slack = 12 * MONEY_PER_HUNDREDTH;
       expect(Math.abs(total(all, amountOf) - home.planCost)).toBeLessThan(
         slack,
