@@ -69,7 +69,9 @@ function findFaults() {
   function faultOf({ node, box, bounds, endless, ink, layer }, place) {
     if (
       getComputedStyle(box).textOverflow === 'ellipsis' &&
-      box.scrollWidth > box.clientWidth
+      // scrollWidth is rounded, and a fraction of a pixel brings the ellipsis.
+      (box.scrollWidth > box.clientWidth ||
+        ink.some(({ right }) => right > bounds.right + 0.05))
     )
       return 'is cut short';
     if (ink.some(({ left, right }) => left < 0 || right > innerWidth + SLACK))

@@ -21,6 +21,7 @@ export * from 'react-native-web';
 
 const SCALED = ['fontSize', 'lineHeight', 'letterSpacing'] as const;
 const FIT_STEP = 0.05;
+const LAYOUT_UNIT = 1 / 64;
 
 const OuterLimit = createContext<number | null | undefined>(undefined);
 
@@ -56,15 +57,20 @@ function useScaledLettering({
   return { limit, scaled };
 }
 
+/** Not rounded, since a fraction of a pixel too many brings an ellipsis. */
+const widthOf = (part: Range | Element) => part.getBoundingClientRect().width;
+
 /** Shrinks one line until it fits, as `adjustsFontSizeToFit` does. */
 function useFitting(text: RefObject<unknown>, least: number | null) {
   useLayoutEffect(() => {
     const line = text.current;
     if (least === null || !(line instanceof HTMLElement)) return;
     const fit = () => {
+      const words = new Range();
+      words.selectNodeContents(line);
       for (let share = 1; share > least - FIT_STEP / 2; share -= FIT_STEP) {
         line.style.setProperty('--fit', String(share));
-        if (line.scrollWidth <= line.clientWidth) break;
+        if (widthOf(words) - widthOf(line) < LAYOUT_UNIT) break;
       }
     };
     const sizes = new ResizeObserver(() => requestAnimationFrame(fit));

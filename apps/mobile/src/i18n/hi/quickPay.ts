@@ -9,7 +9,7 @@ export const quickPay: Translation['quickPay'] = {
     lead: 'सिर्फ़ उपभोक्ता नंबर से कोई भी मीटर रिचार्ज करें। अकाउंट की ज़रूरत नहीं।',
     quickPay: 'क्विक पे',
     signIn: 'साइन इन करें',
-    leak: 'गैस की गंध? तुरंत मदद लें',
+    leak: 'गैस की गंध? मदद लें',
     lightTheme: 'लाइट थीम लगाएँ',
     darkTheme: 'डार्क थीम लगाएँ',
   },
