@@ -4,13 +4,10 @@ import { backOfficeRoutes } from './backOfficeRoutes';
 import { counterCreditRoute } from './counterCredits';
 import { placeOnReturnedMeters } from './differences';
 import { discrepancyRoutes } from './discrepancyRoutes';
-import {
-  awaitGatewayList,
-  readGatewayList,
-  reviewGatewayList,
-} from './gatewayList';
+import { awaitGatewayList, readGatewayList } from './gatewayList';
 import { gatewayRoutes } from './gatewayRoutes';
 import { historyRoute } from './history';
+import { reviewGatewayList } from './listPages';
 import { forgetOldSettlements } from './reconcile';
 import { customerRoutes } from './routes';
 import { settlementRoutes } from './settlementRoutes';
