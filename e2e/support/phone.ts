@@ -65,11 +65,14 @@ export function phoneOn(page, fontScale = 1) {
     },
 
     /** Picks Success, Failed, Cancelled or Pending on the gateway's page. */
-    pay: outcome =>
-      page
+    async pay(outcome) {
+      // From inside the frame, Playwright cannot see that the sheet is still sliding.
+      await page.locator('iframe').hover();
+      await page
         .frameLocator('iframe')
         .getByRole('button', { name: outcome, exact: true })
-        .click(),
+        .click();
+    },
 
     async inspect(name) {
       if (process.env.INSPECT_IN_HINDI)
