@@ -18,6 +18,7 @@
   color: #111827;
   font:
     14px/1.35 system-ui,
+    'Poppins-Regular',
     sans-serif;
   text-align: left;
   overflow-wrap: anywhere;

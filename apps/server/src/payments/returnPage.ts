@@ -19,5 +19,6 @@ export const returnPage = `<!doctype html>
   <svg width="32" height="32" viewBox="0 0 24 24" fill="none" stroke="currentColor" stroke-width="2" stroke-linecap="round" aria-hidden="true"><rect x="6" y="2" width="12" height="20" rx="3"/><path d="M11 18h2"/></svg>
   <h1>Go back to the app</h1>
   <p>It will show the result of your payment. You can close this page.</p>
+  <p lang="hi">ऐप पर वापस जाएँ। पेमेंट का नतीजा वहीं दिखेगा।</p>
 </main>
 </html>`;

@@ -157,7 +157,7 @@ export const bluetooth: Translation['bluetooth'] = {
   },
   tokens: {
     title: 'रिचार्ज टोकन',
-    sync: 'अभी मीटर से सिंक करें',
+    sync: 'अभी सिंक करें',
     complain: 'शिकायत करें',
     reference: 'रेफ़रेंस {{reference}}',
     onlyHeld: 'सिर्फ़ वही टोकन दिख रहे हैं जो इस फ़ोन में हैं।',

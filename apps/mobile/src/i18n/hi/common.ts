@@ -6,7 +6,7 @@ export const common: Translation['common'] = {
   cancel: 'रद्द करें',
   close: 'बंद करें',
   copied: 'कॉपी हो गया',
-  done: 'हो गया',
+  done: 'ठीक है',
   loading: 'लोड हो रहा है',
   privacyPolicy: 'प्राइवेसी पॉलिसी',
   tryAgain: 'फिर कोशिश करें',

@@ -76,7 +76,7 @@ export const quickPay: Translation['quickPay'] = {
         title: 'एक रिचार्ज पहले से पहुँचना बाकी है',
         message:
           '{{amount}} का पेमेंट हो चुका है और मीटर तक पहुँचना बाकी है। और पेमेंट करने से वह जल्दी नहीं पहुँचेगा।',
-        action: 'अभी मीटर से सिंक करें',
+        action: 'अभी सिंक करें',
       },
       payAgain: 'फिर भी {{amount}} का पेमेंट करें',
     },
@@ -200,7 +200,7 @@ export const quickPay: Translation['quickPay'] = {
       date: 'तारीख',
     },
     rounding: 'टोकन की रकम ऊपर की ओर राउंड होती है। बढ़े हुए {{extra}} आपके हैं।',
-    sync: 'अभी मीटर से सिंक करें',
+    sync: 'अभी सिंक करें',
     reopen: 'पेमेंट पेज खोलें',
     reopenDetail: 'सिर्फ़ तब, जब आपने पेमेंट न किया हो',
     cancel: 'पेमेंट रद्द करें',

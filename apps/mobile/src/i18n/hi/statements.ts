@@ -6,7 +6,7 @@ export const statements: Translation['statements'] = {
     day: 'D',
     month: 'MMM',
     year: 'YYYY',
-    dayMonth: 'D MMM',
+    dayMonth: 'D MMMM',
     monthYear: 'MMM YYYY',
     fullDay: 'dddd, D MMMM',
     fullMonth: 'MMMM YYYY',
