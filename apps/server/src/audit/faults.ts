@@ -7,7 +7,7 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../adapters/database';
 import { isUnexplained } from '../payments/discrepancies';
-import { lifetimeTotal } from '../devices/condition';
+import { lifetimeTotal, pendingAdjustment } from '../devices/condition';
 import { sumDelivered, sumWaiting } from '../ledger/totals';
 import { invoiceNumberText } from '../statements/amounts';
 import { describeUnexplained, statementFaults } from '../statements/findings';
@@ -36,6 +36,8 @@ const WORDING = {
     `The ledger's running total shows ${moneyText(found)} issued, and its entries sum to ${moneyText(expected)}.`,
   UnknownSettings: () =>
     'The meter holds prices or adjustments that a restore lost. See meters accept-settings.',
+  ResetNotTaken: () =>
+    "The meter's firmware knows only tokens, so it still has an earlier balance. Replace it.",
   LostCredit: (found: Money) =>
     `A restore has forgotten ${moneyText(found)} of cash or goodwill. Check it, then credit it.`,
   Discrepancy: (found: Money) =>
@@ -122,7 +124,12 @@ const deviceFaults = sql`
 
 const settingsFaults = sql`
   select 'UnknownSettings', null, null, device_id, 0, 0
-  from device_settings where ${hasUnknownSettings}`;
+  from device_settings where ${hasUnknownSettings}
+  union all
+  select 'ResetNotTaken', null, supply_id, device_id, 0, 0
+  from report_notes join installations using (device_id) join devices on devices.id = device_id
+  where knows_only_tokens and ended_at is null and started_at > opened_at
+    and ${pendingAdjustment} <> 0`;
 
 const gatewayFaults = sql`
   select case kind when 'LostCredit' then kind else 'Discrepancy' end,

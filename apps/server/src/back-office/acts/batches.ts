@@ -16,8 +16,9 @@ import { moveFields, replacementFields } from './schemas';
 const job = { consumerNumber: consumerNumberField, job: lineField(1, 100) };
 type Job = { consumerNumber: string; job: string; note?: string };
 
-/** Saving a file in a spreadsheet can drop leading zeros. */
-const plainJob = (number: string) => number.toLowerCase().replace(/^0+/, '');
+/** Saving a file in a spreadsheet can group a number's digits, and drop its leading zeros. */
+const plainJob = (number: string) =>
+  number.toLowerCase().replace(/^0+|[,.](?=\d{3}\b)/g, '');
 
 /** A file gives an empty cell as empty text. */
 const withoutBlanks = (row: unknown) =>

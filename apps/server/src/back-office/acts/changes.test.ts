@@ -231,9 +231,9 @@ test('a batch of moves is safe to send twice, and names its bad rows', async () 
   const { consumerNumber } = await addMeter(server);
   const rows = [
     { job: '007', consumerNumber },
-    { job: '008', consumerNumber, name: 'Uma Das', mobile: '9876500002' },
+    { job: '01008', consumerNumber, name: 'Uma Das', mobile: '9876500002' },
     { job: '009', consumerNumber: '1234567890' },
-    { job: '8', consumerNumber },
+    { job: '1,008', consumerNumber },
     { consumerNumber },
   ];
   const rejected = ['could not find', 'other details', 'job is missing'].map(

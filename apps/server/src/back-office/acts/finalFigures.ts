@@ -14,10 +14,16 @@ import { devices } from '../../devices/tables';
 import { meterNotFound, Refusal } from '../../http/refusal';
 import { explainedTotal, waitingCredit } from '../../ledger/totals';
 import { closeKeyedInTokens } from '../../payments/handover';
+import { forgottenCredit } from '../../payments/meterBooks';
 import { takeHandoverFigures } from '../../statements/closing';
 import { meters } from '../../supplies/tables';
 import { READING_SLACK } from '../../tokens/evidence';
-import { witnessOf, type Figures, type Handover } from './installations';
+import {
+  reckonFigures,
+  witnessOf,
+  type Figures,
+  type Handover,
+} from './installations';
 
 /** What someone read off the meter's display. Whatever is left out comes from its last reading. */
 export interface ReadOff {
@@ -54,13 +60,15 @@ async function accountForCredit(
   readOff: Money | undefined,
 ) {
   const known = Math.max(books.lifetimeTotal, books.explainedTotal);
+  const forgotten = await forgottenCredit(handover.tx, handover.deviceId);
   const total = await closeKeyedInTokens(
     handover.tx,
     handover,
-    readOff ?? known,
+    (readOff ?? known) - forgotten,
     witnessOf(handover),
   );
-  if (total !== undefined && total >= books.device.creditTotal) return;
+  if (total !== undefined && total + forgotten >= books.device.creditTotal)
+    return;
   throw doesNotFit(
     readOff === undefined
       ? 'The meter holds credit that no payment explains, so we cannot say whose it is. Settle its fault in the audit first.'
@@ -110,11 +118,10 @@ export async function takeFinalFigures(
   handover: Handover,
   readOff: ReadOff,
 ): Promise<Figures> {
-  const { services, tx } = handover;
   const books = await readBooks(handover);
   await accountForCredit(handover, books, readOff.finalCreditTotal);
   if (readOff.finalScm !== undefined)
     await enterRegister(handover, books, readOff.finalScm);
-  const reckoned = await takeHandoverFigures(services, tx, handover);
+  const reckoned = await reckonFigures(handover);
   return { ...reckoned, balance: believeBalance(books, reckoned, readOff) };
 }

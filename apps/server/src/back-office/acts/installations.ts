@@ -8,6 +8,7 @@ import { adjustMeter } from '../../meter-settings/adjust';
 import { sendSettings } from '../../meter-settings/delivery';
 import { lockAndRefresh } from '../../meter-settings/refresh';
 import { noteBalances } from '../../notices/changes';
+import { forgottenCredit } from '../../payments/meterBooks';
 import type { Witness } from '../../payments/success';
 import { readNotes } from '../../reports/notes';
 import { takeHandoverFigures } from '../../statements/closing';
@@ -33,6 +34,18 @@ export const witnessOf = ({ at, by, note }: Handover): Witness => ({
 /** Its firmware takes no settings, so only a token can change its balance. */
 export const knowsOnlyTokens = async ({ tx, deviceId }: Handover) =>
   (await readNotes(tx, [deviceId]))(deviceId).knowsOnlyTokens;
+
+/** The device's figures now. Credit from payments that a restore forgot stays on it, for whoever they prove to be. */
+export async function reckonFigures(handover: Handover): Promise<Figures> {
+  const { services, tx, deviceId } = handover;
+  const figures = await takeHandoverFigures(services, tx, handover);
+  const forgotten = await forgottenCredit(tx, deviceId);
+  return {
+    litres: figures.litres,
+    balance: figures.balance - forgotten,
+    creditTotal: figures.creditTotal - forgotten,
+  };
+}
 
 const adjust = (
   { services, tx, supplyId, deviceId, requestId, by, note }: Handover,
@@ -89,7 +102,7 @@ export async function startInstallation(
   debt: Money = 0,
 ): Promise<boolean> {
   const { services, tx, supplyId, deviceId, at } = handover;
-  const found = await takeHandoverFigures(services, tx, handover);
+  const found = await reckonFigures(handover);
   await tx.insert(installations).values({
     supplyId,
     deviceId,

@@ -212,3 +212,24 @@ test.each([
   );
   expect((await server.lookUp(meter)).meterId).toBe(meter.id);
 });
+
+test('a meter that proves only after the move to know only tokens is a fault until it is replaced', async () => {
+  const newcomer = await server.moveIn(
+    await addMeter(server, { firmware: { tokensOnly: true } }),
+  );
+  await server.bringOnline(newcomer);
+  expect(await server.faults()).toMatchObject([
+    { kind: 'ResetNotTaken', serial: newcomer.serial },
+  ]);
+  const { moved } = await server.replace(newcomer, await addSpare(server), {
+    finalBalance: 500,
+  });
+  expect(moved.balanceMoved).toBe('0.00');
+});
+
+test("an empty home's meter that missed its reset gets it at its next report", async () => {
+  const meter = await addMeter(server);
+  await server.act(meter, '/move');
+  await server.bringOnline(meter);
+  expect(meter.device.state.balance).toBe(0);
+});
