@@ -4,7 +4,7 @@ import type { ComplaintRequest } from '@smart-gas-meter/domain/wire/complaints';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { meterNotFound, notSignedIn, tooManyTries } from '../http/refusal';
-import { meterLinks } from '../supplies/tables';
+import { meterLinks, supplies } from '../supplies/tables';
 import { payments } from '../payments/tables';
 import type { Services } from '../services';
 import { users } from '../users/tables';
@@ -50,16 +50,22 @@ async function takeAuthorsTurn(tx: Queryable, userId: string) {
   if (!author) throw notSignedIn();
 }
 
+/** A leaver can see their complaints to the end, but start none. Word of a leak is never turned away. */
 export async function checkLink(
   tx: Queryable,
-  userId: string,
-  meterId: string,
+  {
+    userId,
+    meterId,
+    category,
+  }: Pick<AuthoredRequest, 'userId' | 'meterId' | 'category'>,
 ) {
-  const link = and(
-    eq(meterLinks.userId, userId),
-    eq(meterLinks.supplyId, meterId),
-  );
-  if (!(await tx.$count(meterLinks, link))) throw meterNotFound();
+  const [linked] = await tx
+    .select({ closedAt: supplies.closedAt })
+    .from(meterLinks)
+    .innerJoin(supplies, eq(supplies.id, meterLinks.supplyId))
+    .where(and(eq(meterLinks.userId, userId), eq(supplies.id, meterId)));
+  if (!linked) throw meterNotFound();
+  if (linked.closedAt && category !== 'Leak') throw refuse('SupplyClosed');
 }
 
 export async function checkPayment(
@@ -91,7 +97,7 @@ async function checkSubject(
     )
       throw refuse('FollowUpNotAllowed');
   } else {
-    await checkLink(tx, userId, meterId);
+    await checkLink(tx, request);
   }
   await checkPayment(tx, meterId, paymentReference);
 }

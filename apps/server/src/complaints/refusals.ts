@@ -37,6 +37,10 @@ const REFUSALS: Record<ComplaintRefusalCode, [number, string]> = {
     409,
     'The complaint has changed since you opened it. Read what is new, then try again.',
   ],
+  SupplyClosed: [
+    409,
+    'This supply has closed, so it takes no new complaint. Call the helpline.',
+  ],
   AlreadyTaken: [409, 'Someone else has taken this complaint.'],
   FollowUpNotAllowed: [
     409,

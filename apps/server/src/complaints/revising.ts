@@ -48,7 +48,7 @@ export function reviseComplaint(
     const entry = { kind: 'Revision', by: 'Customer', at: now } as const;
     await checkRoomFor(tx, row, entry);
     if (before.serial && held.followUpOf) throw refuse('FollowUpNotAllowed');
-    if (before.serial) await checkLink(tx, userId, meterId);
+    if (before.serial) await checkLink(tx, { userId, meterId, category });
     await checkPayment(tx, meterId, paymentReference);
     if (hasNewPhotos)
       await replacePhotos(tx, { userId, complaintId: id, photoIds }, now);

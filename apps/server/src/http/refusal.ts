@@ -30,6 +30,13 @@ export const notSignedIn = () =>
 export const meterNotFound = () =>
   new Refusal(404, 'MeterNotFound', 'We could not find that meter.');
 
+export const supplyClosed = () =>
+  new Refusal(
+    409,
+    'SupplyClosed',
+    'This supply has closed. Look the consumer number up again.',
+  );
+
 export function tooManyTries(waitMs: number): Refusal {
   const seconds = Math.max(1, Math.ceil(waitMs / 1000));
   const wait =

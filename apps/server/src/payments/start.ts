@@ -8,7 +8,7 @@ import {
 } from '@smart-gas-meter/domain/wire/payments';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
-import { Refusal } from '../http/refusal';
+import { Refusal, supplyClosed } from '../http/refusal';
 import { countStart } from './startLimits';
 import { isRemoved } from '../devices/condition';
 import { devices } from '../devices/tables';
@@ -63,13 +63,7 @@ async function findEarlier({ db }: Services, { requestId }: Order) {
 /** Locks a meter, and refuses money that could never reach it. */
 export async function lockPayableMeter(tx: Queryable, which: SQL) {
   const { meter, device } = await lockMeter(tx, which);
-  if (meter.closedAt) {
-    throw new Refusal(
-      409,
-      'SupplyClosed',
-      'This supply has closed. Look the consumer number up again.',
-    );
-  }
+  if (meter.closedAt) throw supplyClosed();
   if (
     device.removedAt &&
     (await tx.$count(devices, and(eq(devices.id, device.id), isRemoved)))

@@ -3,12 +3,12 @@ import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { meterNotFound } from '../http/refusal';
+import { supplyClosed } from '../http/refusal';
 import { meterParams } from '../http/schemas';
 import { settingsMessages } from '../meter-settings/delivery';
 import { lockAndRefresh, reviewPrices } from '../meter-settings/refresh';
 import type { Services } from '../services';
-import { findMeter } from '../supplies/meterRecords';
+import { requireMeter } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
 import { readNotes } from './notes';
 
@@ -23,8 +23,8 @@ async function settingsAndLogFor(
   supplyId: string,
 ): Promise<SettingsAndLog> {
   const { db } = services;
-  const meter = await findMeter(db, eq(meters.id, supplyId));
-  if (!meter || meter.closedAt) throw meterNotFound();
+  const meter = await requireMeter(db, eq(meters.id, supplyId));
+  if (meter.closedAt) throw supplyClosed();
   const { deviceId, serial, reportCounter } = meter;
   const { outdated, awaited } = await reviewPrices(services, db, [deviceId]);
   const due =

@@ -43,6 +43,7 @@ export type ComplaintRefusalCode =
   | 'TooManyComments'
   | 'TooManyPhotos'
   | 'FollowUpNotAllowed'
+  | 'SupplyClosed'
   | 'ComplaintChanged'
   | 'AlreadyTaken';
 
