@@ -16,10 +16,17 @@ export const SYNC_PROBLEMS = [
   'Cancelled',
   'Interrupted',
 ] as const;
-export type SyncProblem = (typeof SYNC_PROBLEMS)[number];
+
+/** The last two are the server's word, and end a sync before the radio is used. */
+export type SyncProblem =
+  (typeof SYNC_PROBLEMS)[number] | 'SupplyClosed' | 'MeterReplaced';
 
 export const isDenial = (problem: SyncProblem | null) =>
   problem === 'BluetoothDenied' || problem === 'LocationDenied';
+
+/** Trying again cannot help. */
+export const isFinal = (problem: SyncProblem) =>
+  ['NoBluetooth', 'SupplyClosed', 'MeterReplaced'].includes(problem);
 
 export class SyncFailure extends Error {
   constructor(

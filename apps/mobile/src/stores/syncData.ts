@@ -76,11 +76,18 @@ export function withWaitingTokens(
   };
 }
 
+/** Its credit has passed to a token for the new device. */
+const isForReplacedDevice = (token: HeldToken, view: CreditView | null) =>
+  view !== null && token.serial !== view.serial && token.issuedAt < view.asOf;
+
 /** A confirmed report stays for a day, since a cached list or receipt may be behind it. */
 export const tidied = (syncData: SyncData, now: Date): SyncData =>
   syncData
     .map(data => ({
       ...data,
+      tokens: data.tokens.filter(
+        token => !isForReplacedDevice(token, data.view),
+      ),
       reports: data.reports.filter(
         heard =>
           !heard.confirmed ||

@@ -6,12 +6,9 @@ import { fetchSettingsAndLog } from 'src/networking';
 import { heldReceipts } from 'src/stores/receiptStore';
 import { heldSyncData } from 'src/stores/syncDataStore';
 
-/** Never rejects: with no connection, what the phone already holds stands. */
 export async function collectSettings(meterId: string) {
-  const fresh = await fetchSettingsAndLog(publicApi, meterId).catch(
-    () => undefined,
-  );
-  if (fresh) await keepSettings(meterId, fresh);
+  const fresh = await fetchSettingsAndLog(publicApi, meterId);
+  await keepSettings(meterId, fresh);
   return fresh;
 }
 
@@ -21,7 +18,7 @@ const keepSettings = (meterId: string, settingsAndLog: SettingsAndLog) =>
 /** Why each meter may soon need a sync: it is off its network, or has a token waiting. */
 export const reasonsToSync = () => [
   ...heldMeters()
-    .filter(meter => meter.creditMayBeDelayed)
+    .filter(meter => meter.creditMayBeDelayed && !meter.closed)
     .map(({ id }) => ({ meterId: id, id })),
   ...[
     ...heldSyncData().flatMap(data => data.tokens),
@@ -32,5 +29,5 @@ export const reasonsToSync = () => [
 /** The signal may be gone by the time the phone is beside the meter. */
 export async function collectSettingsAhead() {
   const meterIds = new Set(reasonsToSync().map(({ meterId }) => meterId));
-  await Promise.all([...meterIds].map(collectSettings));
+  await Promise.allSettled([...meterIds].map(collectSettings));
 }

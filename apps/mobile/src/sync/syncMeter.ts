@@ -2,9 +2,12 @@ import { answerTo } from '@smart-gas-meter/domain/creditEvidence';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { SettingsAndLog } from '@smart-gas-meter/domain/wire/management';
 import { publicApi } from 'src/account/api';
+import { linkedMeters } from 'src/account/linkedMeters';
 import { meterCredit } from 'src/account/meterCredit';
 import { reportCrash } from 'src/device/crashReports';
-import { fetchChallenge } from 'src/networking';
+import { SyncFailure, type SyncProblem } from 'src/device/syncFailure';
+import { asFailure, fetchChallenge } from 'src/networking';
+import { currentSession } from 'src/stores/session';
 import { dataOf, type HeldToken } from 'src/stores/syncData';
 import { heldSyncData, restoreSyncData } from 'src/stores/syncDataStore';
 import { fromBase64 } from 'src/utils/base64';
@@ -41,6 +44,21 @@ function tokensToSend({ meterId, serial }: SyncTarget) {
       credit?.places[token.id] !== 'Void' &&
       !answerTo(token, reports)?.confirmed,
   );
+}
+
+function stopFor(problem: SyncProblem): never {
+  if (currentSession()) void linkedMeters().refresh();
+  throw new SyncFailure(problem);
+}
+
+/** With no connection, what the phone already holds stands. */
+async function settingsIfStillOurs({ meterId, bleId }: SyncTarget) {
+  const fresh = await collectSettings(meterId).catch((error: unknown) =>
+    asFailure(error).code === 'SupplyClosed'
+      ? stopFor('SupplyClosed')
+      : undefined,
+  );
+  return fresh && fresh.bleId !== bleId ? stopFor('MeterReplaced') : fresh;
 }
 
 /** Settles once the meter is updated. Its log is then read, saved and sent with nobody waiting. */
@@ -92,7 +110,7 @@ export async function syncMeter(
     wait.atMost(waitMs, () =>
       fetchChallenge(publicApi, meterId).catch(() => undefined),
     ),
-    wait.atMost(SERVER_WAIT_MS.usual, () => collectSettings(meterId)),
+    wait.atMost(SERVER_WAIT_MS.usual, () => settingsIfStillOurs(target)),
   ]);
   const job: SyncJob = {
     bleId,

@@ -1,6 +1,7 @@
+import { moneyOf, moneyText, roundMoney } from '@smart-gas-meter/domain/money';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { t } from 'src/i18n';
-import { scmLabel } from 'src/utils/format';
+import { moneyLabel, scmLabel } from 'src/utils/format';
 import { supplierMoment } from './dates';
 
 /** With no reading today the use is unknown, not zero; and yesterday's cached figure is not today's. */
@@ -23,3 +24,27 @@ export function daysLeftLabel(days?: number | null): string | null {
     ? t('accounts.daysLeft.overAYear')
     : t('accounts.daysLeft.about', { count: days });
 }
+
+const CLOSING_INKS = {
+  owed: 'good',
+  owing: 'caution',
+  settled: undefined,
+} as const;
+
+/** When a supply closed, and who owes whom. */
+export function closingOf(
+  { at, owed }: NonNullable<Meter['closed']>,
+  currency: string,
+) {
+  const sum = roundMoney(moneyOf(owed));
+  const state = sum === 0 ? 'settled' : sum > 0 ? 'owed' : 'owing';
+  const date = supplierMoment(at).format(t('common.formats.date'));
+  return {
+    ...t(`moves.${state}`, { returnObjects: true }),
+    when: t('moves.closedOn', { date }),
+    sum: moneyLabel(moneyText(Math.abs(sum)), currency),
+    ink: CLOSING_INKS[state],
+  };
+}
+
+export type Closing = ReturnType<typeof closingOf>;

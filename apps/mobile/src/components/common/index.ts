@@ -14,6 +14,7 @@ export { default as Figure } from './Figure';
 export { default as FigureTile } from './FigureTile';
 export { default as FlameMark } from './FlameMark';
 export { default as FormHeading } from './FormHeading';
+export { default as HelplineButton } from './HelplineButton';
 export { default as Icon } from './Icon';
 export { default as IconDisc } from './IconDisc';
 export { default as IconLine } from './IconLine';

@@ -147,6 +147,16 @@ export const bluetooth = {
       message:
         'Start again whenever you like. No credit is lost, and none is added twice.',
     },
+    SupplyClosed: {
+      title: 'This supply has closed',
+      message:
+        'Its meter takes no more of your credit. Your supplier owes you any that had not reached it.',
+    },
+    MeterReplaced: {
+      title: 'This meter has been replaced',
+      message:
+        'Meter {{serial}} is off the wall, and its credit goes to the new one. Go back, and start the sync again from there.',
+    },
     Interrupted: {
       title: 'The sync stopped when you left',
       message:

@@ -3,6 +3,7 @@ import { bluetooth } from './bluetooth';
 import { common } from './common';
 import { complaints } from './complaints';
 import { credit } from './credit';
+import { moves } from './moves';
 import { quickPay } from './quickPay';
 import { statements } from './statements';
 
@@ -14,6 +15,7 @@ export const words = {
   common,
   complaints,
   credit,
+  moves,
   quickPay,
   statements,
 };

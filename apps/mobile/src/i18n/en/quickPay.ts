@@ -148,7 +148,7 @@ export const quickPay = {
         'This token no longer works. Your money is safe, and your supplier moves the credit for you.',
     },
     owed: {
-      title: 'Paid after the supply closed',
+      title: 'Paid, but the supply has closed',
       message: 'It did not go to the meter. Your supplier owes you this money.',
     },
     refunded: {

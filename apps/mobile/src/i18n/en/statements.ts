@@ -80,7 +80,7 @@ export const statements = {
     Bluetooth: '{{credited}} added by Bluetooth',
     Unknown: 'Already on the meter: {{credited}} added',
     Void: 'The meter has changed, so your supplier moves this credit',
-    owed: 'Paid after the supply closed, and owed to you',
+    owed: 'Not on the meter when the supply closed, so it goes back to you',
     unconfirmed: 'Waiting for the bank. If you paid, do not pay again.',
     declined: 'No money taken',
     cancelled: 'Not completed, so no credit was added',

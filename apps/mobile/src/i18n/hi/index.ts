@@ -4,6 +4,7 @@ import { bluetooth } from './bluetooth';
 import { common } from './common';
 import { complaints } from './complaints';
 import { credit } from './credit';
+import { moves } from './moves';
 import { quickPay } from './quickPay';
 import { statements } from './statements';
 
@@ -15,6 +16,7 @@ export const words: Translation = {
   common,
   complaints,
   credit,
+  moves,
   quickPay,
   statements,
 };

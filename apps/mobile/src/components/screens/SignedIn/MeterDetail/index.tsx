@@ -14,6 +14,8 @@ import {
 import { useMeter, useSyncedMeter } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import { meterName, rechargeMeterOf } from 'src/utils/meters';
+import { closingOf } from 'src/wording/meterWords';
+import ClosedSupply from './components/ClosedSupply';
 import MeterOverview from './components/MeterOverview';
 import RemoveSheet from './components/RemoveSheet';
 import RenameForm from './components/RenameForm';
@@ -30,6 +32,7 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
   // A meter that was just removed must not slide away as an error.
   const leaving = !useIsFocused() && !meter;
 
+  const closing = meter?.closed && closingOf(meter.closed, meter.currency);
   const payee = resource.data && rechargeMeterOf(resource.data);
   const recharge = payee && meter?.credit.supplierReason === null && (
     <>
@@ -57,12 +60,14 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
       <ScreenFrame
         title={meter && meterName(meter)}
         subtitle={
-          meter && (
-            <ReadingAge
-              at={meter.lastReadingAt}
-              wording={age => t('accounts.meter.lastReading', { age })}
-            />
-          )
+          closing
+            ? closing.when
+            : meter && (
+                <ReadingAge
+                  at={meter.lastReadingAt}
+                  wording={age => t('accounts.meter.lastReading', { age })}
+                />
+              )
         }
         trailing={
           <RoundButton
@@ -81,11 +86,15 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
             heights={BLOCK_HEIGHTS}>
             {shown => (
               <>
-                <MeterOverview
-                  meter={shown}
-                  stale={resource.failure !== null}
-                  navigation={navigation}
-                />
+                {closing ? (
+                  <ClosedSupply meter={shown} closing={closing} />
+                ) : (
+                  <MeterOverview
+                    meter={shown}
+                    stale={resource.failure !== null}
+                    navigation={navigation}
+                  />
+                )}
                 <SideBySide>
                   <ActionButton
                     grow

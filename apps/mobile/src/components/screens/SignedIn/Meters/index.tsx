@@ -24,6 +24,9 @@ import {
 } from 'src/hooks';
 import { gaps, useTextRoom } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
+import { meterName } from 'src/utils/meters';
+import { closingOf } from 'src/wording/meterWords';
+import ClosedSummary from './components/ClosedSummary';
 import MeterSummary from './components/MeterSummary';
 
 const CARD_HEIGHTS = [250, 250];
@@ -50,6 +53,16 @@ const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
     useJustSignedIn.setState(false, true);
     if (count === 0 && navigation.isFocused()) navigation.navigate('AddMeter');
   }, [count, navigation]);
+
+  function cardOf(meter: Meter) {
+    const open = () =>
+      navigation.navigate('MeterDetail', { meterId: meter.id });
+    if (!meter.closed) return <MeterSummary meter={meter} onPress={open} />;
+    const closing = closingOf(meter.closed, meter.currency);
+    return (
+      <ClosedSummary name={meterName(meter)} closing={closing} onPress={open} />
+    );
+  }
 
   const heading = count ? (
     <Across spread wrap gap={0}>
@@ -126,14 +139,7 @@ const Meters = ({ navigation }: ScreenProps<'Meters'>) => {
             />
           </Lines>
         }
-        renderItem={meter => (
-          <MeterSummary
-            meter={meter}
-            onPress={() =>
-              navigation.navigate('MeterDetail', { meterId: meter.id })
-            }
-          />
-        )}
+        renderItem={cardOf}
         empty={
           <NoticePanel
             icon="meter"

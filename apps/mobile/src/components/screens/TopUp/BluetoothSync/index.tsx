@@ -30,7 +30,8 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
   const problem = verdict === 'rejected' ? 'Unconfirmed' : problemOf(run);
   const register = lastReport(run);
   const refused = tokensThatWere('refused', run);
-  const waiting = waitingTokensOf(credit);
+  const isVoid = problem === 'SupplyClosed' || problem === 'MeterReplaced';
+  const waiting = isVoid ? [] : waitingTokensOf(credit);
 
   const complain = heldMeters().some(({ id }) => id === meterId)
     ? () =>

@@ -36,6 +36,8 @@ const PROBLEM_LOOKS: Record<ShownProblem, { icon: IconName; tone: Tone }> = {
   Overflow: { icon: 'wallet', tone: 'caution' },
   Cancelled: { icon: 'closeCircle', tone: 'neutral' },
   Interrupted: { icon: 'mobile', tone: 'neutral' },
+  SupplyClosed: { icon: 'lock', tone: 'neutral' },
+  MeterReplaced: { icon: 'meter', tone: 'notice' },
   Unconfirmed: { icon: 'alert', tone: 'problem' },
 };
 

@@ -15,6 +15,7 @@ import { useCramped } from 'src/theme';
 import { adviceBeforePaying } from 'src/topUp/advice';
 import type { ScreenProps } from 'src/types/routes';
 import { amountLabel, currencySign } from 'src/utils/format';
+import CustomerLeft from './components/CustomerLeft';
 import GasEstimate from './components/GasEstimate';
 import PayeePanel from './components/PayeePanel';
 import PayTwiceSheet from './components/PayTwiceSheet';
@@ -41,6 +42,7 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
     busy,
     trouble,
     twice,
+    lookUpAgain,
   } = useRecharge(screen);
   const inCurrency = (whole: number) => amountLabel(whole, meter.currency);
   const choose = (whole: number) => edit(String(whole));
@@ -51,6 +53,7 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
     advice.find(item => item.reminder)?.reminder;
   const payee = <PayeePanel meter={meter} balance={credit.balance} />;
 
+  if (lookUpAgain) return <CustomerLeft onLookUp={lookUpAgain} />;
   if (credit.supplierReason)
     return <SupplierNeeded payee={payee} advice={advice} />;
 

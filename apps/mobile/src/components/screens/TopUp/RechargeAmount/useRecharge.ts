@@ -2,6 +2,7 @@ import { readAmount, readWholeAmount } from '@smart-gas-meter/domain/amount';
 import { plainDigits } from '@smart-gas-meter/domain/typedText';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { linkedMeters } from 'src/account/linkedMeters';
 import { meterCredit } from 'src/account/meterCredit';
 import { useAction, useMeterCredit, useOpenSync } from 'src/hooks';
 import { t } from 'src/i18n';
@@ -42,7 +43,7 @@ export function useRecharge({
     [navigation],
   );
 
-  function showResult(params: RouteParams['PaymentResult']) {
+  function leaveFor(next: { name: keyof RouteParams; params?: object }) {
     // The lookup goes too, so the consumer number is not waiting behind the receipt.
     const behind = navigation
       .getState()
@@ -52,9 +53,11 @@ export function useRecharge({
       .map(({ key, name, params: own }) => ({ key, name, params: own }));
     navigation.reset({
       index: behind.length,
-      routes: [...behind, { name: 'PaymentResult', params }],
+      routes: [...behind, next],
     });
   }
+  const showResult = (params: RouteParams['PaymentResult']) =>
+    leaveFor({ name: 'PaymentResult', params });
 
   const paying = useAction(async (warned: boolean) => {
     setAsking(false);
@@ -71,6 +74,11 @@ export function useRecharge({
     const requestId = await startPayment(meter, amount, guest);
     if (navigation.isFocused()) showResult({ requestId, checkout: true });
   });
+
+  const hasClosed = paying.failure?.code === 'SupplyClosed';
+  useEffect(() => {
+    if (hasClosed && !guest) void linkedMeters().refresh();
+  }, [hasClosed, guest]);
 
   function pay() {
     Keyboard.dismiss();
@@ -89,6 +97,9 @@ export function useRecharge({
   return {
     credit,
     sync,
+    /** Set once the customer who was looked up has moved out. */
+    lookUpAgain:
+      hasClosed && guest && (() => leaveFor({ name: 'QuickPayLookup' })),
     /** Word of a payment that went through after the customer gave up on it. */
     lateSuccess: present?.kind === 'late' && {
       ...present,

@@ -14,13 +14,9 @@ import type { ScreenProps } from 'src/types/routes';
 import { ageLabel } from 'src/wording/dates';
 import { adviceFor } from '../detailModel';
 import BalanceSpotlight from './BalanceSpotlight';
+import PageLink from './PageLink';
 
-const PAGES = [
-  { route: 'MeterTokens', icon: 'keypad' },
-  { route: 'Usage', icon: 'chart' },
-  { route: 'Statements', icon: 'receipt' },
-  { route: 'Plan', icon: 'document' },
-] as const;
+const PAGES = ['MeterTokens', 'Usage', 'Statements', 'Plan'] as const;
 
 interface MeterOverviewProps {
   meter: SyncedMeter;
@@ -88,15 +84,8 @@ const MeterOverview = ({ meter, stale, navigation }: MeterOverviewProps) => {
           detail={t('accounts.detail.syncDetail')}
           onPress={sync}
         />
-        {PAGES.map(({ route, icon }) => (
-          <LinkLine
-            key={route}
-            icon={icon}
-            tone="good"
-            label={t(`accounts.detail.pages.${route}.label`)}
-            detail={t(`accounts.detail.pages.${route}.detail`)}
-            onPress={() => navigation.navigate(route, { meterId })}
-          />
+        {PAGES.map(route => (
+          <PageLink key={route} route={route} meterId={meterId} />
         ))}
       </Lines>
     </>

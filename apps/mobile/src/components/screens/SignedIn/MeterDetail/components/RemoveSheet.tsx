@@ -33,7 +33,9 @@ const RemoveSheet = ({ meter, open, onClose, onRemoved }: RemoveSheetProps) => {
       danger
       open={open}
       title={t('accounts.detail.removeQuestion', { name: meterName(meter) })}
-      message={t('accounts.detail.removeMeaning')}
+      message={t(
+        meter.closed ? 'moves.removeMeaning' : 'accounts.detail.removeMeaning',
+      )}
       confirm={{
         label: t('accounts.detail.removeConfirm'),
         onPress: removing.run,

@@ -6,6 +6,7 @@ import { discardDraft } from 'src/complaints/drafts';
 import {
   ConfirmSheet,
   EntryField,
+  HelplineButton,
   NoticePanel,
   PhotoSheet,
   ResourceView,
@@ -45,7 +46,11 @@ const Composer = ({
 }: ComposerProps) => {
   const { t } = useTranslation();
   const linked = useMeters();
-  const form = useComplaintForm(draft, linked.data);
+  const meters =
+    linked.data?.filter(
+      ({ id, closed }) => !closed || (draft.corrects && id === draft.meterId),
+    ) ?? null;
+  const form = useComplaintForm(draft, meters);
   const photos = useDraftPhotos(form);
   const isLeak = draft.category === 'Leak';
   const [advice, setAdvice] = useState<'unread' | 'asked' | 'read'>(
@@ -87,22 +92,33 @@ const Composer = ({
     );
   }
 
-  if (!linked.data?.length && !hasWords && !isSaved) {
+  const isAboutClosed = linked.data?.some(
+    ({ id, closed }) => closed && (id === draft.meterId || !meters?.length),
+  );
+  if ((!meters?.length || isAboutClosed) && !hasWords && !isSaved) {
     return (
       <ScreenFrame title={title}>
         {isLeak && <LeakReminder />}
         <ResourceView resource={linked}>
-          {() => (
-            <NoticePanel
-              icon="meter"
-              title={t('complaints.form.noMeterTitle')}
-              message={t('complaints.form.noMeterMessage')}
-              action={{
-                label: t('complaints.form.addMeter'),
-                onPress: () => navigation.navigate('AddMeter'),
-              }}
-            />
-          )}
+          {() =>
+            isAboutClosed ? (
+              <NoticePanel
+                icon="lock"
+                {...t('moves.complaint', { returnObjects: true })}>
+                <HelplineButton />
+              </NoticePanel>
+            ) : (
+              <NoticePanel
+                icon="meter"
+                title={t('complaints.form.noMeterTitle')}
+                message={t('complaints.form.noMeterMessage')}
+                action={{
+                  label: t('complaints.form.addMeter'),
+                  onPress: () => navigation.navigate('AddMeter'),
+                }}
+              />
+            )
+          }
         </ResourceView>
       </ScreenFrame>
     );
@@ -126,7 +142,7 @@ const Composer = ({
         <DraftNotices draft={draft} />
         <SubjectFields
           form={form}
-          meters={linked.data}
+          meters={meters}
           onCategory={chooseCategory}
           navigation={navigation}
         />

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from 'src/components/common';
 import { settingsLinkFor } from 'src/device/bluetoothSettings';
-import type { SyncFailure } from 'src/device/syncFailure';
+import { isFinal, type SyncFailure } from 'src/device/syncFailure';
 import { useClock } from 'src/hooks';
 import { flashMessage } from 'src/utils/toast';
 
@@ -19,7 +19,7 @@ const ProblemActions = ({ failure, onRetry, onDone }: ProblemActionsProps) => {
   const seconds = Math.ceil(((failure?.retryAt ?? 0) - Date.now()) / SECOND_MS);
   const openSettings = failure && settingsLinkFor(failure.problem);
 
-  if (failure?.problem === 'NoBluetooth') {
+  if (failure && isFinal(failure.problem)) {
     return <ActionButton label={t('common.done')} onPress={onDone} />;
   }
   return (

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton, NoticePanel, ScreenFrame } from 'src/components/common';
-import { useHelpline } from 'src/hooks';
+import {
+  HelplineButton,
+  NoticePanel,
+  ScreenFrame,
+} from 'src/components/common';
 import type { Advice } from 'src/topUp/advice';
-import { openContact } from 'src/utils/contact';
 
 /** Takes the place of the amount when paying cannot bring gas. */
 const SupplierNeeded = ({
@@ -14,17 +16,8 @@ const SupplierNeeded = ({
   advice: Advice[];
 }) => {
   const { t } = useTranslation();
-  const helpline = useHelpline();
   return (
-    <ScreenFrame
-      title={t('quickPay.amount.title')}
-      footer={
-        <ActionButton
-          icon="call"
-          label={t('credit.remedy.call', { helpline })}
-          onPress={() => openContact(helpline)}
-        />
-      }>
+    <ScreenFrame title={t('quickPay.amount.title')} footer={<HelplineButton />}>
       {payee}
       {advice.map(({ tone, title, message }) => (
         <NoticePanel
