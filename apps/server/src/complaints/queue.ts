@@ -5,7 +5,6 @@ import { z } from 'zod';
 import { invalidInput } from '../http/refusal';
 import { pageLimit, toPage } from '../http/schemas';
 import type { Services } from '../services';
-import { meters } from '../supplies/tables';
 import { category } from './schemas';
 import { complaints, STAGES } from './tables';
 import { forBackOffice, selectComplaints, type FullComplaint } from './views';
@@ -41,7 +40,7 @@ function ofConsumer(typed: string) {
   const reading = readConsumerNumber(typed);
   if (!reading.ok)
     throw invalidInput('consumerNumber: must be 10 to 12 digits');
-  return eq(meters.consumerNumber, reading.consumerNumber);
+  return sql`${complaints.supplyId} in (select id from supplies where consumer_number = ${reading.consumerNumber})`;
 }
 
 const cursorOf = (row: FullComplaint) =>
@@ -57,7 +56,16 @@ function after(cursor: string) {
 
 export async function listQueue({ db, clock }: Services, query: QueueQuery) {
   const now = clock.now();
-  const rows = await selectComplaints(db)
+  const order = [
+    complaints.stage,
+    complaints.canWait,
+    complaints.answerBy,
+    complaints.number,
+  ];
+  // The page is cut from the index first, so that only its rows are joined.
+  const page = db
+    .select({ id: complaints.id })
+    .from(complaints)
     .where(
       and(
         inStatus(query.status),
@@ -70,12 +78,10 @@ export async function listQueue({ db, clock }: Services, query: QueueQuery) {
         query.cursor ? after(query.cursor) : undefined,
       ),
     )
-    .orderBy(
-      complaints.stage,
-      complaints.canWait,
-      complaints.answerBy,
-      complaints.number,
-    )
+    .orderBy(...order)
     .limit(query.limit + 1);
+  const rows = await selectComplaints(db)
+    .where(sql`${complaints.id} = any(array${page})`)
+    .orderBy(...order);
   return toPage(rows, query.limit, row => forBackOffice(row, now), cursorOf);
 }

@@ -1,6 +1,6 @@
 import { moneyText } from '@smart-gas-meter/domain/money';
 import type { OwedSupply } from '@smart-gas-meter/domain/wire/supplyActs';
-import { and, eq, gt, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../../http/api';
 import {
@@ -24,6 +24,7 @@ const owedSchema = z.object({
 }) satisfies z.ZodType<OwedSupply>;
 
 const owed = sql<number>`sum(${ledgerTotals.owed})::bigint`;
+const hasLeft = sql`(select closed_at is not null from supplies where id = supply_id)`;
 
 export function owedListRoute(api: Api, { db }: Services): void {
   api.get(
@@ -40,21 +41,27 @@ export function owedListRoute(api: Api, { db }: Services): void {
       },
     },
     async ({ query: { limit, cursor } }) => {
-      const rows = await db
-        .select({ supply: supplies, owed })
+      // The page is cut from the index before the join, which would otherwise read every leaver.
+      const page = db
+        .select({ supplyId: ledgerTotals.supplyId, owed: owed.as('net_owed') })
         .from(ledgerTotals)
-        .innerJoin(supplies, eq(supplies.id, ledgerTotals.supplyId))
         .where(
           and(
             hasOwed,
-            isNotNull(supplies.closedAt),
+            hasLeft,
             cursor ? gt(ledgerTotals.supplyId, cursor) : undefined,
           ),
         )
-        .groupBy(supplies.id)
+        .groupBy(ledgerTotals.supplyId)
         .having(ne(owed, 0))
-        .orderBy(supplies.id)
-        .limit(limit + 1);
+        .orderBy(ledgerTotals.supplyId)
+        .limit(limit + 1)
+        .as('page');
+      const rows = await db
+        .select({ supply: supplies, owed: page.owed })
+        .from(page)
+        .innerJoin(supplies, eq(supplies.id, page.supplyId))
+        .orderBy(page.supplyId);
       return toPage(
         rows,
         limit,
