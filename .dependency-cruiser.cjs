@@ -74,6 +74,13 @@ module.exports = {
       ['networking', 'device'],
       ['theme', 'utils', 'i18n', 'types', 'config', 'assets'],
     ]),
+    ...floors('apps/desk/src', [
+      ['routes', 'screens'],
+      ['acts', 'common'],
+      ['hooks'],
+      ['networking'],
+      ['theme', 'utils', 'assets'],
+    ]),
     forbid(
       'procedures-have-no-react',
       source(
