@@ -119,6 +119,48 @@ test('cash is shown before it is confirmed, and given once though its reply is l
     .toBe(1000);
 });
 
+test('a clerk replaces a meter, records a move and settles with the leaver', async ({
+  page,
+  desk,
+  demo,
+  sandbox,
+}) => {
+  const meter = await sandbox.addMeter({ balance: 250 });
+  const spare = await sandbox.control('POST', '/spare-meters', {});
+  const effect = desk.region('What will happen');
+  await desk.signIn('Finance');
+  await desk.find(meter.serial);
+
+  await desk.press('Replace the meter');
+  await desk.submit({ serial: spare.serial, Why: 'Its display is dead' });
+  await expect(effect).toContainText('Balance to move₹250.00');
+  await desk.press('Replace it');
+  await desk.press('Done');
+  await expect(desk.region('Earlier meters')).toContainText(meter.serial);
+  await expect(desk.region('Balance')).toContainText('₹250.0');
+
+  await desk.press('Record a move');
+  await desk.submit({
+    name: 'Sita Example',
+    mobile: '90000 12345',
+    Why: 'A new tenancy',
+  });
+  await expect(effect).toContainText('We owe them ₹250.0');
+  expect((await demo.lookUp(meter)).maskedName).toMatch(/^R/);
+  await desk.press('Record the move');
+  await desk.press('Done');
+  await expect(desk.region('Other tenants')).toContainText('Sita Example');
+  await expect
+    .poll(() => sandbox.meter(spare))
+    .toMatchObject({ balance: '0.00' });
+
+  await desk.press('Settle');
+  await desk.submit({ 'Receipt number': 'Cheque 41' });
+  await desk.press('Settle');
+  await desk.press('Done');
+  await expect(page.getByText('Nothing is owed.')).toBeVisible();
+});
+
 test('an upload names its refused rows, and an export is saved', async ({
   page,
   desk,

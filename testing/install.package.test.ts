@@ -73,6 +73,13 @@ async function expectShippedFilesToWork(demo) {
   await expectPhotosToWork(demo.url, customer.token);
 }
 
+async function expectDeskToBeServed({ must }) {
+  const [script] = /\/desk\/assets\/[^"]+\.js/.exec(
+    await must('GET', '/desk/'),
+  );
+  expect(String(await must('GET', script))).toContain('Needs a person');
+}
+
 async function expectPhotosToWork(url, token) {
   const upload = await fetch(`${url}/complaint-photos`, {
     method: 'POST',
@@ -122,6 +129,7 @@ test.each(Object.keys(sources))(
     try {
       for (const page of ['/', '/app/'])
         expect(String(await demo.must('GET', page))).toContain('<script');
+      await expectDeskToBeServed(demo);
       const meter = await demo.sandbox.addMeter({ balance: 0 });
       expect((await demo.topUp(meter, 500)).creditToken.state).toBe(
         'DeliveredRemote',
@@ -179,6 +187,7 @@ test(
       body: { identifier, code },
     });
     await expectPhotosToWork(url, token);
+    await expectDeskToBeServed({ must });
   },
   10 * MINUTE_MS,
 );

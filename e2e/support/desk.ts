@@ -27,7 +27,7 @@ function clerkAt(page, demo) {
     /** Types into each field by its label, then presses Enter. */
     async submit(fields) {
       for (const [name, text] of Object.entries(fields)) {
-        await desk.tabTo(page.getByRole('textbox', { name }));
+        await desk.tabTo(page.getByRole('textbox', { name }).first());
         await keyboard.press('ControlOrMeta+a');
         await keyboard.insertText(text);
       }

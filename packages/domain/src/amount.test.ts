@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { amountProblem, leastAmountToRestore, readAmount } from './amount';
+import {
+  amountProblem,
+  leastAmountToRestore,
+  readAmount,
+  readTypedDecimal,
+} from './amount';
 import { wholeMoney } from './money';
 
 const seed = { seed: 1 };
@@ -82,3 +87,12 @@ test.each([
 ])('P14: a balance of %d needs at least %i', (balance, least) => {
   expect(leastAmountToRestore(wholeMoney(balance))).toBe(least);
 });
+
+test.each([
+  ['₹1,250.50', '1250.50'],
+  ['−३४.६', '-34.6'],
+  ['12,5', null],
+  ['-', null],
+])('the figure %s is read as %s', (typed, plain) =>
+  expect(readTypedDecimal(typed)).toBe(plain),
+);

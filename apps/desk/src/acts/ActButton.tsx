@@ -18,7 +18,7 @@ export function ActHost({ children }: { children: ReactNode }) {
 
 interface ActButtonProps {
   act: Act;
-  look?: 'main' | 'small' | '';
+  look?: 'main' | 'plain' | 'small';
   children?: string;
 }
 

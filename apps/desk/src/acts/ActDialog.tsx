@@ -24,14 +24,24 @@ export function ActDialog({ act, onClose }: { act: Act; onClose(): void }) {
   });
   const { isDirty } = form.formState;
   const review = useMutation({
-    mutationFn: async (typed: Typed) => act.effect(typed, requestId),
+    async mutationFn(typed: Typed) {
+      await act.check?.();
+      return act.effect(typed, requestId);
+    },
+    // A review changes nothing, so nothing is read again.
     onSettled() {},
   });
+  const [isInDoubt, setIsInDoubt] = useState(false);
   const change = useMutation({
-    mutationFn: (typed: Typed) => act.run(typed, requestId),
+    async mutationFn(typed: Typed) {
+      // After a lost reply, what has changed may be this very act.
+      if (!isInDoubt) await act.check?.();
+      return act.run(typed, requestId).catch((error: unknown) => {
+        setIsInDoubt(error instanceof CallFailed && !error.isRefusal);
+        throw error;
+      });
+    },
   });
-  const isInDoubt =
-    change.error instanceof CallFailed && !change.error.isRefusal;
 
   function dismiss() {
     if (change.isPending) return;

@@ -9,6 +9,8 @@ export interface Act<Name extends string = string> {
   call: Call;
   intro?: string;
   fields: Record<Name, FieldSpec>;
+  /** Throws if the page that offered the act no longer holds. */
+  check?(): Promise<void>;
   effect(
     typed: Record<Name, string>,
     requestId: string,

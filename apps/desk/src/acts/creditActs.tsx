@@ -5,20 +5,7 @@ import type { Supply } from '../networking/records';
 import { money } from '../utils/format';
 import { act, WHY } from './act';
 import { AMOUNT, decimalOf } from './figures';
-
-/** Acts go by consumer number, which a colleague may just have given to a newcomer. */
-export async function stillOpen({ meterId }: Supply): Promise<Supply> {
-  const supply = await dataOf(
-    api.GET('/backoffice/supplies/{meterId}', {
-      params: { path: { meterId } },
-    }),
-  );
-  if (supply.closedAt)
-    throw new Error(
-      `${supply.customerName} has just moved out. Search for the number again.`,
-    );
-  return supply;
-}
+import { sameTenant } from './sameTenant';
 
 export const giveCredit = (supply: Supply) =>
   act({
@@ -35,12 +22,9 @@ export const giveCredit = (supply: Supply) =>
       },
       note: { ...WHY, label: 'Receipt number or reason' },
     },
-    async effect({ amount, kind }) {
-      const {
-        customerName,
-        consumerNumber,
-        money: position,
-      } = await stillOpen(supply);
+    check: sameTenant(supply),
+    effect({ amount, kind }) {
+      const { customerName, consumerNumber, money: position } = supply;
       return (
         <>
           <Facts

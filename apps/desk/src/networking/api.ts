@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@smart-gas-meter/domain/time';
 import {
   SERVER_TIME_HEADER,
   type RefusalBody,
@@ -31,10 +32,16 @@ const noAnswer = (status = 0) =>
     'The server did not answer. Check the connection, and try again.',
   );
 
+const REPLY_WITHIN_MS = MINUTE_MS;
+const READS_ALL_THE_BOOKS = /\/backoffice\/(audit|exports|settlements)/;
+
 async function send(request: Request): Promise<Response> {
   const token = session.get();
   if (token) request.headers.set('authorization', `Bearer ${token}`);
-  const response = await fetch(request).catch(() => {
+  const signal = READS_ALL_THE_BOOKS.test(request.url)
+    ? request.signal
+    : AbortSignal.any([request.signal, AbortSignal.timeout(REPLY_WITHIN_MS)]);
+  const response = await fetch(request, { signal }).catch(() => {
     throw noAnswer();
   });
   const serverTime = response.headers.get(SERVER_TIME_HEADER);

@@ -94,6 +94,11 @@
     grid-template-columns: minmax(0, 1fr);
   }
 }
+@media (width < 1200px) {
+  .with-side {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
 @media (width < 960px) {
   .workspace {
     display: block;
@@ -108,7 +113,6 @@
     margin: 0;
     padding: 0 10px;
   }
-  .with-side,
   .with-list,
   .with-list.short {
     grid-template-columns: minmax(0, 1fr);

@@ -1,4 +1,4 @@
-import { rateText } from '@smart-gas-meter/domain/money';
+import { moneyText, rateText } from '@smart-gas-meter/domain/money';
 import { desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { referenceOf } from '../complaints/reference';
@@ -13,6 +13,7 @@ import type { Services } from '../services';
 import { requireMeter } from '../supplies/meterRecords';
 import { planInForce, rateInForce } from '../supplies/planTerms';
 import { installations, meters, supplies } from '../supplies/tables';
+import { readOwed } from './acts/settle';
 import { readSupplyMoney, supplyMoneySchema } from './supplyMoney';
 
 const MOST_COMPLAINTS = 20;
@@ -36,6 +37,7 @@ const supplyFileSchema = tenancy.extend({
   lastSyncAt: instantText.nullable(),
   plan: z.object({ id: z.string(), name: z.string(), ratePerScm: decimal }),
   money: supplyMoneySchema,
+  owed: decimal.describe('To a customer who has left; below zero, by them'),
   tenancies: z
     .array(tenancy)
     .describe('Every supply of this consumer number, newest first'),
@@ -117,6 +119,7 @@ async function readSupplyFile(
     lastSyncAt: textOf(meter.lastSyncAt),
     plan: await readPlan(services, id),
     money: await readSupplyMoney(services, id),
+    owed: moneyText(await readOwed(db, id)),
     tenancies: tenancies.map(tenancyOf),
     devices: fitted.map(({ serial, startedAt, endedAt }) => ({
       serial,

@@ -16,6 +16,14 @@ const LEAST_ROLES = {
     'POST complaints/*/comments',
     'POST payments/*/check',
     'POST links/*/remove',
+    'POST consumers/*/move',
+    'POST consumers/*/meter',
+    'POST consumers/*/plan',
+    'PATCH consumers/*',
+    'POST consumers/*/move/preview',
+    'POST consumers/*/meter/preview',
+    'POST consumers/*/plan/preview',
+    'POST consumers/*/preview',
   ],
   Finance: [
     'GET exports/payments',
@@ -34,6 +42,8 @@ const LEAST_ROLES = {
     'POST meters/*/accept-counter',
     'POST meters/*/accept-settings',
     'POST invoices/*/explain',
+    'POST supplies/*/settle',
+    'POST supplies/*/settle/preview',
   ],
   Admin: [
     'GET staff',
@@ -43,6 +53,9 @@ const LEAST_ROLES = {
     'POST plans',
     'POST meters',
     'POST readings',
+    'POST stock',
+    'POST moves',
+    'POST replacements',
   ],
 };
 

@@ -116,7 +116,7 @@ function Caller({ complaint }: { complaint: Complaint }) {
         />
         <Loaded query={supply}>
           {loaded => {
-            const [tone, headline] = adviceFor(loaded.money);
+            const [tone, headline] = adviceFor(loaded);
             return <p className={`banner ${tone}`}>{headline}</p>;
           }}
         </Loaded>

@@ -132,7 +132,7 @@ export function Complaints() {
       ) : queue[0] && !pages.isFetching ? (
         <Redirect to={complaintPage(queue[0].reference)} replace />
       ) : (
-        <div className="panel">
+        <div className="panel" hidden={pages.data?.length !== 0}>
           <Empty icon="complaint">
             New complaints appear here by themselves, leaks first.
           </Empty>

@@ -34,8 +34,15 @@ const Comparison = ({
         {count(differenceCount, 'difference')}
         {from && to && ` from ${day(from)} to ${day(to)}`}
       </h3>
-      {differenceCount > 0 && linkTo('/work/differences', 'Credit or refund')}
+      {differences.some(({ kind }) => kind === 'NotCredited') &&
+        linkTo('/work/differences', 'Credit or refund')}
     </div>
+    {differenceCount > 0 && (
+      <p className="soft">
+        Money that came and was never credited is settled here. Take any other
+        difference up with the processor.
+      </p>
+    )}
     <Table
       items={differences}
       whenEmpty="The file and our payments agree."

@@ -2,6 +2,9 @@ import type { SettlementResult } from '@smart-gas-meter/domain/wire/settlements'
 import type { RejectedRow } from '@smart-gas-meter/domain/wire/supplierData';
 import {
   METERS_FILE,
+  MOVES_FILE,
+  REPLACEMENTS_FILE,
+  STOCK_FILE,
   READINGS_FILE,
   SETTLEMENT_FILE,
 } from '@smart-gas-meter/sheets/kinds';
@@ -68,5 +71,29 @@ export const FILE_KINDS = [
     sheet: READINGS_FILE,
     send: (readings, { headers }) =>
       api.POST('/backoffice/readings', { body: { readings }, headers }),
+  }),
+  fileKind({
+    name: 'Stock',
+    about: 'Registers spare meters, ready to replace others.',
+    call: 'POST /backoffice/stock',
+    sheet: STOCK_FILE,
+    send: (meters, { headers }) =>
+      api.POST('/backoffice/stock', { body: { meters }, headers }),
+  }),
+  fileKind({
+    name: 'Moves',
+    about: 'Records a move for each row, at once and with no preview.',
+    call: 'POST /backoffice/moves',
+    sheet: MOVES_FILE,
+    send: (rows, { headers }) =>
+      api.POST('/backoffice/moves', { body: { rows }, headers }),
+  }),
+  fileKind({
+    name: 'Replacements',
+    about: 'Replaces a meter for each row, at once and with no preview.',
+    call: 'POST /backoffice/replacements',
+    sheet: REPLACEMENTS_FILE,
+    send: (rows, { headers }) =>
+      api.POST('/backoffice/replacements', { body: { rows }, headers }),
   }),
 ] as const;

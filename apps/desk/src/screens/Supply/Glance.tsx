@@ -8,7 +8,7 @@ import { adviceFor } from './wording';
 /** The answer to "I paid, and I have no gas". */
 export function Glance({ supply }: { supply: Supply }) {
   const { money: position, closedAt, valveOpen, lastHeardAt } = supply;
-  const [tone, headline, detail] = adviceFor(position);
+  const [tone, headline, detail] = adviceFor(supply);
   const hasGas = position.gasOn && valveOpen;
   const waiting = position.tokens.filter(({ place }) => place === 'Waiting');
   return (

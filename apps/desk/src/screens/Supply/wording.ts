@@ -1,3 +1,4 @@
+import { owingWords } from '../../acts/handoverActs';
 import type { Tone } from '../../common/Tag';
 import type { Payment, PaymentFile, Supply } from '../../networking/records';
 import { inWords, money } from '../../utils/format';
@@ -39,12 +40,12 @@ function deliveryAdvice({
 }
 
 /** The clerk's words for the step that the server has worked out. */
-export function adviceFor(position: Position): Advice {
+export function adviceFor({ money: position, owed }: Supply): Advice {
   const advice: Record<Position['nextStep'], Advice> = {
     SupplyClosed: [
       'neutral',
       'This customer has moved out',
-      'Their records stay here to read. Nobody can pay into this supply.',
+      `${Number(owed) ? owingWords(owed) : 'Nothing is owed'}. Nobody can pay into this supply.`,
     ],
     AskSupplier: OUR_MOVE[position.supplierReason ?? ''] ?? NEEDS_METER,
     DeliverCredit: deliveryAdvice(position),
@@ -71,7 +72,7 @@ export function adviceFor(position: Position): Advice {
     Nothing: [
       'good',
       'All that was paid is on the meter',
-      'If there is still no gas, the cause is not money.',
+      'If the caller has paid more than shows below, search for the reference on their receipt.',
     ],
   };
   return advice[position.nextStep];

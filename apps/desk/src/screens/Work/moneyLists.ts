@@ -1,4 +1,5 @@
 import { offer } from '../../acts/ActButton';
+import { owingWords, settleWithLeaver } from '../../acts/handoverActs';
 import {
   creditDifference,
   explainDifference,
@@ -16,8 +17,8 @@ import type { Columns } from '../../common/Table';
 import type { Paging } from '../../hooks/usePages';
 import { api } from '../../networking/api';
 import type { Difference, PaymentFile } from '../../networking/records';
-import { money } from '../../utils/format';
-import { paymentPage } from '../../utils/places';
+import { day, money } from '../../utils/format';
+import { paymentPage, supplyPage } from '../../utils/places';
 import { failureOf } from '../Supply/wording';
 import { workList } from './workList';
 
@@ -99,6 +100,19 @@ export const MONEY_LISTS = {
             'Put right': explainDifference(one),
           }),
       },
+    },
+  }),
+  owed: workList({
+    name: 'Owed after a move',
+    remedy:
+      'These customers left with credit or a debt. Finance pays or collects it, then records that here.',
+    load: (query: Paging) => api.GET('/backoffice/owed', { params: { query } }),
+    columns: {
+      Customer: one =>
+        twoLines(linkTo(supplyPage(one.meterId), one.customerName), one.mobile),
+      Left: one => day(one.closedAt),
+      Owed: { end: one => owingWords(one.owed) },
+      Remedy: { end: one => offer({ Settle: settleWithLeaver(one) }) },
     },
   }),
 };
