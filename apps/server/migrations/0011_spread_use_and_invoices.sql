@@ -29,7 +29,7 @@ ALTER TABLE "statements" ADD COLUMN "estimated_days" jsonb DEFAULT '[]'::jsonb N
 ALTER TABLE "statements" ADD COLUMN "tax_lines" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "statements" ADD COLUMN "lines" jsonb;--> statement-breakpoint
 ALTER TABLE "statements" ADD COLUMN "unexplained" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
-ALTER TABLE "statements" ADD COLUMN "carried" jsonb;--> statement-breakpoint
+ALTER TABLE "statements" ADD COLUMN "left_off" jsonb;--> statement-breakpoint
 ALTER TABLE "statement_findings" ADD CONSTRAINT "statement_findings_statement_id_statements_id_fk" FOREIGN KEY ("statement_id") REFERENCES "public"."statements"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "late_use_supply_id_index" ON "late_use" USING btree ("supply_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_unusual" ON "ledger_entries" USING btree ("device_id") WHERE from_place <> 'Gateway' and cause <> 'Delivered';--> statement-breakpoint
@@ -45,7 +45,7 @@ UPDATE statements SET
 	meters = jsonb_build_array(jsonb_build_object('serial', meter.serial,
 		'startLitres', opening_litres, 'endLitres', closing_litres, 'until', NULL, 'unreadSince', NULL)),
 	lines = jsonb_build_array(jsonb_build_object('cause', 'Unitemised', 'amount', adjustment)),
-	carried = jsonb_build_object('balance', closing_balance,
+	left_off = jsonb_build_object('balance', closing_balance,
 		'chargedThrough', ((month || '-01')::date + interval '1 month - 1 day')::date,
 		'signedAt', (date_part('epoch', statements.last_reading_at) * 1000)::bigint,
 		'adjusted', '[]'::jsonb, 'handovers', '{}'::jsonb, 'overcharge', 0)
@@ -56,7 +56,7 @@ ALTER TABLE "statements"
 	ALTER COLUMN "consumer_number" SET NOT NULL,
 	ALTER COLUMN "meters" SET NOT NULL,
 	ALTER COLUMN "lines" SET NOT NULL,
-	ALTER COLUMN "carried" SET NOT NULL;--> statement-breakpoint
+	ALTER COLUMN "left_off" SET NOT NULL;--> statement-breakpoint
 -- Gas that is neither stated yet nor from a later month arrived late. A first supply has its device's id.
 INSERT INTO late_use (supply_id, month, litres, cost)
 SELECT devices.id, stated.month, late.litres, late.cost

@@ -73,7 +73,7 @@ export interface Report {
   logged?: keyof typeof LOGGED_FLAGS;
 }
 
-const UPKEEP_FLAG = 8;
+const MANAGED_FLAG = 8;
 const LOGGED_FLAGS = { Midnight: 16, Settings: 32 } as const;
 
 export const viewOf = (bytes: Uint8Array) =>
@@ -125,7 +125,7 @@ export function encodeReportBody(report: Report): Uint8Array {
     (report.valveOpen ? 1 : 0) |
     (report.tamper ? 2 : 0) |
     (report.lowBattery ? 4 : 0) |
-    (report.isManaged ? UPKEEP_FLAG : 0) |
+    (report.isManaged ? MANAGED_FLAG : 0) |
     (report.logged ? LOGGED_FLAGS[report.logged] : 0);
   bytes.set([PROTOCOL_VERSION, ...OUTCOME_BYTES[report.outcome], flags]);
   view.setUint32(4, report.counter);
@@ -170,7 +170,7 @@ export function decodeReport(bytes: Uint8Array): Report | null {
     creditTotal,
     tid: (view.getUint8(32) << 16) | view.getUint16(33),
   };
-  if (flags & UPKEEP_FLAG) report.isManaged = true;
+  if (flags & MANAGED_FLAG) report.isManaged = true;
   if (flags & LOGGED_FLAGS.Midnight) report.logged = 'Midnight';
   if (flags & LOGGED_FLAGS.Settings) report.logged = 'Settings';
   return report;

@@ -11,7 +11,7 @@ import type { SeriesChanges } from './seriesChanges';
 import type { Excerpt, ExcerptWanted } from './excerpts';
 import { closeSeries, walk, type Rules } from './walk';
 
-const LONGEST_STRETCH = 5_000;
+const MOST_READINGS_AT_ONCE = 5_000;
 
 /** Work left on a meter whose new readings are late or in doubt. */
 export interface Revision extends ExcerptWanted {
@@ -34,7 +34,7 @@ export function revisionFor(
       pending,
       from,
       before: LOOK_AHEAD,
-      after: Math.min(after, LONGEST_STRETCH),
+      after: Math.min(after, MOST_READINGS_AT_ONCE),
     }
   );
 }
@@ -89,6 +89,6 @@ export function revise(
     pending: left,
     from: next,
     before: 0,
-    after: Math.min(after * 4, LONGEST_STRETCH),
+    after: Math.min(after * 4, MOST_READINGS_AT_ONCE),
   };
 }

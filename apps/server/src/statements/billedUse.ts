@@ -25,7 +25,7 @@ export type BilledUse = {
 function firstDayWanted(calendar: Calendar, period: Period) {
   const { previous, first, firstDay } = period;
   if (!previous) return firstDay;
-  const { signedAt } = previous.carried;
+  const { signedAt } = previous.leftOff;
   const hasNewBalance =
     (first.device.reportedAt ?? 0) > signedAt || hasEnded(first, period);
   return hasNewBalance ? calendar.dateOf(new Date(signedAt)) : firstDay;

@@ -55,7 +55,7 @@ export async function firstBalanceShortfall(
 ): Promise<Money> {
   const key = startKey(installation);
   const [period] = await readPeriods(tx, calendar, [installation.supplyId]);
-  if (!period || period.previous?.carried.handovers[key]) return 0;
+  if (!period || period.previous?.leftOff.handovers[key]) return 0;
   const positionAt = await readPositions(
     tx,
     { calendar, book: await readRateBook(tx) },
@@ -81,6 +81,6 @@ export async function issueClosingStatement(
     if (!issued?.period.supply.closedAt)
       throw new Error('Only a closed supply has a closing statement');
     if (issued.period.isFinal)
-      return issued.statement.carried.balance + issued.givenBack;
+      return issued.statement.leftOff.balance + issued.givenBack;
   }
 }

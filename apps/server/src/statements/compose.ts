@@ -11,7 +11,7 @@ import { datesBetween, daysOf } from './months';
 import type { Period } from './periods';
 import type { PositionAt } from './positions';
 import { reckon } from './reckoning';
-import type { Stretch } from './standing';
+import type { MeterPeriod } from './meterPeriods';
 import type { StatedMeter, StatedSupplier, StatementRow } from './tables';
 import { sumOf, total } from './total';
 
@@ -28,8 +28,8 @@ export interface Composed {
   givenBack: Money;
 }
 
-function statedMeter(period: Period, stretch: Stretch): StatedMeter {
-  const { installed, start, end } = stretch;
+function statedMeter(period: Period, served: MeterPeriod): StatedMeter {
+  const { installed, start, end } = served;
   const until = hasEnded(installed, period) ? installed.until : null;
   const wasUnread = until !== null && until - end.readAt > STAMP_DOUBT_MS;
   return {
@@ -94,7 +94,7 @@ export function composeStatement(
     customerName: supply.customerName,
     address: supply.address,
     consumerNumber: supply.consumerNumber,
-    meters: exact.stretches.map(stretch => statedMeter(period, stretch)),
+    meters: exact.meterPeriods.map(served => statedMeter(period, served)),
     planName: [...new Set(planNames)].join(', then '),
     openingLitres:
       start.litres ?? (end.litres === null ? null : end.litres - used),
@@ -110,7 +110,7 @@ export function composeStatement(
     lines: asShown([...caused, { cause: 'Rounding', amount: rounding }]),
     unexplained: amountFor(caused, 'Unexplained'),
     creditTotal: end.creditTotal,
-    carried: { ...exact.carried, overcharge: overcharge - givenBack },
+    leftOff: { ...exact.leftOff, overcharge: overcharge - givenBack },
   };
   return { period, statement, givenBack };
 }

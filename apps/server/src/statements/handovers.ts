@@ -84,7 +84,7 @@ export function handoverCorrections(
     const surplus = ownBalance + adjusted - creditTotal - recorded;
     const amount = cause === 'FirstBalance' ? surplus : -surplus;
     if (amount !== 0) soFar[key] = amount;
-    const stated = period.previous?.carried.handovers[key] ?? 0;
+    const stated = period.previous?.leftOff.handovers[key] ?? 0;
     return { cause, amount: amount - stated };
   });
   return { soFar, lines };

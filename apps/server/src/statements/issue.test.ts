@@ -109,14 +109,14 @@ test('R3: readings either side of midnight go to their own months, and one on th
 
 test('what arrives late is a prior-period line, and the issued statement stands', async () => {
   const meter = await addMeter(server);
-  const carried = live(meter, '2027-01-30T10:00', {
+  const lateReport = live(meter, '2027-01-30T10:00', {
     litres: 4_000,
     credit: 500,
   });
   await sweepAt(server, FEBRUARY);
   const [january] = await statementsOf(server, meter);
 
-  await hearReports(server, meter, [carried]);
+  await hearReports(server, meter, [lateReport]);
   await heard(meter, '2027-02-10T10:00', { litres: 1_000 });
   await sweepAt(server, MARCH);
   const [same, february] = await statementsOf(server, meter);

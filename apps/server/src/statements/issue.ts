@@ -14,7 +14,7 @@ import { monthAfter } from './months';
 import { readPeriods } from './periods';
 import { readPositions } from './positions';
 import { endOf } from './schedule';
-import { momentsOf } from './standing';
+import { momentsOf } from './meterPeriods';
 import { statements } from './tables';
 
 /** Between pages, so that customers' calls have the process and the locks to themselves. */

@@ -27,7 +27,7 @@ const handedOn = {
   closingLitres: statements.closingLitres,
   closingBalance: statements.closingBalance,
   creditTotal: statements.creditTotal,
-  carried: statements.carried,
+  leftOff: statements.leftOff,
 };
 
 /** The time that a supply's next statement covers. Instants are Unix milliseconds. */

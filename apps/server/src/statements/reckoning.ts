@@ -19,7 +19,11 @@ import { adjustmentLines, namedCredit } from './ledgerLines';
 import { amountFor, linesSince, type BalanceLine } from './lines';
 import type { Period } from './periods';
 import type { PositionAt } from './positions';
-import { creditAtStart, stretchesOf, type Stretch } from './standing';
+import {
+  creditAtStart,
+  meterPeriodsOf,
+  type MeterPeriod,
+} from './meterPeriods';
 import { sumOf, total } from './total';
 
 /** What the meter took beyond the plan's price, or for others' time, is the customer's. What it failed to take stays theirs too. */
@@ -29,7 +33,7 @@ function allowancesFor(
   prices: Prices,
   period: Period & BilledUse,
   positionAt: PositionAt,
-  { installed, start, end }: Stretch,
+  { installed, start, end }: MeterPeriod,
 ): Allowance[] {
   if (end.signedAt <= start.signedAt) return [];
   const between: [number, number] = [start.signedAt, end.signedAt];
@@ -57,14 +61,18 @@ export function reckon(
 ) {
   const { calendar, book } = prices;
   const { previous, terms, firstDay, lateLitres, lateCost } = period;
-  const { start, end, stretches } = stretchesOf(calendar, period, positionAt);
+  const { start, end, meterPeriods } = meterPeriodsOf(
+    calendar,
+    period,
+    positionAt,
+  );
   const days = period.days.filter(({ date }) => date >= firstDay);
-  const fixedCharge = total(stretches, stretch =>
+  const fixedCharge = total(meterPeriods, served =>
     fixedChargeBetween(
       prices,
-      [stretch.installed],
-      stretch.start.chargedThrough,
-      stretch.end.chargedThrough,
+      [served.installed],
+      served.start.chargedThrough,
+      served.end.chargedThrough,
     ),
   );
 
@@ -79,7 +87,7 @@ export function reckon(
   const adjusted = linesSince(
     period.installed.flatMap(one => adjustmentLines(one, period.endsAt)),
   );
-  const adjustments = linesSince(adjusted, previous?.carried.adjusted);
+  const adjustments = linesSince(adjusted, previous?.leftOff.adjusted);
   // A leaver's token that was keyed in and taken off again is none of this customer's business.
   const hidden = Math.min(
     Math.max(0, added),
@@ -103,7 +111,7 @@ export function reckon(
   const lines = [
     ...known,
     ...explain(end.balance - expected, () => [
-      ...stretches.flatMap(one =>
+      ...meterPeriods.flatMap(one =>
         allowancesFor(prices, period, positionAt, one),
       ),
       allowanceOf('LastBalance', [
@@ -117,16 +125,16 @@ export function reckon(
   return {
     start,
     end,
-    stretches,
+    meterPeriods,
     days,
     credit,
     lateCredit,
     fixedCharge,
     lines,
     overcharge:
-      (previous?.carried.overcharge ?? 0) +
+      (previous?.leftOff.overcharge ?? 0) +
       total([...GIVEN_BACK], cause => Math.max(0, -amountFor(lines, cause))),
-    carried: {
+    leftOff: {
       balance,
       chargedThrough,
       signedAt,

@@ -54,7 +54,7 @@ export interface StatedMeter {
 }
 
 /** Where a statement left off, unrounded. */
-interface Carried {
+interface LeftOff {
   balance: Money;
   chargedThrough: CalendarDate;
   signedAt: number;
@@ -121,7 +121,7 @@ export const statements = pgTable(
 
     /** What has been stated so far, exactly. The next statement goes on from these. */
     creditTotal: bigCount().notNull(),
-    carried: jsonb().$type<Carried>().notNull(),
+    leftOff: jsonb().$type<LeftOff>().notNull(),
   },
   table => [
     unique().on(table.supplyId, table.month),

@@ -136,7 +136,7 @@ test(
         one.lines.forEach(({ cause }) => causes.add(cause));
         numbers.push(one.number);
 
-        givenBack = amountFor(one.carried.adjusted, 'GivenBack');
+        givenBack = amountFor(one.leftOff.adjusted, 'GivenBack');
         const meter = home.monthEnds[month];
         if (!meter) continue;
         const onItsWay = givenBack - (meter.settings?.given ?? 0);

@@ -4,7 +4,11 @@ import type { StatementRow } from '../tables';
 import { hasLateGas, LINE_LABELS } from './ledgers';
 import { when, type Writers } from './wording';
 
-function standingNote(statement: StatementRow, due: Money, { money }: Writers) {
+function amountDueNote(
+  statement: StatementRow,
+  due: Money,
+  { money }: Writers,
+) {
   const { isFinal, closingBalance } = statement;
   if (due > 0)
     return isFinal
@@ -55,21 +59,21 @@ export const notesOn = (
   due: Money,
   write: Writers,
 ) => [
-  standingNote(statement, due, write),
+  amountDueNote(statement, due, write),
   ...meterNotes(statement, write),
   ...statement.lines.flatMap(line => {
     const reason = reasonFor(line, statement.isFinal);
     return reason ? [`${LINE_LABELS[line.cause]}: ${reason}`] : [];
   }),
   ...when(
-    statement.carried.awaitsAdjustment === true,
+    statement.leftOff.awaitsAdjustment === true,
     'The closing balance includes an adjustment that had not reached your meter. If a Bluetooth sync does not bring it, call us.',
   ),
   ...when(
     hasLateGas(statement) || statement.lateCredit !== 0,
     'Prior-period lines come from readings that reached us after an earlier statement was issued.',
   ),
-  `Last reading up to the period's end: ${write.time(statement.lastReadingAt)}. The fixed charge runs to ${write.day(statement.carried.chargedThrough)}.`,
+  `Last reading up to the period's end: ${write.time(statement.lastReadingAt)}. The fixed charge runs to ${write.day(statement.leftOff.chargedThrough)}.`,
   [
     ...when(
       statement.estimatedDays.length > 0,

@@ -8,7 +8,7 @@ import type { Moment, PositionAt } from './positions';
 import { sumOf, total } from './total';
 
 /** A supply's account on one meter at one instant, unrounded. */
-export interface Standing {
+interface AccountFigures {
   litres: Litres | null;
   balance: Money;
   /** Counted on from its first meter's lifetime total, through every replacement. */
@@ -19,10 +19,10 @@ export interface Standing {
 }
 
 /** The part of a period that one meter served. */
-export interface Stretch {
+export interface MeterPeriod {
   installed: Installed;
-  start: Standing;
-  end: Standing & { readAt: number; awaitsAdjustment: boolean };
+  start: AccountFigures;
+  end: AccountFigures & { readAt: number; awaitsAdjustment: boolean };
 }
 
 const momentOf = (one: Installed, at: number, day: CalendarDate): Moment => ({
@@ -69,16 +69,16 @@ export function creditAtStart(period: Period, positionAt: PositionAt) {
   };
 }
 
-function standingAtStart(
+function figuresAtStart(
   calendar: Calendar,
   period: Period,
   positionAt: PositionAt,
   one: Installed,
-): Standing {
+): AccountFigures {
   const { previous, first } = period;
   if (previous && one === first) {
-    const { closingLitres, creditTotal, carried } = previous;
-    return { ...carried, litres: closingLitres, creditTotal };
+    const { closingLitres, creditTotal, leftOff } = previous;
+    return { ...leftOff, litres: closingLitres, creditTotal };
   }
   const moment = startOf(calendar, one);
   const isHandover = one.from > one.device.openedAt;
@@ -91,12 +91,12 @@ function standingAtStart(
   };
 }
 
-function standingAtEnd(
+function figuresAtEnd(
   calendar: Calendar,
   period: Period,
   positionAt: PositionAt,
   one: Installed,
-): Stretch['end'] {
+): MeterPeriod['end'] {
   const ending = hasEnded(one, period) ? endingOf(calendar, one) : null;
   const position = positionAt(ending ?? closing(period));
   const { chargedThrough, readAt } = position;
@@ -132,17 +132,17 @@ function standingAtEnd(
 }
 
 /** A period meter by meter, with where the whole of it starts and ends. */
-export function stretchesOf(
+export function meterPeriodsOf(
   ...facts: [calendar: Calendar, period: Period, positionAt: PositionAt]
 ) {
   const [, period] = facts;
   return {
-    start: standingAtStart(...facts, period.first),
-    end: standingAtEnd(...facts, period.last),
-    stretches: servingIn(period).map((installed): Stretch => ({
+    start: figuresAtStart(...facts, period.first),
+    end: figuresAtEnd(...facts, period.last),
+    meterPeriods: servingIn(period).map((installed): MeterPeriod => ({
       installed,
-      start: standingAtStart(...facts, installed),
-      end: standingAtEnd(...facts, installed),
+      start: figuresAtStart(...facts, installed),
+      end: figuresAtEnd(...facts, installed),
     })),
   };
 }
