@@ -152,7 +152,7 @@ test.describe('on a phone that is set to Hindi', () => {
     await page.setViewportSize({ width: PHONES[0].width, height: 1400 });
     await phone.open();
     await tap('गैस की गंध');
-    await sees('सबको बाहर निकालें', 'whole-leak');
+    await sees('सबको लेकर बाहर निकलें', 'whole-leak');
     await tap('वापस');
     await tap(/^माँ का घर/);
     await sees('आख़िरी सिंक', 'whole-meter');

@@ -28,7 +28,7 @@ export const complaints: Translation['complaints'] = {
   cannotOpen: 'यह फ़ोन इसे खोल नहीं पाया। {{contact}} पर संपर्क करें।',
   leak: {
     title: 'गैस की गंध आ रही है?',
-    act: 'पहले बाहर निकलें, फिर हमें कॉल करें',
+    act: 'बाहर निकलकर हमें कॉल करें',
     helpline: 'इमरजेंसी हेल्पलाइन',
     call: 'हेल्पलाइन पर कॉल करें',
     callSpoken: 'हेल्पलाइन पर कॉल करें, {{number}}',
@@ -36,7 +36,7 @@ export const complaints: Translation['complaints'] = {
       flames: {
         title: 'न आग जलाएँ, न स्विच छुएँ',
         detail:
-          'चूल्हा, दीया और हर तरह की आग बुझा दें। बीड़ी-सिगरेट न पिएँ। बिजली की कोई भी चीज़ न चालू करें, न बंद करें।',
+          'चूल्हा, दीया, अगरबत्ती, सब बुझा दें। माचिस, लाइटर या बीड़ी-सिगरेट न जलाएँ। बिजली की कोई भी चीज़ न चालू करें, न बंद करें।',
       },
       valve: {
         title: 'गैस बंद करें',
@@ -44,13 +44,13 @@ export const complaints: Translation['complaints'] = {
       },
       air: { title: 'दरवाज़े और खिड़कियाँ खोलें', detail: 'पंखा या एग्ज़ॉस्ट न चलाएँ।' },
       leave: {
-        title: 'सबको बाहर निकालें',
+        title: 'सबको लेकर बाहर निकलें',
         detail:
           'फ़ोन सिर्फ़ बाहर जाकर इस्तेमाल करें। जब तक हम न कहें कि खतरा टल गया है, अंदर न जाएँ।',
       },
     },
     notInstead: 'सिर्फ़ शिकायत काफ़ी नहीं है, कॉल ज़रूर करें।',
-    still: 'अब भी गैस की गंध है? बाहर निकलें, फिर हमें कॉल करें',
+    still: 'अब भी गैस की गंध है? बाहर निकलकर हमें कॉल करें',
     complain: 'शिकायत भी दर्ज करें',
     carryOn: 'शिकायत जारी रखें',
   },
@@ -171,7 +171,8 @@ export const complaints: Translation['complaints'] = {
     TooManyComments:
       'इस शिकायत में और बदलाव या कमेंट नहीं हो सकते। कुछ और कहना हो तो नई शिकायत करें।',
     AlreadyReopened: 'शिकायत पहले ही दोबारा खोली जा चुकी थी।',
-    ReopenTimeOver: 'यह हमें दोबारा खोलने के {{days}} दिन बीतने के बाद मिला।',
+    ReopenTimeOver:
+      'यह हमें देर से मिला। शिकायत {{days}} दिन के अंदर ही दोबारा खोली जा सकती है।',
     TooManyPhotos: 'शिकायत में पहले से {{most}} फ़ोटो हैं।',
     PhotoTooLarge: 'यह {{megabytes}} MB से बड़ी है।',
     PhotoTooManyPixels: 'यह {{megapixels}} मेगापिक्सेल से बड़ी है।',
@@ -196,7 +197,7 @@ export const complaints: Translation['complaints'] = {
     take: 'फ़ोटो खींचें',
     choose: 'गैलरी से चुनें',
     starting: 'कैमरा खुल रहा है। कुछ न दिखे तो गैलरी से चुनें।',
-    shutter: 'खींचें',
+    shutter: 'फ़ोटो लें',
     numbered: 'फ़ोटो {{number}}',
     view: 'फ़ोटो {{number}} देखें',
     remove: 'फ़ोटो {{number}} हटाएँ',
@@ -248,7 +249,7 @@ export const complaints: Translation['complaints'] = {
     entry: {
       Open: 'शिकायत मिल गई',
       InProgress: 'हम इस पर काम कर रहे हैं',
-      Resolved: 'हल बताई गई',
+      Resolved: 'हमारी तरफ़ से हल हो गई',
       Closed: 'अपने आप बंद हुई',
       Reopened: 'आपने इसे दोबारा खोला',
       revised: 'आपने इसे सुधारा',
@@ -278,7 +279,8 @@ export const complaints: Translation['complaints'] = {
     noteTooLong: 'नोट छोटा करें, फिर दोबारा खोलें।',
     action: 'दोबारा खोलें',
     used: 'शिकायत एक ही बार दोबारा खोली जा सकती है, और यह खोली जा चुकी है।',
-    tooLate: 'यह शिकायत दोबारा खोलने के {{days}} दिन बीत चुके हैं।',
+    tooLate:
+      'शिकायत {{days}} दिन के अंदर ही दोबारा खोली जा सकती है, और वह समय निकल चुका है।',
     followUpAdvice:
       '{{reason}} आगे की शिकायत दर्ज करें, उसके साथ हमें यह पूरा ब्योरा भी दिखेगा।',
     followedUp: '{{reason}} आपने इसके आगे शिकायत {{reference}} दर्ज की है।',

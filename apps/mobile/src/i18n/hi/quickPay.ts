@@ -24,7 +24,7 @@ export const quickPay: Translation['quickPay'] = {
     continue: 'आगे बढ़ें',
     check:
       'नाम और मीटर का सीरियल नंबर मिला लें। रिचार्ज दूसरे मीटर में नहीं भेजा जा सकता।',
-    notFound: 'इस नंबर का कोई मीटर नहीं है। बिल से नंबर मिला लें।',
+    notFound: 'इस नंबर का कोई मीटर नहीं है। बिल पर लिखा नंबर फिर देख लें।',
     problem: {
       Empty: 'उपभोक्ता नंबर डालें।',
       NotDigits: 'सिर्फ़ अंक डालें।',
@@ -73,7 +73,7 @@ export const quickPay: Translation['quickPay'] = {
         action: 'वह पेमेंट देखें',
       },
       waiting: {
-        title: 'एक रिचार्ज पहले से पहुँचना बाकी है',
+        title: 'पिछला रिचार्ज अभी पहुँचना बाकी है',
         message:
           '{{amount}} का पेमेंट हो चुका है और मीटर तक पहुँचना बाकी है। और पेमेंट करने से वह जल्दी नहीं पहुँचेगा।',
         action: 'अभी सिंक करें',
@@ -158,7 +158,7 @@ export const quickPay: Translation['quickPay'] = {
     },
     gone: {
       title: 'यह पेमेंट अब जारी नहीं है',
-      message: 'यह आपको मीटर के पिछले पेमेंट में मिलेगा।',
+      message: 'यह आपको मीटर के “पिछले पेमेंट” में मिलेगा।',
     },
     newBalance: 'नया बैलेंस',
     dateAndReference: '{{date}} · {{reference}}',
