@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { launchApp, setOnline, tap } from './fixtures/app';
+import { goTo, launchApp, setOnline, tap } from './fixtures/app';
 import { openSyncWith } from './fixtures/bluetooth';
-import { lookUp, reachGateway, serverSettles } from './fixtures/topUp';
+import {
+  lookUp,
+  passTime,
+  reachGateway,
+  serverSettles,
+} from './fixtures/topUp';
 
 jest.mock('../src/sync/phoneLink', () => require('./fixtures/fakeMeterLink'));
 
@@ -29,9 +34,24 @@ describe.each([
       screen.getByLabelText(
         'Token 0 1 2 3, 4 5 6 7, 8 9 0 1, 2 3 4 5, 6 7 8 9',
       ),
-    ).toBeOnTheScreen();
+    ).toBe(screen.getByText('0123 4567 8901 2345 6789'));
     await serverSettles('Success', 'DeliveredRemote');
     said('Credit is on your meter');
+  });
+
+  test('a screen that another covers keeps quiet', async () => {
+    await reachGateway();
+    await serverSettles('Success', 'Issued');
+    await goTo('LeakNotice');
+    AccessibilityInfo[method].mockClear();
+    await serverSettles('Success', 'DeliveredRemote');
+    await passTime(60_000);
+    expect(
+      screen.getByText('Credit is on your meter', {
+        includeHiddenElements: true,
+      }),
+    ).toBeOnTheScreen();
+    expect(AccessibilityInfo[method]).not.toHaveBeenCalled();
   });
 
   test("a sync's result is read out, and then that the supplier has it", async () => {

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { announce } from 'src/utils/announce';
 
 /**
@@ -9,7 +10,10 @@ export function useAnnouncement(
   ...parts: (string | false | null | undefined)[]
 ) {
   const words = parts.filter(Boolean).join('. ');
+  const screen = useContext(NavigationContext);
+  // Screens lower in the stack go on changing, and would talk over the one in view.
+  const inView = useEffectEvent(() => screen?.isFocused() ?? true);
   useEffect(() => {
-    if (words) announce(words);
+    if (words && inView()) announce(words);
   }, [words]);
 }

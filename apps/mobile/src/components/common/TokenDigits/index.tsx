@@ -14,12 +14,11 @@ const TokenDigits = ({ token }: { token: string }) => {
   const groups = tokenGroups(token);
   const digits = groups.map(group => [...group].join(' ')).join(', ');
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={t('common.tokenSpoken', { digits })}
-      style={useStyles().well}>
+    <View style={useStyles().well}>
       <Label
+        // Named here, since TalkBack stops on selectable text even inside a named view.
+        role="group"
+        aria-label={t('common.tokenSpoken', { digits })}
         size={roomy ? 'heading' : 'large'}
         weight="semibold"
         centred
