@@ -85,6 +85,7 @@ test('a change of mind after a lost reply still reaches the account', async () =
 test.each([
   ['hi-IN', null, 'hi'],
   ['hi-IN', 'en', 'en'],
+  ['hi-Latn-IN', null, null],
   ['en-IN', null, null],
   ['en-IN', 'hi', 'hi'],
 ])(
