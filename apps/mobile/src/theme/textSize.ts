@@ -5,8 +5,8 @@ import { MOST_FONT_SCALE } from './lettering';
 const CRAMPED_UNDER = 300;
 
 /** How much the system's text size enlarges ours. */
-export const useTextScale = () =>
-  Math.min(useWindowDimensions().fontScale, MOST_FONT_SCALE);
+export const useTextScale = (most = MOST_FONT_SCALE) =>
+  Math.min(useWindowDimensions().fontScale, most);
 
 /** The width of a screen that would hold as much at the usual text size. */
 export const useTextRoom = () => useWindowDimensions().width / useTextScale();

@@ -83,7 +83,8 @@ const useStyles = paletteStyles(palette => ({
   },
   wrong: { borderColor: palette.tones.problem.ink },
   next: { borderWidth: 2, borderColor: palette.accentInk },
-  input: { position: 'absolute', inset: 0, color: 'transparent' },
+  // Android takes 'transparent' for no colour given, and draws the text in black.
+  input: { position: 'absolute', inset: 0, color: '#FFFFFF00' },
 }));
 
 export default CodeBoxes;

@@ -6,11 +6,11 @@ import {
   corners,
   fontFamilies,
   gaps,
-  MOST_FONT_SCALE,
   paletteStyles,
   sizes,
   useCramped,
   usePalette,
+  useTextScale,
 } from 'src/theme';
 import Across from '../Across';
 import Down from '../Down';
@@ -46,6 +46,7 @@ const EntryField = ({
   const styles = useStyles();
   const palette = usePalette();
   const cramped = useCramped();
+  const fontSize = (prominent ? 24 : 16) * useTextScale();
   const [focused, setFocused] = useState(false);
   const Input = useContext(InsideSheet) ? BottomSheetTextInput : TextInput;
   return (
@@ -79,7 +80,7 @@ const EntryField = ({
           placeholderTextColor={palette.inkFaint}
           cursorColor={palette.accentInk}
           keyboardAppearance={palette.dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MOST_FONT_SCALE}
+          allowFontScaling={false}
           {...input}
           onFocus={event => {
             setFocused(true);
@@ -91,6 +92,7 @@ const EntryField = ({
           }}
           style={[
             styles.input,
+            { fontSize },
             prominent && styles.prominent,
             input.multiline && styles.lines,
           ]}
@@ -131,11 +133,10 @@ const useStyles = paletteStyles(palette => ({
     minHeight: sizes.control - 2,
     padding: 0,
     fontFamily: fontFamilies.regular,
-    fontSize: 16,
     color: palette.ink,
     includeFontPadding: false,
   },
-  prominent: { minHeight: 58, fontFamily: fontFamilies.semibold, fontSize: 24 },
+  prominent: { minHeight: 58, fontFamily: fontFamilies.semibold },
   lines: {
     minHeight: 132,
     paddingVertical: gaps.medium,

@@ -11,6 +11,9 @@ interface FigureProps {
   ink?: Ink;
 }
 
+/** Android gives a whole line the height of its last words, which would cut the figure. */
+const ON_THE_SAME_LINE = { lineHeight: undefined };
+
 /** One large figure under a capital label. It shrinks rather than lose digits. */
 const Figure = ({ label, value, unit, size = 'figure', ink }: FigureProps) => (
   <Down gap={gaps.hair} accessible>
@@ -25,7 +28,9 @@ const Figure = ({ label, value, unit, size = 'figure', ink }: FigureProps) => (
       minimumFontScale={0.6}>
       {value}
       {unit !== undefined && (
-        <Label weight="medium" ink="soft">{` ${unit}`}</Label>
+        <Label weight="medium" ink="soft" style={ON_THE_SAME_LINE}>
+          {` ${unit}`}
+        </Label>
       )}
     </Label>
   </Down>

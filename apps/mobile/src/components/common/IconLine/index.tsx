@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLettering } from 'src/hooks';
-import { gaps, type Lettering, useTextScale } from 'src/theme';
+import { gaps, type Lettering } from 'src/theme';
 import Across from '../Across';
 import Down from '../Down';
 import Icon from '../Icon';
@@ -14,7 +14,7 @@ interface IconLineProps extends ComponentProps<typeof Icon> {
 
 /** An icon that stays level with the first line of its words, at any text size. */
 const IconLine = ({ beside, children, ...icon }: IconLineProps) => {
-  const height = useLettering()[beside].lineHeight * useTextScale();
+  const height = useLettering(beside).lineHeight;
   return (
     <Across align="flex-start">
       <View style={[styles.icon, { height }]}>

@@ -1,11 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useLettering } from 'src/hooks';
-import {
-  fontFamilies,
-  type Lettering,
-  MOST_FONT_SCALE,
-  type Weight,
-} from 'src/theme';
+import { fontFamilies, type Lettering, type Weight } from 'src/theme';
 import { type Ink, useInk } from '../inks';
 
 interface LabelProps extends TextProps {
@@ -13,6 +8,7 @@ interface LabelProps extends TextProps {
   ink?: Ink;
   weight?: Weight;
   centred?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** All text goes through here, so that it takes the theme's lettering and inks. */
@@ -21,16 +17,19 @@ const Label = ({
   ink = 'main',
   weight,
   centred,
+  maxFontSizeMultiplier,
   style,
   ...text
 }: LabelProps) => (
   <Text
-    maxFontSizeMultiplier={MOST_FONT_SCALE}
+    allowFontScaling={false}
     {...text}
     style={[
-      useLettering(typeof text.children === 'string' ? text.children : '')[
-        size
-      ],
+      useLettering(
+        size,
+        typeof text.children === 'string' ? text.children : '',
+        maxFontSizeMultiplier,
+      ),
       { color: useInk(ink) },
       weight && { fontFamily: fontFamilies[weight] },
       centred && styles.centred,
