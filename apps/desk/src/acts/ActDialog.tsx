@@ -111,6 +111,9 @@ export function ActDialog({ act, onClose }: { act: Act; onClose(): void }) {
               onClick={goBack}>
               Back
             </button>
+            <button className="button" onClick={dismiss}>
+              Cancel
+            </button>
           </div>
         </div>
       )}

@@ -4,6 +4,7 @@ import { Facts } from '../common/Facts';
 import { api, dataOf } from '../networking/api';
 import type { Plan, Supply } from '../networking/records';
 import { count, day, inWords, money, tomorrow } from '../utils/format';
+import { rateOn } from '../utils/rates';
 import { act, WHY } from './act';
 import { sameTenant } from './sameTenant';
 
@@ -94,9 +95,7 @@ export const changePlan = (supply: Supply, plans: Plan[]) =>
         body,
       });
       const plan = plans.find(({ id }) => id === body.plan);
-      const price = plan?.rates.findLast(
-        ({ validFrom }) => validFrom <= body.from,
-      );
+      const price = plan && rateOn(plan, body.from);
       return (
         <Facts
           of={{

@@ -64,7 +64,9 @@ export const dataOf = async <Data>(call: Promise<{ data?: Data }>) =>
   (await call).data as Data;
 
 export const fetchFile = async (path: string) =>
-  (await send(new Request(path))).blob();
+  (await send(new Request(path))).blob().catch(() => {
+    throw new Error('The file was cut short, so it was not kept. Try again.');
+  });
 
 /** For the action log, on a call whose body takes no note. */
 export const because = (why: string) => ({

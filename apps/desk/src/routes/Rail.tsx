@@ -39,10 +39,11 @@ export function Rail({ supplierName }: { supplierName: string }) {
           key={section.path}
           href={section.path}
           className="choice"
+          title={`Key ${index + 1}`}
           aria-current={location.startsWith(section.path) && 'page'}>
           <Icon name={section.icon} />
           {section.name}
-          <kbd aria-hidden="true">{index + 1}</kbd>
+          {section.Tally && <section.Tally />}
         </Link>
       ))}
       <div className="member">

@@ -5,6 +5,7 @@ import { ActionLog } from '../screens/Admin/ActionLog';
 import { Plans } from '../screens/Admin/Plans';
 import { Staff } from '../screens/Admin/Staff';
 import { Complaints } from '../screens/Complaints';
+import { WaitingTally } from '../screens/Complaints/WaitingTally';
 import { Exports } from '../screens/Files/Exports';
 import { Uploads } from '../screens/Files/Uploads';
 import { Search } from '../screens/Search';
@@ -15,6 +16,7 @@ interface Section {
   icon: IconName;
   path: string;
   Screen: ComponentType;
+  Tally?: ComponentType;
   /** It is offered to those who may make this call. */
   call: Call;
 }
@@ -32,6 +34,7 @@ export const SECTIONS: Section[] = [
     icon: 'complaint',
     path: '/complaints',
     Screen: Complaints,
+    Tally: WaitingTally,
     call: 'GET /backoffice/complaints',
   },
   {

@@ -25,6 +25,13 @@ export const money = (amount: Decimal | number, currency = supplier.currency) =>
 export const count = (howMany: number, one: string, many = `${one}s`) =>
   `${howMany.toLocaleString(locale())} ${howMany === 1 ? one : many}`;
 
+/** An Indian mobile in the groups that it is read out in. Any other contact stays as it is. */
+export const phone = (contact: string) =>
+  contact.replace(/^\+91(\d{5})(\d{5})$/, '+91\u00a0$1\u00a0$2');
+
+export const actorName = (actor: string) =>
+  actor === 'key' ? 'Back-office key' : actor;
+
 export const dayAt = (ms = now()): CalendarDate =>
   new Date(ms).toLocaleDateString('sv', { timeZone: supplier.timeZone });
 

@@ -1,5 +1,5 @@
 import { ActButton, offer } from '../../acts/ActButton';
-import { addPlan, changePrice } from '../../acts/adminActs';
+import { addPlan, changePrice, changeTerms } from '../../acts/planActs';
 import { Empty } from '../../common/Empty';
 import { Loaded } from '../../common/Loaded';
 import { PageTitle } from '../../common/PageTitle';
@@ -9,11 +9,12 @@ import { Tag } from '../../common/Tag';
 import { useApi } from '../../networking/api';
 import type { Plan } from '../../networking/records';
 import { day, dayAt, money } from '../../utils/format';
+import { rateOn } from '../../utils/rates';
 
-function stateOf({ rates }: Plan, rate: Plan['rates'][number]) {
+function stateOf(plan: Plan, rate: Plan['rates'][number]) {
   const today = dayAt();
   if (rate.validFrom > today) return <Tag tone="notice">Coming</Tag>;
-  return rate === rates.findLast(({ validFrom }) => validFrom <= today) ? (
+  return rate === rateOn(plan, today) ? (
     <Tag tone="good">In force</Tag>
   ) : (
     <Tag tone="neutral">Ended</Tag>
@@ -23,7 +24,10 @@ function stateOf({ rates }: Plan, rate: Plan['rates'][number]) {
 const PlanPanel = ({ plan }: { plan: Plan }) => (
   <Panel
     title={plan.name}
-    aside={offer({ 'Change the price': changePrice(plan) })}>
+    aside={offer({
+      'Change the terms': changeTerms(plan),
+      'Change the price': changePrice(plan),
+    })}>
     <p className="soft">
       {plan.id} · includes {Number(plan.taxPercent)}% tax · warns below{' '}
       {money(plan.lowBalanceDefault)}

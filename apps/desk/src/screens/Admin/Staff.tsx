@@ -1,5 +1,5 @@
 import { ActButton, offer } from '../../acts/ActButton';
-import { removeMember, saveMember } from '../../acts/adminActs';
+import { removeMember, saveMember } from '../../acts/staffActs';
 import { Loaded } from '../../common/Loaded';
 import { PageTitle } from '../../common/PageTitle';
 import { Table, type Columns } from '../../common/Table';
@@ -7,34 +7,42 @@ import { useApi } from '../../networking/api';
 import type { Member } from '../../networking/records';
 import { day } from '../../utils/format';
 
-const COLUMNS: Columns<Member> = {
+const columnsFor = (staff: Member[]): Columns<Member> => ({
   'Name': member => member.name,
   'E-mail': member => member.email,
   'Role': member => member.role,
   'Added': member => day(member.addedAt),
   'Manage': {
     end: member =>
-      offer({ Change: saveMember(member), Remove: removeMember(member) }),
+      offer({
+        Change: saveMember(staff, member),
+        Remove: removeMember(member),
+      }),
   },
-};
+});
 
-export const Staff = () => (
-  <>
-    <PageTitle
-      title="Staff"
-      note="Each signs in with a code sent to their e-mail address.">
-      <ActButton act={saveMember()} look="main" />
-    </PageTitle>
-    <div className="panel stack">
-      <Loaded query={useApi('get', '/backoffice/staff')}>
-        {({ items }) => (
-          <Table
-            items={items}
-            columns={COLUMNS}
-            whenEmpty="There are no staff yet."
-          />
+export function Staff() {
+  const query = useApi('get', '/backoffice/staff');
+  return (
+    <>
+      <PageTitle
+        title="Staff"
+        note="Each signs in with a code sent to their e-mail address.">
+        {query.data && (
+          <ActButton act={saveMember(query.data.items)} look="main" />
         )}
-      </Loaded>
-    </div>
-  </>
-);
+      </PageTitle>
+      <div className="panel stack">
+        <Loaded query={query}>
+          {({ items }) => (
+            <Table
+              items={items}
+              columns={columnsFor(items)}
+              whenEmpty="There are no staff yet."
+            />
+          )}
+        </Loaded>
+      </div>
+    </>
+  );
+}

@@ -13,7 +13,7 @@ import { useSupply } from '../../hooks/useSupply';
 import { api, useApi } from '../../networking/api';
 import { LIVE } from '../../networking/cache';
 import type { Complaint } from '../../networking/records';
-import { inWords, money, time } from '../../utils/format';
+import { actorName, inWords, money, phone, time } from '../../utils/format';
 import { complaintPage, supplyPage } from '../../utils/places';
 import { PaymentPanel } from '../Supply/PaymentPanel';
 import { adviceFor } from '../Supply/wording';
@@ -22,13 +22,13 @@ import { StatusTag } from './StatusTag';
 import { Timeline } from './Timeline';
 
 function Conversation({ complaint }: { complaint: Complaint }) {
-  const { id, reference, category, status, takenBy, resolvedAt, history } =
+  const { reference, category, status, takenBy, resolvedAt, history } =
     complaint;
   const { actor } = useMember();
   const take = useMutation({
     mutationFn: () =>
       api.POST('/backoffice/complaints/{id}/take', {
-        params: { path: { id } },
+        params: { path: { id: reference } },
         body: { seenEntries: history.length, from: takenBy ?? undefined },
       }),
   });
@@ -50,7 +50,9 @@ function Conversation({ complaint }: { complaint: Complaint }) {
             <StatusTag status={status} />
             {complaint.overdue && <Tag tone="problem">Overdue</Tag>}
             {takenBy && (
-              <span>Taken by {takenBy === actor ? 'you' : takenBy}</span>
+              <span>
+                Taken by {takenBy === actor ? 'you' : actorName(takenBy)}
+              </span>
             )}
           </p>
         </div>
@@ -72,7 +74,7 @@ function Conversation({ complaint }: { complaint: Complaint }) {
             <b>{complaint.address || 'No address is on record: ask for it.'}</b>
             <p>
               Send an engineer, and reach{' '}
-              {complaint.contact ?? complaint.registeredMobile}.
+              {phone(complaint.contact ?? complaint.registeredMobile)}.
             </p>
           </div>
         </div>
@@ -103,8 +105,9 @@ function Caller({ complaint }: { complaint: Complaint }) {
           of={{
             'Name': linkTo(supplyPage(meterId), complaint.customerName),
             'Consumer no.': complaint.consumerNumber,
-            'Mobile': registeredMobile,
-            'Raised by': contact !== registeredMobile && contact,
+            'Mobile': phone(registeredMobile),
+            'Raised by':
+              contact && contact !== registeredMobile && phone(contact),
             'Address': complaint.address,
             'Balance':
               position &&

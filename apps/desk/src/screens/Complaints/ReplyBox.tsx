@@ -22,13 +22,14 @@ window.addEventListener('beforeunload', event => {
 });
 
 export function ReplyBox({
-  complaint: { id, history },
+  complaint: { reference, history },
   isOpen,
 }: {
   complaint: Complaint;
   isOpen: boolean;
 }) {
-  const key = `${useMember().actor} ${id}`;
+  const { actor } = useMember();
+  const key = `${actor} ${reference}`;
   const [draft, setDraft] = useState(drafts.get(key));
   const box = useRef<HTMLTextAreaElement>(null);
   useShortcuts({ r: () => box.current?.focus() });
@@ -49,7 +50,7 @@ export function ReplyBox({
       seenEntries?: number;
     }) {
       if (!draft?.note.trim()) throw new Error('Write to the customer first.');
-      const params = { path: { id } };
+      const params = { path: { id: reference } };
       const body = { ...draft, seenEntries };
       await (resolves
         ? api.POST('/backoffice/complaints/{id}/status', {
@@ -68,10 +69,13 @@ export function ReplyBox({
     const wasWarned =
       send.error instanceof CallFailed &&
       send.error.code === 'ComplaintChanged';
+    const hasMissedNews =
+      !wasWarned &&
+      history.slice(draft?.seenEntries).some(({ staff }) => staff !== actor);
     if (!send.isPending)
       send.mutate({
         resolves,
-        seenEntries: wasWarned ? history.length : draft?.seenEntries,
+        seenEntries: hasMissedNews ? draft?.seenEntries : history.length,
       });
   }
 

@@ -5,7 +5,7 @@ import { Dialog } from '../../common/Dialog';
 import { Loaded } from '../../common/Loaded';
 import { fetchFile } from '../../networking/api';
 import type { Complaint } from '../../networking/records';
-import { inWords } from '../../utils/format';
+import { actorName, inWords } from '../../utils/format';
 
 type Entry = Complaint['history'][number];
 
@@ -72,7 +72,11 @@ export const Timeline = ({ complaint }: { complaint: Complaint }) => (
           key={position}
           className={entry.by === 'Supplier' ? 'ours' : undefined}>
           <p className="soft">
-            <b>{entry.staff ?? `The ${entry.by.toLowerCase()}`}</b>{' '}
+            <b>
+              {entry.staff
+                ? actorName(entry.staff)
+                : `The ${entry.by.toLowerCase()}`}
+            </b>{' '}
             {deedOf(entry)} · {when(entry.at)}
             {position === 0 && complaint.correctedAt && ' · as corrected'}
           </p>

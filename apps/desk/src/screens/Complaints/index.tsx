@@ -7,20 +7,37 @@ import { Loaded } from '../../common/Loaded';
 import { ShowMore } from '../../common/Table';
 import { Tag } from '../../common/Tag';
 import { useMember } from '../../hooks/useMember';
-import { usePages } from '../../hooks/usePages';
+import { STAGES, useQueue, type Stage } from '../../hooks/useQueue';
 import { useShortcuts } from '../../hooks/useShortcuts';
-import { api } from '../../networking/api';
-import { LIVE } from '../../networking/cache';
 import type { Complaint } from '../../networking/records';
-import { inWords } from '../../utils/format';
+import { actorName, inWords } from '../../utils/format';
 import { complaintPage } from '../../utils/places';
 import { ComplaintFile } from './ComplaintFile';
 import { StatusTag } from './StatusTag';
 
-const STAGES = ['Waiting', 'Resolved', 'Closed'] as const;
-
 const reveal = (row: HTMLElement | null) =>
   void row?.scrollIntoView({ block: 'nearest' });
+
+function urgencyOf({
+  category,
+  overdue,
+  createdAt,
+  reopenedAt,
+  answerBy,
+}: Complaint) {
+  // "Due in 23 hours" would suggest that a leak can wait.
+  if (category === 'Leak')
+    return (
+      <span className="wrong">
+        Reported {howLongAgo(reopenedAt ?? createdAt)}
+      </span>
+    );
+  return (
+    <span className={overdue ? 'wrong' : undefined}>
+      {overdue ? 'Was due' : 'Due'} {howLongAgo(answerBy)}
+    </span>
+  );
+}
 
 function QueueRow({
   complaint,
@@ -29,7 +46,7 @@ function QueueRow({
   complaint: Complaint;
   isChosen: boolean;
 }) {
-  const { reference, category, status, takenBy, overdue } = complaint;
+  const { reference, category, status, takenBy } = complaint;
   const { actor } = useMember();
   return (
     <li ref={isChosen ? reveal : null}>
@@ -53,15 +70,9 @@ function QueueRow({
           </bdi>
         </span>
         <span className="soft clipped">
-          {isOpen(status) ? (
-            <span className={overdue ? 'wrong' : undefined}>
-              {overdue ? 'Was due' : 'Due'} {howLongAgo(complaint.answerBy)}
-            </span>
-          ) : (
-            reference
-          )}
+          {isOpen(status) ? urgencyOf(complaint) : reference}
           {' · '}
-          {takenBy === actor ? 'Yours' : (takenBy ?? 'Not taken')}
+          {takenBy === actor ? 'Yours' : actorName(takenBy ?? 'Not taken')}
         </span>
       </Link>
     </li>
@@ -71,15 +82,8 @@ function QueueRow({
 export function Complaints() {
   const { chosen } = useParams();
   const [, navigate] = useLocation();
-  const [status, setStatus] = useState<(typeof STAGES)[number]>('Waiting');
-  const pages = usePages(
-    ['complaints', status],
-    query =>
-      api.GET('/backoffice/complaints', {
-        params: { query: { ...query, status } },
-      }),
-    LIVE,
-  );
+  const [status, setStatus] = useState<Stage>('Waiting');
+  const pages = useQueue(status);
   const queue = pages.data ?? [];
 
   function step(by: number) {

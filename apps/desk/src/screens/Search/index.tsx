@@ -7,7 +7,7 @@ import { Panel } from '../../common/Panel';
 import { Table, type Columns } from '../../common/Table';
 import { Tag } from '../../common/Tag';
 import { useApi, type Reply } from '../../networking/api';
-import { day, inWords, money } from '../../utils/format';
+import { day, inWords, money, phone } from '../../utils/format';
 import { complaintPage, paymentPage, supplyPage } from '../../utils/places';
 
 type Found = Reply<'/backoffice/consumers'>['items'][number];
@@ -23,7 +23,7 @@ const COLUMNS: Columns<Found> = {
   'Customer': found =>
     twoLines(linkTo(pageOf(found), found.customerName), found.address),
   'Consumer number': found => found.consumerNumber,
-  'Mobile': found => found.mobile,
+  'Mobile': found => phone(found.mobile),
   'Found by': found => inWords(found.matchedBy),
   'Balance': {
     end: ({ closedAt, balance }) =>

@@ -6,7 +6,7 @@ import { Loaded } from '../../common/Loaded';
 import { Panel } from '../../common/Panel';
 import { useApi } from '../../networking/api';
 import type { Supply } from '../../networking/records';
-import { day, inWords, money } from '../../utils/format';
+import { day, inWords, money, phone } from '../../utils/format';
 import { complaintPage, supplyPage } from '../../utils/places';
 import { StatusTag } from '../Complaints/StatusTag';
 
@@ -25,7 +25,7 @@ function LinkedAccounts({ consumerNumber }: { consumerNumber: string }) {
             const account = user.phone ?? user.email ?? '';
             return (
               <div key={user.id} className="spread">
-                <div>{twoLines(account, span(linkedAt, null))}</div>
+                <div>{twoLines(phone(account), span(linkedAt, null))}</div>
                 <ActButton act={removeLink(consumerNumber, account)}>
                   Unlink
                 </ActButton>
@@ -52,7 +52,7 @@ export function Background({ supply }: { supply: Supply }) {
       <Panel title="Details">
         <Facts
           of={{
-            'Mobile': supply.mobile,
+            'Mobile': phone(supply.mobile),
             'Address': supply.address,
             'Customer': span(supply.openedAt, supply.closedAt),
             'Plan': twoLines(plan.name, `${money(plan.ratePerScm)} per SCM`),

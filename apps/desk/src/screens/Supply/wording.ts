@@ -34,13 +34,16 @@ function deliveryAdvice({
     : 'It should arrive over the network shortly. The digits also work on the keypad.';
   return [
     'caution',
-    `${money(waiting)} is paid and not yet on the meter`,
+    `${money(waiting)} of credit is waiting for the meter`,
     `${how}${waitingRestoresGas ? ' That brings the gas back, so have them turn every appliance off first.' : ''}`,
   ];
 }
 
 /** The clerk's words for the step that the server has worked out. */
 export function adviceFor({ money: position, owed }: Supply): Advice {
+  const caveat = position.creditMayBeDelayed
+    ? ' The meter is off its network and may have run out since, so ask what it shows.'
+    : '';
   const advice: Record<Position['nextStep'], Advice> = {
     SupplyClosed: [
       'neutral',
@@ -62,17 +65,17 @@ export function adviceFor({ money: position, owed }: Supply): Advice {
     Pay: [
       'problem',
       `The caller needs to pay at least ${money(position.leastToPay ?? 0)}`,
-      'The credit has run out. Quick Pay in the app needs only the consumer number.',
+      `${Number(position.waiting) ? 'The waiting credit does not clear the debt' : 'The credit has run out'}. Quick Pay in the app needs only the consumer number.`,
     ],
     PaySoon: [
       'caution',
       'The balance is low',
-      'No payment is waiting. Suggest a top-up before it runs out.',
+      `No payment is waiting. Suggest a top-up.${caveat}`,
     ],
     Nothing: [
       'good',
       'All that was paid is on the meter',
-      'If the caller has paid more than shows below, search for the reference on their receipt.',
+      `If the caller has paid more than shows below, search for the reference on their receipt.${caveat}`,
     ],
   };
   return advice[position.nextStep];

@@ -10,7 +10,7 @@ import {
 import type { Columns } from '../../common/Table';
 import type { Paging } from '../../hooks/usePages';
 import { api, type Reply } from '../../networking/api';
-import { count, day, money } from '../../utils/format';
+import { count, day, money, phone } from '../../utils/format';
 import { supplyPage } from '../../utils/places';
 import { workList } from './workList';
 
@@ -20,7 +20,7 @@ const TO_VISIT: Columns<Reply<'/backoffice/silent-meters'>['items'][number]> = {
       linkTo(supplyPage(meter.meterId), meter.customerName),
       meter.address,
     ),
-  'Mobile': meter => meter.mobile,
+  'Mobile': meter => phone(meter.mobile),
   'Meter': meter => meter.serial,
   'Last read': meter => howLongAgo(meter.lastNewsAt),
   'Balance': { end: meter => money(meter.balance) },

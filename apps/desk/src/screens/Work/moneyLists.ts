@@ -17,7 +17,7 @@ import type { Columns } from '../../common/Table';
 import type { Paging } from '../../hooks/usePages';
 import { api } from '../../networking/api';
 import type { Difference, PaymentFile } from '../../networking/records';
-import { day, money } from '../../utils/format';
+import { day, money, phone } from '../../utils/format';
 import { paymentPage, supplyPage } from '../../utils/places';
 import { failureOf } from '../Supply/wording';
 import { workList } from './workList';
@@ -109,7 +109,10 @@ export const MONEY_LISTS = {
     load: (query: Paging) => api.GET('/backoffice/owed', { params: { query } }),
     columns: {
       Customer: one =>
-        twoLines(linkTo(supplyPage(one.meterId), one.customerName), one.mobile),
+        twoLines(
+          linkTo(supplyPage(one.meterId), one.customerName),
+          phone(one.mobile),
+        ),
       Left: one => day(one.closedAt),
       Owed: { end: one => owingWords(one.owed) },
       Remedy: { end: one => offer({ Settle: settleWithLeaver(one) }) },

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { PagedTable, type Columns } from '../../common/Table';
 import { Tag } from '../../common/Tag';
+import { Tally } from '../../common/Tally';
 import { usePages, type LoadPage } from '../../hooks/usePages';
 
 export interface WorkList {
@@ -20,16 +21,9 @@ export function workList<Item>(
   const useRows = () => usePages(['work', list.name], list.load);
 
   function Count() {
-    const { data, hasNextPage, isError } = useRows();
-    if (isError) return <Tag tone="problem">Failed</Tag>;
-    if (!data?.length)
-      return <span className="soft count">{data?.length}</span>;
-    return (
-      <Tag tone="caution">
-        {data.length}
-        {hasNextPage && '+'}
-      </Tag>
-    );
+    const pages = useRows();
+    if (pages.isError) return <Tag tone="problem">Failed</Tag>;
+    return <Tally pages={pages} tone="caution" />;
   }
 
   const Rows = () => (
