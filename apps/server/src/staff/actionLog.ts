@@ -1,6 +1,7 @@
 import { unescape } from 'node:querystring';
 import { REASON_HEADER } from '@smart-gas-meter/domain/wire/staff';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { actionOutcomes, actions } from './tables';
@@ -21,13 +22,13 @@ function describe(request: FastifyRequest, body: Fields) {
   const { url, schema } = request.routeOptions;
   const call = `${request.method} ${url}`;
   const inHeader = unescape(String(request.headers[REASON_HEADER] ?? ''));
-  const { id, ...named } = fieldsOf(request.params);
+  const [subject] = Object.values(fieldsOf(request.params));
   return {
     by: request.actor,
     what: schema?.summary ?? call,
     call,
     // One of our ids would be taken for a key.
-    subject: typeof id === 'string' ? id : firstText(...Object.values(named)),
+    subject: z.guid().safeParse(subject).data ?? firstText(subject),
     why: firstText(note, reason, inHeader),
     details: fieldsWithoutSecrets(details),
   };

@@ -104,6 +104,20 @@ describe('the action log', () => {
     ]);
   });
 
+  test('names what was changed, however its path names it', async () => {
+    const meterId = crypto.randomUUID();
+    await server.backOffice('POST', `/backoffice/supplies/${meterId}/settle`, {
+      requestId: meterId,
+      how: 'Paid',
+      note: 'Cheque 41',
+    });
+    await server.backOffice('POST', '/backoffice/complaints/C-1%000/take', {});
+    expect(await logged('?limit=2')).toMatchObject([
+      { subject: 'C-10', refusal: 'ComplaintNotFound' },
+      { subject: meterId, why: 'Cheque 41' },
+    ]);
+  });
+
   test('holds no key or token, under whatever name it came', async () => {
     const key = 'ab12'.repeat(8);
     await server.backOffice('POST', '/backoffice/meters', {
