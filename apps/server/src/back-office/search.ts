@@ -7,7 +7,7 @@ import type { Api } from '../http/api';
 import { decimal, instantText, storableText } from '../http/schemas';
 import { readReference } from '../payments/references';
 import type { Services } from '../services';
-import { NAME_KEYS, plainName } from '../supplies/nameKeys';
+import { NAME_KEYS, plainName, surnameFirst } from '../supplies/nameKeys';
 import { meters } from '../supplies/tables';
 import { readMobile } from '../users/identifier';
 
@@ -41,12 +41,18 @@ type Match = Pick<
 >;
 type Way = [matchedBy: Match['matchedBy'], supplyIds: SQL, reference?: string];
 
+const startingWith = (key: SQL, start: SQL): Way => [
+  'Name',
+  sql`select id from supplies where ${key} >= ${start} and ${key} < ${start} || chr(1114111) order by ${key}`,
+];
+
 function byName(typed: string): Way[] {
   const start = plainName(sql`${typed}::text`);
-  return Object.values(NAME_KEYS).map(key => [
-    'Name',
-    sql`select id from supplies where ${key} >= ${start} and ${key} < ${start} || chr(1114111) order by ${key}`,
-  ]);
+  return [
+    ...Object.values(NAME_KEYS).map(key => startingWith(key, start)),
+    // Callers leave their middle names out.
+    startingWith(NAME_KEYS.last, surnameFirst(start)),
+  ];
 }
 
 /** Ten digits may be a consumer number, a mobile or a reference, so every reading is tried. */

@@ -4,6 +4,9 @@ import { sql, type SQL } from 'drizzle-orm';
 export const plainName = (name: SQL) =>
   sql`(btrim(regexp_replace(lower(regexp_replace(normalize(${name}, NFKD), '[\\u0300-\\u036f\\u0027\\u2019\\u200b-\\u200f]', '', 'g')), '[\\s.,/()-]+', ' ', 'g')) collate "C")`;
 
+export const surnameFirst = (plain: SQL) =>
+  sql`(regexp_replace(${plain}, '^(.*) (.*)$', '\\2 \\1'))`;
+
 const name = plainName(sql`customer_name`);
 
 /**
@@ -14,5 +17,5 @@ const name = plainName(sql`customer_name`);
 export const NAME_KEYS = {
   whole: name,
   second: sql`(substr(${name}, strpos(${name}, ' ') + 1))`,
-  last: sql`(regexp_replace(${name}, '^(.*) (.*)$', '\\2 \\1'))`,
+  last: surnameFirst(name),
 };
