@@ -16,6 +16,7 @@ export const PLAN = {
   name: 'Home Prepaid',
   validFrom: '2024-01-01',
   lowBalanceDefault: wholeMoney(100),
+  taxPercent: '5',
   benefits: [
     'No security deposit',
     'No late fees',

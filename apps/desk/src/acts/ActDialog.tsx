@@ -65,9 +65,11 @@ export function ActDialog({ act, onClose }: { act: Act; onClose(): void }) {
         hidden={review.isSuccess}
         onSubmit={form.handleSubmit(typed => review.mutate(typed))}>
         {act.intro && <p className="soft">{act.intro}</p>}
-        {fields.map(([name, spec]) => (
-          <Field key={name} form={form} name={name} {...spec} />
-        ))}
+        <div className="questions">
+          {fields.map(([name, spec]) => (
+            <Field key={name} form={form} name={name} {...spec} />
+          ))}
+        </div>
         <Problem error={review.error} />
         <div className="line">
           <button className="button main" aria-busy={review.isPending}>

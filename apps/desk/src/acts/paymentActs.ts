@@ -52,12 +52,7 @@ export const closePayment = ({
 /** What can be done about a token that the meter will not take. */
 export const remediesFor = (file: PaymentFile) => ({
   'Refund': file.refundable && refundPayment(file),
-  'Count as delivered':
-    file.status === 'Success' &&
-    file.tokenState === 'Failed' &&
-    !file.refundable &&
-    !file.owed &&
-    closePayment(file),
+  'Count as delivered': file.closable && closePayment(file),
 });
 
 export const explainDifference = ({ gatewayRef }: Difference) =>

@@ -64,7 +64,7 @@ const termFields = (plan?: Plan) => ({
     initial: plan?.lowBalanceDefault,
   },
   taxPercent: {
-    ...decimalField('Tax included in the price, per cent'),
+    ...decimalField('Tax in the price, per cent'),
     initial: plan?.taxPercent,
   },
 });

@@ -7,7 +7,7 @@ import { REASON_HEADER } from '@smart-gas-meter/domain/wire/staff';
 import createClient, { type MethodResponse } from 'openapi-fetch';
 import createHooks from 'openapi-react-query';
 import { supplier } from '../utils/format';
-import { session } from '../utils/kept';
+import { session, sessionLapsed } from '../utils/kept';
 import type { paths } from './openapi';
 
 /** The server's own words, or ours if it gave none. A status of 0 means no answer. */
@@ -50,8 +50,10 @@ async function send(request: Request): Promise<Response> {
 
   const body = (await response.json().catch(() => null)) as RefusalBody | null;
   if (!body?.code) throw noAnswer(response.status);
-  if (body.code === 'NotBackOffice' && token === session.get())
+  if (body.code === 'NotBackOffice' && token === session.get()) {
+    sessionLapsed.set('yes');
     session.set(null);
+  }
   throw new CallFailed(response.status, body.code, body.message);
 }
 

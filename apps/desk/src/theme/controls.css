@@ -121,8 +121,21 @@ button:disabled {
 .fields > .button {
   align-self: center;
 }
+.questions {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px;
+}
+.questions > .field {
+  flex: 1 1 100%;
+}
+/* Figures are short, so two share a line. */
+.questions > .field:has([inputmode='decimal']) {
+  flex-basis: 13rem;
+}
 .field {
   display: grid;
+  align-content: start;
   gap: 4px;
 }
 .field label {
@@ -179,7 +192,7 @@ progress {
 }
 
 dialog {
-  width: 30rem;
+  width: 32rem;
   margin: auto;
   padding: 24px;
   border: 1px solid var(--edge);

@@ -22,5 +22,6 @@ function kept(name: string) {
 export type Kept = ReturnType<typeof kept>;
 
 export const session = kept('session');
+export const sessionLapsed = kept('sessionLapsed');
 export const appearance = kept('appearance');
 export const shortcutsOff = kept('shortcutsOff');

@@ -1,4 +1,7 @@
-import { creditPosition } from '@smart-gas-meter/domain/creditPosition';
+import {
+  creditPosition,
+  NEXT_STEPS,
+} from '@smart-gas-meter/domain/creditPosition';
 import { moneyText } from '@smart-gas-meter/domain/money';
 import { SUPPLIER_REASONS } from '@smart-gas-meter/domain/wire/creditView';
 import { and, eq, isNull } from 'drizzle-orm';
@@ -26,16 +29,7 @@ export const supplyMoneySchema = z.object({
   supplierReason: z.enum([...SUPPLIER_REASONS, 'Untold']).nullable(),
   waitingRestoresGas: z.boolean(),
   leastToPay: z.number().nullable(),
-  nextStep: z.enum([
-    'SupplyClosed',
-    'AskSupplier',
-    'DeliverCredit',
-    'AwaitPayment',
-    'ClaimRefused',
-    'Pay',
-    'PaySoon',
-    'Nothing',
-  ]),
+  nextStep: z.enum(NEXT_STEPS),
   tokens: z
     .array(
       z.object({

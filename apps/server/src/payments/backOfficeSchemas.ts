@@ -38,6 +38,9 @@ export const paymentFileSchema = paymentRecordSchema.extend({
   failure: z.enum(TOKEN_FAILURES).nullable(),
   closingNote: z.string().nullable(),
   refundable: z.boolean(),
+  closable: z
+    .boolean()
+    .describe('Its token cannot be delivered, and the meter may hold it'),
   refund: z
     .object({
       state: z.enum(REFUND_STATES),

@@ -70,6 +70,7 @@ export function fileView(row: FileRow): PaymentFile {
     failure: token?.failure ?? null,
     closingNote: token?.closingNote ?? null,
     refundable: row.stranded && row.neverApplied,
+    closable: row.stranded && !row.neverApplied,
     refund: refund && {
       state: refund.state,
       note: refund.note,

@@ -1,30 +1,38 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { twoLines, when } from '../../common/cells';
+import { linkTo, twoLines, when } from '../../common/cells';
 import { Field, type Typed } from '../../common/Field';
 import { PageTitle } from '../../common/PageTitle';
 import { PagedTable, type Columns } from '../../common/Table';
 import { Tag } from '../../common/Tag';
 import { usePages } from '../../hooks/usePages';
 import { api, type Reply } from '../../networking/api';
-import { inWords } from '../../utils/format';
+import { actorName, inWords } from '../../utils/format';
+import { supplyPage } from '../../utils/places';
+
+type Action = Reply<'/backoffice/actions'>['items'][number];
 
 const TONES = { Done: 'good', Refused: 'neutral', Unknown: 'caution' } as const;
 
 const isOurId = (text: string) => /^[\da-f-]{36}$/.test(text);
 
-const COLUMNS: Columns<Reply<'/backoffice/actions'>['items'][number]> = {
-  Who: action => twoLines(action.by, when(action.at)),
+function about({ call, subject, record }: Action) {
+  if (subject && call.includes('/supplies/'))
+    return linkTo(supplyPage(subject), 'Their supply');
+  return !subject || isOurId(subject) || subject === record
+    ? record
+    : twoLines(subject, record);
+}
+
+const COLUMNS: Columns<Action> = {
+  Who: action => twoLines(actorName(action.by), when(action.at)),
   What: ({ what, call, subject, details }) => (
     <details>
       <summary>{what}</summary>
       <pre>{`${call} ${subject ?? ''}\n${JSON.stringify(details, null, 2)}`}</pre>
     </details>
   ),
-  About: ({ subject, record }) =>
-    !subject || isOurId(subject) || subject === record
-      ? record
-      : twoLines(subject, record),
+  About: about,
   Why: action => action.why,
   Outcome: ({ outcome, refusal }) =>
     twoLines(
@@ -62,7 +70,7 @@ export function ActionLog() {
           name="subject"
           label="About"
           optional
-          hint="A consumer number, serial or payment"
+          hint="A consumer number, serial or reference"
         />
         <button className="button">Filter</button>
       </form>

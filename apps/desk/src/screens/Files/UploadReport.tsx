@@ -29,18 +29,15 @@ const Comparison = ({
   differences,
 }: SettlementResult) => (
   <>
-    <div className="spread">
-      <h3>
-        {count(differenceCount, 'difference')}
-        {from && to && ` from ${day(from)} to ${day(to)}`}
-      </h3>
-      {differences.some(({ kind }) => kind === 'NotCredited') &&
-        linkTo('/work/differences', 'Credit or refund')}
-    </div>
+    <h3>
+      {count(differenceCount, 'difference')}
+      {from && to && ` from ${day(from)} to ${day(to)}`}
+    </h3>
     {differenceCount > 0 && (
       <p className="soft">
-        Money that came and was never credited is settled here. Take any other
-        difference up with the processor.
+        Money that came and was never credited goes to{' '}
+        {linkTo('/work/differences', 'Settlement differences')}. Take any other
+        up with the processor.
       </p>
     )}
     <Table
@@ -75,7 +72,7 @@ export function UploadReport({
     );
   const tone = !hasEnded
     ? 'notice'
-    : error || refused.length
+    : error || refused.length || upload.settlement?.differenceCount
       ? 'caution'
       : 'good';
   return (
@@ -89,7 +86,8 @@ export function UploadReport({
       )}
       {progress.rows > 0 && (
         <p className={`banner ${tone}`} role="status">
-          {count(progress.rows, 'row')} {progress.stage}
+          {count(progress.rows, 'row')}{' '}
+          {progress.stage === 'done' ? 'read' : progress.stage}
           {tallies.length > 0 && `: ${tallies.join(', ')}`}.
         </p>
       )}

@@ -6,7 +6,7 @@ import flame from '../../assets/flame.svg';
 import { Field, type Typed } from '../../common/Field';
 import { Problem } from '../../common/Problem';
 import { api, dataOf } from '../../networking/api';
-import { session } from '../../utils/kept';
+import { session, sessionLapsed } from '../../utils/kept';
 
 export function SignIn({ supplierName }: { supplierName: string }) {
   const form = useForm<Typed>({ defaultValues: { identifier: '', code: '' } });
@@ -19,7 +19,10 @@ export function SignIn({ supplierName }: { supplierName: string }) {
       dataOf(
         api.POST('/backoffice/auth/otp/verify', { body: { identifier, code } }),
       ),
-    onSuccess: ({ token }) => session.set(token),
+    onSuccess({ token }) {
+      sessionLapsed.set(null);
+      session.set(token);
+    },
   });
   const isSent = request.isSuccess;
   const step = isSent ? verify : request;
@@ -48,6 +51,11 @@ export function SignIn({ supplierName }: { supplierName: string }) {
             : 'Sign in with a code that we e-mail to you.'}
         </p>
       </div>
+      {!isSent && sessionLapsed.get() && (
+        <p className="banner notice">
+          Your session has ended. Sign in to go on where you were.
+        </p>
+      )}
       {isSent ? (
         <Field
           key="code"

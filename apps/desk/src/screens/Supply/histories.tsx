@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { linkTo, twoLines, when } from '../../common/cells';
 import { Problem } from '../../common/Problem';
 import { PagedTable } from '../../common/Table';
+import { Tag } from '../../common/Tag';
 import { usePages } from '../../hooks/usePages';
 import { api, fetchFile } from '../../networking/api';
 import { LIVE } from '../../networking/cache';
@@ -95,7 +96,12 @@ export function Statements({ supply }: { supply: Supply }) {
       whenEmpty="The first statement comes when this month ends."
       columns={{
         'Month': statement => month(statement.month),
-        'Status': statement => statement.status,
+        'Status': ({ status, due }) =>
+          status === 'Due' ? (
+            <Tag tone="caution">{money(due)} due</Tag>
+          ) : (
+            <Tag tone="good">{status}</Tag>
+          ),
         'Gas used': { end: statement => `${statement.consumptionScm} SCM` },
         'Amount': { end: statement => money(statement.amount) },
         'Invoice': {

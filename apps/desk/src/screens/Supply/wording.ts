@@ -101,7 +101,8 @@ export function whereIs(
   if (status !== 'Success') return ['neutral', `${status}, not paid`];
   if (payment.owed) return ['notice', 'Owed after the move'];
   if (route || place === 'OnMeter') return ['good', ROUTES[route ?? 'Unknown']];
-  return tokenState === 'Failed'
+  if (place === 'Void') return ['notice', 'For an earlier meter'];
+  return place === 'Refused' || tokenState === 'Failed'
     ? ['problem', 'Refused by the meter']
     : ['caution', 'Waiting for the meter'];
 }
