@@ -49,7 +49,7 @@ module.exports = {
       ['supplies'],
       ['devices', 'plans', 'users', 'limits'],
       ['feature', 'http', 'services', 'adapters'],
-      ['calendar', 'groupBy', 'log', 'settings', 'shippedFiles'],
+      ['bulkWork', 'calendar', 'groupBy', 'log', 'settings', 'shippedFiles'],
     ]),
     forbid(
       'no-cycles',

@@ -9,6 +9,7 @@ import { migrateDatabase } from './adapters/migrations';
 import { createKannelSms } from './adapters/sms';
 import { createVault } from './adapters/vault';
 import { runSweeps, startBackground, type Background } from './background';
+import { BulkWork } from './bulkWork';
 import { createCalendar } from './calendar';
 import { SteadyClock } from './clock/steadyClock';
 import { features } from './features';
@@ -62,6 +63,7 @@ export async function createServer(
     calendar: createCalendar(settings.TIME_ZONE),
     vault,
     metrics: new Registry(),
+    bulkWork: new BulkWork(),
     wakeUps: new EventEmitter(),
     clock,
     gateway: given.gateway ?? createHyperswitchGateway(settings),

@@ -8,6 +8,7 @@ import type { MailSender } from './adapters/mail';
 import type { MeterNetwork } from './adapters/meterNetwork';
 import type { SmsSender } from './adapters/sms';
 import type { Vault } from './adapters/vault';
+import type { BulkWork } from './bulkWork';
 import type { Calendar } from './calendar';
 import type { Settings } from './settings';
 import type { TokenIssuer } from './adapters/tokenIssuer';
@@ -29,6 +30,7 @@ export interface Services extends Adapters {
   calendar: Calendar;
   vault: Vault;
   metrics: Registry;
+  bulkWork: BulkWork;
   /** Emit a feature's name to have its sweep run now. Rows are the truth, so a lost call only means a wait. */
   wakeUps: EventEmitter;
 }

@@ -1,5 +1,6 @@
+import type { SQL } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { PgDialect, type PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings';
@@ -22,8 +23,11 @@ export function openPool(config: pg.PoolConfig, log: Logger): pg.Pool {
   return pool;
 }
 
+const casing = 'snake_case';
+const dialect = new PgDialect({ casing });
+
 const drizzleOn = <Client extends pg.Pool | pg.PoolClient>(client: Client) =>
-  drizzle({ client, casing: 'snake_case' });
+  drizzle({ client, casing });
 
 type Connection = ReturnType<typeof drizzleOn<pg.PoolClient>>;
 
@@ -87,3 +91,13 @@ export function perDatabase<Built extends object>(
     return value;
   };
 }
+
+/** Like `db.execute`, but parsed and planned once for each connection. Only the statement's values may vary. */
+export const executePrepared = <Row extends pg.QueryResultRow>(
+  db: Queryable,
+  name: string,
+  statement: SQL,
+) =>
+  db._.session
+    .prepareQuery(dialect.sqlToQuery(statement), undefined, name, false)
+    .execute() as Promise<pg.QueryResult<Row>>;

@@ -16,7 +16,7 @@ import {
 } from '../http/schemas';
 import type { Services } from '../services';
 import { millisecondsOf } from '../adapters/givenRows';
-import { looksLikeSerial } from '../readings/lanes';
+import { looksLikeSerial } from '../readings/serials';
 import { isLargeAdjustment, isSetAside, isStep } from '../readings/tables';
 
 const reviewQuery = z.object({

@@ -20,6 +20,9 @@ export type Api = FastifyInstance<
 export type Access =
   'public' | 'signedIn' | 'linkedMeter' | 'backOffice' | 'metrics';
 
+export const isForCustomers = (access?: Access) =>
+  access !== 'backOffice' && access !== 'metrics';
+
 export interface DeclaredRoute {
   method: string;
   url: string;

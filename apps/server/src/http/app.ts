@@ -12,14 +12,17 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Services } from '../services';
 import { guardRoutes, type Guards } from './access';
-import type { Api } from './api';
+import { isForCustomers, type Api } from './api';
 import { readBodies } from './bodies';
 import { answerError, answerUnknownPath } from './errors';
 import { guardAgainstFloods } from './floodGuard';
 import { watchForProxies } from './proxyWatch';
 import { replySerializer } from './replies';
 
-type Surroundings = Pick<Services, 'clock' | 'log' | 'metrics' | 'settings'>;
+type Surroundings = Pick<
+  Services,
+  'bulkWork' | 'clock' | 'log' | 'metrics' | 'settings'
+>;
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 
@@ -50,7 +53,9 @@ async function prepareApi(
   api.setSerializerCompiler(replySerializer);
   acceptOnlyJson(api);
   watchForProxies(api, services);
-  api.addHook('onRequest', (_request, reply, done) => {
+  api.addHook('onRequest', (request, reply, done) => {
+    if (isForCustomers(request.routeOptions.config.access))
+      services.bulkWork.noteCustomer();
     reply
       .headers(SAFE_HEADERS)
       .header(SERVER_TIME_HEADER, services.clock.now().toISOString());

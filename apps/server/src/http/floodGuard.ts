@@ -1,6 +1,6 @@
 import rateLimit, { type FastifyRateLimitStore } from '@fastify/rate-limit';
 import { MINUTE_MS } from '@smart-gas-meter/domain/time';
-import type { Api } from './api';
+import { isForCustomers, type Api } from './api';
 import { addressOf } from './caller';
 import { tooManyTries } from './refusal';
 
@@ -28,8 +28,7 @@ class MinuteCounts implements FastifyRateLimitStore {
 /** A coarse limit for each address. The limits that protect customers are in the database. */
 export async function guardAgainstFloods(api: Api, mostPerMinute: number) {
   api.addHook('onRoute', ({ config }) => {
-    if (config?.access === 'backOffice' || config?.access === 'metrics')
-      config.rateLimit = false;
+    if (config && !isForCustomers(config.access)) config.rateLimit = false;
   });
   await api.register(rateLimit, {
     store: MinuteCounts,

@@ -1,7 +1,7 @@
 import type { DatedPrice } from '@smart-gas-meter/domain/meterSettings';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
-import { givenRows, millisecondsOf } from '../adapters/givenRows';
+import { executePrepared, type Queryable } from '../adapters/database';
+import { givenRows, isAmong, millisecondsOf } from '../adapters/givenRows';
 import { rateOn, readRateBook, type PlanTerm } from '../plans/rateBook';
 import type { Services } from '../services';
 import { planTermsOf } from '../supplies/planTerms';
@@ -39,14 +39,20 @@ export async function reviewPrices(
   db: Queryable,
   deviceIds: string[],
 ) {
-  const { rows: devices } = await db.execute<InstalledDevice | LooseDevice>(sql`
+  const { rows: devices } = await executePrepared<
+    InstalledDevice | LooseDevice
+  >(
+    db,
+    'review_prices',
+    sql`
     select devices.id, supply_id as "supplyId", ${millisecondsOf('opened_at')} as "openedAt",
       ${planTermsOf(sql`installations.supply_id`)} as terms,
       prices, held_prices as "heldPrices", ${isAwaited} as "isAwaited"
     from devices
     left join installations on installations.device_id = devices.id and ended_at is null
     left join device_settings on device_settings.device_id = devices.id
-    where ${isAmong(deviceIds)}`);
+    where ${isAmong(sql`devices.id`, 'uuid', deviceIds)}`,
+  );
   const book = await readRateBook(db);
   const today = calendar.dateOf(clock.now());
   function pricesAtOpening({ terms, openedAt }: InstalledDevice) {
@@ -70,9 +76,6 @@ export async function reviewPrices(
   }
   return { outdated, awaited };
 }
-
-const isAmong = (deviceIds: string[]) =>
-  sql`devices.id = any(${sql.param(deviceIds)}::uuid[])`;
 
 /**
  * A number is the time when the supplier last decided anything about the
@@ -126,7 +129,7 @@ export async function lockAndRefresh(
   deviceIds: string[],
 ): Promise<string[]> {
   await tx.execute(
-    sql`select from devices where ${isAmong(deviceIds)} order by id for no key update`,
+    sql`select from devices where ${isAmong(sql`id`, 'uuid', deviceIds)} order by id for no key update`,
   );
   return refreshPrices(services, tx, deviceIds);
 }

@@ -66,7 +66,7 @@ export async function goRoundMeters(
   await beginRoundIfDue(services);
   let hasMore = true;
   while (hasMore && !stopping?.aborted)
-    hasMore = await services.db.transaction(tx =>
-      visitNextMeters(services, tx),
+    hasMore = await services.bulkWork.step(() =>
+      services.db.transaction(tx => visitNextMeters(services, tx)),
     );
 }

@@ -1,6 +1,10 @@
 import type { Money } from '@smart-gas-meter/domain/money';
 import { sql } from 'drizzle-orm';
-import { afterCommit, type Queryable } from '../adapters/database';
+import {
+  afterCommit,
+  executePrepared,
+  type Queryable,
+} from '../adapters/database';
 import { givenRows } from '../adapters/givenRows';
 import type { Services } from '../services';
 
@@ -21,7 +25,10 @@ export async function noteBalances(
   changes: BalanceChange[],
 ): Promise<void> {
   if (changes.length === 0) return;
-  const { rowCount } = await tx.execute(sql`
+  const { rowCount } = await executePrepared(
+    tx,
+    'note_balances',
+    sql`
     insert into supply_changes (supply_id, rose_to)
     select supply_id, rose_to from ${givenRows(changes, {
       supply_id: ['uuid', ({ supplyId }) => supplyId],
@@ -34,6 +41,7 @@ export async function noteBalances(
     where lowest <= (select max(low_balance_default) from plans)
       or (lowest < (select max(low_balance_threshold) from users) and lowest < (
         select max(low_balance_threshold) from meter_links join users on users.id = user_id
-        where meter_links.supply_id = given.supply_id))`);
+        where meter_links.supply_id = given.supply_id))`,
+  );
   if (rowCount) afterCommit(tx, () => wakeUps.emit('notices'));
 }

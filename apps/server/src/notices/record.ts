@@ -1,6 +1,7 @@
 import type { NoticeContent } from '@smart-gas-meter/domain/wire/notices';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { executePrepared, type Queryable } from '../adapters/database';
+import { givenRows } from '../adapters/givenRows';
 
 /**
  * Passes over an account or link that is being deleted at this moment, which
@@ -30,6 +31,13 @@ export interface MeterNews {
   onceKey: string;
 }
 
+const newsRows = (news: MeterNews[]) =>
+  givenRows(news, {
+    supply_id: ['uuid', item => item.meterId],
+    once_key: ['text', item => item.onceKey],
+    content: ['jsonb', item => JSON.stringify(item.content)],
+  });
+
 /** The same, for every account linked to each meter. */
 export async function notifyLinkedUsers(
   tx: Queryable,
@@ -37,18 +45,18 @@ export async function notifyLinkedUsers(
   news: MeterNews[],
 ): Promise<void> {
   if (news.length === 0) return;
-  await tx.execute(sql`
+  await executePrepared(
+    tx,
+    'notify_linked_users',
+    sql`
     insert into notices (user_id, supply_id, once_key, content, at)
-    select users.id, news.supply_id, news.once_key, news.content, ${now}::timestamptz
-    from unnest(
-      ${sql.param(news.map(item => item.meterId))}::uuid[],
-      ${sql.param(news.map(item => item.onceKey))}::text[],
-      ${sql.param(news.map(item => JSON.stringify(item.content)))}::jsonb[]
-    ) as news (supply_id, once_key, content)
+    select users.id, supply_id, once_key, content, ${now}::timestamptz
+    from ${newsRows(news)}
     join meter_links using (supply_id)
     join users on users.id = meter_links.user_id and users.notify_on
     ${unlessBeingRemoved}
-    on conflict do nothing`);
+    on conflict do nothing`,
+  );
 }
 
 /** Takes back news that is no longer true. */
@@ -58,9 +66,6 @@ export async function withdrawNews(
 ): Promise<void> {
   if (news.length === 0) return;
   await tx.execute(sql`
-    delete from notices using meter_links join unnest(
-      ${sql.param(news.map(item => item.meterId))}::uuid[],
-      ${sql.param(news.map(item => item.onceKey))}::text[]
-    ) as news (supply_id, once_key) using (supply_id)
-    where notices.user_id = meter_links.user_id and notices.once_key = news.once_key`);
+    delete from notices using meter_links join ${newsRows(news)} using (supply_id)
+    where notices.user_id = meter_links.user_id and notices.once_key = given.once_key`);
 }

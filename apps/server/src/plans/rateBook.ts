@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
-import type { Queryable } from '../adapters/database';
+import { perDatabase, type Queryable } from '../adapters/database';
 import { planRates } from './tables';
 
 export type PlanRate = Omit<typeof planRates.$inferSelect, 'setAt'>;
@@ -7,16 +7,18 @@ export type PlanRate = Omit<typeof planRates.$inferSelect, 'setAt'>;
 /** Every plan's rates, oldest first. A supplier has few enough to read them whole. */
 export type RateBook = Map<string, PlanRate[]>;
 
-export async function readRateBook(db: Queryable): Promise<RateBook> {
+const allRates = perDatabase(db => {
   const { planId, validFrom, rate, fixedMonthly } = planRates;
-  const rows = await db
+  return db
     .select({ planId, validFrom, rate, fixedMonthly })
     .from(planRates)
     .orderBy(planRates.validFrom)
-    .prepare('rate_book')
-    .execute();
+    .prepare('rate_book');
+});
+
+export async function readRateBook(db: Queryable): Promise<RateBook> {
   const book: RateBook = new Map();
-  for (const row of rows)
+  for (const row of await allRates(db).execute())
     book.set(row.planId, [...(book.get(row.planId) ?? []), row]);
   return book;
 }

@@ -1,7 +1,7 @@
 import { HOUR_MS, later } from '@smart-gas-meter/domain/time';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { executePrepared, type Queryable } from '../adapters/database';
 import { givenRows } from '../adapters/givenRows';
 import type { JudgedReading } from './reading';
 import {
@@ -114,7 +114,8 @@ export class DayChanges {
     const late = days.filter(
       day => day.date < this.#firstOpenDay && altersBill(day),
     );
-    if (days.length > 0) await tx.execute(addToDays(days));
+    if (days.length > 0)
+      await executePrepared(tx, 'add_to_days', addToDays(days));
     if (thinned.length > 0) await tx.execute(dropEmptyDays(thinned));
     if (late.length > 0) await tx.execute(noteLateUse(late));
     this.#days = new Map();

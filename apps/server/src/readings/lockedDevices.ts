@@ -1,8 +1,13 @@
 import type { Litres, Money } from '@smart-gas-meter/domain/money';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { executePrepared, type Queryable } from '../adapters/database';
 import { noteBalances } from '../notices/changes';
-import { givenRows, instantOf, millisecondsOf } from '../adapters/givenRows';
+import {
+  givenRows,
+  instantOf,
+  isAmong,
+  millisecondsOf,
+} from '../adapters/givenRows';
 import type { Services } from '../services';
 import type { Account } from './pricing';
 import { readStays, type Stay } from './stays';
@@ -65,7 +70,10 @@ export async function lockDevices(
   tx: Queryable,
   serials: string[],
 ): Promise<Map<string, LockedDevice>> {
-  const { rows } = await tx.execute<StoredFigures>(sql`
+  const { rows } = await executePrepared<StoredFigures>(
+    tx,
+    'lock_devices',
+    sql`
     select id, serial,
       ${millisecondsOf('opened_at')} as "openedAt",
       opening_balance as "openingBalance", opening_credit_total as "openingCreditTotal",
@@ -73,8 +81,9 @@ export async function lockDevices(
       ${millisecondsOf('last_reading_at')} as "lastReadingAt",
       settled_rank as "settledRank",
       report_counter as "reportCounter", ${millisecondsOf('reported_at')} as "reportedAt"
-    from devices where serial = any(${sql.param(serials)}::text[])
-    order by id for no key update`);
+    from devices where ${isAmong(sql`serial`, 'text', serials)}
+    order by id for no key update`,
+  );
   // Read once the locks are won, since their last holder may have moved a device.
   const stays = await readStays(
     tx,
@@ -96,7 +105,10 @@ export async function saveDevices(
 ): Promise<void> {
   const changed = [...locked.values()].filter(device => device.isChanged);
   if (changed.length === 0) return;
-  await tx.execute(sql`
+  await executePrepared(
+    tx,
+    'save_devices',
+    sql`
     update devices set
       balance = given.balance, credit_total = given.credit_total, litres = given.litres,
       last_reading_at = ${instantOf('given.last_reading_at')},
@@ -120,7 +132,8 @@ export async function saveDevices(
       heard_at: ['bigint', device => device.news.heardAt],
       sync_at: ['bigint', device => device.news.syncAt],
     })}
-    where devices.id = given.id`);
+    where devices.id = given.id`,
+  );
   await noteBalances(
     services,
     tx,

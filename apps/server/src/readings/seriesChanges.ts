@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { executePrepared, type Queryable } from '../adapters/database';
 import { givenRows, instantOf } from '../adapters/givenRows';
 import { DayChanges } from './dayChanges';
 import type { LockedDevice } from './lockedDevices';
@@ -81,7 +81,8 @@ export class SeriesChanges {
   }
 
   async write(tx: Queryable): Promise<void> {
-    if (this.#added.length > 0) await tx.execute(insertReadings(this.#added));
+    if (this.#added.length > 0)
+      await executePrepared(tx, 'insert_readings', insertReadings(this.#added));
     if (this.#revised.length > 0)
       await tx.execute(updateReadings(this.#revised));
     await this.#days.write(tx);

@@ -1,7 +1,7 @@
 import type { Litres } from '@smart-gas-meter/domain/money';
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
-import { millisecondsOf } from '../adapters/givenRows';
+import { executePrepared, type Queryable } from '../adapters/database';
+import { listOf, millisecondsOf } from '../adapters/givenRows';
 import type { PlanTerm } from '../plans/rateBook';
 
 /** As much of an installation as pricing needs. Times are Unix milliseconds. */
@@ -22,14 +22,18 @@ export async function readStays(
   db: Queryable,
   deviceIds: string[],
 ): Promise<Stay[][]> {
-  const { rows } = await db.execute<StayRow>(sql`
+  const { rows } = await executePrepared<StayRow>(
+    db,
+    'stays',
+    sql`
     select place::integer - 1 as place, supply_id as "supplyId",
       ${millisecondsOf('started_at')} as "from", ${millisecondsOf('ended_at')} as until,
       start_litres as "startLitres", end_litres as "endLitres",
       valid_from as "validFrom", plan_id as "planId"
-    from unnest(${sql.param(deviceIds)}::uuid[]) with ordinality as given (device_id, place)
+    from unnest(${listOf('uuid', deviceIds)}) with ordinality as given (device_id, place)
     join installations using (device_id) join plan_terms using (supply_id)
-    order by given.place, started_at, ended_at, installations.id, valid_from`);
+    order by given.place, started_at, ended_at, installations.id, valid_from`,
+  );
   const all = deviceIds.map((): Stay[] => []);
   for (const row of rows) {
     const { supplyId, from, until, startLitres, endLitres } = row;

@@ -12,10 +12,12 @@ import { sql } from 'drizzle-orm';
 import { givenRows, instantOf } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
 import { archivedUntil } from './archived';
-import { laneOf, looksLikeSerial } from './lanes';
 import { lockDevices, saveDevices, type LockedDevice } from './lockedDevices';
 import { unsignedReading, type Reading } from './reading';
+import { looksLikeSerial } from './serials';
 import { addToSeries } from './series';
+
+const ROWS_IN_STEP = 400;
 
 interface Row {
   index: number;
@@ -99,6 +101,17 @@ async function storeRows(services: Services, tx: Queryable, rows: Row[]) {
   };
 }
 
+/** A meter's rows stay together, so that steps never wait on each other. */
+function stepsOf(rows: Row[]): Row[][] {
+  const steps: Row[][] = [];
+  for (const own of groupBy(rows, row => row.serial).values()) {
+    const last = steps.at(-1);
+    if (last && last.length < ROWS_IN_STEP) last.push(...own);
+    else steps.push(own);
+  }
+  return steps;
+}
+
 /** Takes a batch of the supplier's own readings. Safe to repeat, as it must be if it fails part way. */
 export async function takeReadings(
   services: Services,
@@ -115,10 +128,11 @@ export async function takeReadings(
     else rows.push(row);
   });
 
-  const lanes = [...groupBy(rows, row => laneOf(row.serial)).values()];
   const results = await Promise.all(
-    lanes.map(lane =>
-      services.db.transaction(tx => storeRows(services, tx, lane)),
+    stepsOf(rows).map(some =>
+      services.bulkWork.step(() =>
+        services.db.transaction(tx => storeRows(services, tx, some)),
+      ),
     ),
   );
   for (const { stored, setAside, refused } of results) {

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { perDatabase, type Queryable } from '../adapters/database';
-import { givenRows } from '../adapters/givenRows';
+import { givenRows, isAmong } from '../adapters/givenRows';
 import { reportNotes } from './tables';
 
 export type Notes = typeof reportNotes.$inferSelect;
@@ -9,7 +9,7 @@ const ofDevices = perDatabase(db =>
   db
     .select()
     .from(reportNotes)
-    .where(sql`device_id = any(${sql.placeholder('deviceIds')})`)
+    .where(isAmong(reportNotes.deviceId, 'uuid', sql.placeholder('deviceIds')))
     .prepare('report_notes'),
 );
 

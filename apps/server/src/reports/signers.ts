@@ -2,6 +2,7 @@ import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { isSignedBy } from '@smart-gas-meter/sts/reportTag';
 import { sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
+import { isAmong } from '../adapters/givenRows';
 import { openReceiptKey } from '../adapters/meterKeys';
 import { devices } from '../devices/tables';
 import type { Services } from '../services';
@@ -21,15 +22,20 @@ const PAN_DIGITS = 18;
  */
 const provenKeys = perDatabase(() => new Map<string, string>());
 
-async function readKeys({ db, vault }: Services, serials: string[]) {
-  if (serials.length === 0) return new Map<string, string>();
-  const rows = await db
+const sealedKeys = perDatabase(db =>
+  db
     .select({
       serial: devices.serial,
       sealedReceiptKey: devices.sealedReceiptKey,
     })
     .from(devices)
-    .where(sql`${devices.serial} = any(${sql.param(serials)}::text[])`);
+    .where(isAmong(devices.serial, 'text', sql.placeholder('serials')))
+    .prepare('sealed_receipt_keys'),
+);
+
+async function readKeys({ db, vault }: Services, serials: string[]) {
+  if (serials.length === 0) return new Map<string, string>();
+  const rows = await sealedKeys(db).execute({ serials });
   return new Map(
     rows.map(device => [
       device.serial,

@@ -7,8 +7,8 @@ import {
 import { decodeReceipt } from '@smart-gas-meter/domain/meterSettings';
 import type { ReportVerdict } from '@smart-gas-meter/domain/wire/tokens';
 import { groupBy } from '../groupBy';
-import { looksLikeSerial } from '../readings/lanes';
 import { OPENING_RANK } from '../readings/reading';
+import { looksLikeSerial } from '../readings/serials';
 import type { Services } from '../services';
 import type { Channel } from '../tokens/judgement';
 import type { Arrival } from './admit';

@@ -1,4 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { max, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { givenRows, instantOf } from '../adapters/givenRows';
@@ -16,9 +15,6 @@ import { readPositions } from './positions';
 import { endOf } from './schedule';
 import { momentsOf } from './meterPeriods';
 import { statements } from './tables';
-
-/** Between pages, so that customers' calls have the process and the locks to themselves. */
-const REST_MS = 10;
 
 async function giveBack(services: Services, tx: Queryable, one: Composed) {
   const { supply, last, month, isFinal } = one.period;
@@ -103,12 +99,13 @@ export async function issueStatements(
   services: Services,
   stopping?: AbortSignal,
 ) {
-  const { db, clock } = services;
+  const { db, clock, bulkWork } = services;
   const now = clock.now();
   while (!stopping?.aborted && (await anyDue(db, now))) {
-    await db.transaction(async tx =>
-      issueNext(services, tx, await lockDueSupplies(tx, now)),
+    await bulkWork.step(() =>
+      db.transaction(async tx =>
+        issueNext(services, tx, await lockDueSupplies(tx, now)),
+      ),
     );
-    await pause(REST_MS);
   }
 }

@@ -4,8 +4,13 @@ import {
 } from '@smart-gas-meter/domain/meterFrames';
 import { moneyText } from '@smart-gas-meter/domain/money';
 import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
-import { afterCommit, perDatabase, type Queryable } from '../adapters/database';
-import { givenRows } from '../adapters/givenRows';
+import {
+  afterCommit,
+  executePrepared,
+  perDatabase,
+  type Queryable,
+} from '../adapters/database';
+import { givenRows, isAmong } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
 import { recordEntries } from '../ledger/recordEntries';
 import { adjustMeter } from '../meter-settings/adjust';
@@ -26,10 +31,10 @@ const tokensInQuestion = perDatabase(db =>
     .from(creditTokens)
     .where(
       and(
-        sql`${creditTokens.deviceId} = any(${sql.placeholder('deviceIds')})`,
+        isAmong(creditTokens.deviceId, 'uuid', sql.placeholder('deviceIds')),
         or(
           isNull(creditTokens.deliveredAt),
-          sql`${isRouteUnknown} and ${creditTokens.token} = any(${sql.placeholder('applied')})`,
+          sql`${isRouteUnknown} and ${isAmong(creditTokens.token, 'text', sql.placeholder('applied'))}`,
         ),
       ),
     )
@@ -43,7 +48,10 @@ const tokensInQuestion = perDatabase(db =>
 
 async function writeJudgements(tx: Queryable, judged: TokenRow[]) {
   if (judged.length === 0) return;
-  const { rows } = await tx.execute<Pick<TokenRow, 'id' | 'textAt'>>(sql`
+  const { rows } = await executePrepared<Pick<TokenRow, 'id' | 'textAt'>>(
+    tx,
+    'write_judgements',
+    sql`
     update credit_tokens set state = given.state, failure = given.failure, route = given.route,
       balance_after = given.balance_after, delivered_at = given.delivered_at
     from ${givenRows(judged, {
@@ -55,7 +63,8 @@ async function writeJudgements(tx: Queryable, judged: TokenRow[]) {
       delivered_at: ['timestamptz', token => token.deliveredAt],
     })}
     where credit_tokens.id = given.id
-    returning credit_tokens.id, text_at as "textAt"`);
+    returning credit_tokens.id, text_at as "textAt"`,
+  );
   await withdrawTexts(tx, rows);
 }
 

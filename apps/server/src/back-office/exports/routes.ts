@@ -50,17 +50,15 @@ function cellOf(type: CellType, value?: string | number | null): string {
 
 /** Each batch is a query of its own, so a slow reader holds no connection. */
 async function* csvOf(
-  { db, settings }: Services,
+  { db, settings, bulkWork }: Services,
   kind: ExportKind,
   period: Period,
 ) {
   const columns = Object.entries(kind.columns);
-  const batchAfter = async (last?: Row) =>
-    (
-      await db.execute<Row>(
-        batchQuery(kind, period, settings.TIME_ZONE, last?.position),
-      )
-    ).rows;
+  const batchAfter = async (last?: Row) => {
+    const query = batchQuery(kind, period, settings.TIME_ZONE, last?.position);
+    return (await bulkWork.step(() => db.execute<Row>(query))).rows;
+  };
 
   let rows = await batchAfter();
   yield BYTE_ORDER_MARK + csvLines([Object.keys(kind.columns)]);

@@ -16,7 +16,7 @@ import { deviceSettings, isAwaited } from '../../meter-settings/tables';
 import { acceptUnknownSettings } from '../../meter-settings/unknown';
 import { datedRateSchema } from '../../plans/schemas';
 import { pricesOnWire } from '../../plans/views';
-import { looksLikeSerial } from '../../readings/lanes';
+import { looksLikeSerial } from '../../readings/serials';
 import { readNotes } from '../../reports/notes';
 import { acceptCounterRestart } from '../../reports/restart';
 import type { Services } from '../../services';

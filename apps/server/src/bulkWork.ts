@@ -1,0 +1,54 @@
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
+
+/** With no customer about: enough for the database to work on one step while we prepare another. */
+const MOST_AT_ONCE = 3;
+const CUSTOMER_STAYS_MS = SECOND_MS;
+const LONGEST_REST_MS = 50;
+
+/**
+ * Imports, exports, statements and rounds share the process and the database
+ * with customers. So they work in short steps, which take turns here. While
+ * customers are calling, one step runs at a time, and then rests as long as it ran.
+ */
+export class BulkWork {
+  readonly #waiting: (() => void)[] = [];
+  #running = 0;
+  #customerLeavesAt = 0;
+
+  noteCustomer(): void {
+    this.#customerLeavesAt = performance.now() + CUSTOMER_STAYS_MS;
+  }
+
+  /** Never call it within a transaction or another step, which would wait with its locks or turn held. */
+  async step<Result>(work: () => PromiseLike<Result>): Promise<Result> {
+    await new Promise<void>(begin => {
+      this.#waiting.push(begin);
+      this.#admit();
+    });
+    const began = performance.now();
+    try {
+      return await work();
+    } finally {
+      const rest = Math.min(performance.now() - began, LONGEST_REST_MS);
+      if (this.#hasCustomers) setTimeout(this.#endTurn, rest);
+      else this.#endTurn();
+    }
+  }
+
+  get #hasCustomers() {
+    return performance.now() < this.#customerLeavesAt;
+  }
+
+  #admit() {
+    const room = (this.#hasCustomers ? 1 : MOST_AT_ONCE) - this.#running;
+    for (const begin of this.#waiting.splice(0, room)) {
+      this.#running++;
+      begin();
+    }
+  }
+
+  readonly #endTurn = () => {
+    this.#running--;
+    this.#admit();
+  };
+}

@@ -1,0 +1,1 @@
+export const looksLikeSerial = (text: string) => /^\d{11}(?:\d\d)?$/.test(text);
