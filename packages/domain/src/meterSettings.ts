@@ -19,7 +19,7 @@ export interface MeterSettings {
   /** Lifetime totals of the adjustments that gave money, and of those that took it. */
   given: Money;
   taken: Money;
-  /** The present one and those to come, oldest first. */
+  /** Oldest first. Until the first begins, a meter keeps the price that it had. */
   prices: DatedPrice[];
 }
 
@@ -35,11 +35,17 @@ const DATED_PRICE_BYTES = 4 + PRICE_BYTES;
 export const MOST_RECEIPT_BYTES =
   PRICE_BYTES + HEAD_BYTES + MOST_PRICES * DATED_PRICE_BYTES;
 
-/** Before the first one's date, the first. */
-export function priceOn(prices: DatedPrice[], date: CalendarDate): Price {
-  const { rate, fixedMonthly } = prices.reduce((inForce, next) =>
+/** Until the first one's date it is `before`, or without that the first. */
+export function priceOn(
+  prices: DatedPrice[],
+  date: CalendarDate,
+  before?: Price,
+): Price {
+  const last = prices.reduce((inForce, next) =>
     next.validFrom <= date ? next : inForce,
   );
+  const { rate, fixedMonthly } =
+    last.validFrom > date && before ? before : last;
   return { rate, fixedMonthly };
 }
 

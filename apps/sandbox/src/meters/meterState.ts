@@ -37,7 +37,7 @@ export interface MeterState {
   /** Tokens whose TID's top 8 bits exceed this are refused. */
   keyExpiryNumber: number;
   mostBalance: Money;
-  /** The factory's prices, which stand until it takes settings. */
+  /** What it charges until a price in its settings begins: at first, the factory's. */
   tariff: Tariff;
   settings?: MeterSettings;
   /** Oldest first. */

@@ -67,7 +67,7 @@ export class SimulatedMeter {
   get price(): Price {
     const { settings, tariff, chargedThrough } = this.#state;
     return settings
-      ? priceOn(settings.prices, chargedThrough)
+      ? priceOn(settings.prices, chargedThrough, tariff)
       : { rate: tariff.rate, fixedMonthly: tariff.fixedMonthly };
   }
 
@@ -158,6 +158,7 @@ export class SimulatedMeter {
       return lastChange;
     const before = this.price;
     state.balance += netAdjustment(held) - netAdjustment(state.settings);
+    state.tariff = { ...state.tariff, ...before };
     state.settings = held;
     return this.#log({
       report: { ...this.#read(NO_ENTRY, now), logged: 'Settings' },

@@ -10,6 +10,7 @@ import { afterCommit, type Queryable } from '../adapters/database';
 import { openReceiptKey } from '../adapters/meterKeys';
 import { devices } from '../devices/tables';
 import type { Services } from '../services';
+import { pricesSent } from './prices';
 import { deviceSettings } from './tables';
 
 export const managementCommand = (
@@ -30,9 +31,8 @@ export async function settingsMessages(
 ) {
   if (deviceIds.length === 0) return [];
   const { serial, sealedReceiptKey } = devices;
-  const { number, prices, given, taken } = deviceSettings;
   const rows = await db
-    .select({ serial, sealedReceiptKey, number, prices, given, taken })
+    .select({ serial, sealedReceiptKey, settings: deviceSettings })
     .from(deviceSettings)
     .innerJoin(devices, eq(devices.id, deviceSettings.deviceId))
     .where(
@@ -42,7 +42,7 @@ export async function settingsMessages(
     serial: row.serial,
     message: signSettings(
       { pan: panOf(row.serial), receiptKey: openReceiptKey(vault, row) },
-      row,
+      { ...row.settings, prices: pricesSent(row.settings) },
     ),
   }));
 }

@@ -49,5 +49,7 @@ export function pricesHeld(
   atOpening: Price,
 ): Price {
   const held = history.findLast(change => change.at <= at);
-  return held ? priceOn(held.prices, date) : (history[0]?.before ?? atOpening);
+  return held
+    ? priceOn(held.prices, date, held.before)
+    : (history[0]?.before ?? atOpening);
 }

@@ -46,11 +46,25 @@ export function firstDifference(
   return [from, ...days].find(differs) ?? null;
 }
 
-/** The same, over all the days that both lists speak of. */
+export interface PricesToSend {
+  prices: DatedPrice[];
+  sentFrom: CalendarDate | null;
+}
+
+export const pricesSent = ({ prices, sentFrom }: PricesToSend): DatedPrice[] =>
+  sentFrom === null
+    ? prices
+    : [
+        { validFrom: sentFrom, ...priceOn(prices, sentFrom) },
+        ...prices.filter(({ validFrom }) => validFrom > sentFrom),
+      ];
+
+/** The first difference between what is sent and what is held, over the days that both speak of. */
 export function firstDisagreement(
-  a: DatedPrice[],
-  b: DatedPrice[],
+  toSend: PricesToSend,
+  held: DatedPrice[],
 ): CalendarDate | null {
-  const [, laterStart = ''] = [a[0]?.validFrom, b[0]?.validFrom].sort();
-  return firstDifference(a, b, laterStart);
+  const sent = pricesSent(toSend);
+  const [, laterStart = ''] = [sent[0]?.validFrom, held[0]?.validFrom].sort();
+  return firstDifference(sent, held, laterStart);
 }

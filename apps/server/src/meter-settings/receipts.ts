@@ -62,7 +62,7 @@ export async function recordReceipts(
       held_taken: ['bigint', ({ held }) => held.taken],
       differs_from: [
         'date',
-        ({ row, held }) => firstDisagreement(row.prices, held.prices),
+        ({ row, held }) => firstDisagreement(row, held.prices),
       ],
     })}
     where device_settings.device_id = given.device_id`);

@@ -1,12 +1,19 @@
 import type { DatedPrice } from '@smart-gas-meter/domain/meterSettings';
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { sql } from 'drizzle-orm';
 import { executePrepared, type Queryable } from '../adapters/database';
 import { givenRows, isAmong, millisecondsOf } from '../adapters/givenRows';
+import { addDays } from '../calendar';
 import { rateOn, readRateBook, type PlanTerm } from '../plans/rateBook';
 import type { Services } from '../services';
 import { planTermsOf } from '../supplies/planTerms';
 import { announcePrices } from './announce';
-import { firstDifference, firstDisagreement, pricesFrom } from './prices';
+import {
+  firstDifference,
+  firstDisagreement,
+  pricesFrom,
+  type PricesToSend,
+} from './prices';
 import { isAwaited } from './tables';
 
 /** A device with its settings, and the plan terms of the supply that it is on. */
@@ -18,15 +25,16 @@ type InstalledDevice = {
   openedAt: number;
   prices: DatedPrice[] | null;
   heldPrices: DatedPrice[] | null;
+  /** From this day it lacks a price that is on its way. */
+  lateFrom: CalendarDate | null;
   isAwaited: boolean | null;
 };
 
 /** In stock, or in an empty home. It keeps its prices, but may still be owed an adjustment. */
 type LooseDevice = { id: string; supplyId: null; isAwaited: boolean | null };
 
-interface NewPrices {
+interface NewPrices extends PricesToSend {
   device: InstalledDevice;
-  prices: DatedPrice[];
   heldPrices: DatedPrice[];
 }
 
@@ -47,7 +55,8 @@ export async function reviewPrices(
     sql`
     select devices.id, supply_id as "supplyId", ${millisecondsOf('opened_at')} as "openedAt",
       ${planTermsOf(sql`installations.supply_id`)} as terms,
-      prices, held_prices as "heldPrices", ${isAwaited} as "isAwaited"
+      prices, held_prices as "heldPrices", ${isAwaited} as "isAwaited",
+      case when number > held_number then differs_from::text end as "lateFrom"
     from devices
     left join installations on installations.device_id = devices.id and ended_at is null
     left join device_settings on device_settings.device_id = devices.id
@@ -69,9 +78,20 @@ export async function reviewPrices(
       continue;
     }
     const prices = pricesFrom(book, device.terms, today);
-    if (!device.prices || firstDifference(device.prices, prices, today)) {
-      const heldPrices = device.heldPrices ?? pricesAtOpening(device);
-      outdated.push({ device, prices, heldPrices });
+    const changedFrom = device.prices
+      ? firstDifference(device.prices, prices, today)
+      : today;
+    if (changedFrom) {
+      // Today's price goes only to a meter that lacks it: after a restore, another may hold a newer one.
+      const lacksTodays = [changedFrom, device.lateFrom].some(
+        day => day !== null && day <= today,
+      );
+      outdated.push({
+        device,
+        prices,
+        sentFrom: lacksTodays ? null : addDays(today, 1),
+        heldPrices: device.heldPrices ?? pricesAtOpening(device),
+      });
     } else if (device.isAwaited) awaited.push(device.id);
   }
   return { outdated, awaited };
@@ -95,21 +115,19 @@ export async function refreshPrices(
   const { outdated, awaited } = await reviewPrices(services, tx, deviceIds);
   if (outdated.length === 0) return awaited;
   await tx.execute(sql`
-    insert into device_settings as stored (device_id, number, prices, held_prices, differs_from)
-    select device_id, ${decidedAt}, prices, held_prices, differs_from
+    insert into device_settings as stored (device_id, number, prices, sent_from, held_prices, differs_from)
+    select device_id, ${decidedAt}, prices, sent_from, held_prices, differs_from
     from ${givenRows(outdated, {
       device_id: ['uuid', row => row.device.id],
       supply_id: ['uuid', row => row.device.supplyId],
       prices: ['jsonb', row => JSON.stringify(row.prices)],
+      sent_from: ['date', row => row.sentFrom],
       held_prices: ['jsonb', row => JSON.stringify(row.heldPrices)],
-      differs_from: [
-        'date',
-        row => firstDisagreement(row.prices, row.heldPrices),
-      ],
+      differs_from: ['date', row => firstDisagreement(row, row.heldPrices)],
     })}
     on conflict (device_id) do update set
       number = greatest(excluded.number, stored.number + 1, stored.held_number + 1),
-      prices = excluded.prices, differs_from = excluded.differs_from`);
+      prices = excluded.prices, sent_from = excluded.sent_from, differs_from = excluded.differs_from`);
   await announcePrices(
     services,
     tx,

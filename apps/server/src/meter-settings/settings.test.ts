@@ -118,6 +118,15 @@ test('L7: a meter that lacks the price is listed from its date until it signs fo
   expect((await figuresOf(server, tokensOnly)).balance).toBe('472.00');
 });
 
+test('a meter that lacks the present price gets it at once, on the day of a further change too', async () => {
+  await setRate(server, testPlan, '2027-01-15', '60');
+  await server.runSweeps();
+  moveTo('2027-01-20');
+  await setRate(server, testPlan, '2027-01-25', '70');
+  await connect(server, meter);
+  expect(['2027-01-20', '2027-01-25'].map(rateOn)).toEqual([6000, 7000]);
+});
+
 test('adjustments whose messages are lost arrive with the next report, once', async () => {
   await adjust(server, meter, 30);
   await adjust(server, meter, -212.4);
@@ -142,6 +151,7 @@ test('an adjustment still reaches a meter whose home has since been left empty',
 describe('after a restore', () => {
   let unsent;
   beforeEach(async () => {
+    await server.runSweeps();
     const restore = await takeBackup(server);
     await setRate(server, testPlan, '2027-01-15', '60');
     await adjust(server, meter, 30);
@@ -171,6 +181,27 @@ describe('after a restore', () => {
     expect(balance()).toBe('530.00');
     expect(rateOn('2027-01-15')).toBe(6500);
   });
+
+  test.each(['before', 'after'])(
+    'a lost rate that is in force, set again %s the meter is heard, never gives way to the old one',
+    async when => {
+      moveTo('2027-01-20');
+      if (when === 'after') await connect(server, meter);
+      for (const [from, rate] of [
+        ['2027-01-21', '60'],
+        ['2027-02-01', '70'],
+      ]) {
+        await setRate(server, testPlan, from, rate);
+        await server.runSweeps();
+      }
+      await connect(server, meter);
+      expect((await managementOf(server, meter)).settingsAwaited).toBe(false);
+      expect(['2027-01-20', '2027-01-21', '2027-02-01'].map(rateOn)).toEqual([
+        6000, 6000, 7000,
+      ]);
+      expect(await listedMeters(server, 'late-prices')).toEqual([]);
+    },
+  );
 
   test('staff enter what only the meter remembers, and later adjustments count in full', async () => {
     await connect(server, meter);

@@ -29,6 +29,8 @@ export const deviceSettings = pgTable(
     deviceId: deviceId().primaryKey(),
     number: bigCount().notNull(),
     prices: jsonb().$type<DatedPrice[]>().notNull(),
+    /** The message leaves the meter's own price alone until this day. */
+    sentFrom: date(),
     given: bigCount().notNull().default(0),
     taken: bigCount().notNull().default(0),
 
@@ -37,7 +39,7 @@ export const deviceSettings = pgTable(
     heldPrices: jsonb().$type<DatedPrice[]>().notNull(),
     heldGiven: bigCount().notNull().default(0),
     heldTaken: bigCount().notNull().default(0),
-    /** The first day on which the two lists of prices disagree. */
+    /** The first day on which the prices sent and those held disagree. */
     differsFrom: date(),
   },
   table => [

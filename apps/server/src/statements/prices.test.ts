@@ -1,5 +1,7 @@
 import { moneyOf } from '@smart-gas-meter/domain/money';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import { takeBackup } from '../testing/testBackup';
+import { connect, setRate } from '../testing/testManagement';
 import { addMeter, testPlan } from '../testing/testMeters';
 import { burnAndReport, hearReports, usageOf } from '../testing/testReadings';
 import { startTestServer } from '../testing/testServer';
@@ -112,6 +114,24 @@ test('a meter that had the price, but whose log is lost, is right about the gas 
     PriceChange: '-10.00',
   });
   expect(linesOf(await statementAt(meter, '2027-03-01'))).toEqual({});
+});
+
+test('what a meter charged at a rate that a restore lost is given back', async () => {
+  const meter = await addMeter(server);
+  await connect(server, meter);
+  const restore = await takeBackup(server);
+  await setRate(server, testPlan, '2027-01-15', '60');
+  await connect(server, meter);
+  await restore();
+  server.clock.set(india('2027-01-15T10:00'));
+  await setRate(server, testPlan, '2027-01-16', '60');
+  await connect(server, meter);
+  meter.device.burn(1_000, india('2027-01-15T19:00'));
+  await syncAt(meter, '2027-01-31T20:00');
+  expect(linesOf(await statementAt(meter, '2027-02-01'))).toEqual({
+    LatePrice: '-10.00',
+  });
+  expect(await faults()).toEqual([]);
 });
 
 test('what no price explains is its own line, and above a whole unit a fault until staff find its cause', async () => {
