@@ -89,6 +89,20 @@ export default defineConfig(
     },
   },
   {
+    files: tests,
+    ignores: ['**/*.mocked.test.ts'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'vi',
+          property: 'mock',
+          message: 'Only a *.mocked.test.ts file has modules of its own.',
+        },
+      ],
+    },
+  },
+  {
     // Metro, Babel and Jest read CommonJS, and React Native finds assets by `require`.
     files: ['apps/mobile/**', '**/*.cjs'],
     languageOptions: { globals: globals.jest },

@@ -37,13 +37,16 @@ test.each(['/nowhere', '/meters/%E0%A4%A'])(
   },
 );
 
-test('the OpenAPI document lists every declared route', async () => {
+test("the OpenAPI document lists every route but itself and the desk's files", async () => {
   const { body } = await server.call('GET', '/openapi.json');
   const declared = server.app.declaredRoutes.map(({ url }) =>
     url.replace(/:(\w+)/g, '{$1}'),
   );
   expect(declared.filter(url => !(url in body.paths))).toEqual([
     '/openapi.json',
+    '/desk',
+    '/desk/',
+    '/desk/assets/{file}',
   ]);
 });
 

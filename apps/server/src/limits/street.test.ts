@@ -25,18 +25,19 @@ test('with default settings, 200 neighbours at one address pay in a minute, besi
   );
   expect(tally(flood)).toEqual({ ok: 60, TooManyTries: 10, MeterNotFound: 70 });
 
-  const outcomes = await Promise.all(
+  const payments = await Promise.all(
     meters.map(async ({ consumerNumber }) => {
       const found = await server.call('POST', '/quickpay/lookup', {
         body: { consumerNumber },
       });
-      const payment = await server.startPayment({ id: found.body.meterId });
-      // The flood guard counts all routes together, so a cheap one stands for the receipt's polls.
-      for (let poll = 0; poll < POLLS_IN_A_MINUTE; poll++)
-        expect((await server.call('GET', '/config')).status).toBe(200);
-      await server.gatewaySays(payment, 'Success');
-      return (await server.receipt(payment)).status;
+      return server.startPayment({ id: found.body.meterId });
     }),
   );
-  expect(outcomes).toEqual(Array(NEIGHBOURS).fill('Success'));
+  // The flood guard counts all routes together, so a cheap one stands for the receipts' polls.
+  for (let poll = 0; poll < NEIGHBOURS * POLLS_IN_A_MINUTE; poll++)
+    expect((await server.call('GET', '/config')).status).toBe(200);
+  for (const payment of payments) {
+    await server.gatewaySays(payment, 'Success');
+    expect((await server.receipt(payment)).status).toBe('Success');
+  }
 }, 120_000);

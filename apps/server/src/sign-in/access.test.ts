@@ -86,6 +86,10 @@ const RULES = {
   'POST /complaints/:id/seen': { ...author, body: () => ({ entries: 1 }) },
   'POST /complaints/:id/reopen': author,
   'POST /complaints/:id/revisions': author,
+  'POST /complaints/:id/photos': {
+    ...author,
+    body: ({ photo }) => ({ photoId: photo.id }),
+  },
   'POST /complaints/:id/comments': {
     ...author,
     body: () => ({ requestId: randomUUID(), note: 'Still no gas.' }),
@@ -172,11 +176,17 @@ test('every route has a rule, and every rule a route', () => {
   expect(Object.keys(RULES).filter(name => !names.includes(name))).toEqual([]);
 });
 
+/** The back office is asked about made-up ids, so its many routes leave a scene as it was. */
+const backOfficeScene = await setScene({ withRecords: false });
+
 test.each(routes.filter(route => ruleOf(route)?.rule !== 'anyone'))(
   '$name refuses every caller with no right to it',
   async route => {
     const { rule } = ruleOf(route);
-    const scene = await setScene({ withRecords: rule === 'ownerAlone' });
+    const scene =
+      rule === 'backOffice'
+        ? backOfficeScene
+        : await setScene({ withRecords: rule === 'ownerAlone' });
     const refused = ['signedOut', 'madeUp', 'deleted', ...ALSO_REFUSED[rule]];
     if (rule !== 'backOffice') refused.push('backOffice');
     for (const caller of refused) {
