@@ -26,6 +26,12 @@ test('a meter is linked with its code, and is in the list even if the next refre
   expect(screen.getByRole('button', { name: /^Shop, / })).toBeOnTheScreen();
 });
 
+test('someone who moves back can add the number of their closed supply', async () => {
+  meters.list[0].closed = { at: '2026-12-20T08:35:00.000Z', owed: '0.00' };
+  await askToAdd('1000000001');
+  expect(standIn.calls(SEND)).toHaveLength(1);
+});
+
 test.each([
   ['12345', '', /Too short/],
   ['1000000001', '', 'Already linked'],

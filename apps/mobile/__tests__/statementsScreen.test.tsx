@@ -51,6 +51,14 @@ describe('statements', () => {
     ).toBeTruthy();
   });
 
+  test('on a closed supply, a debt is paid to the supplier and not by a recharge', async () => {
+    meters.list[0].closed = { at: '2026-12-20T08:35:00.000Z', owed: '-54.07' };
+    await open();
+    expect(
+      await screen.findByText('₹54.07 is due. Call your supplier to pay it.'),
+    ).toBeTruthy();
+  });
+
   test('says when the first is still to come', async () => {
     billing.statements = [];
     await open();
@@ -148,6 +156,8 @@ describe('payment history', () => {
 
   test.each([
     [{}, 'Success', '₹500.03 added over the network'],
+    [{ method: 'Cash' }, 'Paid in cash', /₹500.03 added/],
+    [{ method: 'Goodwill' }, 'Goodwill credit', /₹500.03 added/],
     [
       { tokenState: 'DeliveredBle', route: 'Bluetooth' },
       'Success',

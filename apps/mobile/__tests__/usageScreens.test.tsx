@@ -92,6 +92,14 @@ describe('Usage', () => {
     expect(screen.queryByText('No readings yet')).toBeNull();
   });
 
+  test('promises no more readings on a closed supply', async () => {
+    billing.buckets.daily.length = 0;
+    meters.list[0].closed = { at: '2026-12-20T08:35:00.000Z', owed: '0.00' };
+    await open('Usage');
+    await shown('Supply closed on 20 Dec 2026');
+    expect(screen.queryByText(/once the meter reports/)).toBeNull();
+  });
+
   test('says which days are estimated, to a screen reader too', async () => {
     billing.buckets.daily[1].estimated = true;
     await open('Usage');

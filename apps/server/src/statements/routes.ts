@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { meterParams, pageLimit, toPage } from '../http/schemas';
+import { owedToLeaver } from '../ledger/totals';
 import { countTry } from '../limits/tries';
 import { meters } from '../supplies/tables';
 import type { Services } from '../services';
@@ -21,10 +22,6 @@ const creditTotal = sql<Money>`${meters.creditTotal} + (
     - sum(start_credit_total) + (array_agg(start_credit_total order by started_at, ended_at))[1]
   from installations where installations.supply_id = ${meters.id})::bigint`;
 
-const owed = sql<Money | null>`case when ${meters.closedAt} is not null then (
-  select coalesce(sum(case 'Owed' when to_place then amount when from_place then -amount end), 0)
-  from ledger_entries where ledger_entries.supply_id = ${meters.id})::bigint end`;
-
 export function statementRoutes(api: Api, services: Services): void {
   const { db, settings } = services;
   const printer = createPrinter();
@@ -36,7 +33,7 @@ export function statementRoutes(api: Api, services: Services): void {
         meter: {
           balance: meters.balance,
           creditTotal,
-          owed,
+          owed: owedToLeaver,
           lastReadingAt: meters.lastReadingAt,
         },
       })

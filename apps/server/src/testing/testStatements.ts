@@ -27,10 +27,14 @@ export const linesOf = ({ lines }) =>
   Object.fromEntries(lines.map(line => [line.cause, moneyText(line.amount)]));
 
 /** A statement's invoice in words, as it reads on the day of issue. */
-export const invoiceOf = ({ settings }, statement) =>
+export const invoiceOf = (
+  { settings },
+  statement,
+  owed = statement.isFinal ? statement.closingBalance : null,
+) =>
   describeInvoice(
     statement,
-    { ...statement, balance: statement.closingBalance, owed: null },
+    { ...statement, balance: statement.closingBalance, owed },
     settings,
   );
 

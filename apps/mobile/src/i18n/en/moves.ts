@@ -14,6 +14,7 @@ export const moves = {
     label: 'Settled',
     message: 'Nothing is owed to you or by you.',
   },
+  dueMeaning: '{{due}} is due. Call your supplier to pay it.',
   readOnly:
     'Your records stay here to read. Whoever lives there next cannot see them.',
   removeMeaning:

@@ -4,7 +4,7 @@ import { DAY_MS } from '@smart-gas-meter/domain/time';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startActServer } from '../../testing/testActs';
 import { addMeter, addSpare } from '../../testing/testMeters';
-import { statementsOf } from '../../testing/testStatements';
+import { invoiceOf, statementsOf } from '../../testing/testStatements';
 import { addUser } from '../../testing/testUsers';
 
 const server = await startActServer();
@@ -232,4 +232,22 @@ test("an empty home's meter that missed its reset gets it at its next report", a
   await server.act(meter, '/move');
   await server.bringOnline(meter);
   expect(meter.device.state.balance).toBe(0);
+});
+
+test("no invoice of a leaver's asks for a recharge, or promises money that has been paid", async () => {
+  const [debtor, saver] = [
+    await addMeter(server, { balance: '-180' }),
+    await addMeter(server),
+  ];
+  await server.act(saver, '/move');
+  await server.sweepAfter(32 * DAY_MS);
+  await server.act(debtor, '/move');
+  const advice = async (leaver, owed) =>
+    invoiceOf(server, (await statementsOf(server, leaver))[0], moneyOf(owed))
+      .notes[0];
+  expect(await advice(debtor, await owedTo(debtor))).toContain(
+    'pay the supplier directly',
+  );
+  expect(await advice(saver, '700')).toContain('₹700.00 owed to you');
+  expect(await advice(saver, '0')).not.toContain('owed');
 });

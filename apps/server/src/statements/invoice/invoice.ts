@@ -144,7 +144,7 @@ export function describeInvoice(
       estimated: statement.estimatedDays.includes(date),
     })),
     notes: [
-      ...notesOn(statement, due, write),
+      ...notesOn(statement, meter, write),
       `Questions, or a smell of gas? Call ${settings.HELPLINE}.`,
     ],
   };

@@ -1,21 +1,19 @@
-import type { Money } from '@smart-gas-meter/domain/money';
+import { roundMoney } from '@smart-gas-meter/domain/money';
+import { stillDue, type MeterNow } from '../amounts';
 import type { BalanceLine } from '../lines';
 import type { StatementRow } from '../tables';
 import { hasLateGas, LINE_LABELS } from './ledgers';
 import { when, type Writers } from './wording';
 
-function amountDueNote(
-  statement: StatementRow,
-  due: Money,
-  { money }: Writers,
-) {
-  const { isFinal, closingBalance } = statement;
+function dueNote(statement: StatementRow, meter: MeterNow, { money }: Writers) {
+  const due = stillDue(statement, meter);
   if (due > 0)
-    return isFinal
-      ? `${money(due)} is due. This supply is closed, so please pay the supplier directly.`
-      : `${money(due)} is due. Your next recharge clears it first.`;
-  return isFinal && closingBalance > 0
-    ? `This supply closed with ${money(closingBalance)} owed to you. Call us if you have not had it back.`
+    return meter.owed === null
+      ? `${money(due)} is due. Your next recharge clears it first.`
+      : `${money(due)} is due. This supply is closed, so please pay the supplier directly.`;
+  const owed = roundMoney(meter.owed ?? 0);
+  return statement.isFinal && owed > 0
+    ? `This supply is closed, with ${money(owed)} owed to you. That includes any credit that never reached the meter.`
     : 'These charges are paid. There is nothing to pay.';
 }
 
@@ -56,10 +54,10 @@ function meterNotes({ meters }: StatementRow, { time }: Writers) {
 /** The first says whether anything is left to pay. */
 export const notesOn = (
   statement: StatementRow,
-  due: Money,
+  meter: MeterNow,
   write: Writers,
 ) => [
-  amountDueNote(statement, due, write),
+  dueNote(statement, meter, write),
   ...meterNotes(statement, write),
   ...statement.lines.flatMap(line => {
     const reason = reasonFor(line, statement.isFinal);

@@ -22,7 +22,9 @@ export function useMeterClaim(onLinked: () => void) {
   const [whereSent, setWhereSent] = useState<string | null>(null);
   const fields = useMeterQuery((): void => sending.clearFailure());
   const isLinked = ({ consumerNumber }: MeterQuery) =>
-    linked.some(meter => meter.consumerNumber === consumerNumber);
+    linked.some(
+      meter => !meter.closed && meter.consumerNumber === consumerNumber,
+    );
 
   const sending = useAction(async (offer?: MeterQuery) => {
     const query = offer ?? fields.read();

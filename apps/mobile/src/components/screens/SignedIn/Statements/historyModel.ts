@@ -78,6 +78,12 @@ function creditLine(
   };
 }
 
+/** A list that the first release stored has no method. */
+const statusLabel = ({ status, method }: PaymentRecord) =>
+  status === 'Success' && (method === 'Cash' || method === 'Goodwill')
+    ? t(`statements.payments.${method}`)
+    : t(`quickPay.result.status.${status}`);
+
 export const paymentLine = (
   payment: PaymentRecord,
   credit: MeterCredit | null,
@@ -87,7 +93,7 @@ export const paymentLine = (
   reference: t('statements.payments.reference', {
     reference: payment.reference,
   }),
-  status: t(`quickPay.result.status.${payment.status}`),
+  status: statusLabel(payment),
   tone: PAYMENT_TONES[payment.status],
   credit: creditLine(payment, credit),
 });

@@ -4,7 +4,7 @@ import { t } from 'src/i18n';
 import type { Tone } from 'src/theme';
 import { moneyLabel, scmLabel } from 'src/utils/format';
 
-export function statementLine(statement: Statement) {
+export function statementLine(statement: Statement, isClosed: boolean) {
   const words = {
     month: moment
       .utc(statement.month, 'YYYY-MM')
@@ -18,7 +18,7 @@ export function statementLine(statement: Statement) {
   // A list that the first release stored has no figure.
   const advice =
     due && statement.due
-      ? t('statements.list.dueMeaning', {
+      ? t(isClosed ? 'moves.dueMeaning' : 'statements.list.dueMeaning', {
           due: moneyLabel(statement.due, statement.currency),
         })
       : null;

@@ -13,7 +13,7 @@ import {
   Spinner,
   StateTag,
 } from 'src/components/common';
-import { useStatements } from 'src/hooks';
+import { useMeter, useStatements } from 'src/hooks';
 import type { CallFailure } from 'src/networking';
 import { gaps } from 'src/theme';
 import { failureLine } from 'src/wording/failureWords';
@@ -24,6 +24,7 @@ const LOADING_HEIGHTS = [82, 82, 82, 82];
 
 interface StatementCardProps {
   statement: Statement;
+  isClosed: boolean;
   busy: boolean;
   failure: CallFailure | null;
   onPress(): void;
@@ -31,12 +32,13 @@ interface StatementCardProps {
 
 const StatementCard = ({
   statement,
+  isClosed,
   busy,
   failure,
   onPress,
 }: StatementCardProps) => {
   const { t } = useTranslation();
-  const line = statementLine(statement);
+  const line = statementLine(statement, isClosed);
   return (
     <Down>
       <Panel
@@ -75,6 +77,7 @@ const StatementCard = ({
 const StatementList = ({ meterId }: { meterId: string }) => {
   const { t } = useTranslation();
   const statements = useStatements(meterId);
+  const isClosed = useMeter(meterId).data?.closed !== undefined;
   const { share, stateOf } = useInvoiceShare(statements.refresh);
   return (
     <ResourceList
@@ -83,6 +86,7 @@ const StatementList = ({ meterId }: { meterId: string }) => {
       renderItem={statement => (
         <StatementCard
           statement={statement}
+          isClosed={isClosed}
           {...stateOf(statement)}
           onPress={() => void share(statement)}
         />

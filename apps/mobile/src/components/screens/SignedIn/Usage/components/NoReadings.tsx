@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { NoticePanel } from 'src/components/common';
 import { useMeter } from 'src/hooks';
 import { dateTimeLabel, supplierMoment } from 'src/wording/dates';
+import { closingOf } from 'src/wording/meterWords';
 
 interface NoReadingsProps {
   meterId: string;
@@ -13,7 +14,16 @@ interface NoReadingsProps {
 
 const NoReadings = ({ meterId, from, onShowLatest }: NoReadingsProps) => {
   const { t } = useTranslation();
-  const readAt = useMeter(meterId).data?.lastReadingAt;
+  const meter = useMeter(meterId).data;
+  if (meter?.closed)
+    return (
+      <NoticePanel
+        icon="chart"
+        title={t('statements.usage.emptyPastTitle')}
+        message={closingOf(meter.closed, meter.currency).when}
+      />
+    );
+  const readAt = meter?.lastReadingAt;
   if (onShowLatest || !readAt)
     return (
       <NoticePanel
