@@ -73,6 +73,16 @@ test('a failed token is listed and refunded once, however many ask', async () =>
   expect(await server.faults()).toEqual([]);
 });
 
+test('the registered mobile is told of a refund once', async () => {
+  const payment = await overtakenPayment();
+  await Promise.all([refund(payment), refund(payment)]);
+  await server.runSweeps();
+  const aboutIt = new RegExp(`INR 500.00 .* refunded .*${payment.reference}`);
+  expect(
+    server.messages.filter(({ text }) => aboutIt.test(text)),
+  ).toMatchObject([{ to: meter.mobile }]);
+});
+
 test('"old" alone earns no refund: this token had been keyed in', async () => {
   const payment = await overtakenPayment({ keyedIn: true });
   expect(await refund(payment)).toMatchObject({
