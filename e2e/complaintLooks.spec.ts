@@ -63,7 +63,7 @@ for (const viewport of PHONES) {
         await sandbox.addMeter(),
         "Grandmother's flat in Pune",
       );
-      await household.raise({ category: 'Leak' });
+      await household.raise({ category: 'MeterFault' });
       await demo.topUp(household.device, 200);
       await sandbox.setMeter(household.device, { online: false });
       await demo.topUp(household.device, 500);
@@ -76,6 +76,7 @@ for (const viewport of PHONES) {
       await look('leak', 'Emergency helpline');
       await look('leak-end', 'Use your phone only outside');
       await app.button('Continue with the complaint').click();
+      await app.choose('Meter fault');
       await look('form-already-open', /^View C-/);
       await app.choose('Recharge not credited');
       await app.choose('₹500');

@@ -108,6 +108,7 @@ test('an open complaint of the same kind is pointed out, and a resolved one is n
 
 test.each([
   [{ category: 'Other' }, { category: 'Other' }],
+  [{ category: 'Leak' }, { category: 'Leak', leakAdviceSeen: true }],
   [
     { category: 'RechargeNotCredited', paymentReference: 'FIRST' },
     { category: 'RechargeNotCredited', paymentReference: 'SECOND' },

@@ -11,7 +11,10 @@ export function formTitle({ corrects, followUpOf }: ComplaintDraft) {
   return t(`complaints.form.${followUpOf ? 'followUpTitle' : 'title'}`);
 }
 
-/** Two complaints filed under Other need have nothing in common, nor two about different payments. */
+/**
+ * Two complaints filed under Other need have nothing in common, nor two about
+ * different payments. A leak is never steered to a comment, which pages nobody.
+ */
 export const isOpenAboutSame =
   ({ meterId, category, paymentReference }: ComplaintSubject) =>
   (other: Complaint) =>
@@ -19,6 +22,7 @@ export const isOpenAboutSame =
     other.meterId === meterId &&
     other.category === category &&
     category !== 'Other' &&
+    category !== 'Leak' &&
     (category !== 'RechargeNotCredited' ||
       other.paymentReference === paymentReference);
 
