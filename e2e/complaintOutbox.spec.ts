@@ -82,7 +82,6 @@ test('another category and other words, after a lost reply, correct the one comp
   page,
   app,
   household,
-  demo,
 }) => {
   await app.openForm();
   await app.choose('No gas');
@@ -99,8 +98,41 @@ test('another category and other words, after a lost reply, correct the one comp
   await look('detail-corrected', 'Category before: No gas');
   await app.button('Back').click();
   await expect(app.card('Open')).toContainText(/Corrected.*flat 21/);
-  const queue = `/backoffice/complaints?consumerNumber=${household.device.consumerNumber}`;
-  expect((await demo.backOffice('GET', queue)).items).toMatchObject([
+  expect(await household.queue()).toMatchObject([
     { category: 'MeterFault', description: 'The meter of flat 21 is blank.' },
   ]);
+});
+
+test('a leak report and its photo outlive their session, and go at the next sign-in', async ({
+  look,
+  page,
+  app,
+  household,
+  sandbox,
+}) => {
+  const { identifier, must } = household.customer;
+  await app.openList();
+  await app.smellGas();
+  await app.pickPhotos(asFile(await jpegPhoto()));
+  await app.button('View photo 1').waitFor();
+  await page.route(
+    LIST,
+    onPost(route =>
+      must('POST', '/auth/sign-out', {}).then(() => route.continue()),
+    ),
+  );
+  await app.button('Send complaint').click();
+  await look('session-ended', 'Sign in again to send your complaint');
+  await expect(helpline(page)).toBeVisible();
+
+  await page.unrouteAll();
+  await app.button('Sign in').click();
+  await app.field('Mobile number or e-mail').fill(identifier);
+  const code = await sandbox.codeSentTo(identifier, () =>
+    app.button('Send code').click(),
+  );
+  await app.field('6-digit code').fill(code);
+  await expect
+    .poll(household.queue)
+    .toMatchObject([{ category: 'Leak', photoUrls: [expect.any(String)] }]);
 });

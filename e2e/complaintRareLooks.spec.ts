@@ -124,7 +124,7 @@ for (const viewport of PHONES) {
       await app.field('Description').fill('The bill is too high.');
       for (const name of ['Back', 'Back', 'Settings', 'Sign out'])
         await app.button(name).click();
-      await look('sign-out', 'Signing out erases');
+      await look('sign-out', 'This erases what');
     });
 
     test('a leak and its photos', async ({ look, page, app, phone }) => {

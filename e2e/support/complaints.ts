@@ -44,6 +44,10 @@ export const test = base.extend({
           ...fields,
         }),
       complaints: async () => (await customer.must('GET', '/complaints')).items,
+      async queue() {
+        const path = `/backoffice/complaints?consumerNumber=${device.consumerNumber}`;
+        return (await demo.backOffice('GET', path)).items;
+      },
       answer: ({ id }, status, note) =>
         demo.backOffice('POST', `/backoffice/complaints/${id}/status`, {
           status,

@@ -71,6 +71,9 @@ describe('C5: a complaint whose reply is lost', () => {
 
   test('stays one complaint under another category', async () => {
     await tap('Correct or add details');
+    expect(
+      screen.getByRole('button', { name: 'Send correction' }),
+    ).toBeDisabled();
     await tap('Billing', 'radio');
     await tap('Send correction');
     expect(complaints.list).toMatchObject([{ category: 'Billing' }]);

@@ -140,6 +140,40 @@ describe('the gallery', () => {
     expect(storedOnDevice()).toEqual([]);
   });
 
+  describe('still fetching a photo after it has closed', () => {
+    let deliver;
+    beforeEach(async () => {
+      filesOnPhone.set('/cache/slow.jpg', 'slow');
+      const assets = [{ uri: 'file:///cache/slow.jpg' }];
+      launchImageLibrary.mockReturnValueOnce(
+        new Promise(resolve => {
+          deliver = () => act(async () => resolve({ assets }));
+        }),
+      );
+      await openSource('Choose from gallery');
+    });
+
+    test('holds Send until the photo is there', async () => {
+      expect(
+        screen.getByRole('button', { name: 'Send complaint' }),
+      ).toBeDisabled();
+      await deliver();
+      await send();
+      expect(uploaded()).toEqual(['slow']);
+    });
+
+    test('does not bring back a draft that was sent without it', async () => {
+      await tap('Back');
+      await goTo('Complaints');
+      await tap(/Not sent yet/);
+      await send();
+      await deliver();
+      await goTo('Complaints');
+      expect(screen.getByText('C-100001')).toBeVisible();
+      expect(screen.queryByText('Not sent yet')).toBeNull();
+    });
+  });
+
   test('says nothing when cancelled, and says so when it fails', async () => {
     launchImageLibrary.mockResolvedValueOnce({ didCancel: true });
     await openSource('Choose from gallery');

@@ -33,6 +33,7 @@ const HOW_OFTEN = {
   carry: 9,
   lateRequestsArrive: 1,
   kill: 2,
+  sessionEnds: 1,
   staffAct: 3,
   linkEnds: 1,
   daysPass: 1,

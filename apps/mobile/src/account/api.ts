@@ -11,7 +11,7 @@ import {
 import { noteServerTime } from 'src/stores/serverClock';
 import { currentSession } from 'src/stores/session';
 import { flashMessage } from 'src/utils/toast';
-import { signOut } from './signInAndOut';
+import { lapseSession, signOut } from './signInAndOut';
 
 const notSignedIn = () => new CallFailure('refused', 'NotSignedIn', 401);
 
@@ -24,10 +24,13 @@ export function requireSession() {
 /** If one of these sessions is found to have ended, its deletion went through and only the reply was lost. */
 export const askedToDelete = new WeakSet<SignedIn>();
 
-export async function closeEndedSession(session: SignedIn) {
-  if (askedToDelete.has(session)) flashMessage(t('accounts.settings.deleted'));
-  else flashMessage(t('common.failure.signedOut'), 'notice');
-  await signOut();
+export function closeEndedSession(session: SignedIn) {
+  if (askedToDelete.has(session)) {
+    flashMessage(t('accounts.settings.deleted'));
+    return signOut();
+  }
+  flashMessage(t('common.failure.signedOut'), 'notice');
+  return lapseSession();
 }
 
 async function sendSignedIn<Reply>(request: AxiosRequestConfig) {

@@ -6,10 +6,15 @@ import {
   eraseAccountRecords,
   hasRecordsOf,
   noteAccount,
+  unsentRecordNames,
 } from 'src/stores/accountRecord';
 import { erasePermissionHistory } from 'src/stores/bluetoothPermission';
 import { forgetCachedResources } from 'src/stores/cachedResource';
-import { forgetDrafts } from 'src/stores/complaintDrafts';
+import {
+  closeUnsent,
+  leftUnsent,
+  noteLeftUnsent,
+} from 'src/stores/complaintDrafts';
 import { eraseAccountReceipts } from 'src/stores/receiptStore';
 import {
   currentSession,
@@ -19,6 +24,7 @@ import {
 } from 'src/stores/session';
 import { forgetSignInCaller } from 'src/stores/signInCaller';
 import { eraseAccountSyncData } from 'src/stores/syncDataStore';
+import { eraseStoredRecords } from 'src/utils/records';
 
 /** All that must not outlive a session. One step's failure must not spare the others. */
 const eraseAccountData = () =>
@@ -27,7 +33,7 @@ const eraseAccountData = () =>
       eraseSavedSession,
       eraseAccountRecords,
       forgetCachedResources,
-      forgetDrafts,
+      closeUnsent,
       eraseAccountReceipts,
       eraseAccountSyncData,
       erasePermissionHistory,
@@ -50,11 +56,24 @@ export async function startSession(session: SignedIn) {
   noteAccount(session.user.id);
   holdSession(session);
   forgetSignInCaller();
+  leftUnsent.erase();
 }
 
-/** The one way out, for the button, a deleted account and an expired session alike. */
-export async function signOut() {
-  if (!currentSession()) return;
+async function endSession() {
   holdSession(null);
   await eraseAccountData();
+}
+
+/** For the button and a deleted account, where the customer was warned of what is unsent. */
+export async function signOut() {
+  const session = currentSession();
+  if (!session) return;
+  eraseStoredRecords(unsentRecordNames(session.user.id));
+  await endSession();
+}
+
+/** For a session that the server has ended. Unsent complaints wait for the same account. */
+export function lapseSession() {
+  noteLeftUnsent();
+  return endSession();
 }

@@ -34,6 +34,7 @@ export const freshDraft = (subject: ComplaintSubject): ComplaintDraft => ({
     heldUnsent().notes[subject.followUpOf ?? '']?.text ||
     suggestedWords(subject),
   photos: [],
+  untouched: true,
 });
 
 /** Our words follow the subject. Of the customer's own, only a payment's reference does. */
@@ -74,13 +75,6 @@ export const detailsOfComplaint = (complaint: Complaint): ReportDetails => ({
   followUpOf: complaint.followUpOf?.id,
 });
 
-export const hasContent = ({
-  description,
-  photos,
-  untouched,
-}: ComplaintDraft) =>
-  !untouched && (description.trim() !== '' || photos.length > 0);
-
 export const heldDraft = (id: string) =>
   heldUnsent().drafts.find(draft => draft.id === id);
 
@@ -112,7 +106,6 @@ export function startCorrection(
     ...freshDraft(details),
     ...details,
     corrects: { requestId, id },
-    untouched: true,
   };
   saveDraft(draft);
   return draft.id;

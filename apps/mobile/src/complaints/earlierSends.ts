@@ -51,7 +51,7 @@ function settleDraft(held: ComplaintDraft, complaint?: Complaint) {
 
 async function checkDraft({ id, earlierSend }: ComplaintDraft) {
   if (!earlierSend) return;
-  const complaint = await findComplaintOf(accountApi, earlierSend.requestId);
+  const complaint = await findComplaintOf(accountApi, id);
   const draft = heldDraft(id);
   if (draft?.earlierSend) settleDraft(draft, complaint);
   await sendWhatIsDue();

@@ -72,6 +72,7 @@ function takeRefusal(item: Outgoing, { code = 'Refused' }: CallFailure) {
 async function send(item: Outgoing) {
   noteAttempt(item, { ...attemptAt(item), running: true });
   const answer = await request(item).catch(asFailure);
+  noteAttempt(item);
   if (!isInOutbox(item)) return;
   if (answer instanceof CallFailure && !isFinal(answer)) {
     const pause = item.kind === 'Photo' ? PHOTO_PAUSE_SECONDS : 0;
@@ -79,7 +80,6 @@ async function send(item: Outgoing) {
       Date.now() + (answer.retryAfterSeconds ?? pause) * SECOND_MS;
     return noteAttempt(item, { running: false, failure: answer, dueAtMs });
   }
-  noteAttempt(item);
   if (answer instanceof CallFailure) takeRefusal(item, answer);
   else takeAnswer(item, answer);
   await sendOutbox(isAbout(item.about));

@@ -3,13 +3,13 @@ import type {
   Complaint,
   ComplaintCategory,
 } from '@smart-gas-meter/domain/wire/complaints';
+import { hasContent } from 'src/stores/complaintDrafts';
 import type {
   ComplaintDraft,
   Outgoing,
   OutgoingReport,
   Unsent,
 } from 'src/types/complaints';
-import { hasContent } from './drafts';
 import { heldComplaint } from './held';
 import { isAbout } from './outbox';
 

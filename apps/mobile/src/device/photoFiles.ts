@@ -4,6 +4,7 @@ import {
   DocumentDirectoryPath,
   exists,
   mkdir,
+  readdir,
   stat,
   TemporaryDirectoryPath,
   unlink,
@@ -35,8 +36,13 @@ export async function photoUpload(
   return { body: { uri: await photoFileUri(name) }, bytes: size };
 }
 
-/** With no name, erases them all. */
-export async function erasePhotoFile(name?: string) {
-  const path = name === undefined ? FOLDER : pathOf(name);
-  if (await exists(path)) await unlink(path);
+export async function erasePhotoFile(name: string) {
+  if (await exists(pathOf(name))) await unlink(pathOf(name));
+}
+
+export async function erasePhotoFilesExcept(names: string[]) {
+  if (!(await exists(FOLDER))) return;
+  const kept = names.map(pathOf);
+  const paths = (await readdir(FOLDER)).map(file => `${FOLDER}/${file}`);
+  for (const path of paths) if (!kept.includes(path)) await unlink(path);
 }

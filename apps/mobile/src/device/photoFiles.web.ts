@@ -23,9 +23,15 @@ export async function photoUpload(name: string) {
   return { body, bytes: body.size };
 }
 
-export async function erasePhotoFile(name?: string) {
+export async function erasePhotoFile(name: string) {
+  await (await caches.open(SHELF)).delete(keyOf(name));
+}
+
+export async function erasePhotoFilesExcept(names: string[]) {
   // Browsers offer cache storage only on https and on this computer's own address.
   if (!window.isSecureContext) return;
-  if (name === undefined) await caches.delete(SHELF);
-  else await (await caches.open(SHELF)).delete(keyOf(name));
+  const shelf = await caches.open(SHELF);
+  for (const key of await shelf.keys())
+    if (!names.some(name => key.url.endsWith(keyOf(name))))
+      await shelf.delete(key);
 }

@@ -9,10 +9,22 @@ import { currentSession } from './session';
 
 const PREFIX = 'account/';
 
-export const eraseAccountRecords = () => eraseStoredRecords(PREFIX);
+/** The one record that outlives a session that the server ends, since nobody else may have a copy. */
+export const UNSENT = 'unsentComplaints';
+
+const namesOf = (accountId?: string) =>
+  storedRecordNames(accountId ? `${PREFIX}${accountId}/` : PREFIX);
+const isUnsent = (name: string) => name.includes(`/${UNSENT}`);
+
+/** Every account's, if none is named. */
+export const unsentRecordNames = (accountId?: string) =>
+  namesOf(accountId).filter(isUnsent);
+
+export const eraseAccountRecords = () =>
+  eraseStoredRecords(namesOf().filter(name => !isUnsent(name)));
 
 export const hasRecordsOf = (accountId: string) =>
-  storedRecordNames(`${PREFIX}${accountId}/`).length > 0;
+  !namesOf(accountId).every(isUnsent);
 
 /** Says whose data the keychain holds, before any reply has been cached. */
 export const noteAccount = (accountId: string) =>

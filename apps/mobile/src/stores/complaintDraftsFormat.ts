@@ -17,7 +17,6 @@ const addOutbox = ({ drafts, notes }: UnsentV1): Unsent => ({
     id: requestId,
     photos: photos.map(({ name }) => name),
     earlierSend: {
-      requestId,
       uploadIds: Object.fromEntries(photos.map(({ name, id }) => [name, id])),
     },
   })),

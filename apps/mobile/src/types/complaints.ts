@@ -26,14 +26,14 @@ export interface ComplaintDraft extends ComplaintSubject {
   /** The names of their files on the phone. */
   photos: string[];
   corrects?: SentComplaint;
-  /** A correction that has been opened and not yet changed. */
+  /** Opened and not yet changed, so none of its words are the customer's. */
   untouched?: boolean;
   /** The code with which the server turned it back. */
   refusal?: string;
   /** The id of the complaint that it was to correct when it was turned back. */
   refusedFor?: string | null;
-  /** The first release sent drafts as they stood, and did not record whether it had. */
-  earlierSend?: { requestId: string; uploadIds: Record<string, string | null> };
+  /** The first release sent drafts as they stood, under their `id`, and did not record whether it had. */
+  earlierSend?: { uploadIds: Record<string, string | null> };
 }
 
 /** The draft of a comment, or of the note for a reopening. */

@@ -51,6 +51,6 @@ export const storedRecordNames = (namePrefix: string) =>
   storage.getAllKeys().filter(name => name.startsWith(namePrefix));
 
 /** Readable or not. */
-export function eraseStoredRecords(namePrefix: string) {
-  for (const name of storedRecordNames(namePrefix)) storage.remove(name);
+export function eraseStoredRecords(names: string[]) {
+  for (const name of names) storage.remove(name);
 }

@@ -119,7 +119,6 @@ export const complaints = {
     meterGone: 'The meter that you chose is no longer on your account.',
   },
   outbox: {
-    sendingTitle: 'Sending your complaint',
     sending: 'It is saved on this phone until we confirm that we have it.',
     unconfirmedTitle: 'Not confirmed yet',
     unconfirmed:
@@ -157,9 +156,11 @@ export const complaints = {
     discardWords: 'Discard these words',
   },
   signOut: {
-    title: 'Signing out erases what we may not have yet',
+    title: 'This erases what we may not have yet',
     item: '{{title}} ({{state}})',
     quoted: '{{title}}: “{{words}}”',
+    leftTitle: 'Sign in again to send your complaint',
+    left: 'We may not have what you last wrote. It is kept on this phone.',
   },
   reasons: {
     MeterNotFound: 'That meter is no longer on your account.',

@@ -117,7 +117,6 @@ export const complaints: Translation['complaints'] = {
     meterGone: 'आपका चुना हुआ मीटर अब आपके अकाउंट में नहीं है।',
   },
   outbox: {
-    sendingTitle: 'आपकी शिकायत भेज रहे हैं',
     sending: 'जब तक हम इसके मिलने की पुष्टि न करें, यह इस फ़ोन में सेव रहेगी।',
     unconfirmedTitle: 'अभी पुष्टि नहीं हुई',
     unconfirmed:
@@ -154,9 +153,11 @@ export const complaints: Translation['complaints'] = {
     discardWords: 'यह लिखी बात मिटाएँ',
   },
   signOut: {
-    title: 'साइन आउट से वह भी मिट जाएगा जो शायद हम तक नहीं पहुँचा',
+    title: 'इससे वह भी मिट जाएगा जो शायद हम तक नहीं पहुँचा',
     item: '{{title}} ({{state}})',
     quoted: '{{title}}: “{{words}}”',
+    leftTitle: 'शिकायत भेजने के लिए फिर से साइन इन करें',
+    left: 'आपकी आखिरी लिखी बात शायद हम तक नहीं पहुँची। वह इस फ़ोन में सेव है।',
   },
   reasons: {
     MeterNotFound: 'वह मीटर अब आपके अकाउंट में नहीं है।',

@@ -1,13 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import {
-  discardDraft,
-  freshDraft,
-  hasContent,
-  heldDraft,
-} from 'src/complaints/drafts';
+import { discardDraft, freshDraft, heldDraft } from 'src/complaints/drafts';
 import { ScreenFrame } from 'src/components/common';
 import { useArrival, useUnsent } from 'src/hooks';
+import { hasContent } from 'src/stores/complaintDrafts';
 import type { ScreenProps } from 'src/types/routes';
 import Composer from './components/Composer';
 import ReportOnItsWay from './components/ReportOnItsWay';

@@ -27,16 +27,14 @@ export function useComplaintForm(
   const [tried, setTried] = useState(false);
   const meterId = chosenMeterId(draft, meters);
   const details = detailsOf({ ...draft, meterId });
-  /** Work that was awaited may end after further changes. */
-  const latest = () => heldDraft(draft.id) ?? draft;
   return {
     draft,
-    latest,
     meterId,
     tried,
     complete: details !== null,
     edit(changes: Partial<ComplaintDraft>) {
-      const held = latest();
+      // Work that was awaited may end after further changes.
+      const held = heldDraft(draft.id) ?? draft;
       saveDraft(
         editedDraft(held, { meterId: held.meterId ?? meterId, ...changes }),
       );

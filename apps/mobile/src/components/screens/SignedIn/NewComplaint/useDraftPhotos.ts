@@ -1,53 +1,54 @@
 import { useState } from 'react';
-import { erasePhotos } from 'src/complaints/drafts';
+import { erasePhotos, heldDraft, saveDraft } from 'src/complaints/drafts';
 import { roomForPhotos } from 'src/complaints/unsentItems';
 import { askForCamera } from 'src/device/camera';
 import { reportCrash } from 'src/device/crashReports';
 import { chooseFromGallery } from 'src/device/gallery';
 import { keepPhotoFile } from 'src/device/photoFiles';
-import { heldUnsent } from 'src/stores/complaintDrafts';
+import { useUnsent } from 'src/hooks';
 import { newRequestId } from 'src/utils/requestId';
 import type { ComplaintForm } from './useComplaintForm';
 
 type Trouble = 'cameraDenied' | 'galleryDenied' | 'cameraFailed' | 'notAdded';
 
 /** Adding and removing a draft's photos. Nothing that goes wrong here stops the complaint. */
-export function useDraftPhotos({ latest, edit }: ComplaintForm) {
+export function useDraftPhotos({ draft, edit }: ComplaintForm) {
   const [sheet, setSheet] = useState<'source' | 'camera' | null>(null);
   const [trouble, setTrouble] = useState<Trouble | null>(null);
   const [adding, setAdding] = useState(false);
-
-  const room = () => roomForPhotos(heldUnsent(), latest());
+  const room = roomForPhotos(useUnsent(), draft);
 
   function giveUp(reason: Trouble) {
     setSheet(null);
     setTrouble(reason);
   }
 
+  /** A gallery may answer long after it has closed, and by then the draft may be sent or discarded. */
   async function add(uris: string[]) {
     setSheet(null);
-    setAdding(true);
-    try {
-      // Older Android galleries ignore the limit on how many may be chosen.
-      for (const uri of uris.slice(0, room())) {
-        const name = newRequestId();
-        await keepPhotoFile(name, uri);
-        edit({ photos: [...latest().photos, name] });
-      }
-    } finally {
-      setAdding(false);
+    // Older Android galleries ignore the limit on how many may be chosen.
+    for (const uri of uris.slice(0, room)) {
+      const name = newRequestId();
+      await keepPhotoFile(name, uri);
+      const held = heldDraft(draft.id);
+      if (held) edit({ photos: [...held.photos, name] });
+      else erasePhotos([name]);
     }
   }
 
-  const orElse = (reason: Trouble, work: () => Promise<void>) =>
-    work().catch(error => {
+  async function orElse(reason: Trouble, work: () => Promise<void>) {
+    if (!heldDraft(draft.id)) saveDraft(draft);
+    setAdding(true);
+    await work().catch(error => {
       reportCrash(error);
       giveUp(reason);
     });
+    setAdding(false);
+  }
 
   return {
     adding,
-    room: room(),
+    room,
     sheet,
     trouble,
     closeSheet: () => setSheet(null),
@@ -65,11 +66,11 @@ export function useDraftPhotos({ latest, edit }: ComplaintForm) {
     openGallery: () =>
       orElse('notAdded', async () => {
         setSheet(null);
-        const choice = await chooseFromGallery(room());
+        const choice = await chooseFromGallery(room);
         return choice === 'denied' ? giveUp('galleryDenied') : add(choice.uris);
       }),
     remove(name: string) {
-      edit({ photos: latest().photos.filter(other => other !== name) });
+      edit({ photos: draft.photos.filter(other => other !== name) });
       erasePhotos([name]);
     },
   };

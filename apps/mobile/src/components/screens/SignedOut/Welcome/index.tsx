@@ -16,6 +16,7 @@ import type { ScreenProps } from 'src/types/routes';
 import { openLink } from 'src/utils/contact';
 import BurnerArt from './components/BurnerArt';
 import LanguageButton from './components/LanguageButton';
+import UnsentReminder from './components/UnsentReminder';
 
 const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
           />
         </>
       }>
+      <UnsentReminder />
       <KeptReceipts
         receipts={kept}
         onOpen={requestId =>

@@ -2,11 +2,7 @@ import { isOpen } from '@smart-gas-meter/domain/complaintStates';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useTranslation } from 'react-i18next';
 import { heldMeters } from 'src/account/linkedMeters';
-import {
-  detailsOfComplaint,
-  hasContent,
-  startCorrection,
-} from 'src/complaints/drafts';
+import { detailsOfComplaint, startCorrection } from 'src/complaints/drafts';
 import { isAbout } from 'src/complaints/outbox';
 import { onItsWayTo } from 'src/complaints/unsentItems';
 import {
@@ -21,6 +17,7 @@ import {
   StepTimeline,
 } from 'src/components/common';
 import { useUnsent } from 'src/hooks';
+import { hasContent } from 'src/stores/complaintDrafts';
 import { dateTimeLabel } from 'src/wording/dates';
 import { timelineStep, unconfirmedStep } from '../complaintModel';
 import FollowingPhoto from './FollowingPhoto';

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { heldComplaint } from 'src/complaints/held';
-import { ActionButton, Banner } from 'src/components/common';
+import { Banner, HelplineButton } from 'src/components/common';
 import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
-import { useHelpline } from 'src/hooks';
 import type { ComplaintDraft } from 'src/types/complaints';
-import { openContact } from 'src/utils/contact';
 import { refusalReason } from 'src/wording/complaintWords';
 
 /** What the customer should know before writing. */
 const DraftNotices = ({ draft }: { draft: ComplaintDraft }) => {
   const { t } = useTranslation();
-  const number = useHelpline();
   const { category, refusal, corrects, followUpOf } = draft;
   const earlier = followUpOf && !corrects ? heldComplaint(followUpOf) : null;
   return (
@@ -20,15 +17,7 @@ const DraftNotices = ({ draft }: { draft: ComplaintDraft }) => {
           tone="caution"
           title={t('complaints.outbox.refusedTitle')}
           message={refusalReason(refusal)}>
-          {category !== 'Leak' && (
-            <ActionButton
-              kind="link"
-              icon="call"
-              label={number}
-              spoken={t('complaints.leak.callSpoken', { number })}
-              onPress={() => openContact(number)}
-            />
-          )}
+          {category !== 'Leak' && <HelplineButton kind="link" />}
         </Banner>
       )}
       {category === 'Leak' && <LeakReminder />}

@@ -8,6 +8,7 @@ import {
   PhotoRow,
   PhotoTile,
   type ShownPhoto,
+  Spinner,
 } from 'src/components/common';
 import { openAppSettings } from 'src/device/appSettings';
 import { reportCrash } from 'src/device/crashReports';
@@ -64,7 +65,11 @@ const PhotoField = ({ draft, photos, onView }: PhotoFieldProps) => {
               uri={null}
               label={t('complaints.photos.add')}
               onPress={photos.askForSource}>
-              <Icon name="camera" size={24} ink="accent" />
+              {photos.adding ? (
+                <Spinner />
+              ) : (
+                <Icon name="camera" size={24} ink="accent" />
+              )}
               <Label size="note" weight="semibold" ink="accent">
                 {t('complaints.photos.addShort')}
               </Label>

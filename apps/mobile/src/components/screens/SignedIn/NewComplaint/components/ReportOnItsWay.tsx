@@ -79,7 +79,7 @@ const ReportOnItsWay = ({ report, navigation }: ReportOnItsWayProps) => {
             <Down gap={gaps.hair} grow aria-live="polite">
               <Label size="large" weight="semibold" role="heading">
                 {t(
-                  `complaints.outbox.${isFirstTry ? 'sendingTitle' : 'unconfirmedTitle'}`,
+                  `complaints.outbox.${isFirstTry ? 'onItsWay.Report' : 'unconfirmedTitle'}`,
                 )}
               </Label>
               <Label size="small" ink="soft">

@@ -11,19 +11,20 @@ import type { ComplaintForm } from '../useComplaintForm';
 
 interface SendBarProps {
   form: ComplaintForm;
-  /** A photo that is still being copied would be left behind. */
+  /** A photo that is still being fetched would be left behind. */
   addingPhoto: boolean;
 }
 
-function actionOf({ corrects, refusal }: ComplaintDraft) {
+function actionOf({ corrects, refusedFor }: ComplaintDraft) {
   if (corrects) return 'sendCorrection';
-  return refusal === 'ComplaintNotOpen' ? 'sendAsNew' : 'send';
+  return refusedFor ? 'sendAsNew' : 'send';
 }
 
 const SendBar = ({ form, addingPhoto }: SendBarProps) => {
   const { t } = useTranslation();
   const online = useOnline();
   const { draft, tried, complete } = form;
+  const changesNothing = !!draft.corrects && !!draft.untouched;
   return (
     <>
       {tried && !complete && (
@@ -38,7 +39,9 @@ const SendBar = ({ form, addingPhoto }: SendBarProps) => {
       <ActionButton
         icon="send"
         label={t(`complaints.form.${actionOf(draft)}`)}
-        disabled={!online || !!draft.earlierSend || addingPhoto}
+        disabled={
+          !online || !!draft.earlierSend || addingPhoto || changesNothing
+        }
         onPress={form.send}
       />
     </>
