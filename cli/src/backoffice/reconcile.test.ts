@@ -171,6 +171,30 @@ test('P17: it can be refunded instead, at the processor, and then never becomes 
   ]).toEqual(['Refunded', []]);
 });
 
+test.each([
+  ['500', '-500'],
+  ['-500', '500'],
+])(
+  'money that the processor returned by itself cannot be credited, in files of %s and then %s',
+  async (...amounts) => {
+    const payment = await server.cancel(await server.startPayment(meter));
+    let last;
+    for (const amount of amounts)
+      last = await reconcile(
+        `reference,amount\n${payment.reference},${amount}`,
+      );
+
+    expect((await ask(payment, 'credit')).code).toBe('AlreadySettled');
+    expect(last.status).toBe(0);
+  },
+);
+
+test('a file in paise credits no more than was asked', async () => {
+  const payment = await server.cancel(await server.startPayment(meter));
+  await reconcile(`reference,amount\n${payment.reference},50000`);
+  expect((await ask(payment, 'credit')).payment.amount).toBe('500.00');
+});
+
 async function paidUnknown() {
   const gatewayRef = `pay_for_${meter.serial}`;
   await server.simulated.create(
@@ -186,6 +210,12 @@ async function paidShort() {
   await server.gatewaySays(payment, 'Success', { amountReceived: 20_000 });
   return payment;
 }
+
+test('a short payment that is also in a file is still refunded through the gateway', async () => {
+  const payment = await paidShort();
+  await reconcile(fileOf(payment));
+  expect((await ask(payment, 'refund')).outcome).toBe('Refunded');
+});
 
 test.each([takenAfterCancel, paidShort, paidUnknown])(
   'of clerks who race to credit and refund, one succeeds: %#',

@@ -11,7 +11,6 @@ import { millisecondsOf } from '../adapters/givenRows';
 import { addDays } from '../calendar';
 import { invalidInput } from '../http/refusal';
 import type { Services } from '../services';
-import { noteDiscrepancy } from './discrepancies';
 import { settlementRows } from './tables';
 
 const MOST_LISTED = 1_000;
@@ -74,23 +73,53 @@ async function daysCovered(
   return { from, to };
 }
 
+/**
+ * Lists money that the processor took for a payment that we count as unpaid, never
+ * above what was asked. Processors return such money by themselves, often in
+ * another day's file, and from then on nobody can credit it. A wrong amount that
+ * the gateway itself has told of stands.
+ */
+async function noteUnpaidMoney(
+  { db, clock }: Services,
+  settlementId: string,
+): Promise<void> {
+  await db.execute(sql`
+    insert into discrepancies (gateway_ref, reference, kind, gateway_status, amount, currency, noticed_at)
+    select gateway_ref, reference, case when settled > 0 then 'NotCredited' else 'TakenBack' end,
+      'in the settlement file', case when settled > 0 then least(settled, amount) else amount end,
+      currency, ${clock.now()}
+    from (${filed(settlementId)}) as filed join payments using (reference)
+    where method = 'Gateway' and paid_at is null and (settled > 0 or taken - settled >= amount)
+    order by gateway_ref
+    on conflict (gateway_ref) do update set kind = excluded.kind, amount = excluded.amount,
+      currency = excluded.currency, gateway_status = excluded.gateway_status, resolved_at = null
+    where discrepancies.kind not in ('TakenBack', 'WrongAmount')
+      and (discrepancies.resolved_at is null or discrepancies.gateway_status <> excluded.gateway_status)`);
+}
+
+const isReturnedInFull = sql`exists (select from discrepancies
+  where discrepancies.gateway_ref = payments.gateway_ref
+    and discrepancies.kind = 'TakenBack' and discrepancies.amount >= payments.amount)`;
+
 /** Holds a file against our payments, both ways. Money that made no token is also listed as a discrepancy. */
 export async function compareSettlement(
   services: Services,
   settlementId: string,
   given: Days,
 ): Promise<SettlementResult> {
-  const { db, calendar, clock, settings } = services;
+  const { db, calendar } = services;
   const { from, to } = await daysCovered(services, settlementId, given);
   const start = from && calendar.startOf(from);
   const end = to && calendar.startOf(addDays(to, 1));
+  await noteUnpaidMoney(services, settlementId);
   const { rows } = await db.execute<Found>(sql`
     with filed as (${filed(settlementId)}), compared as (
       select filed.reference, gateway_ref, settled,
         case when paid_at is null then 0 else amount end as paid,
         case
           when id is null then case when settled <> 0 then 'UnknownPayment' end
-          when paid_at is null then case when settled > 0 then 'NotCredited' end
+          when paid_at is null then case when ${isReturnedInFull} then null
+            when settled > 0 then 'NotCredited' when settled < 0 then 'WrongAmount' end
           when taken not in (0, amount) and settled <> amount then 'WrongAmount'
           when settled < least(taken, amount) and status <> 'Refunded' then 'TakenBack'
         end as kind
@@ -106,16 +135,6 @@ export async function compareSettlement(
     order by array_position(${sql.param(DIFFERENCE_KINDS)}::text[], kind), reference
     limit ${MOST_LISTED}`);
 
-  for (const { kind, gatewayRef, reference, settled } of rows) {
-    if (kind !== 'NotCredited' || !gatewayRef) continue;
-    await noteDiscrepancy(db, clock.now(), kind, {
-      gatewayRef,
-      reference,
-      status: 'in the settlement file',
-      amount: settled,
-      currency: settings.CURRENCY,
-    });
-  }
   const differences = rows.map(({ kind, reference, gatewayRef, ...sums }) => {
     const [settled, paid] = [moneyText(sums.settled), moneyText(sums.paid)];
     return {
