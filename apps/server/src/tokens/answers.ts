@@ -1,6 +1,6 @@
 import type { Outcome } from '@smart-gas-meter/domain/meterFrames';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import { and, eq, gte, isNotNull, or } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { lifetimeTotal } from '../devices/condition';
 import { devices } from '../devices/tables';
@@ -62,6 +62,7 @@ const deliveredBeside = (tx: Queryable, token: TokenRow) =>
         or(
           eq(creditTokens.tid, token.tid),
           gte(creditTokens.deliveredAt, token.issuedAt),
+          sql`credit_total_before + credited > ${token.creditTotalBefore}`,
         ),
       ),
     );
@@ -120,6 +121,7 @@ export async function judgeAnswers(
     const newest = Math.max(totals.newest, creditTotal);
     const verdict = judgeByTotal(token, {
       total: used ? creditTotal : newest,
+      newest,
       unexplained: newest - totals.explained - creditIn(arrived),
       others: stillOpen().filter(other => other !== token),
       delivered: [...(await deliveredBeside(tx, token)), ...arrived],

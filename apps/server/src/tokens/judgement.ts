@@ -1,6 +1,6 @@
 import type { Command, Report } from '@smart-gas-meter/domain/meterFrames';
 import type { Money } from '@smart-gas-meter/domain/money';
-import { tokensMaking } from './evidence';
+import { creditIn, tokensMaking } from './evidence';
 import type { TokenRow } from './tables';
 
 export type Channel = 'network' | 'bluetooth';
@@ -23,12 +23,29 @@ type Weighed = Pick<
 export interface TotalFacts {
   /** In the report that raised the question. */
   total: Money;
+  newest: Money;
   /** The part of its newest total that the ledger does not explain. */
   unexplained: Money;
   /** Its other undelivered tokens, any of which may have been keyed in. */
   others: Weighed[];
-  /** Tokens delivered since this one was issued, or under the same TID. */
+  /** Delivered tokens that have the same TID, or may have arrived since its payment began. */
   delivered: Weighed[];
+}
+
+/** Whether what the total has gained since the payment began must hold this token, whatever was in doubt before. */
+function isNeededForGain(
+  token: Weighed,
+  { newest, others, delivered }: TotalFacts,
+): boolean {
+  const cameSince = ({ creditTotalBefore, credited }: Weighed) =>
+    creditTotalBefore + credited > token.creditTotalBefore;
+  const mayHaveCome = delivered.filter(other => !cameSince(other));
+  const gain =
+    newest - token.creditTotalBefore - creditIn(delivered.filter(cameSince));
+  return (
+    !tokensMaking(gain, mayHaveCome) &&
+    !!tokensMaking(gain - token.credited, [...mayHaveCome, ...others])
+  );
 }
 
 /**
@@ -37,12 +54,11 @@ export interface TotalFacts {
  */
 export function judgeByTotal(
   token: Weighed,
-  { total, unexplained, others, delivered }: TotalFacts,
+  facts: TotalFacts,
 ): 'OnMeter' | 'TidTaken' | 'Unexplained' {
-  const gained = total - token.creditTotalBefore;
-  if (gained < token.credited) return 'TidTaken';
-  const isPartOf = (sum: Money, rest: Weighed[]) =>
-    tokensMaking(sum - token.credited, rest);
+  const { total, unexplained, others, delivered } = facts;
+  if (total - token.creditTotalBefore < token.credited) return 'TidTaken';
+  const fits = !!tokensMaking(unexplained - token.credited, others);
   const isTwin = ({ tid }: Weighed) => tid === token.tid;
   const likelier = others.filter(
     other =>
@@ -53,10 +69,8 @@ export function judgeByTotal(
   const isUnlikely =
     token.withdrawnTo !== null || [...delivered, ...likelier].some(isTwin);
   const isOnMeter = isUnlikely
-    ? isPartOf(unexplained, others) && !tokensMaking(unexplained, likelier)
-    : // The second holds even if the total was in doubt before the payment began.
-      (isPartOf(unexplained, others) ??
-      isPartOf(gained, [...delivered, ...others]));
+    ? fits && !tokensMaking(unexplained, likelier)
+    : fits || isNeededForGain(token, facts);
   if (isOnMeter) return 'OnMeter';
   return unexplained < token.credited ? 'TidTaken' : 'Unexplained';
 }
