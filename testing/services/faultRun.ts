@@ -40,10 +40,13 @@ const FAULTS = {
   },
   crashPostgres: supplier => supplier.postgres.crashAndRestart(),
   crashBroker: supplier => supplier.broker.crashAndRestart(),
-  async restoreBackup(supplier) {
+  /** About half the time, the instances start while they cannot read the gateway's list. */
+  async restoreBackup(supplier, which) {
     await supplier.stopInstances();
     await supplier.postgres.restore();
+    await supplier.gateway.setSwitches({ down: which === 0 });
     await supplier.startInstances();
+    await supplier.gateway.setSwitches({ down: false });
   },
   setClockAhead: supplier => supplier.setServerClockOut(CLOCK_ERROR_MS),
   setClockBack: supplier => supplier.setServerClockOut(-CLOCK_ERROR_MS),

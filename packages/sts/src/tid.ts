@@ -16,14 +16,16 @@ const isReservedTid = (tid: number) => tid % MINUTES_IN_DAY === 1;
 export const tidAt = (time: Date, baseYear: BaseYear = BASE_YEAR) =>
   Math.floor((time.getTime() - Date.UTC(baseYear, 0, 1)) / MINUTE_MS);
 
+/** The first that a credit token may have after this one. */
+export const tidAfter = (tid: number) => tid + (isReservedTid(tid + 1) ? 2 : 1);
+
 /** The TID for a meter's next token. Two tokens never share one, or the second would look used. */
 export function nextTid(
   lastTid: number,
   now: Date,
   baseYear: BaseYear = BASE_YEAR,
 ) {
-  const free = Math.max(tidAt(now, baseYear), lastTid + 1);
-  const tid = isReservedTid(free) ? free + 1 : free;
+  const tid = tidAfter(Math.max(tidAt(now, baseYear) - 1, lastTid));
   if (tid > LARGEST_TID) {
     throw new RangeError(`Token identifiers from ${baseYear} have run out`);
   }

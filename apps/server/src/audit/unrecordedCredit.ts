@@ -3,12 +3,12 @@ import { and, eq } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
 import { isUnexplained } from '../payments/discrepancies';
 import { readGatewayList } from '../payments/gatewayList';
-import { gatewayUnavailable } from '../payments/inquiry';
+import { askAboutSupply, gatewayUnavailable } from '../payments/inquiry';
 import { creditMatching, lockMeterBooks } from '../payments/meterBooks';
 import { discrepancies, isStillOpen, payments } from '../payments/tables';
-import { hasSerial } from '../supplies/meterRecords';
+import { hasSerial, requireMeter } from '../supplies/meterRecords';
 import type { Services } from '../services';
-import { recordEntries } from '../ledger/recordEntries';
+import { acceptCreditUpTo } from '../ledger/acceptCredit';
 
 const cannotAccept = (why: string) => new Refusal(409, 'CannotAccept', why);
 
@@ -58,19 +58,12 @@ const accept = (
     const surplus = unexplained - applied;
     if (surplus <= 0)
       throw cannotAccept('The meter holds no credit that we did not issue.');
-    await recordEntries(tx, [
-      {
-        supplyId: meter.id,
-        deviceId: meter.deviceId,
-        at: clock.now(),
-        amount: surplus,
-        from: 'WrittenOff',
-        to: 'Meter',
-        cause: 'AcceptedByStaff',
-        causeKey: `accepted:${meter.deviceId}:${total - applied}`,
-        by,
-      },
-    ]);
+    await acceptCreditUpTo(tx, total - applied, {
+      supplyId: meter.id,
+      deviceId: meter.deviceId,
+      at: clock.now(),
+      by,
+    });
     return surplus;
   });
 
@@ -86,8 +79,12 @@ export async function acceptUnrecordedCredit(
   by: string,
   amount?: Money,
 ): Promise<Money> {
-  // A payment rebuilt after its credit was accepted would be credited again.
-  if (!(await readGatewayList(services)))
+  const { id } = await requireMeter(services.db, hasSerial(serial));
+  // A payment that is rebuilt or found paid after its credit was accepted would be credited again.
+  if (
+    !(await readGatewayList(services)) ||
+    !(await askAboutSupply(services, id))
+  )
     throw gatewayUnavailable('It may explain the credit, so try again later.');
   return accept(services, serial, by, amount);
 }

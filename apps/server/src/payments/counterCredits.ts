@@ -1,24 +1,24 @@
-import { randomUUID } from 'node:crypto';
 import { AMOUNT_LIMITS } from '@smart-gas-meter/domain/amount';
 import { wholeMoney } from '@smart-gas-meter/domain/money';
 import { later, MINUTE_MS } from '@smart-gas-meter/domain/time';
-import { eq } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { invalidInput, Refusal } from '../http/refusal';
 import { storableText } from '../http/schemas';
 import { queueMessages } from '../messages/outbox';
 import type { Services } from '../services';
-import { hasNumber } from '../supplies/meterRecords';
+import { findMeter, hasNumber } from '../supplies/meterRecords';
 import { typedConsumerNumber } from '../supplies/schemas';
 import { paymentFileSchema } from './backOfficeSchemas';
+import { creditDiscrepancy } from './creditOrRefund';
 import { awaitGatewayList, noteLastPayment } from './gatewayList';
 import { askGateway, CUSTOMER_WAIT_MS } from './inquiry';
 import { fileView, selectFiles } from './paymentFiles';
-import { gatewayRefOf, newReference } from './references';
+import { counterRefOf, newReference } from './references';
 import { checkAmount, lockPayableMeter, requestIdReused } from './start';
 import { issuePaidToken } from './success';
-import { payments } from './tables';
+import { discrepancies, payments } from './tables';
 import { takeTid } from './tids';
 
 const creditRequest = z.object({
@@ -54,16 +54,14 @@ const record = (services: Services, credit: Credit) =>
     if (await tx.$count(payments, eq(payments.requestId, credit.requestId)))
       return undefined;
     const { meter, device } = locked;
-    const id = randomUUID();
     const at = services.clock.now();
     const tid = await takeTid(tx, locked, at);
     const [payment] = await tx
       .insert(payments)
       .values({
-        id,
         requestId: credit.requestId,
         reference: newReference(),
-        gatewayRef: gatewayRefOf(id),
+        gatewayRef: counterRefOf(credit.requestId),
         supplyId: meter.id,
         deviceId: device.id,
         guest: false,
@@ -79,7 +77,7 @@ const record = (services: Services, credit: Credit) =>
         paidAt: at,
         askAt: later(at, MINUTE_MS),
       })
-      .onConflictDoNothing({ target: payments.requestId })
+      .onConflictDoNothing()
       .returning();
     if (!payment) return undefined;
     const witness = { at, by: credit.by, note: credit.note || null };
@@ -102,20 +100,45 @@ const record = (services: Services, credit: Credit) =>
     return payment;
   });
 
+/** If a restore has forgotten this very request, its old digits still work, so it gets them again. */
+async function recordOrRecall(services: Services, credit: Credit) {
+  const { db } = services;
+  const { requestId, consumerNumber, kind, amount, by, note } = credit;
+  const [forgotten] = await db
+    .select()
+    .from(discrepancies)
+    .where(eq(discrepancies.gatewayRef, counterRefOf(requestId)));
+  if (!forgotten) {
+    const payment = await record(services, credit);
+    if (payment) await askGateway(services, payment, CUSTOMER_WAIT_MS);
+    return;
+  }
+  const meter = await findMeter(db, hasNumber(consumerNumber));
+  if (
+    forgotten.serial !== meter?.serial ||
+    forgotten.gatewayStatus !== kind ||
+    forgotten.amount !== wholeMoney(amount)
+  )
+    throw requestIdReused();
+  await creditDiscrepancy(services, forgotten, { by, note });
+}
+
 /** Gives the one receipt for this request, however often it is sent. */
 async function giveCredit(services: Services, credit: Credit) {
   checkCredit(credit);
   const find = async () =>
     (
       await selectFiles(services.db).where(
-        eq(payments.requestId, credit.requestId),
+        or(
+          eq(payments.requestId, credit.requestId),
+          eq(payments.gatewayRef, counterRefOf(credit.requestId)),
+        ),
       )
     )[0];
   let file = await find();
-  if (!file) {
+  if (!file?.payment.paidAt) {
     await awaitGatewayList(services);
-    const payment = await record(services, credit);
-    if (payment) await askGateway(services, payment, CUSTOMER_WAIT_MS);
+    await recordOrRecall(services, credit);
     file = await find();
   }
   if (

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
-import { settleRefund } from './refundWords';
+import { settleRefund } from './settleRefund';
 
 let server;
 let meter;

@@ -13,10 +13,10 @@ import {
   type SettledDifference,
 } from './backOfficeSchemas';
 import {
-  creditDifference,
-  findDifference,
-  refundDifference,
-} from './differences';
+  creditDiscrepancy,
+  findDiscrepancy,
+  refundDiscrepancy,
+} from './creditOrRefund';
 import { listDiscrepancies, resolveDiscrepancy } from './discrepancies';
 import { fileView, findFile } from './paymentFiles';
 import { findByGatewayRef } from './settle';
@@ -86,14 +86,14 @@ export function discrepancyRoutes(api: Api, services: Services): void {
       },
     },
     async ({ params, body: { note, consumerNumber }, actor }) => {
-      const difference = await findDifference(db, params.gatewayRef);
-      await creditDifference(
+      const discrepancy = await findDiscrepancy(db, params.gatewayRef);
+      await creditDiscrepancy(
         services,
-        difference,
+        discrepancy,
         { by: actor, note },
         consumerNumber,
       );
-      return outcomeOf(services, difference.gatewayRef);
+      return outcomeOf(services, discrepancy.gatewayRef);
     },
   );
 
@@ -114,9 +114,14 @@ export function discrepancyRoutes(api: Api, services: Services): void {
       },
     },
     async ({ params, body: { note, byHand }, actor }) => {
-      const difference = await findDifference(db, params.gatewayRef);
-      await refundDifference(services, difference, { by: actor, note }, byHand);
-      return outcomeOf(services, difference.gatewayRef);
+      const discrepancy = await findDiscrepancy(db, params.gatewayRef);
+      await refundDiscrepancy(
+        services,
+        discrepancy,
+        { by: actor, note },
+        byHand,
+      );
+      return outcomeOf(services, discrepancy.gatewayRef);
     },
   );
 

@@ -2,7 +2,7 @@ import type { Feature } from '../feature';
 import type { Api } from '../http/api';
 import { backOfficeRoutes } from './backOfficeRoutes';
 import { counterCreditRoute } from './counterCredits';
-import { placeOnReturnedMeters } from './differences';
+import { placeOnReturnedMeters } from './creditOrRefund';
 import { discrepancyRoutes } from './discrepancyRoutes';
 import { awaitGatewayList, readGatewayList } from './gatewayList';
 import { gatewayRoutes } from './gatewayRoutes';

@@ -67,15 +67,19 @@ export async function keepTid(
   { gateway, settings }: Services,
   purpose: string,
   offer: { reference: string; serial: string; tid: number },
+  timeoutMs?: number,
 ): Promise<number> {
   const kept = tidCopy.safeParse(
-    await gateway.keep({
-      gatewayRef: tidRecordRefOf(`${offer.serial} ${purpose}`),
-      reference: `Token record for ${offer.reference}`,
-      amount: wholeMoney(1),
-      currency: settings.CURRENCY,
-      copy: { serial: offer.serial, tid: String(offer.tid) },
-    }),
+    await gateway.keep(
+      {
+        gatewayRef: tidRecordRefOf(`${offer.serial} ${purpose}`),
+        reference: `Token record for ${offer.reference}`,
+        amount: wholeMoney(1),
+        currency: settings.CURRENCY,
+        copy: { serial: offer.serial, tid: String(offer.tid) },
+      },
+      timeoutMs,
+    ),
   );
   if (!kept.success) throw new GatewayFault('The gateway did not keep a TID');
   return kept.data.tid;

@@ -9,7 +9,7 @@ import {
   gatewayUnavailable,
   unlessGatewayFails,
 } from './inquiry';
-import { settleRefund } from './refundWords';
+import { settleRefund } from './settleRefund';
 import { returnPage } from './returnPage';
 import { findByGatewayRef, settle, settleUsualSuccess } from './settle';
 

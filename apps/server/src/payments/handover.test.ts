@@ -18,8 +18,7 @@ import { addUser } from '../testing/testUsers';
 import { tokensFeature } from '../tokens/feature';
 import {
   closeKeyedInTokens,
-  issueBalanceToken,
-  reissueWaitingTokens,
+  moveCreditToNewDevice,
   withdrawWaitingTokens,
 } from './handover';
 
@@ -65,7 +64,7 @@ const moveOut = () =>
     return withdrawWaitingTokens(tx, ending, witness);
   });
 
-const replaceWith = (spare, amount) =>
+const replaceWith = (spare, balance = 0) =>
   endInstallation('Replacement', async (tx, ending, witness) => {
     await tx
       .update(devices)
@@ -78,14 +77,13 @@ const replaceWith = (spare, amount) =>
       .update(installations)
       .set({ supplyId: meter.id })
       .where(eq(installations.supplyId, spare.id));
-    if (amount)
-      await issueBalanceToken(
-        server.services,
-        tx,
-        { ...ending, amount },
-        witness,
-      );
-    return reissueWaitingTokens(server.services, tx, ending, witness);
+    const { waiting } = await moveCreditToNewDevice(
+      server.services,
+      tx,
+      { ...ending, balance },
+      witness,
+    );
+    return waiting;
   });
 
 async function heldIn(place) {

@@ -1,22 +1,25 @@
 import type { Money } from '@smart-gas-meter/domain/money';
-import { and, eq } from 'drizzle-orm';
+import { nextTid, tidAfter } from '@smart-gas-meter/sts/tid';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { devices } from '../devices/tables';
 import { explainedTotal } from '../ledger/totals';
 import type { Services } from '../services';
-import { lockMeter } from '../supplies/meterRecords';
+import { hasNumber, lockMeter } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
 import { closeToken, stopToken, withdrawToken } from '../tokens/endings';
 import { creditIn, READING_SLACK, tokensMaking } from '../tokens/evidence';
 import { issueToken } from '../tokens/issue';
 import { creditTokens } from '../tokens/tables';
+import { keepTid } from './gatewayCopy';
+import { CUSTOMER_WAIT_MS, unlessGatewayFails } from './inquiry';
 import { newReference } from './references';
 import type { Witness } from './success';
 import { isStillDue, issueSuccessor } from './successors';
-import { takeTid } from './tids';
+import { noteTidUsed, takeTid } from './tids';
 
-// What a move or a replacement does with credit. Each step runs in that act's
-// transaction, after `lockMeter`.
+// What a move or a replacement does with credit. A step that takes that act's
+// transaction runs after `lockMeter`.
 
 /** The supply, and the device that it had until this act. */
 interface Ending {
@@ -80,56 +83,79 @@ export async function withdrawWaitingTokens(
   return creditIn(waiting);
 }
 
-/** A replacement, once the new device is installed: each waiting token gets a successor. Gives their credit. */
-export async function reissueWaitingTokens(
+/**
+ * Before a replacement: has the gateway keep the new device's first TID, so that
+ * one entered again after a restore gives the same digits. A fitter is not kept
+ * waiting for a gateway that is down; then it gives nothing.
+ */
+export async function keepFirstTid(
   services: Services,
-  tx: Queryable,
-  ending: Ending,
-  witness: Witness,
-): Promise<Money> {
-  const locked = await lockMeter(tx, eq(meters.id, ending.supplyId));
-  const waiting = await tokensDue(tx, ending);
-  for (const token of waiting) {
-    const tid = await takeTid(tx, locked, witness.at);
-    await issueSuccessor(
-      services,
-      tx,
-      token,
-      { device: locked.device, tid },
-      witness,
-    );
-  }
-  return creditIn(waiting);
+  { consumerNumber, serial }: { consumerNumber: string; serial: string },
+): Promise<number | undefined> {
+  const [spare] = await services.db
+    .select({
+      lastTid: sql<number>`greatest(last_tid, (select max(tid) from credit_tokens
+        where supply_id = (select meters.id from meters where ${hasNumber(consumerNumber)})))`,
+    })
+    .from(devices)
+    .where(eq(devices.serial, serial));
+  if (!spare) return undefined;
+  const tid = nextTid(spare.lastTid, services.clock.now());
+  const offer = { reference: `meter ${serial}`, serial, tid };
+  let kept: number | undefined;
+  await unlessGatewayFails(services, async () => {
+    kept = await keepTid(services, 'fitting', offer, CUSTOMER_WAIT_MS);
+  });
+  return kept;
 }
 
 /**
  * A replacement, once the new device is installed: a token for a balance above
- * zero that the caller has entered as going to `Transfer`. Gives its reference.
+ * zero, which the caller has entered as going to `Transfer`, and a successor for
+ * each waiting token. Gives the digits of the first, and the credit of the rest.
  */
-export async function issueBalanceToken(
+export async function moveCreditToNewDevice(
   services: Services,
   tx: Queryable,
-  { supplyId, amount }: { supplyId: string; amount: Money },
+  {
+    balance,
+    firstTid,
+    ...ending
+  }: Ending & { balance: Money; firstTid?: number },
   witness: Witness,
-): Promise<string> {
+): Promise<{ digits: string | null; waiting: Money }> {
+  const { supplyId } = ending;
   const locked = await lockMeter(tx, eq(meters.id, supplyId));
-  const reference = newReference();
-  const order = {
-    supplyId,
-    device: locked.device,
-    paymentId: null,
-    paidAt: null,
-    reference,
-    amount,
-    currency: services.settings.CURRENCY,
-    creditTotalBefore: locked.device.creditTotal,
-    tid: await takeTid(tx, locked, witness.at),
-  };
-  await issueToken(services, tx, order, {
-    ...witness,
-    from: 'Transfer',
-    cause: 'BalanceMoved',
-    causeKey: `balance:${reference}`,
-  });
-  return reference;
+  const { device } = locked;
+  let tid = firstTid ?? (await takeTid(tx, locked, witness.at));
+
+  if (balance > 0) {
+    const reference = newReference();
+    const order = {
+      supplyId,
+      device,
+      paymentId: null,
+      paidAt: null,
+      reference,
+      amount: balance,
+      currency: services.settings.CURRENCY,
+      creditTotalBefore: device.creditTotal,
+      tid,
+    };
+    await issueToken(services, tx, order, {
+      ...witness,
+      from: 'Transfer',
+      cause: 'BalanceMoved',
+      causeKey: `balance:${reference}`,
+    });
+  }
+  const [forBalance] = await tokensDue(tx, { supplyId, deviceId: device.id });
+
+  const waiting = await tokensDue(tx, ending);
+  for (const token of waiting) {
+    tid = tidAfter(tid);
+    await issueSuccessor(services, tx, token, { device, tid }, witness);
+  }
+  await noteTidUsed(tx, { serial: device.serial, tid });
+  return { digits: forBalance?.token ?? null, waiting: creditIn(waiting) };
 }

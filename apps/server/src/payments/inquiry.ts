@@ -1,5 +1,5 @@
 import { later, MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import {
   GatewayFault,
   type GatewayPayment,
@@ -83,6 +83,20 @@ export const askGateway = (
       word = await gateway.cancel(payment.gatewayRef, timeoutMs);
     await actOn(services, payment, word);
   });
+
+/** Asks about each of a supply's payments that may yet succeed. Says whether the gateway answered for all. */
+export async function askAboutSupply(
+  services: Services,
+  supplyId: string,
+): Promise<boolean> {
+  const watched = await services.db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.supplyId, supplyId), isNotNull(payments.askAt)));
+  for (const payment of watched)
+    if (!(await askGateway(services, payment))) return false;
+  return true;
+}
 
 /** Of any number of polls on any number of instances, one takes the turn. */
 async function takeTurn(

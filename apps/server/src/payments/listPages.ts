@@ -9,7 +9,7 @@ import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
 import type { Services } from '../services';
 import { unlessGatewayFails } from './inquiry';
 import { rebuildOrList } from './rebuild';
-import { settleRefund } from './refundWords';
+import { settleRefund } from './settleRefund';
 import { gatewayList, isStillOpen, payments } from './tables';
 
 // The gateway is a second copy of our payments. We read its list from where we

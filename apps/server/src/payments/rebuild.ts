@@ -36,7 +36,7 @@ export async function insertRebuilt(
       supplyId: meter.id,
       deviceId: meter.deviceId,
       // The gateway was never told who paid.
-      guest: true,
+      guest: !copy || copy.method === 'Gateway',
       method: copy?.method,
       amount: copy?.amount ?? word.amount,
       currency: settings.CURRENCY,

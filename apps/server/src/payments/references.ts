@@ -17,6 +17,10 @@ export const newReference = () => textOf(randomBytes(10));
 export const gatewayRefOf = (paymentId: string) =>
   `pay_${digestOf(paymentId.toLowerCase())}`;
 
+/** From the request, so that cash sent again after a restore is known for the same. */
+export const counterRefOf = (requestId: string) =>
+  gatewayRefOf(`counter ${requestId}`);
+
 export const tidRecordRefOf = (purpose: string) => `tid_${digestOf(purpose)}`;
 
 /** The same for each try of one attempt, even after a restore, so the gateway cannot pay twice. */

@@ -8,7 +8,7 @@ import type { Decision } from './backOfficeSchemas';
 import { gatewayUnavailable, unlessGatewayFails } from './inquiry';
 import { findFile, type FileRow } from './paymentFiles';
 import { refundRefOf } from './references';
-import { recordRefunded, settleRefund } from './refundWords';
+import { recordRefunded, settleRefund } from './settleRefund';
 import { refunds, type PaymentRow } from './tables';
 import { lockPayment } from './tids';
 

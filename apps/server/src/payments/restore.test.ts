@@ -42,8 +42,8 @@ test('a payment that was Pending in the backup gets the same digits again, and t
 
   await restore();
   await server.enter(meter, null);
-  expect((await acceptCredit()).message).toContain(payment.reference);
   await server.sweepAfter(15 * MINUTE_MS);
+  expect((await acceptCredit()).message).toContain(payment.reference);
 
   expect(server.sentTo(meter)).toEqual([digits, digits]);
   expect(await server.waitingOn(meter, user)).toBe('0.00');
@@ -239,6 +239,42 @@ test('forgotten cash shows in the audit, keeps its TID, and gets the same digits
   await expectMeterToEndWith(2 * 500_02624);
 });
 
+test('forgotten cash that its till sends again gets its old digits', async () => {
+  const restore = await takeBackup(server);
+  const request = { requestId: randomUUID(), kind: 'Cash', amount: 500 };
+  const send = fields =>
+    post(`consumers/${meter.consumerNumber}/credits`, {
+      ...request,
+      ...fields,
+    });
+  const cash = await send();
+  await server.deliverAll(meter);
+  await restore();
+
+  expect((await send({ amount: 400 })).code).toBe('RequestIdReused');
+  expect(await send()).toMatchObject({
+    reference: cash.reference,
+    token: cash.token,
+  });
+  await expectMeterToEndWith(500_02624);
+});
+
+test.each(['Pending', 'Failed'])(
+  'a success that the backup has as %s cannot be accepted as credit with no record',
+  async outcome => {
+    const payment = await server.startPayment(meter);
+    await server.gatewaySays(payment, outcome);
+    const restore = await takeBackup(server);
+    await server.gatewaySays(payment, 'Success');
+    await server.deliverAll(meter);
+    await restore();
+    await server.deliverAll(meter);
+
+    expect((await acceptCredit()).message).toContain(payment.reference);
+    await expectMeterToEndWith(500_02624);
+  },
+);
+
 /** Credit from another vendor, of which neither we nor the gateway know. */
 async function keyInForeignCredit(tid) {
   const { digits } = await server.tokenIssuer.issue(meter, tid, 500_00000);
@@ -271,6 +307,19 @@ test('"used" with a total that nothing explains is not a delivery, and earns no 
 
   await acceptCredit({ amount: '500' });
   await expectMeterToEndWith(500_02624 + 200_02624);
+});
+
+test("a token whose TID was taken is not counted as delivered on the strength of its neighbour's credit", async () => {
+  const { creditToken } = await payAndDeliver();
+  await keyInForeignCredit(creditToken.tid + 1);
+  await server.enter(meter, null);
+  await acceptCredit();
+  const slow = await server.startPayment(meter, { amount: 200 });
+  await payAndDeliver({ amount: 200 });
+
+  await server.gatewaySays(slow, 'Success');
+
+  await expectMeterToEndWith(2 * 500_02624 + 2 * 200_02624);
 });
 
 test('unrecorded credit that hides whether a failed token was applied is accepted by its amount', async () => {

@@ -4,12 +4,12 @@ import type { Services } from '../services';
 import { lockMeter } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
 import { stopToken, withdrawToken } from '../tokens/endings';
-import { issueToken, type TokenDevice } from '../tokens/issue';
+import { issueToken } from '../tokens/issue';
 import { creditTokens, type TokenRow } from '../tokens/tables';
 import { keepTid } from './gatewayCopy';
 import { unlessGatewayFails } from './inquiry';
 import type { Witness } from './success';
-import { noteTidUsed, takeTid } from './tids';
+import { noteTidUsed, takeTid, type LockedMeter } from './tids';
 
 const AT_ONCE = 200;
 
@@ -26,14 +26,16 @@ export async function issueSuccessor(
   services: Services,
   tx: Queryable,
   dead: TokenRow,
-  next: { device: TokenDevice; tid: number },
+  next: { device: LockedMeter['device']; tid: number },
   witness: Witness,
 ): Promise<void> {
   const reason = { ...witness, cause: 'Reissued' } as const;
   await stopToken(tx, dead.id, 'MeterRemoved');
   await withdrawToken(tx, dead.id, 'Transfer', reason);
   const creditTotalBefore =
-    next.device.id === dead.deviceId ? dead.creditTotalBefore : 0;
+    next.device.id === dead.deviceId
+      ? dead.creditTotalBefore
+      : next.device.creditTotal;
   await issueToken(
     services,
     tx,

@@ -10,7 +10,7 @@ export async function takeBackup(server) {
       and table_name not in (select relname from pg_class where relispartition)
     group by table_name`);
   const forEach = statement => rows.map(statement).join(';');
-  await run(`create schema backup;
+  await run(`drop schema if exists backup cascade; create schema backup;
     ${forEach(({ name, columns }) => `create table backup.${name} as select ${columns} from ${name}`)}`);
   return () =>
     run(`set local session_replication_role = replica;

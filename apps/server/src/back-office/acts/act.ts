@@ -23,6 +23,11 @@ export interface Acting extends Asking {
 /** Something that staff do to a supply, in one transaction. */
 export interface Act<Order, Reply> {
   name: string;
+  /** Adds to the order what needs a call to the outside, which no transaction may wait for. A preview goes without. */
+  prepare?<Given extends Order>(
+    services: Services,
+    order: Given,
+  ): Promise<Given>;
   perform(acting: Acting, order: Order): Promise<Reply>;
   /** Takes out of a preview what must not be seen unless the act is done. */
   asPreview?(reply: Reply): Reply;
@@ -51,6 +56,7 @@ export async function doOnce<Order extends object, Reply>(
   const requestId = asking.requestId.toLowerCase();
   const digest = digestOf(act.name, order);
   await awaitGatewayList(services);
+  const prepared = (await act.prepare?.(services, order)) ?? order;
   return services.db.transaction(async tx => {
     await takeTurn(tx, `request ${requestId}`);
     const [earlier] = await tx
@@ -66,7 +72,7 @@ export async function doOnce<Order extends object, Reply>(
         'This request id or job number was already used with other details.',
       );
     }
-    const reply = await act.perform({ ...asking, services, tx }, order);
+    const reply = await act.perform({ ...asking, services, tx }, prepared);
     await tx.insert(doneActs).values({ requestId, digest, reply });
     return { reply, isRepeat: false };
   });

@@ -4,6 +4,7 @@ import type {
   LedgerPlace,
 } from '@smart-gas-meter/domain/wire/ledger';
 import { and, eq, isNull } from 'drizzle-orm';
+import { acceptCreditUpTo } from '../../ledger/acceptCredit';
 import { adjustMeter } from '../../meter-settings/adjust';
 import { sendSettings } from '../../meter-settings/delivery';
 import { lockAndRefresh } from '../../meter-settings/refresh';
@@ -112,6 +113,7 @@ export async function startInstallation(
     startCreditTotal: found.creditTotal,
     isStartUnconfirmed: true,
   });
+  await acceptCreditUpTo(tx, found.creditTotal, handover);
   await adjust(handover, cause, -found.balance, 'WrittenOff');
   await adjust(handover, cause, -debt, 'Transfer');
   const lacksPrices = await lockAndRefresh(services, tx, [deviceId]);

@@ -5,11 +5,7 @@ import type { Queryable } from '../../adapters/database';
 import { isRemoved } from '../../devices/condition';
 import { devices } from '../../devices/tables';
 import { Refusal } from '../../http/refusal';
-import {
-  issueBalanceToken,
-  reissueWaitingTokens,
-} from '../../payments/handover';
-import { creditTokens } from '../../tokens/tables';
+import { keepFirstTid, moveCreditToNewDevice } from '../../payments/handover';
 import { stock } from '../tables';
 import type { Act } from './act';
 import { takeFinalFigures, type ReadOff } from './finalFigures';
@@ -26,6 +22,7 @@ export interface ReplacementOrder extends ReadOff {
   consumerNumber: string;
   /** The new meter's. */
   serial: string;
+  firstTid?: number;
 }
 
 /** Gives the id of a device that the caller has locked. */
@@ -73,32 +70,15 @@ async function fit(spare: Handover, debt: Money) {
   }
 }
 
-/** By token, so that the fitter can key it in where there is no network. Gives the digits. */
-async function carryBalance(spare: Handover, amount: Money) {
-  const { services, tx, supplyId } = spare;
-  const reference = await issueBalanceToken(
-    services,
-    tx,
-    { supplyId, amount },
-    witnessOf(spare),
-  );
-  const [issued] = await tx
-    .select()
-    .from(creditTokens)
-    .where(
-      and(
-        eq(creditTokens.supplyId, supplyId),
-        eq(creditTokens.reference, reference),
-      ),
-    );
-  return issued?.token ?? null;
-}
-
 export const replaceMeter: Act<ReplacementOrder, ReplacementResult> = {
   name: 'replacement',
+  prepare: async (services, order) => ({
+    ...order,
+    firstTid: await keepFirstTid(services, order),
+  }),
   async perform(acting, order) {
     const { services, tx } = acting;
-    const { consumerNumber, serial } = order;
+    const { consumerNumber, serial, firstTid } = order;
     const { meter } = await lockLivedInHome(tx, consumerNumber, serial);
     const supply = { ...acting, supplyId: meter.id, at: services.clock.now() };
     const old = { ...supply, deviceId: meter.deviceId };
@@ -106,15 +86,19 @@ export const replaceMeter: Act<ReplacementOrder, ReplacementResult> = {
 
     const balance = await takeOff(old, order);
     await fit(spare, Math.max(0, -balance));
-    const token = balance > 0 ? await carryBalance(spare, balance) : null;
-    const witness = witnessOf(old);
-    const waiting = await reissueWaitingTokens(services, tx, old, witness);
+    // By token, so that the fitter can key it in where there is no network.
+    const { digits, waiting } = await moveCreditToNewDevice(
+      services,
+      tx,
+      { ...old, balance, firstTid },
+      witnessOf(old),
+    );
     return {
       oldSerial: meter.serial,
       serial,
       balanceMoved: moneyText(balance),
       waitingMoved: moneyText(waiting),
-      token,
+      token: digits,
     };
   },
   // The digits would work, though no record of them was kept.

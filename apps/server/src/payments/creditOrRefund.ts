@@ -1,9 +1,10 @@
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import type { GatewayPayment } from '../adapters/gateway/paymentGateway';
 import { invalidInput, Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { hasNumber, hasSerial } from '../supplies/meterRecords';
+import { findMeter, hasNumber, hasSerial } from '../supplies/meterRecords';
+import { meters } from '../supplies/tables';
 import type { Decision } from './backOfficeSchemas';
 import { isUnexplained } from './discrepancies';
 import { paymentCopy } from './gatewayCopy';
@@ -12,7 +13,7 @@ import { lockMeterBooks } from './meterBooks';
 import { insertRebuilt } from './rebuild';
 import { readReference, shortRefOf } from './references';
 import { askForRefund, completeRefund, recordIntent } from './refunds';
-import { recordRefunded } from './refundWords';
+import { recordRefunded } from './settleRefund';
 import { findByGatewayRef, settle } from './settle';
 import { creditPayment, recordOwed } from './success';
 import { canBeSettled, discrepancies, type PaymentRow } from './tables';
@@ -21,7 +22,7 @@ import { lockPayment } from './tids';
 // Money that came and made no token is credited or refunded, once. Either marks
 // its payment paid, which can happen only once; money with no payment is claimed on its entry.
 
-type Difference = typeof discrepancies.$inferSelect;
+type DiscrepancyRow = typeof discrepancies.$inferSelect;
 
 const refuse = (why: string) => new Refusal(409, 'CannotSettle', why);
 const alreadySettled = () =>
@@ -31,14 +32,14 @@ const alreadySettled = () =>
     'This money has been credited, refunded or resolved already.',
   );
 
-const isThisOpen = ({ gatewayRef }: Pick<Difference, 'gatewayRef'>) =>
+const isThisOpen = ({ gatewayRef }: Pick<DiscrepancyRow, 'gatewayRef'>) =>
   and(eq(discrepancies.gatewayRef, gatewayRef), isUnexplained);
 
 /** By the gateway's name for it or by our reference. */
-export async function findDifference(
+export async function findDiscrepancy(
   db: Queryable,
   name: string,
-): Promise<Difference> {
+): Promise<DiscrepancyRow> {
   const [found] = await db
     .select()
     .from(discrepancies)
@@ -60,18 +61,9 @@ export async function findDifference(
 }
 
 /** Gives money that has no payment here a Pending one, unless somebody is refunding it. Says whether it did. */
-const placeOnMeter = (
-  services: Services,
-  word: GatewayPayment,
-  consumerNumber?: string,
-) =>
+const placeOnMeter = (services: Services, word: GatewayPayment, which: SQL) =>
   services.db.transaction(async tx => {
     const serial = paymentCopy.safeParse(word.copy).data?.serial;
-    const which = consumerNumber
-      ? hasNumber(consumerNumber)
-      : serial && hasSerial(serial);
-    if (!which)
-      throw invalidInput('Give the consumerNumber that this money is for.');
     const { meter, unexplained } = await lockMeterBooks(tx, which);
     if (meter.serial !== serial && unexplained >= word.amount)
       throw refuse(
@@ -86,52 +78,81 @@ const placeOnMeter = (
     return claimed.length > 0;
   });
 
-/** Money for a meter that a restore forgot settles by itself once that meter is on a supply again. */
+/** For a query on `discrepancies`: the registration, replacement or move that a restore forgot has been entered again. */
+const hasMeterReturned = sql`exists (
+  select from meters where meters.serial = discrepancies.serial and closed_at is null
+    and (discrepancies.kind = 'UnknownMeter' or opened_at >= discrepancies.noticed_at))`;
+
+/** Such money settles by itself, unless it is cash, for which only the cash book can vouch. */
 export async function placeOnReturnedMeters(services: Services): Promise<void> {
-  const isInstalled = sql`exists (select from meters where meters.serial = discrepancies.serial and closed_at is null)`;
   const returned = await services.db
-    .select({ gatewayRef: discrepancies.gatewayRef })
+    .select()
     .from(discrepancies)
     .where(
-      and(eq(discrepancies.kind, 'UnknownMeter'), isUnexplained, isInstalled),
+      and(
+        inArray(discrepancies.kind, ['UnknownMeter', 'UnknownPayment']),
+        isUnexplained,
+        hasMeterReturned,
+      ),
     );
   await unlessGatewayFails(services, async () => {
-    for (const { gatewayRef } of returned) {
+    for (const { gatewayRef, serial } of returned) {
       const word = await services.gateway.read(gatewayRef);
-      if (word && (await placeOnMeter(services, word)))
+      if (
+        word &&
+        serial &&
+        (await placeOnMeter(services, word, hasSerial(serial)))
+      )
         await settle(services, word);
     }
   });
 }
 
+/** The supply that money was paid for. Its meter alone cannot say, since a restore may have forgotten a move. */
+async function payersSupply(db: Queryable, word: GatewayPayment): Promise<SQL> {
+  const copy = paymentCopy.safeParse(word.copy).data;
+  if (!copy)
+    throw invalidInput('Give the consumerNumber that this money is for.');
+  const named = eq(meters.id, copy.supplyId);
+  if (await findMeter(db, named)) return named;
+  if (await db.$count(discrepancies, and(isThisOpen(word), hasMeterReturned)))
+    return hasSerial(copy.serial);
+  throw refuse(
+    `It was paid for meter ${copy.serial} by a customer whom a restore has forgotten. Enter their move again first, or give their consumer number.`,
+  );
+}
+
 async function placeUnknown(
   services: Services,
-  { gatewayRef, kind }: Difference,
+  { gatewayRef, kind }: DiscrepancyRow,
   consumerNumber?: string,
 ) {
   const hasAnswered = await unlessGatewayFails(services, async () => {
     const word = await services.gateway.read(gatewayRef);
     if (!word || (word.state !== 'Paid' && kind !== 'LostCredit'))
       throw refuse('The gateway does not show this money as paid.');
-    await placeOnMeter(services, word, consumerNumber);
+    const which = consumerNumber
+      ? hasNumber(consumerNumber)
+      : await payersSupply(services.db, word);
+    await placeOnMeter(services, word, which);
   });
   if (!hasAnswered) throw gatewayUnavailable('Try again shortly.');
 }
 
 /** Gives a token for the money that came. */
-export async function creditDifference(
+export async function creditDiscrepancy(
   services: Services,
-  difference: Difference,
+  discrepancy: DiscrepancyRow,
   decision: Decision,
   consumerNumber?: string,
 ): Promise<void> {
-  const { gatewayRef, currency } = difference;
+  const { gatewayRef, currency } = discrepancy;
   if (currency !== services.settings.CURRENCY)
     throw refuse(`It was paid in ${currency}. Refund it.`);
   if (!(await findByGatewayRef(services, gatewayRef)))
-    await placeUnknown(services, difference, consumerNumber);
+    await placeUnknown(services, discrepancy, consumerNumber);
   const payment = await findByGatewayRef(services, gatewayRef);
-  const { amount } = await findDifference(services.db, gatewayRef);
+  const { amount } = await findDiscrepancy(services.db, gatewayRef);
   if (amount <= 0) throw refuse('No money came. Resolve it.');
   if (
     !payment ||
@@ -142,13 +163,15 @@ export async function creditDifference(
 
 async function refundUnknown(
   services: Services,
-  difference: Difference,
+  discrepancy: DiscrepancyRow,
   { by }: Decision,
 ) {
   const [claimed] = await services.db
     .update(discrepancies)
     .set({ refundingBy: by })
-    .where(and(isThisOpen(difference), eq(discrepancies.kind, difference.kind)))
+    .where(
+      and(isThisOpen(discrepancy), eq(discrepancies.kind, discrepancy.kind)),
+    )
     .returning();
   if (!claimed) throw alreadySettled();
   const money = { ...claimed, reference: shortRefOf(claimed.gatewayRef) };
@@ -158,7 +181,7 @@ async function refundUnknown(
 
 const recordGoingBack = (
   services: Services,
-  { amount, currency }: Difference,
+  { amount, currency }: DiscrepancyRow,
   key: PaymentRow,
   decision: Decision,
   isDone: boolean,
@@ -176,32 +199,33 @@ const recordGoingBack = (
   });
 
 /** Sends the money back. The gateway refunds only what it shows as paid; staff return the rest `byHand`. */
-export async function refundDifference(
+export async function refundDiscrepancy(
   services: Services,
-  difference: Difference,
+  discrepancy: DiscrepancyRow,
   decision: Decision,
   byHand: boolean,
 ): Promise<void> {
-  if (difference.kind === 'LostCredit')
+  // Only a payment of ours that a restore forgot has a serial, and a wrong amount made no token.
+  if (discrepancy.serial && discrepancy.kind !== 'WrongAmount')
     throw refuse(
-      'Its token still works. Credit it, or resolve it if it was never given.',
+      'A restore forgot it, but its token still works. Credit it, or resolve it if no token was given.',
     );
-  if (difference.amount <= 0) throw refuse('No money came. Resolve it.');
-  const payment = await findByGatewayRef(services, difference.gatewayRef);
+  if (discrepancy.amount <= 0) throw refuse('No money came. Resolve it.');
+  const payment = await findByGatewayRef(services, discrepancy.gatewayRef);
   if (!payment && byHand)
     throw refuse(
       'It has no payment here. If you have returned it, resolve it.',
     );
-  if (!payment) return refundUnknown(services, difference, decision);
-  if (difference.kind === 'NotCredited' && !byHand) {
+  if (!payment) return refundUnknown(services, discrepancy, decision);
+  if (discrepancy.kind === 'NotCredited' && !byHand) {
     await askGateway(services, payment);
-    await findDifference(services.db, difference.gatewayRef);
+    await findDiscrepancy(services.db, discrepancy.gatewayRef);
     throw new Refusal(
       409,
       'RefundByHand',
       'The gateway does not know that it has this money, so it cannot return it. Refund it at the processor, then record that as done by hand.',
     );
   }
-  await recordGoingBack(services, difference, payment, decision, byHand);
+  await recordGoingBack(services, discrepancy, payment, decision, byHand);
   await completeRefund(services, payment.reference);
 }
