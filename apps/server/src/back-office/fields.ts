@@ -53,7 +53,7 @@ export const lineField = (least: number, most: number) =>
     .overwrite(line => line.replace(/\s+/g, ' ').trim())
     .min(least, 'is empty')
     .max(most, `is over ${most} characters`)
-    .pipe(storableText);
+    .pipe(storableText.regex(/^\P{Cc}*$/u, 'holds a control character'));
 
 export const nameField = lineField(1, 120);
 export const addressField = lineField(0, 200);

@@ -13,7 +13,14 @@ import { replaceMeter } from './replaceMeter';
 import { moveFields, replacementFields } from './schemas';
 
 /** A home can fall empty twice, so only the supplier's own job number tells a repeat from a new act. */
-const job = { consumerNumber: consumerNumberField, job: lineField(1, 100) };
+const job = {
+  consumerNumber: consumerNumberField,
+  // A sheet's "Total" row has no name, and must not leave a home empty.
+  job: lineField(1, 100).refine(
+    number => /\d/.test(number),
+    'has no number in it',
+  ),
+};
 type Job = { consumerNumber: string; job: string; note?: string };
 
 /** Saving a file in a spreadsheet can group a number's digits, and drop its leading zeros. */

@@ -204,9 +204,12 @@ test('a re-import with a new name and mobile must say which it is, and an old fi
     '4 MG Road',
   ]);
 
+  for (const change of ['correction', 'move'])
+    expect(await reimport(meter, { ...uma, change })).toContain('has left');
+  await server.act(meter, '', { mobile: '9876500004' });
+  expect(await reimport(meter, raj)).toContain('was made before');
   await server.act(meter, '/move');
   expect(await reimport(meter)).toContain('has left');
-  expect(await reimport(meter, raj)).toContain('was made before');
 });
 
 test('stock can be imported twice and connected by a row; a replaced meter comes back by neither file', async () => {
@@ -235,10 +238,19 @@ test('a batch of moves is safe to send twice, and names its bad rows', async () 
     { job: '009', consumerNumber: '1234567890' },
     { job: '1,008', consumerNumber },
     { consumerNumber },
+    { job: 'Total', consumerNumber },
+    { job: '10', consumerNumber, name: '\x1b[31mRaj', mobile: '9876500003' },
   ];
-  const rejected = ['could not find', 'other details', 'job is missing'].map(
-    (cause, at) => ({ index: at + 2, message: expect.stringContaining(cause) }),
-  );
+  const rejected = [
+    'could not find',
+    'other details',
+    'job is missing',
+    'job has no number',
+    'name holds a control character',
+  ].map((cause, at) => ({
+    index: at + 2,
+    message: expect.stringContaining(cause),
+  }));
   expect(await send('moves', { rows })).toEqual({
     done: 2,
     repeated: 0,

@@ -29,12 +29,20 @@ import { connectByRow, moveByRow, type RowAct } from './rowActs';
 
 type Verdict = Outcome | { act: RowAct; row: Registration };
 
-/** Each consumer number's open supply or, if its home is empty, the last. */
+const customerKey = (of: { consumerNumber: string; mobile: string }) =>
+  `${of.consumerNumber} ${of.mobile}`;
+
+/** Each consumer number's open supply or, if its home is empty, the last; and when each customer left. */
 async function readHomes(tx: Queryable, numbers: string[]) {
   const oldestFirst = await selectMeterRecords(tx)
     .where(inArray(supplies.consumerNumber, numbers))
     .orderBy(supplies.closedAt, supplies.openedAt);
-  return new Map(oldestFirst.map(one => [one.supply.consumerNumber, one]));
+  return {
+    homes: new Map(oldestFirst.map(one => [one.supply.consumerNumber, one])),
+    leftAt: new Map(
+      oldestFirst.map(({ supply }) => [customerKey(supply), supply.closedAt]),
+    ),
+  };
 }
 
 async function register(
@@ -47,12 +55,18 @@ async function register(
   const every = (field: 'serial' | 'consumerNumber') =>
     rows.flatMap(row => (row instanceof RowProblem ? [] : row[field]));
   const known = await lockKnownDevices(tx, every('serial'));
-  const homes = await readHomes(tx, every('consumerNumber'));
+  const { homes, leftAt } = await readHomes(tx, every('consumerNumber'));
   const taken = new Set<string>();
   const added: MeterRecords[] = [];
   const edits: [MeterRecords, Changes][] = [];
 
   function edit(meter: MeterRecords, row: Registration): Verdict {
+    // An old file must not hand a newcomer's supply back to the leaver.
+    if (leftAt.get(customerKey(row))) {
+      return new RowProblem(
+        `The customer with that mobile has left ${row.consumerNumber}; bring the row up to date, or move them back with "consumers move"`,
+      );
+    }
     const changes = changesTo(services, meter, row);
     if (changes instanceof RowProblem) return changes;
     if (changes !== 'move' && Object.values(changes).every(isEmpty))
