@@ -49,7 +49,11 @@ function onTheStroke(calendar: Calendar, at: number, spanMs: number) {
 }
 
 /** The time over which a reading's gas was used; at least a millisecond. */
-function timeOfUse(calendar: Calendar, stays: Stay[], use: Use) {
+function timeOfUse(
+  calendar: Calendar,
+  { openedAt, stays }: Whereabouts,
+  use: Use,
+) {
   const spanMs = use.spanMs ?? 0;
   let end = onTheStroke(calendar, use.at, spanMs);
   let start = Math.min(onTheStroke(calendar, use.at - spanMs, spanMs), end - 1);
@@ -68,6 +72,9 @@ function timeOfUse(calendar: Calendar, stays: Stay[], use: Use) {
       passHandover(stay.until, stay.endLitres);
     }
   }
+  // A meter from stock had no gas until it was fitted.
+  const fittedAt = stays[0]?.from ?? openedAt;
+  if (fittedAt > openedAt && fittedAt < end) start = Math.max(start, fittedAt);
   return { start, end };
 }
 
@@ -83,7 +90,7 @@ export function sharesOf(
 ): Share[] {
   const { usedLitres } = use;
   if (usedLitres === null) return [];
-  const { start, end } = timeOfUse(calendar, stays, use);
+  const { start, end } = timeOfUse(calendar, { openedAt, stays }, use);
   const usedBy = (at: number) =>
     Math.round(usedLitres * ((at - start) / (end - start)));
   // History is shown to the customer whom the device was registered with.
