@@ -16,6 +16,8 @@ interface MeterAdjustment extends Pick<
   amount: Money;
   /** Where that money comes from, or goes. */
   otherPlace: LedgerPlace;
+  /** Now, if left out. */
+  at?: Date;
 }
 
 /**
@@ -41,7 +43,7 @@ export async function adjustMeter(
   await recordEntries(tx, [
     {
       ...entry,
-      at: services.clock.now(),
+      at: entry.at ?? services.clock.now(),
       amount: Math.abs(amount),
       from: amount > 0 ? otherPlace : 'Meter',
       to: amount > 0 ? 'Meter' : otherPlace,

@@ -43,6 +43,7 @@ const endInstallation = (endedBy, rest) =>
     const ending = { supplyId: meter.id, deviceId: meter.deviceId };
     const witness = { at: server.clock.now(), by: 'key' };
     const endCreditTotal = await closeKeyedInTokens(
+      server.services,
       tx,
       ending,
       meter.device.state.creditTotal,

@@ -1,6 +1,6 @@
 import type { Money } from '@smart-gas-meter/domain/money';
 import { nextTid, tidAfter } from '@smart-gas-meter/sts/tid';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { devices } from '../devices/tables';
 import { explainedTotal } from '../ledger/totals';
@@ -10,6 +10,7 @@ import { meters } from '../supplies/tables';
 import { closeToken, stopToken, withdrawToken } from '../tokens/endings';
 import { creditIn, READING_SLACK, tokensMaking } from '../tokens/evidence';
 import { issueToken } from '../tokens/issue';
+import { takeBackFromNewcomer } from '../tokens/outcomes';
 import { creditTokens } from '../tokens/tables';
 import { keepTid } from './gatewayCopy';
 import { CUSTOMER_WAIT_MS, unlessGatewayFails } from './inquiry';
@@ -42,10 +43,12 @@ const tokensDue = (tx: Queryable, { supplyId, deviceId }: Ending) =>
 
 /**
  * Comes first. Tokens that the device's lifetime total holds were keyed in and
- * are in its balance, so they are closed. Gives the exact total that the figure
- * stands for, or undefined, changing nothing, if its tokens cannot make it.
+ * are in its balance, so they are closed, and an earlier customer's taken off
+ * again. Gives the exact total that the figure stands for, or undefined,
+ * changing nothing, if its tokens cannot make it.
  */
 export async function closeKeyedInTokens(
+  services: Services,
   tx: Queryable,
   ending: Ending,
   creditTotal: Money,
@@ -59,13 +62,24 @@ export async function closeKeyedInTokens(
   const possible = (await tokensDue(tx, ending)).filter(
     ({ failure }) => failure !== 'TidTaken',
   );
+  const ofLeavers = await tx
+    .select()
+    .from(creditTokens)
+    .where(
+      and(
+        eq(creditTokens.deviceId, ending.deviceId),
+        eq(creditTokens.withdrawnTo, 'Owed'),
+        isNull(creditTokens.deliveredAt),
+      ),
+    );
   const keyedIn = tokensMaking(
     creditTotal - explained,
-    possible,
+    [...possible, ...ofLeavers],
     READING_SLACK,
   );
   if (!keyedIn) return undefined;
   for (const { id } of keyedIn) await closeToken(tx, id, witness);
+  await takeBackFromNewcomer(services, tx, witness.at, keyedIn);
   return explained + creditIn(keyedIn);
 }
 

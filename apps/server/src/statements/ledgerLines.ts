@@ -16,11 +16,14 @@ const lineOf = ({ cause, otherPlace, amount }: NamedEntry): BalanceLine => ({
   amount,
 });
 
-/** Made while the customer had the meter. At a handover's very instant, the entry's supply decides. */
-const isDuring = (entry: NamedEntry, { from, until, supplyId }: Installed) =>
-  entry.at === from || entry.at === until
+/** Made while the customer had the meter. At the very instant of a move, the entry's supply decides. */
+function isDuring(entry: NamedEntry, one: Installed) {
+  const { from, until, supplyId, endedBy } = one;
+  if (entry.at === until && endedBy === 'Replacement') return !entry.isHandover;
+  return entry.at === from || entry.at === until
     ? !entry.isHandover && entry.supplyId === supplyId
     : entry.at > from && entry.at < (until ?? Infinity);
+}
 
 /** The customer's own adjustments, from when each was ordered, whether or not the meter has it yet. */
 export const adjustmentLines = (one: Installed, by: number) =>

@@ -104,9 +104,11 @@ export async function judgeAnswers(
     );
   for (const token of stillOpen()) {
     const own = answers.filter(({ command }) => command.token === token.token);
-    // These two kinds are not sent, so each report is searched for them.
+    // These kinds are not sent, so each report is searched for them.
     const isWatched =
-      token.failure === 'Unexplained' || token.withdrawnTo === 'Owed';
+      token.failure === 'Unexplained' ||
+      token.withdrawnTo === 'Owed' ||
+      token.withdrawnTo === 'Transfer';
     const used = own.find(({ report }) => report.outcome === 'Used');
     const question = used ?? (isWatched ? answers.at(-1) : undefined);
     if (!question) {

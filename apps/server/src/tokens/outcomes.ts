@@ -97,13 +97,14 @@ async function recordArrivals(tx: Queryable, now: Date, tokens: TokenRow[]) {
 }
 
 /** A leaver is owed their token's credit, so if its digits are keyed in after all, the meter gives it up again. */
-async function takeBackFromNewcomer(
+export async function takeBackFromNewcomer(
   services: Services,
   tx: Queryable,
-  tokens: TokenRow[],
+  at: Date,
+  arrived: TokenRow[],
 ) {
-  for (const token of tokens) {
-    if (!token.deliveredAt || token.withdrawnTo !== 'Owed') continue;
+  for (const token of arrived) {
+    if (token.withdrawnTo !== 'Owed') continue;
     // A device that has never had settings cannot be adjusted, so the credit stays written off.
     if (
       !(await tx.$count(
@@ -115,6 +116,7 @@ async function takeBackFromNewcomer(
     await adjustMeter(services, tx, {
       supplyId: token.supplyId,
       deviceId: token.deviceId,
+      at,
       amount: -token.credited,
       otherPlace: 'Owed',
       cause: 'KeyedInAfterMove',
@@ -184,7 +186,12 @@ export async function recordTokenOutcomes(
   );
   const uncounted = judged.filter(({ id }) => !counted.has(id));
   await recordArrivals(tx, now, uncounted);
-  await takeBackFromNewcomer(services, tx, uncounted);
+  await takeBackFromNewcomer(
+    services,
+    tx,
+    now,
+    uncounted.filter(token => token.deliveredAt),
+  );
   const known = new Set<string | null>(found.map(({ token }) => token));
   await learnTids(
     tx,

@@ -54,14 +54,12 @@ async function readBooks({ tx, supplyId }: Handover) {
 type Books = Awaited<ReturnType<typeof readBooks>>;
 
 /** Tokens that were keyed in are in the balance, and must not also count as waiting. */
-async function accountForCredit(
-  handover: Handover,
-  books: Books,
-  readOff: Money | undefined,
-) {
+async function accountForCredit(handover: Handover, readOff?: Money) {
+  const books = await readBooks(handover);
   const known = Math.max(books.lifetimeTotal, books.explainedTotal);
   const forgotten = await forgottenCredit(handover.tx, handover.deviceId);
   const total = await closeKeyedInTokens(
+    handover.services,
     handover.tx,
     handover,
     (readOff ?? known) - forgotten,
@@ -118,8 +116,8 @@ export async function takeFinalFigures(
   handover: Handover,
   readOff: ReadOff,
 ): Promise<Figures> {
+  await accountForCredit(handover, readOff.finalCreditTotal);
   const books = await readBooks(handover);
-  await accountForCredit(handover, books, readOff.finalCreditTotal);
   if (readOff.finalScm !== undefined)
     await enterRegister(handover, books, readOff.finalScm);
   const reckoned = await reckonFigures(handover);

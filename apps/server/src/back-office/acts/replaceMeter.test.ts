@@ -109,6 +109,50 @@ test('a token that was keyed into the old meter is not carried again', async () 
   expect(spare.device.state.balance / 1e5).toBeCloseTo(710.1, 0);
 });
 
+test("a leaver's token that was keyed into the old meter stays owed to them, and is not carried", async () => {
+  const leaver = await addMeter(server, { balance: '10' });
+  const { creditToken } = await server.pay(leaver);
+  const old = await server.moveIn(leaver);
+  const own = (await server.pay(old, { amount: 200 })).creditToken;
+  for (const { token } of [creditToken, own]) old.device.keyIn(token, now());
+
+  const { moved } = await server.replace(old, await addSpare(server), {
+    finalBalance: '710.05',
+    finalCreditTotal: '700.05',
+  });
+  expect(moved).toMatchObject({
+    balanceMoved: '200.02376',
+    waitingMoved: '0.00',
+  });
+  expect(await server.heldIn(leaver, 'Owed')).toBe(moneyOf('510.02624'));
+  const january = await januaryOf(old);
+  expect([january.credit, january.unexplained]).toEqual([moneyOf('200.03'), 0]);
+});
+
+test('a new meter that is silent at first has all its gas put after its fitting, and none on the shelf', async () => {
+  const spare = await addSpare(server);
+  server.clock.advance(10 * DAY_MS);
+  const fitted = await server.replace(await addMeter(server), spare);
+  spare.device.keyIn(fitted.moved.token, now());
+  server.clock.advance(5 * DAY_MS);
+  spare.device.burn(3_000, now());
+  await server.enter(fitted, null, 'bluetooth');
+  expect(await januaryOf(fitted)).toMatchObject({
+    gasCharge: moneyOf('150'),
+    unexplained: 0,
+  });
+});
+
+test('a dead meter that wakes on a bench with a keyed-in token raises no fault, and the customer has it once', async () => {
+  const old = await addMeter(server, { balance: '0' });
+  old.device.keyIn((await server.pay(old)).creditToken.token, now());
+  const fitted = await server.replace(old, await addSpare(server));
+  await server.bringOnline(fitted);
+  await server.bringOnline(old);
+  expect(fitted.device.state.balance).toBe(moneyOf('500.02624'));
+  expect(await server.heldIn(old, 'WrittenOff')).toBe(moneyOf('-500.02624'));
+});
+
 test('a debt passes to the new meter, and the fixed charges of its time on a shelf do not', async () => {
   const spare = await addSpare(server);
   server.clock.advance(10 * DAY_MS);
