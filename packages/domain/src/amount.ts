@@ -17,7 +17,7 @@ export function amountProblem(amount: number): AmountProblem | null {
 }
 
 const CURRENCY_MARK =
-  /^(?:[₹₨$€£]|(?:rs|रु|रू)\.?|inr)|(?:[₹₨$€£]|(?:rs|रु|रू)\.?|inr|\/-)$/gi;
+  /^(?:[₹₨$€£]|(?:rs|रु|रू)\.?|inr)|(?:[₹₨$€£]|(?:rs|रु|रू)\.?|inr|rupees|रुपये|रुपए|\/-)$/gi;
 /** Commas must group thousands or lakhs: "100,50" may be a decimal, so it is not read. */
 const GROUPED_NUMBER = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;
 
