@@ -124,6 +124,15 @@ test('T6: keyed-in credit never shows twice, is not texted, and ends as delivere
   expect((await meterRow(server, meter)).creditTotal).toBe(500_02624);
 });
 
+test('keyed-in digits are not texted just because a smaller token still waits', async () => {
+  const keyedIn = await server.pay(meter);
+  const waiting = await server.pay(meter, { amount: 100 });
+  meter.device.keyIn(digitsOf(keyedIn), server.clock.now());
+  await server.enter(meter, null);
+  await server.sweepAfter(2 * MINUTE_MS);
+  expect(textsTo(meter)).toEqual([expect.stringContaining(waiting.reference)]);
+});
+
 test('the digits of a token still waiting after 2 minutes go to the registered mobile, once', async () => {
   const payment = await server.pay(meter);
   await server.sweepAfter(2 * MINUTE_MS - 1);

@@ -1,47 +1,64 @@
-import type { Money } from '@smart-gas-meter/domain/money';
+import { creditPosition } from '@smart-gas-meter/domain/creditPosition';
 import { HOUR_MS, later } from '@smart-gas-meter/domain/time';
-import { sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
-import { waitingCredit } from '../ledger/totals';
+import { creditColumns, creditView } from '../ledger/creditView';
 import { queueMessages, withdrawMessages } from '../messages/outbox';
 import type { Services } from '../services';
+import { meters } from '../supplies/tables';
 import { isIssued } from './delivery';
-import type { TokenRow } from './tables';
+import { creditTokens, type TokenRow } from './tables';
+import { tokenView } from './tokenView';
 
 const AT_ONCE = 500;
 
-type DueText = Pick<
-  TokenRow,
-  'id' | 'supplyId' | 'token' | 'reference' | 'amount'
-> & { serial: string; waiting: Money };
-
 const keyOf = (tokenId: string) => `token:${tokenId}`;
+
+/** Leaves out those that their meter's lifetime total shows to have been keyed in. */
+async function stillWaiting(tx: Queryable, ids: string[], now: Date) {
+  const rows = await tx
+    .select({ token: creditTokens, meter: creditColumns })
+    .from(creditTokens)
+    .innerJoin(meters, eq(meters.id, creditTokens.supplyId))
+    .where(inArray(creditTokens.id, ids))
+    .orderBy(creditTokens.tid);
+  return rows.filter(({ token, meter }) => {
+    const { places } = creditPosition({
+      views: [creditView(meter, now)],
+      tokens: [tokenView({ token, serial: meter.serial })],
+    });
+    return places[token.id] === 'Waiting';
+  });
+}
 
 async function queueSome(services: Services, tx: Queryable): Promise<number> {
   const now = services.clock.now();
   // A time far ahead was set by a clock that has since been put right.
-  const { rows } = await tx.execute<DueText>(sql`
+  const { rows } = await tx.execute<{ id: string }>(sql`
     with due as materialized (
       select id from credit_tokens
       where ${isIssued} and (text_at <= ${now} or text_at > ${later(now, HOUR_MS)})
       order by tid limit ${AT_ONCE} for no key update skip locked
     )
     update credit_tokens set text_at = null
-    from due, meters
-    where credit_tokens.id = due.id and meters.id = credit_tokens.supply_id
-    returning credit_tokens.id, meters.id as "supplyId", token, serial, reference, amount,
-      ${waitingCredit} as waiting`);
+    from due where credit_tokens.id = due.id
+    returning credit_tokens.id`);
+  if (rows.length === 0) return 0;
+  const ids = rows.map(({ id }) => id);
+  const waiting = await stillWaiting(tx, ids, now);
   await queueMessages(
     services,
     tx,
-    rows
-      // With nothing waiting, the meter's lifetime total shows that it was keyed in.
-      .filter(({ waiting }) => waiting > 0)
-      .map(({ id, supplyId, token, serial, reference, amount }) => ({
+    waiting.map(
+      ({
+        token: { id, supplyId, token, reference, amount },
+        meter: { serial },
+      }) => ({
         key: keyOf(id),
         to: { supplyId },
         content: { kind: 'TokenWaiting', token, serial, reference, amount },
-      })),
+      }),
+    ),
   );
   return rows.length;
 }
