@@ -216,7 +216,7 @@ describe('the list of tokens', () => {
 
   test('gives each its amount, state, channel and time', async () => {
     const deliveredAt = '2027-01-06T08:35:00.000Z';
-    tokensWait(1);
+    tokensWait(5);
     tokens.list = [
       aToken(1, { state: 'DeliveredRemote', route: 'Network', deliveredAt }),
       aToken(2, { state: 'DeliveredBle', route: 'Bluetooth', deliveredAt }),

@@ -108,6 +108,8 @@ export interface Evidence {
   reports: HeardReport[];
   /** The last report, if it is newer than the server's. */
   latest: HeardReport | undefined;
+  /** The newest that tells of refusals. */
+  accountView: CreditView | undefined;
 }
 
 export function evidenceOf(view: CreditView, known: Knowledge): Evidence {
@@ -123,29 +125,18 @@ export function evidenceOf(view: CreditView, known: Knowledge): Evidence {
     tokens: known.tokens?.filter(ofDevice) ?? [],
     reports,
     latest: reports.filter(isNews).pop(),
+    accountView: known.views
+      .filter(other => ofDevice(other) && other.refusedCredit)
+      .sort(newestFirst)[0],
   };
 }
 
-export const deliverable = ({
-  waitingCredit,
-  refusedCredit = '0',
-}: CreditView) => moneyOf(waitingCredit) - moneyOf(refusedCredit);
+export const isIssuedSince = (token: KnownToken, view: CreditView) =>
+  token.state === 'Issued' &&
+  !view.issuedTokenIds?.includes(token.id) &&
+  msBetween(view.asOf, token.issuedAt) > 0;
 
-/** A guest's view leaves out a refused token just as it does a delivered one. Its receipt, or an account's view, tells them apart. */
-export function mayBeRefusedUnseen(
-  token: KnownToken,
-  view: CreditView,
-  known: Knowledge,
-) {
-  const receipt = known.payments?.find(
-    ({ creditToken }) => creditToken?.id === token.id,
-  );
-  return ![
-    ...known.views.filter(other => other.refusedCredit),
-    receipt?.meter,
-  ].some(
-    other =>
-      other?.reportCounter === view.reportCounter &&
-      deliverable(other) === deliverable(view),
-  );
-}
+/** The view knows no end to this token, so what a phone has heard of it is not in the view's figures. */
+export const isOutstanding = (token: KnownToken, view: CreditView) =>
+  isIssuedSince(token, view) ||
+  (view.issuedTokenIds?.includes(token.id) ?? token.state === 'Issued');

@@ -1,13 +1,14 @@
 import { AMOUNT_LIMITS } from './amount';
 import {
   answerTo,
-  deliverable,
+  isIssuedSince,
+  isOutstanding,
   totalCredit,
   type Evidence,
-  type Knowledge,
+  type KnownToken,
 } from './creditEvidence';
-import { provesDelivery } from './meterFrames';
 import { moneyOf, wholeMoney, type Money } from './money';
+import { provedPlace } from './tokenPlace';
 import type { CreditView } from './wire/creditView';
 
 /** Refusals that are about the meter, so that a new token would fare no better. */
@@ -16,16 +17,6 @@ export const LASTING_REFUSALS: readonly string[] = [
   'NotAuthentic',
   'Unsupported',
 ];
-
-/** The tokens that the server had as Issued, each with an answer that its view cannot show yet. */
-const answeredSince = (view: CreditView, { tokens, reports }: Evidence) =>
-  tokens.flatMap(token => {
-    const answer = token.state === 'Issued' && answerTo(token, reports);
-    return answer &&
-      (!answer.confirmed || answer.report.counter > view.reportCounter)
-      ? { ...token, ...answer.report }
-      : [];
-  });
 
 /** The credit that has reached the meter since the view, by whatever way. */
 function arrivedSince(
@@ -45,10 +36,10 @@ function arrivedSince(
       ?.report ?? report;
   const witnessed = report.creditTotal - first.creditTotal;
   const applied = totalCredit(
-    answeredSince(view, evidence).filter(
-      ({ outcome, counter }) =>
-        outcome === 'Applied' && counter > view.reportCounter,
-    ),
+    evidence.tokens.filter(token => {
+      const answer = answerTo(token, evidence.reports)?.report;
+      return answer?.outcome === 'Applied' && answer.counter >= first.counter;
+    }),
   );
   const certain = Math.max(witnessed, applied);
   const atLeast = witnessed + first.balance - moneyOf(view.balance);
@@ -58,49 +49,40 @@ function arrivedSince(
     : atLeast;
 }
 
+function stillRefuses(token: KnownToken, { reports }: Evidence): boolean {
+  const refusal = answerTo(token, reports)?.report;
+  return (
+    refusal !== undefined &&
+    LASTING_REFUSALS.includes(refusal.outcome) &&
+    !reports.some(
+      ({ report }) =>
+        report.outcome === 'Applied' && report.counter > refusal.counter,
+    )
+  );
+}
+
 /** The server's waiting credit, moved on by what the phone has heard since, and split into waiting and refused. */
-export function creditOffMeter(
-  view: CreditView,
-  known: Knowledge,
-  held: Evidence,
-) {
-  const issuedSince = held.tokens.filter(
-    ({ state, issuedAt }) =>
-      state === 'Issued' && Date.parse(issuedAt) > Date.parse(view.asOf),
-  );
-  const expected = deliverable(view) + totalCredit(issuedSince);
+export function creditOffMeter(view: CreditView, held: Evidence) {
+  const expected =
+    moneyOf(view.waitingCredit) -
+    moneyOf(view.refusedCredit ?? '0') +
+    totalCredit(held.tokens.filter(token => isIssuedSince(token, view)));
   const offMeter = Math.max(0, expected - arrivedSince(view, held, expected));
-  const refusals = answeredSince(view, held).filter(
-    ({ outcome }) => !provesDelivery(outcome),
+  const refusals = held.tokens.filter(
+    token => provedPlace(token, answerTo(token, held.reports)) === 'Refused',
   );
-  const refusedSince = Math.min(offMeter, totalCredit(refusals));
-  // A guest's view says nothing of refusals.
-  const told = known.views.find(
-    other => other.serial === view.serial && other.refusedCredit,
-  );
-  const refusedBefore = Math.max(
-    moneyOf(view.refusedCredit ?? told?.refusedCredit ?? '0'),
-    totalCredit(
-      held.tokens.filter(token => {
-        const outcome = answerTo(token, held.reports)?.report.outcome;
-        return token.state === 'Issued'
-          ? outcome &&
-              !provesDelivery(outcome) &&
-              !refusals.some(({ id }) => id === token.id)
-          : token.state === 'Failed' && !token.refunded;
-      }),
-    ),
-  );
+  const newRefusals = refusals.filter(token => isOutstanding(token, view));
+  const refusedSince = Math.min(offMeter, totalCredit(newRefusals));
+  // A guest's view has no figure for refusals, so the phone goes by what else it holds.
+  const refusedBefore = view.refusedCredit
+    ? moneyOf(view.refusedCredit)
+    : Math.max(
+        totalCredit(refusals) - totalCredit(newRefusals),
+        moneyOf(held.accountView?.refusedCredit ?? '0'),
+      );
   return {
     waiting: offMeter - refusedSince,
     refused: refusedBefore + refusedSince,
-    refusesCredit: refusals.some(
-      ({ outcome, counter }) =>
-        LASTING_REFUSALS.includes(outcome) &&
-        !held.reports.some(
-          ({ report }) =>
-            report.outcome === 'Applied' && report.counter > counter,
-        ),
-    ),
+    refusesCredit: newRefusals.some(token => stillRefuses(token, held)),
   };
 }

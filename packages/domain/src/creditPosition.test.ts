@@ -98,6 +98,31 @@ test.each([
 );
 
 test.each([
+  ['has yet to hear of it', ['a', 'b'], '0'],
+  ['heard of it, though its reply was lost', ['b'], CREDIT],
+])('a refusal counts once if the server %s', (_when, ids, refusedCredit) => {
+  const waitingCredit = '600.02624';
+  expect(
+    creditPosition({
+      views: [
+        view({
+          reportCounter: 9,
+          waitingCredit,
+          refusedCredit,
+          issuedTokenIds: ids,
+        }),
+      ],
+      tokens: [token(), token({ id: 'b', token: '2', credited: '100' })],
+      reports: [heard({ outcome: 'Old' })],
+    }),
+  ).toMatchObject({
+    waiting: moneyOf('100'),
+    refused: moneyOf(CREDIT),
+    places: { a: 'Refused', b: 'Waiting' },
+  });
+});
+
+test.each([
   ['a replacement', { serial: 'next' }, 'Void'],
   ['a move', { supplierReason: 'SupplyClosed' }, 'Void'],
   ['a counter that starts again', {}, 'OnMeter'],

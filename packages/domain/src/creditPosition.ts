@@ -2,11 +2,12 @@ import { leastAmountToRestore } from './amount';
 import {
   answerTo,
   evidenceOf,
-  mayBeRefusedUnseen,
+  isOutstanding,
   newestView,
   totalCredit,
   type Evidence,
   type Knowledge,
+  type KnownToken,
 } from './creditEvidence';
 import { creditOffMeter } from './creditOffMeter';
 import { moneyOf, type Money } from './money';
@@ -73,6 +74,12 @@ function reasonFor(
   return latest && told === 'Tamper' ? null : told;
 }
 
+/** The most that was refused once this token had ended. Only an account is told. */
+const refusedWith = (token: KnownToken, { accountView: view }: Evidence) =>
+  view?.refusedCredit && !isOutstanding(token, view)
+    ? moneyOf(view.refusedCredit)
+    : Infinity;
+
 type Figures = Omit<CreditPosition, 'nextStep' | 'places'>;
 
 function nextStepFor(figures: Figures, threshold: Money): NextStep {
@@ -90,13 +97,13 @@ function nextStepFor(figures: Figures, threshold: Money): NextStep {
 export function creditPosition(known: Knowledge): CreditPosition {
   const view = newestView(known);
   const held = evidenceOf(view, known);
-  const { waiting, refused, refusesCredit } = creditOffMeter(view, known, held);
+  const { waiting, refused, refusesCredit } = creditOffMeter(view, held);
   const supplierReason = reasonFor(view, held, refusesCredit);
   const balance = held.latest?.report.balance ?? moneyOf(view.balance);
   const offForCredit = balance <= 0 && !supplierReason;
   const unanswered = held.tokens.filter(
     token =>
-      token.state === 'Issued' &&
+      isOutstanding(token, view) &&
       moneyOf(token.credited) <= waiting &&
       !answerTo(token, held.reports),
   );
@@ -128,10 +135,12 @@ export function creditPosition(known: Knowledge): CreditPosition {
     places: Object.fromEntries(
       (known.tokens ?? []).map(token => [
         token.id,
-        placeOf(token, figures, {
-          answer: answerTo(token, held.reports),
-          inDoubt: mayBeRefusedUnseen(token, view, known),
-        }),
+        placeOf(
+          token,
+          figures,
+          isOutstanding(token, view) ? waiting : refusedWith(token, held),
+          answerTo(token, held.reports),
+        ),
       ]),
     ),
   };

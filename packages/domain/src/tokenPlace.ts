@@ -11,37 +11,50 @@ type TokenFacts = Pick<
   'serial' | 'state' | 'refunded' | 'credited'
 >;
 
-/** The parts of a credit position that place a token. */
-interface Figures {
+interface Supply {
+  /** Of its present device. */
   serial: string;
   supplierReason: string | null;
-  waiting: Money;
-  waitingElsewhere: Money;
-  refused: Money;
 }
 
+/** By the server's record of the token, or else by the meter's answer to it. */
+export function provedPlace(
+  { state, refunded }: TokenFacts,
+  answer?: HeardReport,
+): TokenPlace | undefined {
+  if (refunded) return 'Refunded';
+  if (state !== 'Issued') return state === 'Failed' ? 'Refused' : 'OnMeter';
+  return (
+    answer && (provesDelivery(answer.report.outcome) ? 'OnMeter' : 'Refused')
+  );
+}
+
+/** With no proof, a token has arrived by another way if `offMeter` is too little to include it. */
 export function placeOf(
   token: TokenFacts,
-  { serial, supplierReason, waiting, refused }: Figures,
-  { answer, inDoubt }: { answer?: HeardReport; inDoubt?: boolean } = {},
+  { serial, supplierReason }: Supply,
+  offMeter: Money,
+  answer?: HeardReport,
 ): TokenPlace {
-  if (token.refunded) return 'Refunded';
-  if (token.state !== 'Issued' && token.state !== 'Failed') return 'OnMeter';
+  const recorded = provedPlace(token);
+  if (recorded === 'Refunded' || recorded === 'OnMeter') return recorded;
   if (token.serial !== serial || supplierReason === 'SupplyClosed')
     return 'Void';
-  if (token.state === 'Failed') return 'Refused';
-  if (answer)
-    return provesDelivery(answer.report.outcome) ? 'OnMeter' : 'Refused';
-  // If too little is off the meter to include it, it has arrived by another way.
-  return Math.max(waiting, refused) < moneyOf(token.credited) && !inDoubt
-    ? 'OnMeter'
-    : 'Waiting';
+  return (
+    provedPlace(token, answer) ??
+    (offMeter < moneyOf(token.credited) ? 'OnMeter' : 'Waiting')
+  );
 }
 
-/** For a token in a list, which may be older than the position, and which the position was not given. */
-export const placeOfListed = (token: TokenFacts, position: Figures) =>
+/** For a token in an account's list, which may be older than the position, and which the position was not given. */
+export const placeOfListed = (
+  token: TokenFacts,
+  position: Supply & { waitingElsewhere: Money; refused: Money },
+) =>
   placeOf(
     token,
-    { ...position, waiting: position.waitingElsewhere },
-    { inDoubt: position.supplierReason !== null },
+    position,
+    position.supplierReason
+      ? Infinity
+      : Math.max(position.waitingElsewhere, position.refused),
   );

@@ -1,4 +1,4 @@
-import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
+import type { GuestCreditView } from '@smart-gas-meter/domain/wire/creditView';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import type { RechargeMeter } from 'src/types/routes';
 import { joinLists, type RecordFormat } from 'src/utils/recordFormat';
@@ -19,12 +19,13 @@ function addViews({
   ...receipt
 }: ReceiptV1): Receipt {
   const token = payment?.creditToken;
-  const view: CreditView = {
+  const view: GuestCreditView = {
     serial: meter.serial,
     balance: payment?.balanceAfterCredit ?? meter.balance,
     balanceAt: payment?.creditedAt ?? meter.balanceAt,
     reportCounter: 0,
     waitingCredit: token?.state === 'Issued' ? token.credited : '0',
+    issuedTokenIds: token?.state === 'Issued' ? [token.id] : [],
     creditMayBeDelayed: (payment ?? meter).creditMayBeDelayed,
     needsSupplier: tampered,
     asOf: payment?.creditedAt ?? token?.issuedAt ?? meter.balanceAt,

@@ -35,6 +35,7 @@ export const viewIn = (source: CreditView): CreditView => ({
   reportCounter: source.reportCounter,
   creditTotal: source.creditTotal,
   waitingCredit: source.waitingCredit,
+  issuedTokenIds: source.issuedTokenIds,
   refusedCredit: source.refusedCredit,
   creditMayBeDelayed: source.creditMayBeDelayed,
   needsSupplier: source.needsSupplier,

@@ -34,6 +34,7 @@ test('credit that waits is told to a second payer, the owner and the receipt ali
     expect(view).toMatchObject({
       balance: '-40.00',
       waitingCredit: '500.02624',
+      issuedTokenIds: [payment.creditToken.id],
       needsSupplier: false,
     });
     expect(nextStep(view)).toBe('DeliverCredit');
@@ -50,7 +51,11 @@ test('an expired key needs the supplier until staff settle the token, and a gues
   const payment = await server.pay(meter);
   await server.enter(meter, payment.creditToken.token);
   const guest = await lookUp();
-  expect(guest).toMatchObject({ needsSupplier: true, waitingCredit: '0.00' });
+  expect(guest).toMatchObject({
+    needsSupplier: true,
+    waitingCredit: '0.00',
+    issuedTokenIds: [],
+  });
   expect(JSON.stringify(guest)).not.toMatch(/refus|reason/i);
   expect(await detail()).toMatchObject({
     supplierReason: 'RefusesCredit',

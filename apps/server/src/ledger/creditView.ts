@@ -40,6 +40,11 @@ export const creditColumns = {
   lastReadingAt: meters.lastReadingAt,
   lastHeardAt: meters.lastHeardAt,
   waitingCredit,
+  issuedTokenIds: sql<string[]>`array(
+    select issued.id::text from credit_tokens as issued
+    where issued.device_id = meters.device_id and issued.supply_id = meters.id
+      and issued.delivered_at is null and issued.state = 'Issued'
+    order by issued.tid)`,
   refusedCredit: sql<Money>`(select coalesce(sum(refused.credited), 0)::bigint ${refusedTokens})`,
   supplierReason,
 };
@@ -59,6 +64,7 @@ export const guestCreditView = (
   balanceAt: row.lastReadingAt.toISOString(),
   reportCounter: row.reportCounter,
   waitingCredit: moneyText(row.waitingCredit - refusedPart(row)),
+  issuedTokenIds: row.issuedTokenIds,
   creditMayBeDelayed: creditMayBeDelayed(row, now),
   needsSupplier: row.supplierReason !== null,
   asOf: now.toISOString(),
@@ -82,6 +88,7 @@ export const guestCreditViewSchema = z.object({
   balanceAt: instantText,
   reportCounter: z.number(),
   waitingCredit: decimal,
+  issuedTokenIds: z.array(z.string()),
   creditMayBeDelayed: z.boolean(),
   needsSupplier: z.boolean(),
   asOf: instantText,

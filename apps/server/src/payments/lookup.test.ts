@@ -61,6 +61,7 @@ test('a guest learns these facts and no others', async () => {
     ratePerScm: '50.00',
     creditMayBeDelayed: true,
     waitingCredit: '0.00',
+    issuedTokenIds: [],
     needsSupplier: false,
     bleId: meter.device.pan,
     reportCounter: 0,

@@ -21,6 +21,8 @@ export interface GuestCreditView {
   reportCounter: number;
   /** Paid for, and not yet in `balance`. A guest's figure leaves out what the meter refused. */
   waitingCredit: Decimal;
+  /** The tokens that the server has not seen arrive or fail. */
+  issuedTokenIds: string[];
   /** The meter has not been heard on its own network for hours. */
   creditMayBeDelayed: boolean;
   /** Paying cannot bring gas until the supplier acts. */
@@ -37,4 +39,6 @@ export interface CreditDetails {
   supplierReason: SupplierReason | null;
 }
 
-export type CreditView = GuestCreditView & Partial<CreditDetails>;
+/** Any view that a phone holds. Those that the first release stored have no token ids. */
+export type CreditView = Omit<GuestCreditView, 'issuedTokenIds'> &
+  Partial<GuestCreditView & CreditDetails>;

@@ -1,5 +1,5 @@
 import type { Decimal, Instant } from './common';
-import type { CreditView } from './creditView';
+import type { CreditDetails, GuestCreditView } from './creditView';
 
 export const METER_STATUSES = [
   'Active',
@@ -14,7 +14,7 @@ export const MOST_LINKED_METERS = 10;
 export const LONGEST_NICKNAME = 30;
 
 /** A meter as one linked account sees it: GET /meters/{id}, POST /meters, PATCH /meters/{id}. */
-export interface Meter extends CreditView {
+export interface Meter extends GuestCreditView, Partial<CreditDetails> {
   id: string;
   consumerNumber: string;
   nickname: string | null;

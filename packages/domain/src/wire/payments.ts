@@ -1,5 +1,5 @@
 import type { Decimal, Instant } from './common';
-import type { CreditView, GuestCreditView } from './creditView';
+import type { GuestCreditView } from './creditView';
 import type { CreditToken, TokenRoute, TokenState } from './tokens';
 
 export const PAYMENT_STATUSES = [
@@ -62,7 +62,7 @@ export interface Payment {
   balanceAfterCredit: Decimal | null;
   creditMayBeDelayed: boolean;
   /** The meter now, as a guest may know it; with its lifetime total while this payment's token waits. */
-  meter: CreditView;
+  meter: GuestCreditView & { creditTotal?: Decimal };
 }
 
 /** A row of GET /meters/{id}/payments: newest first, but abandoned ones after all others. It does not say who paid. */
