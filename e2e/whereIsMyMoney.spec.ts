@@ -1,6 +1,5 @@
 import {
   button,
-  heading,
   openSync,
   paidWhileOffline,
   tokenEnteredBy,
@@ -88,10 +87,28 @@ test('after "key expired", owner and guest are sent to the supplier', async ({
   await phone.open();
   await app.lookUp(meter);
   await sees('This meter needs the supplier', 'lookup-supplier');
-  await app.button('Continue').click();
-  await expect(heading(page, 'Recharge')).toBeVisible();
-  await sees(/^Call/, 'amount-supplier');
-  await expect(app.button('Pay')).toHaveCount(0);
+  await expect(button(page, /^Call/)).toBeVisible();
+  await expect(app.button('Continue')).toHaveCount(0);
+});
+
+test("what happens between the lookup and Pay is heard before the gateway's page opens", async ({
+  phone,
+  demo,
+  sandbox,
+}) => {
+  const meter = await sandbox.addMeter({ balance: -40, online: false });
+  await phone.open();
+  await app.reachAmount(meter);
+  await demo.topUp(meter, 500);
+  await app.pay500();
+  await sees('Credit is already waiting');
+  await sandbox.setMeter(meter, { tamper: true, online: true });
+  await expect
+    .poll(() => demo.lookUp(meter))
+    .toMatchObject({ needsSupplier: true });
+  await app.button('Pay ₹500 anyway').click();
+  await sees('This meter needs the supplier', 'amount-supplier');
+  await expect(app.sheet).toHaveCount(0);
 });
 
 test('of 100, 200 and 300, with one keyed in and a cut link, each counts once', async ({

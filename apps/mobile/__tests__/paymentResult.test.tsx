@@ -69,13 +69,17 @@ test('T1: a meter that never answers gets the digits, Bluetooth, and in time the
   });
 });
 
-test('credit that leaves a debt says that the gas is still off', async () => {
+test('credit that leaves a debt says that the gas is still off, and leads to paying the rest', async () => {
   withMeter({ balance: '-800.00' });
   await reachGateway();
   settlePayment('Success');
   await passTime(2000);
   shows('−₹299.97');
   shows('Pay at least ₹300 to turn it back on.');
+  await tap('Recharge ₹300');
+  shows('−₹299.97');
+  shows('Pay ₹300');
+  shows('Turn all gas appliances off');
 });
 
 test('P2: Failed, then confirmed two days later, becomes Success', async () => {

@@ -13,7 +13,9 @@ import { keychainEntries } from './fixtures/libraries/keychain';
 import { quickPay, refusal, settlePayment, standIn } from './fixtures/standIn';
 import {
   hides,
+  lookUp,
   pageOpens,
+  passTime,
   pay500,
   reachAmount,
   reachGateway,
@@ -79,6 +81,7 @@ describe('before paying', () => {
     await typeInto('Amount', '100');
     shows('Gas will stay off');
     shows(/Pay at least ₹181/);
+    hides('Turn all gas appliances off');
     expect(payButton()).toBeEnabled();
     await tap('Change to ₹181');
     hides('Gas will stay off');
@@ -89,7 +92,7 @@ describe('before paying', () => {
   test('a debt beyond one payment is to be paid in parts', async () => {
     await openAmount({ balance: '-12000.00' });
     shows(/It takes ₹12,001/);
-    hides(/Change to/);
+    hides(/^Recharge ₹/);
   });
 
   test('a silent meter warns of delay, and of nothing else', async () => {
@@ -99,11 +102,13 @@ describe('before paying', () => {
   });
 
   test('a meter that needs the supplier is promised no gas, and takes no money', async () => {
-    await openAmount({ balance: '-40.00', needsSupplier: true });
+    withMeter({ balance: '-40.00', needsSupplier: true });
+    await launchApp({ route: 'QuickPayLookup' });
+    await lookUp();
     shows('This meter needs the supplier');
     shows('Call 0000 000 000');
     hides(/turn it back on/);
-    expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Pay|Continue/ })).toBeNull();
   });
 
   test('credit that waits is not asked for again, and a second payment takes a second thought', async () => {
@@ -115,6 +120,33 @@ describe('before paying', () => {
     expect(standIn.calls(PAY)).toEqual([]);
     await tap('Pay ₹500 anyway');
     expect(standIn.calls(PAY)).toHaveLength(1);
+  });
+
+  test("someone else's payment since the lookup is heard of before the gateway's page opens", async () => {
+    await openAmount({ balance: '-40.00' });
+    withMeter({ waitingCredit: '500.02624' });
+    await pay500();
+    shows('Credit is already waiting');
+    await tap('Pay ₹500 anyway');
+    expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+    expect(quickPay.payments.size).toBe(1);
+  });
+
+  test('a meter that has come to need the supplier since the lookup opens no page, and nothing is kept', async () => {
+    await openAmount({ balance: '-40.00' });
+    await passTime(1000);
+    withMeter({ needsSupplier: true, asOf: standIn.now().toISOString() });
+    await pay500();
+    shows('This meter needs the supplier');
+    expect(screen.queryByTestId('web-view')).toBeNull();
+    await tap('Back');
+    expect(storedOnDevice()).toEqual([]);
+  });
+
+  test('beside Pay, an amount that leaves the gas off outranks credit that waits', async () => {
+    await openAmount({ balance: '-680.00', waitingCredit: '500.02624' });
+    await typeInto('Amount', '100');
+    shows('Less than ₹180 leaves the gas off');
   });
 
   test('the estimate says what is left once a debt is paid', async () => {

@@ -162,13 +162,20 @@ describe('a payment that succeeds after "Try again"', () => {
     expect(quickPay.payments.size).toBe(1);
   });
 
-  test("is announced over the second one's page", async () => {
+  test("is announced over the second one's page, whose cancel then leads to it", async () => {
     await retry();
     const first = lastPayment();
     await tap('Pay ₹500');
     settlePayment('Success', 'DeliveredRemote', first);
     await passTime(16_000);
     shows(WORD);
+    await tap('Close');
+    shows('Cancelled');
+    hides('Try again');
+    await tap('See that payment');
+    shows('REF-1');
+    await tap('Done');
+    expect(storedOnDevice()).toEqual([]);
   });
 
   test('leaves nothing behind if it stays unpaid', async () => {

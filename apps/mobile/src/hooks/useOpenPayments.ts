@@ -36,5 +36,7 @@ export function useOpenPayments(navigation: RootNavigation) {
   const anySetAside = useReceipts(({ receipts }) =>
     receipts.some(receipt => receipt.setAside),
   );
-  useRepeat(followSetAside, anySetAside ? 15 * SECOND_MS : null);
+  // The end of one payment is often the end of the others' wait, so they are asked after at once.
+  const count = useReceipts(({ receipts }) => receipts.length);
+  useRepeat(followSetAside, anySetAside ? 15 * SECOND_MS : null, count);
 }

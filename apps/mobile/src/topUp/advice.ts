@@ -18,7 +18,7 @@ export interface Advice {
   /** The way out, when it is not to pay. */
   remedy?: 'sync' | 'supplier';
   /** An amount that would put the matter right. */
-  betterAmount?: number;
+  better?: { amount: number; label: string };
   /** The gist, for beside the Pay button, where the keyboard cannot hide it. */
   reminder?: string;
 }
@@ -63,7 +63,10 @@ function waitingAdvice(credit: CreditPosition, currency: string): Advice {
     title: t('credit.waiting.title', { waiting }),
     message: lines.filter(Boolean).join(' '),
     remedy: 'sync',
-    reminder: t('credit.waiting.reminder', { waiting }),
+    reminder:
+      credit.leastToPay === null
+        ? t('credit.waiting.reminder', { waiting })
+        : undefined,
   };
 }
 
@@ -79,6 +82,10 @@ function debtAdvice(
   const short = amount === null ? unchosen : 'staysOff';
   const words = inOnePayment ? short : 'manyPayments';
   const least = amountLabel(leastToPay, currency);
+  const label = t(
+    `credit.remedy.${amount === null ? 'recharge' : 'useAmount'}`,
+    { least },
+  );
   return {
     topic: 'debt',
     tone: 'caution',
@@ -89,7 +96,7 @@ function debtAdvice(
       least,
     }),
     reminder: t('credit.stillOff', { least }),
-    betterAmount: inOnePayment ? leastToPay : undefined,
+    better: inOnePayment ? { amount: leastToPay, label } : undefined,
   };
 }
 
@@ -111,7 +118,8 @@ export function creditAdvice(
   if (supplierReason) return [supplierAdvice(supplierReason, credit, currency)];
   const advice: (Advice | false | null)[] = [
     waiting > 0 && waitingAdvice(credit, currency),
-    pending > 0 && aboutSum('pending', sumLabel(pending, currency)),
+    pending > 0 &&
+      aboutSum('pending', amountLabel(moneyText(pending), currency)),
     refused > 0 && aboutSum('refused', sumLabel(refused, currency)),
     (nextStep === 'Pay' || amount !== null) &&
       debtAdvice(credit, currency, amount),
@@ -150,10 +158,12 @@ export function adviceBeforePaying(
 ): Advice[] {
   const advice = creditAdvice(credit, currency, amount);
   if (credit.supplierReason) return advice;
-  const { gasOn, waitingRestoresGas, creditMayBeDelayed, waiting } = credit;
+  const { leastToPay, creditMayBeDelayed, waiting } = credit;
+  // Tokens round up, so one short of the least may open the valve too.
+  const opensValve = leastToPay !== null && (amount ?? 0) >= leastToPay - 1;
   return [
     ...advice.filter(({ topic }) => topic !== 'low'),
-    ...(gasOn || waitingRestoresGas ? [] : [applianceAdvice()]),
+    ...(opensValve ? [applianceAdvice()] : []),
     ...(creditMayBeDelayed && waiting === 0 ? [aboutMeter('delayed')] : []),
   ];
 }

@@ -17,6 +17,7 @@ import {
 } from 'src/stores/receiptStore';
 import { supplierOffsetMinutes } from 'src/stores/supplier';
 import type { MeterData } from 'src/stores/syncData';
+import { saveSyncData } from 'src/stores/syncDataStore';
 import type { RechargeMeter } from 'src/types/routes';
 import { saysTheSame } from 'src/utils/meters';
 import { newRequestId } from 'src/utils/requestId';
@@ -58,17 +59,19 @@ async function takeReply(
 const unanswered = () => heldReceipts().filter(({ payment }) => !payment);
 
 /** Drops requests that never reached the gateway's page. The server lets them lapse. */
-export const dropUnanswered = () =>
-  Promise.all(
+export async function dropUnanswered() {
+  await Promise.all(
     unanswered().map(({ request }) => eraseReceipt(request.requestId)),
   );
+  await saveSyncData();
+}
 
-/** Gives the receipt's id. It is saved before anything is sent, so a retry finds the same payment. */
-export async function startPayment(
+/** It is saved before anything is sent, so a retry finds the same payment. */
+async function requestFor(
   meter: RechargeMeter,
   amount: number,
   guest: boolean,
-): Promise<string> {
+) {
   const { meterId } = meter;
   const earlier = unanswered().find(
     ({ request }) =>
@@ -79,12 +82,8 @@ export async function startPayment(
   if (earlier) {
     const reply = await createPayment(apiFor(earlier.request), earlier.request);
     // Cancelled means that it ran out unseen, and the customer still wants to pay.
-    if (reply.status !== 'Cancelled') {
-      await takeReply(earlier, reply);
-      return earlier.request.requestId;
-    }
+    if (reply.status !== 'Cancelled') return { receipt: earlier, reply };
   }
-  await dropUnanswered();
   const request = { requestId: newRequestId(), meterId, amount, guest };
   const receipt = {
     request,
@@ -94,9 +93,27 @@ export async function startPayment(
     setAside: false,
     utcOffsetMinutes: supplierOffsetMinutes(),
   };
-  await putReceipt(receipt);
-  await takeReply(receipt, await createPayment(apiFor(request), request));
-  return request.requestId;
+  await Promise.all([dropUnanswered(), putReceipt(receipt)]);
+  return { receipt, reply: await createPayment(apiFor(request), request) };
+}
+
+/**
+ * Gives the receipt's id, or null if the gateway's page is not to be shown.
+ * `mayGoOn` is asked before the request and again after it, since the reply
+ * brings the server's latest word on the meter.
+ */
+export async function startPayment(
+  meter: RechargeMeter,
+  amount: number,
+  guest: boolean,
+  mayGoOn: () => boolean,
+): Promise<string | null> {
+  if (!mayGoOn()) return null;
+  const { receipt, reply } = await requestFor(meter, amount, guest);
+  await keepWord(meter.meterId, reply.meter);
+  if (!mayGoOn()) return null;
+  await takeReply(receipt, reply);
+  return receipt.request.requestId;
 }
 
 /** Asks the server where a payment stands, passing on a cancel that it has not heard. */

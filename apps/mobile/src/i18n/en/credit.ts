@@ -35,7 +35,7 @@ export const credit = {
     reminder: '{{waiting}} is already paid and waiting',
   },
   pending: {
-    title: '{{sum}} is with the bank',
+    title: 'A payment of {{sum}} is not confirmed yet',
     message:
       'If you have paid it, do not pay again. It goes to the meter as soon as the bank confirms.',
   },
@@ -93,6 +93,7 @@ export const credit = {
     sync: 'Sync now',
     complain: 'Raise a complaint',
     call: 'Call {{helpline}}',
+    recharge: 'Recharge {{least}}',
     useAmount: 'Change to {{least}}',
   },
 } as const;

@@ -62,7 +62,7 @@ export const quickPay = {
       late: {
         title: 'Your earlier payment went through',
         message:
-          'The bank has now confirmed {{amount}} for this meter, so there is no need to pay again.',
+          'The bank has now confirmed {{amount}} for this meter. A second payment comes on top of it.',
         action: 'See that payment',
       },
       pending: {
@@ -121,7 +121,7 @@ export const quickPay = {
     cancelled: {
       title: 'Payment not completed',
       message:
-        'The balance is unchanged. If your bank confirms a payment later, the credit still goes to the meter.',
+        'It added nothing to the balance. If your bank confirms it later, the credit still goes to the meter.',
     },
     sending: {
       title: 'Paid, on its way to your meter',
@@ -175,7 +175,7 @@ export const quickPay = {
     cancelRefused: {
       title: 'This payment cannot be cancelled now',
       message:
-        'The bank may be processing it. If it takes the money, the credit goes to the meter. If not, the payment ends by itself.',
+        'The bank may be processing it. If no money is taken, it ends by itself.',
     },
     steps: {
       paid: 'Paid {{amount}}',

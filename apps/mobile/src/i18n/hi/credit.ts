@@ -34,7 +34,7 @@ export const credit: Translation['credit'] = {
     reminder: '{{waiting}} का रिचार्ज हो चुका है, पहुँचना बाकी है',
   },
   pending: {
-    title: '{{sum}} का पेमेंट बैंक के पास है',
+    title: '{{sum}} के पेमेंट की अभी पुष्टि नहीं हुई',
     message:
       'पेमेंट कर चुके हैं तो दोबारा न करें। बैंक की पुष्टि होते ही यह मीटर को भेज दिया जाएगा।',
   },
@@ -90,6 +90,7 @@ export const credit: Translation['credit'] = {
     sync: 'अभी सिंक करें',
     complain: 'शिकायत करें',
     call: '{{helpline}} पर कॉल करें',
+    recharge: '{{least}} का रिचार्ज करें',
     useAmount: 'रकम {{least}} करें',
   },
 };

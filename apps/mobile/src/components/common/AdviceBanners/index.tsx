@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useHelpline } from 'src/hooks';
 import type { Advice } from 'src/topUp/advice';
 import { openContact } from 'src/utils/contact';
-import { amountLabel } from 'src/utils/format';
+import Across from '../Across';
 import ActionButton, { type ButtonAction } from '../ActionButton';
 import Banner from '../Banner';
 
@@ -11,7 +11,7 @@ interface AdviceBannersProps {
   onSync?(): void;
   /** Complaints need an account, so without this the way to the supplier is the helpline. */
   onComplain?(topic: Advice['topic']): void;
-  choice?: { currency: string; onChoose(amount: number): void };
+  onAmount?(amount: number): void;
 }
 
 /** Each piece of advice, with its way out if this screen can offer it. */
@@ -19,7 +19,7 @@ const AdviceBanners = ({
   advice,
   onSync,
   onComplain,
-  choice,
+  onAmount,
 }: AdviceBannersProps) => {
   const { t } = useTranslation();
   const helpline = useHelpline();
@@ -27,7 +27,7 @@ const AdviceBanners = ({
   function actionFor({
     topic,
     remedy,
-    betterAmount,
+    better,
   }: Advice): ButtonAction | undefined {
     if (remedy === 'sync')
       return onSync && { label: t('credit.remedy.sync'), onPress: onSync };
@@ -42,12 +42,13 @@ const AdviceBanners = ({
             onPress: () => openContact(helpline),
           };
     }
-    if (!choice || betterAmount === undefined) return undefined;
-    const least = amountLabel(betterAmount, choice.currency);
-    return {
-      label: t('credit.remedy.useAmount', { least }),
-      onPress: () => choice.onChoose(betterAmount),
-    };
+    return (
+      better &&
+      onAmount && {
+        label: better.label,
+        onPress: () => onAmount(better.amount),
+      }
+    );
   }
 
   return advice.map(item => {
@@ -60,10 +61,13 @@ const AdviceBanners = ({
     const actions = [actionFor(item), complaint].flatMap(one => one || []);
     return (
       <Banner key={title} tone={tone} title={title} message={message}>
-        {actions.length > 0 &&
-          actions.map(action => (
-            <ActionButton key={action.label} kind="link" {...action} />
-          ))}
+        {actions.length > 0 && (
+          <Across wrap gap={0}>
+            {actions.map(action => (
+              <ActionButton key={action.label} kind="link" {...action} />
+            ))}
+          </Across>
+        )}
       </Banner>
     );
   });

@@ -5,14 +5,14 @@ import {
   Banner,
   EntryField,
   FormHeading,
-  Label,
+  HelplineButton,
   OfflineBanner,
   Placeholder,
   RoundButton,
   ScreenFrame,
   SerialEndField,
 } from 'src/components/common';
-import { useOnline } from 'src/hooks';
+import { useMeterCredit, useOnline } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import FoundMeter from './components/FoundMeter';
 import { useLookup } from './useLookup';
@@ -24,6 +24,7 @@ const QuickPayLookup = ({ navigation }: ScreenProps<'QuickPayLookup'>) => {
   const { t } = useTranslation();
   const online = useOnline();
   const { numberField, serialField, find, busy, meter, trouble } = useLookup();
+  const credit = useMeterCredit(meter?.meterId ?? '', meter);
 
   const action = meter
     ? {
@@ -40,7 +41,11 @@ const QuickPayLookup = ({ navigation }: ScreenProps<'QuickPayLookup'>) => {
         <>
           <OfflineBanner />
           {online && trouble !== undefined && <Banner message={trouble} />}
-          <ActionButton {...action} disabled={!online} />
+          {credit?.supplierReason ? (
+            <HelplineButton />
+          ) : (
+            <ActionButton {...action} disabled={!online} />
+          )}
         </>
       }>
       <FormHeading
@@ -73,14 +78,7 @@ const QuickPayLookup = ({ navigation }: ScreenProps<'QuickPayLookup'>) => {
         <SerialEndField {...serialField} onSubmitEditing={find} />
       )}
       {busy && <Placeholder heights={[188]} />}
-      {meter && (
-        <>
-          <FoundMeter meter={meter} />
-          <Label size="small" ink="soft" centred>
-            {t('quickPay.lookup.check')}
-          </Label>
-        </>
-      )}
+      {meter && credit && <FoundMeter meter={meter} credit={credit} />}
     </ScreenFrame>
   );
 };

@@ -66,7 +66,8 @@ const LiveReceipt = ({
         footer={
           !undecided && (
             <ResultActions
-              phase={progress.phase}
+              progress={progress}
+              earlier={flow.lateSuccess?.see}
               onTryAgain={flow.tryAgain}
               onSync={flow.sync}
               onDone={flow.close}
@@ -110,6 +111,7 @@ const LiveReceipt = ({
           help={progress.stuck && <CreditHelp onComplain={flow.complain} />}
           onSync={flow.sync}
           onComplain={flow.complain}
+          onAmount={flow.payMore}
         />
         {progress.phase === 'delivered' && (
           <Lines>

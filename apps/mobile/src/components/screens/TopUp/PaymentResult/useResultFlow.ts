@@ -9,6 +9,7 @@ import { closeReceipt, noteShown, setAside } from 'src/topUp/openReceipts';
 import { earlierMoney } from 'src/topUp/payingTwice';
 import { hasEnded } from 'src/topUp/progress';
 import type { ScreenProps } from 'src/types/routes';
+import { viewIn } from 'src/utils/meters';
 import { flashMessage } from 'src/utils/toast';
 import type { CheckoutExit } from './components/GatewaySheet';
 import { reasonToKeep, sharedReceipt } from './receiptModel';
@@ -62,6 +63,11 @@ export function useResultFlow(
     navigation.goBack();
   }
 
+  function turnTo(otherId: string) {
+    void closeReceipt(receipt);
+    navigation.replace('PaymentResult', { requestId: otherId });
+  }
+
   function close() {
     if (keepReason !== null) setLayer('keep');
     // An account's pending payment is kept only to warn before a second one.
@@ -72,13 +78,19 @@ export function useResultFlow(
   useBackPress(close, focused && !checkoutOpen && !keepOpen);
 
   const earlier = earlierMoney(meter, progress.credit);
+  const lateId = earlier?.kind === 'late' && earlier.requestId;
   const refused = receipt.cancelRefused ? 'cancelRefused' : null;
   const cancel = cancelUnsent ? 'cancelUnsent' : refused;
 
   return {
     progress,
     lateSuccess:
-      earlier?.kind === 'late' && earlier.requestId !== requestId && earlier,
+      earlier && lateId && lateId !== requestId
+        ? {
+            ...earlier,
+            see: { label: earlier.action, onPress: () => turnTo(lateId) },
+          }
+        : undefined,
     /** What became of a cancel that has not ended the payment. */
     cancelWords:
       pending &&
@@ -116,6 +128,15 @@ export function useResultFlow(
     tryAgain() {
       void setAside(requestId, { retried: true });
       navigation.replace('RechargeAmount', { meter, guest, amount });
+    },
+    /** For the rest of a debt. A receipt whose credit still waits is kept. */
+    payMore(more: number) {
+      void (ended ? closeReceipt(receipt) : setAside(requestId));
+      navigation.replace('RechargeAmount', {
+        meter: { ...meter, ...viewIn(payment.meter) },
+        guest,
+        amount: more,
+      });
     },
     sync() {
       if (!payment.creditToken) return;

@@ -133,11 +133,7 @@ const RechargeAmount = (screen: ScreenProps<'RechargeAmount'>) => {
           onChange={choose}
           grow
         />
-        <AdviceBanners
-          advice={advice}
-          onSync={sync}
-          choice={{ currency: meter.currency, onChoose: choose }}
-        />
+        <AdviceBanners advice={advice} onSync={sync} onAmount={choose} />
         <GasEstimate meter={meter} credit={credit} amount={amount} />
         {cramped && payee}
       </ScreenFrame>

@@ -6,9 +6,13 @@ import { linkedMeters } from 'src/account/linkedMeters';
 import { meterCredit } from 'src/account/meterCredit';
 import { useAction, useMeterCredit, useOpenSync } from 'src/hooks';
 import { t } from 'src/i18n';
-import { checkReceiptsFor, endRetries } from 'src/topUp/openReceipts';
-import { dropUnanswered, startPayment } from 'src/topUp/paying';
-import { type EarlierMoney, earlierMoney } from 'src/topUp/payingTwice';
+import { endRetries } from 'src/topUp/openReceipts';
+import { dropUnanswered } from 'src/topUp/paying';
+import {
+  type EarlierMoney,
+  earlierMoney,
+  payIfNeeded,
+} from 'src/topUp/payingTwice';
 import type { RouteParams, ScreenProps } from 'src/types/routes';
 import { failureLine } from 'src/wording/failureWords';
 
@@ -62,17 +66,17 @@ export function useRecharge({
   const paying = useAction(async (warned: boolean) => {
     setAsking(false);
     if (amount === null) return;
-    if (!warned) {
-      await checkReceiptsFor(meter.meterId);
-      const found = earlierMoney(meter, meterCredit(meter.meterId, meter));
-      if (found) {
-        setEarlier(found);
-        return setAsking(true);
-      }
-    }
-    if (!navigation.isFocused()) return;
-    const requestId = await startPayment(meter, amount, guest);
-    if (navigation.isFocused()) showResult({ requestId, checkout: true });
+    const hasLeft = () => !navigation.isFocused();
+    const requestId = await payIfNeeded(meter, {
+      amount,
+      guest,
+      warned,
+      hasLeft,
+    });
+    if (hasLeft()) return;
+    if (requestId) return showResult({ requestId, checkout: true });
+    setEarlier(earlierMoney(meter, meterCredit(meter.meterId, meter)));
+    setAsking(true);
   });
 
   const hasClosed = paying.failure?.code === 'SupplyClosed';

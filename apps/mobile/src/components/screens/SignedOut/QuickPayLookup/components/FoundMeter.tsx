@@ -1,3 +1,4 @@
+import type { CreditPosition } from '@smart-gas-meter/domain/creditPosition';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -11,25 +12,29 @@ import {
   Rule,
   SpotlightPanel,
 } from 'src/components/common';
-import { useMeterCredit, useOpenSync } from 'src/hooks';
+import { useOpenSync } from 'src/hooks';
 import { gaps, useCramped } from 'src/theme';
 import { creditAdvice, sumLabel } from 'src/topUp/advice';
 import { noteLookup } from 'src/topUp/openReceipts';
 import type { RechargeMeter } from 'src/types/routes';
 
-const FoundMeter = ({ meter }: { meter: RechargeMeter }) => {
+interface FoundMeterProps {
+  meter: RechargeMeter;
+  credit: CreditPosition;
+}
+
+const FoundMeter = ({ meter, credit }: FoundMeterProps) => {
   const { t } = useTranslation();
   const cramped = useCramped();
-  const credit = useMeterCredit(meter.meterId, meter);
   const sync = useOpenSync(meter);
   useEffect(() => void noteLookup(meter), [meter]);
-  // How much to pay is for the next screen, once the name has been checked.
-  const advice = creditAdvice(credit, meter.currency).filter(
-    ({ topic }) => topic !== 'debt' && topic !== 'low',
+  // Where the supplier is needed, the helpline is the screen's main action.
+  const advice = creditAdvice(credit, meter.currency).map(item =>
+    item.topic === 'supplier' ? { ...item, remedy: undefined } : item,
   );
   return (
     <>
-      <SpotlightPanel>
+      <SpotlightPanel alarm={!credit.gasOn}>
         <Across gap={gaps.medium} aria-live="polite">
           {!cramped && <IconDisc icon="meter" size={44} />}
           <Down gap={0} grow>
@@ -49,6 +54,11 @@ const FoundMeter = ({ meter }: { meter: RechargeMeter }) => {
         </Down>
       </SpotlightPanel>
       <AdviceBanners advice={advice} onSync={sync} />
+      {!credit.supplierReason && (
+        <Label size="small" ink="soft" centred>
+          {t('quickPay.lookup.check')}
+        </Label>
+      )}
     </>
   );
 };

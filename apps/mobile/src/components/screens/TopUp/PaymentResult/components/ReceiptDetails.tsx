@@ -28,6 +28,7 @@ interface ReceiptDetailsProps {
   help: ReactNode;
   onSync(): void;
   onComplain?(): void;
+  onAmount(amount: number): void;
 }
 
 const ReceiptDetails = ({

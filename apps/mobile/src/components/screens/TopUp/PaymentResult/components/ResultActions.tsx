@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from 'src/components/common';
-import type { Phase } from 'src/topUp/progress';
+import { ActionButton, type ButtonAction } from 'src/components/common';
+import type { PaymentProgress } from 'src/topUp/progress';
 
 interface ResultActionsProps {
-  phase: Phase;
+  progress: PaymentProgress;
+  /** Opens an earlier payment that went through after all. */
+  earlier?: ButtonAction;
   onTryAgain(): void;
   onSync(): void;
   onDone(): void;
@@ -11,38 +13,46 @@ interface ResultActionsProps {
 
 /** At most two buttons, with the next step as the main one. */
 const ResultActions = ({
-  phase,
+  progress: { phase, credit },
+  earlier,
   onTryAgain,
   onSync,
   onDone,
 }: ResultActionsProps) => {
   const { t } = useTranslation();
   const done = { label: t('common.done'), onPress: onDone };
-  const sync = {
+  const sync: ButtonAction = {
     label: t('quickPay.result.sync'),
     icon: 'bluetooth',
     onPress: onSync,
-  } as const;
+  };
+  const again: ButtonAction = {
+    label: t('common.tryAgain'),
+    icon: 'refresh',
+    onPress: onTryAgain,
+  };
 
-  if (phase === 'failed' || phase === 'cancelled') {
-    return (
-      <ActionButton
-        label={t('common.tryAgain')}
-        icon="refresh"
-        onPress={onTryAgain}
-      />
-    );
+  function actions() {
+    switch (phase) {
+      case 'failed':
+      case 'cancelled':
+        return [earlier ?? again];
+      case 'waiting':
+        return credit.supplierReason ? [done, sync] : [sync, done];
+      case 'sending':
+        return [done, sync];
+      default:
+        return [done];
+    }
   }
-  if (phase === 'waiting') return <ActionButton {...sync} />;
-  if (phase === 'sending') {
-    return (
-      <>
-        <ActionButton {...done} />
-        <ActionButton {...sync} kind="link" />
-      </>
-    );
-  }
-  return <ActionButton {...done} />;
+
+  return actions().map((action, index) => (
+    <ActionButton
+      key={action.label}
+      kind={index === 0 ? undefined : 'link'}
+      {...action}
+    />
+  ));
 };
 
 export default ResultActions;
