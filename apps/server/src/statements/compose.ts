@@ -50,8 +50,10 @@ export function composeStatement(
   const { supply, month, firstDay, lastDay, isFinal, lateLitres } = period;
   const exact = reckon(issuer, period, positionAt);
   const { start, end, days, overcharge } = exact;
-  // A customer who has left gets it all with their closing statement.
-  const givenBack = supply.closedAt && !isFinal ? 0 : overcharge;
+  // It must not turn the gas on at midnight, with nobody warned. A customer who has left gets it with their closing statement.
+  const wouldOpenValve = end.balance <= 0 && end.balance + overcharge > 0;
+  const mustWait = !isFinal && (wouldOpenValve || supply.closedAt !== null);
+  const givenBack = mustWait ? 0 : overcharge;
   const givenAtOnce = isFinal ? givenBack : 0;
 
   const gasLines = gasLinesOf(issuer.book, period);

@@ -1,7 +1,7 @@
 import { moneyOf } from '@smart-gas-meter/domain/money';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { takeBackup } from '../testing/testBackup';
-import { connect, setRate } from '../testing/testManagement';
+import { adjust, connect, setRate } from '../testing/testManagement';
 import { addMeter, testPlan } from '../testing/testMeters';
 import { burnAndReport, hearReports, usageOf } from '../testing/testReadings';
 import { startTestServer } from '../testing/testServer';
@@ -101,6 +101,23 @@ test('L7: what a meter took before it learnt of a cut is given back, once', asyn
   expect(meter.device.state.balance).toBe(moneyOf('186'));
   expect(invoiceOf(server, march).notes.join()).not.toContain('not reached');
   expect(await faults()).toEqual([]);
+});
+
+test('an overcharge is not given back at a midnight when that would turn the gas on', async () => {
+  const meter = await fromThe15th('40');
+  meter.device.burn(9_500, india('2027-01-17T10:00'));
+  await syncAt(meter, '2027-01-31T20:00');
+  const january = await statementAt(meter, '2027-02-01');
+  expect(january.closingBalance).toBe(moneyOf('-25'));
+  expect(linesOf(january)).toEqual({ LatePrice: '-95.00' });
+  await connect(server, meter);
+  expect(meter.device.valveOpen).toBe(false);
+
+  await adjust(server, meter, 100);
+  await syncAt(meter, '2027-02-28T20:00');
+  await statementAt(meter, '2027-03-01');
+  await connect(server, meter);
+  expect(meter.device.state.balance).toBe(moneyOf('106'));
 });
 
 test('a meter that had the price, but whose log is lost, is right about the gas around the change', async () => {

@@ -21,7 +21,7 @@ function reasonFor({ cause, amount }: BalanceLine, isFinal: boolean) {
   const outcome =
     amount > 0
       ? 'The difference is yours to keep.'
-      : `It is given back${isFinal ? '' : ', and your next statement shows it'}.`;
+      : `It is given back${isFinal ? '' : ', and a later statement shows it'}.`;
   switch (cause) {
     case 'LatePrice':
       return `until then the meter charged its earlier price. ${outcome}`;
