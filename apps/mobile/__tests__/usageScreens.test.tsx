@@ -140,6 +140,14 @@ describe('Usage', () => {
 });
 
 describe('Plan', () => {
+  test('says when the meter has not confirmed the price', async () => {
+    billing.plan.lateOnMeter = true;
+    await open('Plan');
+    expect(
+      await screen.findByText('Your meter may still charge the earlier price'),
+    ).toBeOnTheScreen();
+  });
+
   test('shows the name, rate, fixed charge, date and benefits', async () => {
     await open('Plan');
     await shown('Home Prepaid');

@@ -70,6 +70,20 @@ test('a coming rate is on the plan, with one notice, which a corrected rate repl
   }
 });
 
+test('the plan says so from the day that its meter lacks the price, until it signs for it', async () => {
+  const { token } = await addUser(server, { meters: [meter] });
+  const isLate = async () =>
+    (await server.call('GET', `/meters/${meter.id}/plan`, { token })).body
+      .lateOnMeter;
+  await setRate(server, testPlan, '2027-01-08', '60');
+  await server.runSweeps();
+  expect(await isLate()).toBe(false);
+  moveTo('2027-01-08');
+  expect(await isLate()).toBe(true);
+  await connect(server, meter);
+  expect(await isLate()).toBe(false);
+});
+
 test("the price follows the supply's plan terms", async () => {
   await connect(server, meter);
   const rates = [{ ...testPlan.rates[0], ratePerScm: '41' }];

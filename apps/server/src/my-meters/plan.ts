@@ -3,6 +3,7 @@ import type { Api } from '../http/api';
 import { meterNotFound } from '../http/refusal';
 import { meterParams } from '../http/schemas';
 import { pricesFrom } from '../meter-settings/prices';
+import { deviceSettings } from '../meter-settings/tables';
 import { rateOn, readRateBook } from '../plans/rateBook';
 import { planSchema } from '../plans/schemas';
 import { plans } from '../plans/tables';
@@ -29,17 +30,25 @@ export function planRoute(
     async ({ params }) => {
       const today = calendar.dateOf(clock.now());
       const [found] = await db
-        .select({ plan: plans, terms: planTermsOf(sql`meters.id`) })
+        .select({
+          plan: plans,
+          terms: planTermsOf(sql`meters.id`),
+          lateFrom: deviceSettings.differsFrom,
+          closedAt: meters.closedAt,
+        })
         .from(meters)
         .innerJoin(plans, eq(plans.id, planInForce(today)))
+        .leftJoin(deviceSettings, eq(deviceSettings.deviceId, meters.deviceId))
         .where(eq(meters.id, params.meterId));
       if (!found) throw meterNotFound();
+      const { lateFrom, closedAt } = found;
       const book = await readRateBook(db);
       const [, ...coming] = pricesFrom(book, found.terms, today);
       return {
         ...planOnWire(found.plan),
         ...pricesOnWire(rateOn(book, found.terms, today)),
         comingPrices: coming.map(pricesOnWire),
+        lateOnMeter: !closedAt && lateFrom !== null && lateFrom <= today,
         currency: settings.CURRENCY,
       };
     },

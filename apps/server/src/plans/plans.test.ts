@@ -61,6 +61,7 @@ test('shows a customer a new rate from its first day, as last corrected', async 
     fixedMonthly: '62.00',
     validFrom: '2020-01-01',
     currency: 'INR',
+    lateOnMeter: false,
     comingPrices: [
       { ratePerScm: '56.50', fixedMonthly: '70.00', validFrom: '2027-01-08' },
     ],

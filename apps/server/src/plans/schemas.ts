@@ -62,4 +62,5 @@ export const planSchema = z.object({
   ...datedRate,
   currency: z.string(),
   comingPrices: z.array(datedRateSchema),
+  lateOnMeter: z.boolean(),
 }) satisfies z.ZodType<Plan>;

@@ -31,5 +31,7 @@ export interface Plan {
   lowBalanceDefault: Decimal;
   /** Soonest first; absent from a plan that a phone cached before it was given. */
   comingPrices?: Pick<Plan, 'validFrom' | 'ratePerScm' | 'fixedMonthly'>[];
+  /** The meter has yet to sign for the price in force. */
+  lateOnMeter?: boolean;
   currency: string;
 }

@@ -53,6 +53,11 @@ export const statements = {
     validFrom: 'Valid from',
     coming: 'New price from',
     ratePerScm: '{{amount}} per SCM',
+    late: {
+      title: 'Your meter may still charge the earlier price',
+      message:
+        'It has not confirmed this one. Try a Bluetooth sync. Any overcharge is given back.',
+    },
     fixedNote: 'The fixed charge comes off your balance a little each day.',
     benefits: 'Benefits',
     noBenefits: 'This plan lists no benefits.',

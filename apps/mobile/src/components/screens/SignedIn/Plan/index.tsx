@@ -2,6 +2,7 @@ import { moneyOf } from '@smart-gas-meter/domain/money';
 import type { Plan as PlanTerms } from '@smart-gas-meter/domain/wire/usage';
 import { useTranslation } from 'react-i18next';
 import {
+  Banner,
   FactLine,
   Figure,
   IconLine,
@@ -42,6 +43,12 @@ const Terms = ({ plan }: { plan: PlanTerms }) => {
           unit={t('statements.plan.perScm')}
         />
       </SpotlightPanel>
+      {plan.lateOnMeter && (
+        <Banner
+          tone="notice"
+          {...t('statements.plan.late', { returnObjects: true })}
+        />
+      )}
       <Lines>
         <FactLine
           label={t('statements.plan.fixed')}
