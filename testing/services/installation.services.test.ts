@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { commandTopic, reportTopic } from '@smart-gas-meter/domain/meterTopics';
+import {
+  commandTopic,
+  managementTopic,
+  reportTopic,
+} from '@smart-gas-meter/domain/meterTopics';
 import { moneyOf } from '@smart-gas-meter/domain/money';
 import { MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { createKannelSms } from '@smart-gas-meter/server/adapters/sms';
@@ -33,6 +37,22 @@ test('a top-up begun on one instance is followed to the meter on the other', asy
   );
   expect(meter.display.creditTotal).toBe(moneyOf('500.02624'));
   await expectCleanAudit();
+});
+
+test('a new price reaches a meter through the broker, and its receipt comes back', async () => {
+  const meter = await supplier.addMeter();
+  const coming = { validFrom: '2040-01-15', ratePerScm: '61.25' };
+  await second.backOffice('POST', '/backoffice/plans', {
+    id: 'home-prepaid',
+    rates: [{ ...coming, fixedMonthly: '60' }],
+  });
+  const path = `/backoffice/meters/${meter.serial}/management`;
+  const signedFor = await eventually(
+    async () => (await first.backOffice('GET', path)).held?.prices[1],
+    'the receipt',
+  );
+  expect(signedFor).toMatchObject(coming);
+  expect(meter.display.settings.prices[1].rate).toBe(6125);
 });
 
 test('one request sent to both instances at once makes one payment', async () => {
@@ -118,17 +138,20 @@ test('the broker lets a meter use only its own topics, and nobody in without a p
   const meter = await listenAs('meter-a', '#');
 
   await meter.say(reportTopic('meter-b'), 'forged');
-  await meter.say(commandTopic('meter-a'), 'forged');
   await meter.say(reportTopic('meter-a'), 'own');
-  await server.say(commandTopic('meter-b'), 'private');
-  await server.say(commandTopic('meter-a'), 'own');
+  const toMeters = [commandTopic, managementTopic];
+  for (const topic of toMeters) {
+    await meter.say(topic('meter-a'), 'forged');
+    await server.say(topic('meter-b'), 'private');
+    await server.say(topic('meter-a'), 'own');
+  }
 
   await eventually(
-    () => server.heard.length && meter.heard.length,
+    () => server.heard.length && meter.heard.length >= toMeters.length,
     'the allowed messages',
   );
   expect(server.heard).toEqual([`${reportTopic('meter-a')} own`]);
-  expect(meter.heard).toEqual([`${commandTopic('meter-a')} own`]);
+  expect(meter.heard).toEqual(toMeters.map(topic => `${topic('meter-a')} own`));
   await expect(
     connectAsync(`mqtt://127.0.0.1:${supplier.broker.port}`, {
       reconnectPeriod: 0,

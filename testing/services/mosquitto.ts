@@ -10,6 +10,7 @@ import { startProgram } from './programs';
 const FLEET_RULES = `
 user fleet
 topic read meters/+/command
+topic read meters/+/management
 topic write meters/+/report
 `;
 
