@@ -6,6 +6,7 @@ import {
   paidWhileOffline,
 } from './support/bluetooth';
 import { expect, test } from './support/fixtures';
+import { quickPayOn } from './support/quickPay';
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
@@ -128,6 +129,32 @@ test('T1: a guest whose meter never answers syncs the token on the receipt', asy
   await expect(page.getByText(/^Delivered by Bluetooth/)).toBeVisible();
   await button(page, 'Close receipt').click();
   await expect.poll(phone.stored).toEqual({});
+});
+
+test("with no signal at the meter, a neighbour walks to one and brings back the owner's credit", async ({
+  page,
+  phone,
+  demo,
+}) => {
+  const { meter } = await paidWhileOffline(demo, [500], { balance: -40 });
+  await phone.open();
+  const prepared = page.waitForResponse('**/quickpay/challenge');
+  await quickPayOn(page).lookUp(meter);
+  await prepared;
+  await phone.set({ airplane: true });
+  await button(page, 'Sync now').click();
+  await button(page, 'Start sync').click();
+  await expect(
+    heading(page, 'Find a signal to collect the credit'),
+  ).toBeVisible();
+  await phone.inspect('sync-NotCollected');
+
+  await phone.set({ airplane: false });
+  await expect(heading(page, 'This phone now has the credit')).toBeVisible();
+  await phone.inspect('sync-JustCollected');
+  await phone.set({ airplane: true });
+  await button(page, 'Try again').click();
+  await expect(page.getByText('Valve open')).toBeVisible();
 });
 
 test('T4: the link drops after the write, and the next try counts the token once', async ({

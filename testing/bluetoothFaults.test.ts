@@ -1,23 +1,26 @@
-import { DAY_MS } from '@smart-gas-meter/domain/time';
+import { DAY_MS, later } from '@smart-gas-meter/domain/time';
+import { Airwaves } from '@smart-gas-meter/sandbox/radio/airwaves';
 import { takeManagement } from '@smart-gas-meter/server/testing/testManagement';
 import { startPaymentServer } from '@smart-gas-meter/server/testing/testPayments';
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { cutLink } from './airRadio';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { cutLink, syncOverAir } from './airRadio';
 import { addHousehold } from './bluetoothHousehold';
+import { CREDIT, makeMeter, NOW } from './radioMeter';
 
-/** Each run makes real payments, so the full 10,000 take minutes and are asked for by name. */
-const RUNS = Number(process.env.SYNC_RUNS ?? 200);
+/** A run against the server makes real payments, so only SYNC_RUNS brings thousands, and one at every step. */
+const RUNS = Number(process.env.SYNC_RUNS ?? 75);
+const STRIDE = process.env.SYNC_RUNS ? 1 : 9;
 const SEED = 62055;
 const HOUSEHOLDS_AT_ONCE = 8;
 const RUNS_IN_HOUSEHOLD = 25;
 
 /**
- * A scan, a connection and the identity. Nine commands of one write and three
- * reads: two readings, settings, three tokens, two entries of the log and its
+ * A scan, a connection and the identity. Eight commands of one write and three
+ * reads: a reading, settings, three tokens, two entries of the log and its
  * end. Four parts of settings, and of two receipts. Each is cut before and after.
  */
-const STEPS = 2 * (3 + 9 * 4 + 3 * 4);
+const STEPS = 2 * (3 + 8 * 4 + 3 * 4);
 
 let server;
 beforeAll(async () => {
@@ -44,27 +47,59 @@ function troubled({ cuts = [], lostFrom, cancelAt, meanwhile }) {
   return { meddle, cancel, stepsTaken: () => step + 1 };
 }
 
-test.each([
-  ['cut once', step => ({ cuts: [step] })],
-  ['lost for good', step => ({ lostFrom: step })],
-  ['cancelled', step => ({ cancelAt: step })],
+describe.each([
+  ['cut once', 0, step => ({ cuts: [step] })],
+  ['lost for good', 3, step => ({ lostFrom: step })],
+  ['cancelled', 6, step => ({ cancelAt: step })],
 ])(
-  'a sync of settings, three tokens and the log whose link is %s at any step',
-  async (_how, troubleAt) => {
-    const home = await addHousehold(server);
-    for (let step = 0; step <= STEPS; step++) {
-      server.clock.advance(DAY_MS);
-      await home.changeSettings(step % 2 ? 7 : -3);
-      await home.pay([200, 500, 1000]);
-      const trouble = troubled(troubleAt(step));
-      const { problem } = await home.phones[0].sync(trouble);
-      if (step === STEPS) {
-        // One past the last step: the loop has covered them all.
-        expect([problem, trouble.stepsTaken()]).toEqual([null, STEPS]);
+  'a sync of settings, three tokens and the log whose link is %s',
+  (_how, firstStep, troubleAt) => {
+    test('at any step gives the meter each once, and the phone its whole log', async () => {
+      for (let step = 0; step <= STEPS; step++) {
+        const { meter, issue, onAir, sign } = makeMeter(1);
+        meter.passTime(later(NOW, DAY_MS));
+        const air = new Airwaves(() => [onAir]);
+        const job = {
+          bleId: meter.pan,
+          tokens: [1, 2, 3].map(issue),
+          settings: sign({ given: 7, rates: [6000, 7000] }),
+          logAfter: 0,
+        };
+        const trouble = troubled(troubleAt(step));
+        const { meddle, cancel } = trouble;
+        const first = await syncOverAir(air, { ...job, meddle, cancel });
+        if (step === STEPS) {
+          // One past the last step: the loop has covered them all.
+          expect([first.problem, trouble.stepsTaken()]).toEqual([null, STEPS]);
+        }
+        const { problem, log } = await syncOverAir(air, job);
+        expect(
+          [problem, meter.state.balance, meter.price.rate],
+          `step ${step}`,
+        ).toEqual([null, 3 * CREDIT + 7, 6000]);
+        expect(log.map(({ report }) => report.logged)).toEqual([
+          'Midnight',
+          'Settings',
+          undefined,
+        ]);
       }
-      await home.syncCleanly();
-      await home.expectEachCreditedOnce();
-    }
+    });
+
+    test(
+      "leaves the server's records right",
+      { timeout: 300_000 },
+      async () => {
+        const home = await addHousehold(server);
+        for (let step = firstStep % STRIDE; step < STEPS; step += STRIDE) {
+          server.clock.advance(DAY_MS);
+          await home.changeSettings(step % 2 ? 7 : -3);
+          await home.pay([200, 500, 1000]);
+          await home.phones[0].sync(troubled(troubleAt(step)));
+          await home.syncCleanly();
+          await home.expectEachCreditedOnce();
+        }
+      },
+    );
   },
 );
 

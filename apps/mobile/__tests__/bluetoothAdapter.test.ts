@@ -23,11 +23,16 @@ const callsTo = name => phone.calls.filter(call => call.name === name);
 let ours, neighbour, inRange, granted;
 let hours = 0;
 
-function start(tokens = [ours.issue(1)], cancel = new AbortController()) {
+function start(
+  tokens = [ours.issue(1)],
+  cancel = new AbortController(),
+  settings,
+) {
   const answers = [];
   return meterLink
     .sync({
       bleId: ours.meter.pan,
+      settings,
       collectTokens: async () => tokens,
       signal: cancel.signal,
       onStep() {},
@@ -248,6 +253,19 @@ describe.each([
       expect(ours.meter.state.creditTotal).toBe(CREDIT);
     },
   );
+
+  test('a meter that answers settings with an ATT error still gets its credit', async () => {
+    phone.faults.writeCharacteristicForDevice = always((write, fail) =>
+      phone.calls.at(-1).args[2] === GATT.settings
+        ? fail({ errorCode: 401, attErrorCode: 3 })
+        : write(),
+    );
+    const running = start(undefined, undefined, new Uint8Array(57));
+    expect(await finished(running)).toEqual({
+      problem: null,
+      outcomes: ['Read', 'Applied'],
+    });
+  });
 
   test('stops when Bluetooth is switched off in mid-sync', async () => {
     phone.faults.writeCharacteristicForDevice = [

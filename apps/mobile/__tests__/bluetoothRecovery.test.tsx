@@ -10,7 +10,6 @@ import {
   relaunchApp,
   setAppState,
   setOnline,
-  storedOnDevice,
   tap,
 } from './fixtures/app';
 import {
@@ -21,6 +20,7 @@ import {
   tokensWait,
 } from './fixtures/bluetooth';
 import { fakeMeter } from './fixtures/fakeMeterLink';
+import { keychainEntries } from './fixtures/libraries/keychain';
 import {
   aToken,
   lastPayment,
@@ -134,10 +134,14 @@ describe("the server's verdict", () => {
   test('lets the phone forget a report a day later', async () => {
     await openSyncWith(0);
     await tap('Start sync');
-    expect(storedOnDevice()).toContain('smart-gas-meter.carried');
+    const savedReports = () =>
+      JSON.parse(
+        keychainEntries.get('smart-gas-meter.carried').password,
+      ).value.flatMap(data => data.reports);
+    expect(savedReports()).toHaveLength(1);
     standIn.moveClock(DAY_MS + 5000);
     await act(refreshWaitingTokens);
-    expect(storedOnDevice()).not.toContain('smart-gas-meter.carried');
+    expect(savedReports()).toEqual([]);
   });
 
   test('reaches a list that was cached before the sync', async () => {

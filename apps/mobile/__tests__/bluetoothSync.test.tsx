@@ -1,8 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import { keepWord } from '../src/account/meterCredit';
 import { SYNC_PROBLEMS, SyncFailure } from '../src/device/syncFailure';
 import { navigationHandle } from '../src/routes/navigationHandle';
-import { currentRoute, launchApp, setAppState, tap } from './fixtures/app';
+import {
+  currentRoute,
+  goTo,
+  launchApp,
+  setAppState,
+  setOnline,
+  tap,
+} from './fixtures/app';
 import {
   digitsOf,
   openSyncWith,
@@ -11,7 +19,7 @@ import {
   uploads,
 } from './fixtures/bluetooth';
 import { fakeMeter } from './fixtures/fakeMeterLink';
-import { aToken, standIn, tokens } from './fixtures/standIn';
+import { aToken, meters, standIn, tokens } from './fixtures/standIn';
 import { hides, passTime, shows } from './fixtures/topUp';
 
 jest.mock('../src/sync/phoneLink', () => require('./fixtures/fakeMeterLink'));
@@ -39,9 +47,10 @@ test('explains itself, and touches no meter until it is started', async () => {
   expect(currentRoute().name).toBe('Meters');
 });
 
-test('with nothing waiting, it reads the register', async () => {
+test('with nothing known to wait, it still warns, and reads the register', async () => {
   await openSyncWith(0);
   shows('Read your meter');
+  shows('Turn all gas appliances off first');
   await tap('Start sync');
   shows('Meter updated');
   shows('No credit was waiting on this phone.');
@@ -155,6 +164,31 @@ test('a refused permission shows at once, and clears on the way back from settin
   fakeMeter.refusal = null;
   await setAppState('active');
   shows('Start sync');
+});
+
+test('a sync that opens on a refused permission warns before Try again', async () => {
+  fakeMeter.refusal = new SyncFailure('BluetoothDenied');
+  await openSyncWith(0);
+  shows('Try again');
+  shows('Turn all gas appliances off first');
+});
+
+test("with no signal at the meter, a guest collects someone else's credit by walking to one", async () => {
+  tokensWait(1);
+  await launchApp();
+  await act(() => keepWord(SYNC.meterId, meters.list[0]));
+  await setOnline(false);
+  await goTo('BluetoothSync', SYNC);
+  await tap('Start sync');
+  hides('Meter updated');
+  shows('Find a signal to collect the credit');
+
+  await setOnline(true);
+  shows('This phone now has the credit');
+  await setOnline(false);
+  await passTime(1000);
+  await tap('Try again');
+  shows('₹500.03 was added.');
 });
 
 test('Android links to the switch that is off', async () => {

@@ -4,7 +4,7 @@ import { followWaitingTokens, linkedMeters } from 'src/account/linkedMeters';
 import { receiptStore } from 'src/stores/receiptStore';
 import { saveSyncData, syncDataStore } from 'src/stores/syncDataStore';
 import { uploadReports } from 'src/sync/outbox';
-import { collectSettingsAhead, reasonsToSync } from 'src/sync/settingsAndLog';
+import { prepareSyncs, reasonsToSync } from 'src/sync/preparation';
 import { useRepeat } from './useRepeat';
 import { useAccountId } from './useSession';
 
@@ -24,7 +24,7 @@ export function useBackgroundSync() {
   useRepeat(uploadReports, 15 * SECOND_MS);
   useRepeat(followWaitingTokens, 5 * MINUTE_MS, useAccountId());
   useRepeat(
-    collectSettingsAhead,
+    prepareSyncs,
     5 * MINUTE_MS,
     useSyncExternalStore(followStores, reasonIds),
   );

@@ -11,9 +11,11 @@ export type SyncStep =
 
 /** One command and the meter's answer. Only the server can check the answer's signature. */
 export interface MeterAnswer {
-  /** Null for a reading of the register. */
+  /** Null unless a token was entered. */
   token: string | null;
   report: Report;
+  /** The meter had these settings already, so the registers are those of when it took them. */
+  isOld?: boolean;
   /** With the receipt after it, if the report is of settings. */
   commandBytes: Uint8Array;
   reportBytes: Uint8Array;
@@ -35,8 +37,8 @@ export interface SyncJob {
   onAnswer(answer: MeterAnswer): Promise<void>;
   /** The meter has its settings and credit; only the log is left. */
   onUpdated?(): void;
-  /** For the server alone. With `readUpTo`, nothing is missing from the log up to that counter. */
-  onLogEntry?(answer: MeterAnswer, readUpTo?: number): void;
+  /** Oldest first, and for the server alone. */
+  onLogEntry?(answer: MeterAnswer): void;
 }
 
 export interface MeterLink {

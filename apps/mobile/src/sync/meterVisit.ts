@@ -14,12 +14,15 @@ import {
   type Report,
 } from '@smart-gas-meter/domain/meterFrames';
 import { MOST_RECEIPT_BYTES } from '@smart-gas-meter/domain/meterSettings';
-import { SyncFailure } from '../device/syncFailure';
+import { SyncFailure, type SyncProblem } from '../device/syncFailure';
 import type { Radio } from '../types/radio';
 import type { MeterAnswer, SyncJob, SyncStep, TokenToSend } from './meterLink';
 import { type TimeLimits, Waiter } from './waiting';
 
 const NONCE_BYTES = 8;
+
+/** A phone reports a write that the meter refused as one more broken link. */
+const REFUSALS: SyncProblem[] = ['UnsupportedMeter', 'NoAnswer', 'OutOfRange'];
 
 /** A nonce only has to differ from the last, so it needs no secure source. */
 const randomByte = () => Math.floor(Math.random() * 256);
@@ -85,6 +88,15 @@ export class MeterVisit {
         await this.call(this.radio.poweredOn);
       }
     }
+  }
+
+  /** The same, but null if the meter is within reach and fails only at this. */
+  offer(request: Request, step: SyncStep): Promise<MeterAnswer | null> {
+    return this.ask(request, step).catch((error: unknown) => {
+      const problem = error instanceof SyncFailure && error.problem;
+      if (this.connected && REFUSALS.some(one => one === problem)) return null;
+      throw error;
+    });
   }
 
   private mayMend(error: unknown) {

@@ -41,21 +41,24 @@ export function saveAnswer(
   };
   return keepWord(meterId, null, data => ({
     ...data,
-    reports: [...data.reports, heard],
+    reports: answer.isOld ? [heard, ...data.reports] : [...data.reports, heard],
   }));
 }
 
 /** Until the server is asked again, the next sync starts where this one ended. */
-export const saveLog = (
+export async function saveAndUploadLog(
   meterId: string,
   entries: MeterAnswer[],
-  logAfter: number,
-) =>
-  keepWord(meterId, null, ({ log = [], settingsAndLog, ...data }) => ({
+) {
+  const logAfter = entries[entries.length - 1]?.report.counter;
+  if (logAfter === undefined) return;
+  await keepWord(meterId, null, ({ log = [], settingsAndLog, ...data }) => ({
     ...data,
     settingsAndLog: settingsAndLog && { ...settingsAndLog, logAfter },
     log: [...log, ...entries.map(exchangeOf)],
   }));
+  await uploadReports();
+}
 
 type Reply = Pick<SyncReply, 'verdicts' | 'tokens' | 'meter'>;
 
@@ -120,22 +123,24 @@ async function uploadLogOf({ meterId, log = [] }: MeterData) {
   }
 }
 
-async function uploadAll() {
+function inTurns(work: () => Promise<void>) {
+  let last = Promise.resolve();
+  return () => (last = last.then(work, work));
+}
+
+const uploadLogs = inTurns(async () => {
+  for (const data of heldSyncData()) await uploadLogOf(data);
+});
+
+/** What fails to go stays in the outbox for the next call. Logs follow by themselves, so that credit never waits for one. */
+export const uploadReports = inTurns(async () => {
   await restoreSyncData();
   const settled: string[] = [];
   for (const data of heldSyncData())
     if (await uploadOf(data)) settled.push(data.meterId);
-  for (const data of heldSyncData()) await uploadLogOf(data);
+  void uploadLogs();
   if (settled.length === 0 || !currentSession()) return;
   // The server now has newer figures than the screens.
   void linkedMeters().refresh();
   refreshCachedTokens(settled);
-}
-
-let lastUpload = Promise.resolve();
-
-/** What fails to go stays in the outbox for the next call. */
-export function uploadReports() {
-  lastUpload = lastUpload.then(uploadAll, uploadAll);
-  return lastUpload;
-}
+});

@@ -6,15 +6,19 @@ import { linkedMeters } from 'src/account/linkedMeters';
 import { meterCredit } from 'src/account/meterCredit';
 import { reportCrash } from 'src/device/crashReports';
 import { SyncFailure, type SyncProblem } from 'src/device/syncFailure';
-import { asFailure, fetchChallenge } from 'src/networking';
+import { asFailure } from 'src/networking';
 import { currentSession } from 'src/stores/session';
 import { dataOf, type HeldToken } from 'src/stores/syncData';
 import { heldSyncData, restoreSyncData } from 'src/stores/syncDataStore';
 import { fromBase64 } from 'src/utils/base64';
 import type { MeterAnswer, SyncJob, SyncStep } from './meterLink';
-import { saveAnswer, saveLog, uploadReports } from './outbox';
+import { saveAnswer, saveAndUploadLog, uploadReports } from './outbox';
 import { meterLink } from './phoneLink';
-import { collectSettings } from './settingsAndLog';
+import {
+  collectChallenge,
+  collectSettings,
+  heldChallenge,
+} from './preparation';
 import { Waiter } from './waiting';
 
 /** A weak signal must not keep the customer at the meter, unless the credit depends on it. */
@@ -31,6 +35,8 @@ interface SyncWatcher {
   onTokens(tokens: HeldToken[]): void;
   onStep(step: SyncStep): void;
   onAnswer(answer: MeterAnswer): void;
+  /** After the result, while there are days to read in the meter's log. */
+  onReadingLog(isReading: boolean): void;
 }
 
 /** Even a token that the phone saw arrive goes again, until the server has checked that answer. */
@@ -65,11 +71,11 @@ async function settingsIfStillOurs({ meterId, bleId }: SyncTarget) {
 function syncThenReadLog(
   meterId: string,
   job: SyncJob,
-  given?: SettingsAndLog,
+  given: SettingsAndLog | undefined,
+  onReadingLog: SyncWatcher['onReadingLog'],
 ) {
   const forThisMeter = given?.bleId === job.bleId ? given : undefined;
   const entries: MeterAnswer[] = [];
-  let logAfter = forThisMeter?.logAfter;
   return new Promise<void>((updated, failed) => {
     meterLink
       .sync({
@@ -77,18 +83,17 @@ function syncThenReadLog(
         settings: forThisMeter?.settings
           ? fromBase64(forThisMeter.settings)
           : undefined,
-        logAfter,
+        logAfter: forThisMeter?.logAfter,
         onUpdated: updated,
-        onLogEntry(entry, readUpTo = logAfter) {
+        onLogEntry(entry) {
           entries.push(entry);
-          logAfter = readUpTo;
+          if (entry.report.logged === 'Midnight') onReadingLog(true);
         },
       })
       .then(updated, failed)
-      .then(async () => {
-        if (logAfter === undefined || entries.length === 0) return;
-        await saveLog(meterId, entries, logAfter);
-        await uploadReports();
+      .then(() => {
+        onReadingLog(false);
+        return saveAndUploadLog(meterId, entries);
       })
       .catch(reportCrash);
   });
@@ -97,7 +102,7 @@ function syncThenReadLog(
 /** Takes all of a meter's waiting credit to it, whoever paid, and its answers to the outbox. */
 export async function syncMeter(
   target: SyncTarget,
-  { signal, onTokens, onStep, onAnswer }: SyncWatcher,
+  { signal, onTokens, onStep, onAnswer, onReadingLog }: SyncWatcher,
 ) {
   const { meterId, serial, bleId } = target;
   await restoreSyncData();
@@ -106,31 +111,29 @@ export async function syncMeter(
       meterCredit(meterId)?.waitingElsewhere ? 'forCredit' : 'usual'
     ];
   const wait = new Waiter(signal);
-  const [challenge, fresh] = await Promise.all([
-    wait.atMost(waitMs, () =>
-      fetchChallenge(publicApi, meterId).catch(() => undefined),
-    ),
+  const [serverAnswers, fresh] = await Promise.all([
+    wait.atMost(waitMs, () => collectChallenge(meterId)),
     wait.atMost(SERVER_WAIT_MS.usual, () => settingsIfStillOurs(target)),
   ]);
   const job: SyncJob = {
     bleId,
-    nonce: challenge && fromBase64(challenge.nonce),
+    nonce: heldChallenge(meterId),
     signal,
     onStep,
     async collectTokens() {
-      if (challenge) await wait.atMost(waitMs, uploadReports);
+      if (serverAnswers) await wait.atMost(waitMs, uploadReports);
       const tokens = tokensToSend(target);
       onTokens(tokens);
       return tokens;
     },
     async onAnswer(answer) {
       await saveAnswer(meterId, serial, answer);
-      onAnswer(answer);
+      if (!answer.isOld) onAnswer(answer);
     },
   };
   try {
     const held = dataOf(heldSyncData(), meterId).settingsAndLog;
-    await syncThenReadLog(meterId, job, fresh ?? held);
+    await syncThenReadLog(meterId, job, fresh ?? held, onReadingLog);
   } finally {
     void uploadReports();
   }

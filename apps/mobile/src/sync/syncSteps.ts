@@ -1,4 +1,4 @@
-import { asksToRetry } from '@smart-gas-meter/domain/meterFrames';
+import { asksToRetry, type Report } from '@smart-gas-meter/domain/meterFrames';
 import { SyncFailure } from '../device/syncFailure';
 import type { SyncJob, TokenToSend } from './meterLink';
 import type { MeterVisit } from './meterVisit';
@@ -8,19 +8,12 @@ const MOST_LOG_ENTRIES = 400;
 const READING = { name: 'Reading' } as const;
 
 /** They go ahead of credit, since they may clear an earlier customer's balance. A meter that will not take them still gets its credit. */
-async function sendSettings(
-  visit: MeterVisit,
-  job: SyncJob,
-  settings: Uint8Array,
-) {
-  const answer = await visit.ask({ settings }, READING).catch(error => {
-    const problem = error instanceof SyncFailure && error.problem;
-    if (problem !== 'UnsupportedMeter' && problem !== 'NoAnswer') throw error;
-  });
+async function sendSettings(visit: MeterVisit, job: SyncJob, reading: Report) {
+  if (!reading.isManaged || !job.settings) return;
+  const answer = await visit.offer({ settings: job.settings }, READING);
   if (answer?.report.logged !== 'Settings') return;
-  job.onLogEntry?.(answer);
-  // The answer to a repeat has the registers of the first time.
-  await job.onAnswer(await visit.ask({}, READING));
+  const isOld = answer.report.counter < reading.counter;
+  await job.onAnswer({ ...answer, isOld });
 }
 
 async function sendTokens(
@@ -52,7 +45,7 @@ async function readLog(
   for (let count = 0; count < MOST_LOG_ENTRIES && !mustYield(); count++) {
     const answer = await visit.askOnce({ logAfter });
     logAfter = answer.report.counter;
-    job.onLogEntry?.(answer, logAfter);
+    job.onLogEntry?.(answer);
     if (!answer.report.logged) return;
   }
 }
@@ -66,12 +59,11 @@ export async function takeSyncSteps(
   await visit.find();
   const reading = await visit.ask({}, READING);
   await job.onAnswer(reading);
-  const { isManaged } = reading.report;
-  if (isManaged && job.settings) await sendSettings(visit, job, job.settings);
+  await sendSettings(visit, job, reading.report);
   const tokens = [...(await job.collectTokens())].sort((a, b) => a.tid - b.tid);
   await sendTokens(visit, job, tokens);
   job.onUpdated?.();
-  if (!isManaged || job.logAfter === undefined) return;
+  if (!reading.report.isManaged || job.logAfter === undefined) return;
   // The meter keeps its log, so the next sync reads whatever this one could not.
   await readLog(visit, job, job.logAfter, mustYield).catch(error => {
     if (!(error instanceof SyncFailure)) throw error;

@@ -21,7 +21,8 @@ export const bluetooth = {
   },
   appliances: {
     title: 'Turn all gas appliances off first',
-    message: 'A closed valve can reopen the moment the credit arrives.',
+    message:
+      'If the gas is off, it can come back on the moment any credit arrives.',
   },
   step: {
     Preparing: 'Starting Bluetooth',
@@ -51,7 +52,7 @@ export const bluetooth = {
     refused_other: 'The meter refused {{count}} tokens.',
     alreadyThere: 'Your credit is on the meter. It had arrived already.',
     onlyRead: 'No credit was waiting on this phone.',
-    pricesSet: 'The meter has your supplier’s latest prices.',
+    newRate: 'Gas now costs {{rate}} per SCM.',
     corrected: 'The balance includes a correction from your supplier.',
     refusedTitle: 'The meter refused the credit',
     nothingAdded: 'Your money is safe, and your supplier can put it right.',
@@ -59,6 +60,8 @@ export const bluetooth = {
     valveOpen: 'Valve open',
     valveClosed: 'Valve closed',
     lowBattery: 'The meter’s battery is low. Please tell your supplier.',
+    readingLog:
+      'Now reading each day’s use. Stay close for a moment if you can.',
     confirmed: 'Your supplier has this update.',
     unsent:
       'Saved on this phone. It goes to your supplier as soon as there is a connection.',
@@ -161,6 +164,15 @@ export const bluetooth = {
       title: 'The sync stopped when you left',
       message:
         'Try again, and keep the app open until it ends. No credit is lost, and none is added twice.',
+    },
+    NotCollected: {
+      title: 'Find a signal to collect the credit',
+      message:
+        'The meter was read, but the credit is not on it yet. Go where this phone has a connection, then come back and try again.',
+    },
+    JustCollected: {
+      title: 'This phone now has the credit',
+      message: 'Stand next to the meter and try again. It needs no signal.',
     },
     Unconfirmed: {
       title: 'We could not confirm this sync',

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { heldMeters } from 'src/account/linkedMeters';
 import { waitingTokensOf } from 'src/account/meterCredit';
 import { ActionButton, Banner, ScreenFrame } from 'src/components/common';
+import { isFinal } from 'src/device/syncFailure';
 import { useMeterCredit, useSupplier } from 'src/hooks';
 import { verdictStore } from 'src/stores/verdicts';
 import type { ScreenProps } from 'src/types/routes';
@@ -27,11 +28,13 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
   const { run: asHeard, start, cancel } = useSyncRun(route.params);
 
   const { run, verdict } = judgedRun(asHeard, useStore(verdictStore));
-  const problem = verdict === 'rejected' ? 'Unconfirmed' : problemOf(run);
+  const problem =
+    verdict === 'rejected' ? 'Unconfirmed' : problemOf(run, credit);
   const register = lastReport(run);
   const refused = tokensThatWere('refused', run);
   const isVoid = problem === 'SupplyClosed' || problem === 'MeterReplaced';
   const waiting = isVoid ? [] : waitingTokensOf(credit);
+  const mayRetry = problem && !(run.failure && isFinal(run.failure.problem));
 
   const complain = heldMeters().some(({ id }) => id === meterId)
     ? () =>
@@ -94,19 +97,22 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
               message={t(`bluetooth.result.${verdict}`)}
             />
           )}
+          {!problem && run.isReadingLog && (
+            <Banner
+              tone="notice"
+              icon="bluetooth"
+              message={t('bluetooth.result.readingLog')}
+            />
+          )}
+          {(mayRetry || waiting.length > 0) && <ApplianceWarning />}
           <KeypadTokens
             tokens={waiting}
-            forLater={problem === 'LockedOut' || problem === 'Overflow'}>
-            <ApplianceWarning />
-          </KeypadTokens>
+            forLater={problem === 'LockedOut' || problem === 'Overflow'}
+          />
         </>
       ),
-      footer: problem ? (
-        <ProblemActions
-          failure={run.failure}
-          onRetry={start}
-          onDone={navigation.goBack}
-        />
+      footer: mayRetry ? (
+        <ProblemActions failure={run.failure} onRetry={start} />
       ) : (
         <ActionButton label={t('common.done')} onPress={navigation.goBack} />
       ),

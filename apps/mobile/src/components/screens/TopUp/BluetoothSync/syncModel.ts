@@ -1,4 +1,5 @@
 import type { Outcome } from '@smart-gas-meter/domain/meterFrames';
+import { rateText } from '@smart-gas-meter/domain/money';
 import type { IconName } from 'src/assets/icons/outlines';
 import type { TimelineStep } from 'src/components/common';
 import type { SyncProblem } from 'src/device/syncFailure';
@@ -6,18 +7,23 @@ import { t } from 'src/i18n';
 import type { SyncStep } from 'src/sync/meterLink';
 import type { Tone } from 'src/theme';
 import { sumLabel } from 'src/topUp/advice';
-import { amountLabel } from 'src/utils/format';
+import { amountLabel, moneyLabel } from 'src/utils/format';
 import {
   creditAdded,
-  settingsTaken,
+  settingsChanges,
   type SyncRun,
   tokenDeliveries,
   type TokenDelivery,
   tokensThatWere,
 } from './syncRun';
 
-/** `Unconfirmed`: the sync ran, but the server did not accept the meter's signature. */
-export type ShownProblem = SyncProblem | 'Unconfirmed';
+export type ShownProblem =
+  | SyncProblem
+  /** The sync ran, but the server did not accept the meter's signature. */
+  | 'Unconfirmed'
+  /** It ran without the credit that waits, which the phone still lacks or has got since. */
+  | 'NotCollected'
+  | 'JustCollected';
 
 const PROBLEM_LOOKS: Record<ShownProblem, { icon: IconName; tone: Tone }> = {
   BluetoothDenied: { icon: 'bluetooth', tone: 'caution' },
@@ -39,6 +45,8 @@ const PROBLEM_LOOKS: Record<ShownProblem, { icon: IconName; tone: Tone }> = {
   SupplyClosed: { icon: 'lock', tone: 'neutral' },
   MeterReplaced: { icon: 'meter', tone: 'notice' },
   Unconfirmed: { icon: 'alert', tone: 'problem' },
+  NotCollected: { icon: 'offline', tone: 'caution' },
+  JustCollected: { icon: 'wallet', tone: 'notice' },
 };
 
 export const problemNotice = (problem: ShownProblem, serial: string) => ({
@@ -102,7 +110,7 @@ export function progressSteps(run: SyncRun): TimelineStep[] {
 }
 
 /** The headline of a sync that ran to its end. */
-export function resultWords(run: SyncRun) {
+export function resultWords(run: SyncRun, currency?: string) {
   const [first] = tokensThatWere('added', run);
   const added = first && sumLabel(creditAdded(run), first.currency);
   const refused = tokensThatWere('refused', run).length;
@@ -120,12 +128,17 @@ export function resultWords(run: SyncRun) {
   const credit =
     [gained, lost].filter(Boolean).join(' ') ||
     t(`bluetooth.result.${nothingNew}`);
-  const settings = settingsTaken(run);
+  const settings = settingsChanges(run);
+  const corrected = settings?.isAdjusted && t('bluetooth.result.corrected');
+  const newRate =
+    settings?.newRate &&
+    currency &&
+    t('bluetooth.result.newRate', {
+      rate: moneyLabel(rateText(settings.newRate), currency),
+    });
   return {
     alarm: false,
     title: t('bluetooth.result.title'),
-    message: settings
-      ? `${credit} ${t(`bluetooth.result.${settings}`)}`
-      : credit,
+    message: [credit, corrected, newRate].filter(Boolean).join(' '),
   };
 }

@@ -1,14 +1,20 @@
 import { totalCredit } from '@smart-gas-meter/domain/creditEvidence';
+import type { CreditPosition } from '@smart-gas-meter/domain/creditPosition';
 import {
   asksToRetry,
+  COMMAND_BYTES,
   provesDelivery,
 } from '@smart-gas-meter/domain/meterFrames';
+import { decodeReceipt, priceOn } from '@smart-gas-meter/domain/meterSettings';
 import { moneyOf, roundCredit } from '@smart-gas-meter/domain/money';
+import { gasCost } from '@smart-gas-meter/domain/tariff';
+import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { SyncFailure } from 'src/device/syncFailure';
 import type { HeldToken } from 'src/stores/syncData';
 import type { Verdicts } from 'src/stores/verdicts';
 import type { MeterAnswer, SyncStep } from 'src/sync/meterLink';
 import { toBase64 } from 'src/utils/base64';
+import { supplierMoment } from 'src/wording/dates';
 
 /** One press of Start, from before it to its end. */
 export interface SyncRun {
@@ -18,6 +24,7 @@ export interface SyncRun {
   tokens: HeldToken[] | null;
   answers: MeterAnswer[];
   failure: SyncFailure | null;
+  isReadingLog: boolean;
 }
 
 export const NOT_STARTED: SyncRun = {
@@ -26,6 +33,7 @@ export const NOT_STARTED: SyncRun = {
   tokens: null,
   answers: [],
   failure: null,
+  isReadingLog: false,
 };
 
 type Delivery = 'added' | 'alreadyThere' | 'refused' | 'waiting';
@@ -90,21 +98,30 @@ export const creditAdded = (run: SyncRun) =>
     lastReport(run)?.balance ?? 0,
   );
 
-/** A failure after the last token's answer spoils nothing. */
-export const problemOf = (run: SyncRun) =>
-  run.tokens && tokensThatWere('waiting', run).length === 0
+export function problemOf(run: SyncRun, credit: CreditPosition | null) {
+  if (run.tokens?.length === 0 && credit?.waiting)
+    return credit.waitingElsewhere > 0 ? 'NotCollected' : 'JustCollected';
+  // A failure after the last token's answer spoils nothing.
+  return run.tokens && tokensThatWere('waiting', run).length === 0
     ? undefined
     : run.failure?.problem;
+}
 
-/** The register is read a second time only once the meter has signed for its settings. */
-export function settingsTaken({ answers }: SyncRun) {
-  const [before, after] = answers
-    .filter(({ token }) => token === null)
-    .map(({ report }) => report);
-  if (!before || !after) return null;
-  const isCorrected =
-    after.balance !== before.balance &&
-    after.litres === before.litres &&
-    after.creditTotal === before.creditTotal;
-  return isCorrected ? 'corrected' : 'pricesSet';
+/** What the settings changed, if the meter took any in this sync. */
+export function settingsChanges({ answers: [reading, taken] }: SyncRun) {
+  const receipt =
+    taken && decodeReceipt(taken.commandBytes.subarray(COMMAND_BYTES));
+  if (!reading || !receipt) return null;
+  const [was, now] = [reading.report, taken.report];
+  const day = supplierMoment(new Date(now.meterTime * SECOND_MS));
+  const { before, prices } = receipt;
+  const { rate } = priceOn(prices, day.format('YYYY-MM-DD'), before);
+  const unadjusted =
+    was.balance +
+    (now.creditTotal - was.creditTotal) -
+    gasCost(now.litres - was.litres, before.rate);
+  return {
+    newRate: rate === before.rate ? null : rate,
+    isAdjusted: now.balance !== unadjusted,
+  };
 }

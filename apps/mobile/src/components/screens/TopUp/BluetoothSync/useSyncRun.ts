@@ -69,6 +69,7 @@ export function useSyncRun(target: SyncTarget) {
       signal: stop.signal,
       onTokens: tokens => amend({ tokens }),
       onStep: step => amend({ step }),
+      onReadingLog: isReadingLog => amend({ isReadingLog }),
       onAnswer: answer =>
         setRun(now => ({ ...now, answers: [...now.answers, answer] })),
     }).then(() => null, failureOf);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from 'src/components/common';
 
-/** The safety step before any delivery, by Bluetooth or by keypad. */
+/** Goes before the keypad and every sync: the gas may have run out, and credit been paid, since the phone last heard. */
 const ApplianceWarning = () => {
   const { t } = useTranslation();
   return (

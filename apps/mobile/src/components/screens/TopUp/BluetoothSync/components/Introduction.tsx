@@ -19,13 +19,11 @@ const Introduction = ({ position, currency }: IntroductionProps) => {
   const online = useOnline();
   const credit =
     position?.waiting && currency ? waitingLabel(position, currency) : null;
-  // A sync also collects credit that this phone has not heard of.
-  const warn = credit !== null || !position?.gasOn;
   // Large text would push the warning out of sight, with Start still in reach.
   const warnFirst = useCramped();
   return (
     <>
-      {warn && warnFirst && <ApplianceWarning />}
+      {warnFirst && <ApplianceWarning />}
       <SpotlightPanel>
         <LinkPicture live={false} />
         {credit ? (
@@ -37,7 +35,7 @@ const Introduction = ({ position, currency }: IntroductionProps) => {
           <Headline {...t('bluetooth.intro.read', { returnObjects: true })} />
         )}
       </SpotlightPanel>
-      {warn && !warnFirst && <ApplianceWarning />}
+      {!warnFirst && <ApplianceWarning />}
       {(!credit || position?.waitingElsewhere !== 0) && !online && (
         <Banner
           tone="notice"

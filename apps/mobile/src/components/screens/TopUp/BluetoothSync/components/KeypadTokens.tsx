@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Down, Label, Panel, TokenDigits } from 'src/components/common';
 import type { HeldToken } from 'src/stores/syncData';
@@ -9,18 +8,15 @@ interface KeypadTokensProps {
   tokens: HeldToken[];
   /** The keypad would refuse them too, for now. */
   forLater?: boolean;
-  /** Goes before the digits. */
-  children?: ReactNode;
 }
 
 /** The way that needs neither Bluetooth nor a network. */
-const KeypadTokens = ({ tokens, forLater, children }: KeypadTokensProps) => {
+const KeypadTokens = ({ tokens, forLater }: KeypadTokensProps) => {
   const { t } = useTranslation();
   const count = tokens.length;
   if (count === 0) return null;
   return (
     <Panel title={t(`bluetooth.keypad.${forLater ? 'later' : 'title'}`)}>
-      {children}
       <Label size="small" ink="soft">
         {t('bluetooth.keypad.how', { count })}
       </Label>

@@ -2,26 +2,22 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from 'src/components/common';
 import { settingsLinkFor } from 'src/device/bluetoothSettings';
-import { isFinal, type SyncFailure } from 'src/device/syncFailure';
+import type { SyncFailure } from 'src/device/syncFailure';
 import { useClock } from 'src/hooks';
 import { flashMessage } from 'src/utils/toast';
 
 interface ProblemActionsProps {
   failure: SyncFailure | null;
   onRetry(): void;
-  onDone(): void;
 }
 
 /** The buttons under a sync that did not finish. */
-const ProblemActions = ({ failure, onRetry, onDone }: ProblemActionsProps) => {
+const ProblemActions = ({ failure, onRetry }: ProblemActionsProps) => {
   const { t } = useTranslation();
   useClock(SECOND_MS);
   const seconds = Math.ceil(((failure?.retryAt ?? 0) - Date.now()) / SECOND_MS);
   const openSettings = failure && settingsLinkFor(failure.problem);
 
-  if (failure && isFinal(failure.problem)) {
-    return <ActionButton label={t('common.done')} onPress={onDone} />;
-  }
   return (
     <>
       {openSettings && (

@@ -38,7 +38,7 @@ const Result = ({
   onComplain,
 }: ResultProps) => {
   const { t } = useTranslation();
-  const { alarm, ...words } = resultWords(run);
+  const { alarm, ...words } = resultWords(run, currency);
   const advice =
     credit && currency
       ? [
