@@ -1,5 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS, type Clock } from '@smart-gas-meter/domain/time';
+import { request } from 'undici';
 import { MERCHANT_ID } from './records';
 
 export interface WebhookOptions {
@@ -73,7 +74,7 @@ export class WebhookSender {
 
   async #post(body: string): Promise<boolean> {
     try {
-      const reply = await fetch(this.#options.webhookUrl(), {
+      const reply = await request(this.#options.webhookUrl(), {
         method: 'POST',
         headers: {
           'content-type': 'application/json',
@@ -85,8 +86,8 @@ export class WebhookSender {
         body,
         signal: AbortSignal.timeout(REPLY_WITHIN_MS),
       });
-      await reply.arrayBuffer();
-      return reply.ok;
+      await reply.body.dump();
+      return reply.statusCode < 300;
     } catch {
       return false;
     }

@@ -6,14 +6,17 @@ import {
   CHECKOUT_RETURN_PATH,
   type PaymentRequest,
 } from '@smart-gas-meter/domain/wire/payments';
-import { and, eq, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
-import { Refusal, supplyClosed } from '../http/refusal';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import {
+  executePrepared,
+  perDatabase,
+  type Queryable,
+} from '../adapters/database';
+import { meterNotFound, Refusal, supplyClosed } from '../http/refusal';
 import { countStart } from './startLimits';
 import { isRemoved } from '../devices/condition';
 import { devices } from '../devices/tables';
-import { lockMeter } from '../supplies/meterRecords';
-import { meters } from '../supplies/tables';
+import { lockMeter, lockMeterById } from '../supplies/meterRecords';
 import type { Services } from '../services';
 import { CHECKOUT_LIFE_MS } from './deadlines';
 import { gatewayRecordOf } from './gatewayCopy';
@@ -24,7 +27,7 @@ import {
 } from './inquiry';
 import { gatewayRefOf, newReference } from './references';
 import { payments, type PaymentRow } from './tables';
-import { tidForUnpaid } from './tids';
+import { tidForUnpaid, type LockedMeter } from './tids';
 
 export interface Order extends PaymentRequest {
   /** Null for a guest, even one who has a session. */
@@ -52,6 +55,18 @@ export const requestIdReused = () =>
     'This request id belongs to a payment with other details.',
   );
 
+const value = sql.placeholder;
+
+async function whatIsKnown({ db }: Services, { requestId, meterId }: Order) {
+  const { rows } = await executePrepared<{ request: boolean; meter: boolean }>(
+    db,
+    'what_is_known',
+    sql`select exists (select from payments where request_id = ${requestId}) as request,
+      exists (select from supplies where id = ${meterId}) as meter`,
+  );
+  return rows[0];
+}
+
 async function findEarlier({ db }: Services, { requestId }: Order) {
   const [earlier] = await db
     .select()
@@ -60,9 +75,7 @@ async function findEarlier({ db }: Services, { requestId }: Order) {
   return earlier;
 }
 
-/** Locks a meter, and refuses money that could never reach it. */
-export async function lockPayableMeter(tx: Queryable, which: SQL) {
-  const { meter, device } = await lockMeter(tx, which);
+async function requirePayable(tx: Queryable, { meter, device }: LockedMeter) {
   if (meter.closedAt) throw supplyClosed();
   if (
     device.removedAt &&
@@ -72,35 +85,56 @@ export async function lockPayableMeter(tx: Queryable, which: SQL) {
   return { meter, device };
 }
 
+/** Locks a meter, and refuses money that could never reach it. */
+export const lockPayableMeter = async (tx: Queryable, which: SQL) =>
+  requirePayable(tx, await lockMeter(tx, which));
+
+const insertPayment = perDatabase(tx =>
+  tx
+    .insert(payments)
+    .values({
+      id: value('id'),
+      requestId: value('requestId'),
+      reference: value('reference'),
+      gatewayRef: value('gatewayRef'),
+      supplyId: value('meterId'),
+      userId: value('userId'),
+      guest: value('guest'),
+      amount: value('amount'),
+      currency: value('currency'),
+      tid: value('tid'),
+      deviceId: value('deviceId'),
+      creditTotalBefore: value('creditTotalBefore'),
+      status: 'Created',
+      createdAt: value('now'),
+      expiresAt: value('expiresAt'),
+      askAt: value('expiresAt'),
+    })
+    .onConflictDoNothing({ target: payments.requestId })
+    .returning()
+    .prepare('insert_payment'),
+);
+
 /** Writes the payment and reserves its TID. Gives nothing if a twin of the request got there first. */
 function record({ db, clock, settings }: Services, order: Order) {
   return db.transaction(async tx => {
-    const locked = await lockPayableMeter(tx, eq(meters.id, order.meterId));
+    const locked = await lockMeterById(tx, order.meterId);
+    await requirePayable(tx, locked);
     const id = randomUUID();
     const now = clock.now();
-    const expiresAt = later(now, CHECKOUT_LIFE_MS);
-    const [payment] = await tx
-      .insert(payments)
-      .values({
-        id,
-        requestId: order.requestId,
-        reference: newReference(),
-        gatewayRef: gatewayRefOf(id),
-        supplyId: order.meterId,
-        userId: order.userId,
-        guest: order.guest,
-        amount: wholeMoney(order.amount),
-        currency: settings.CURRENCY,
-        tid: await tidForUnpaid(tx, locked, now),
-        deviceId: locked.device.id,
-        creditTotalBefore: locked.device.creditTotal,
-        status: 'Created',
-        createdAt: now,
-        expiresAt,
-        askAt: expiresAt,
-      })
-      .onConflictDoNothing({ target: payments.requestId })
-      .returning();
+    const [payment] = await insertPayment(tx).execute({
+      ...order,
+      id,
+      reference: newReference(),
+      gatewayRef: gatewayRefOf(id),
+      amount: wholeMoney(order.amount),
+      currency: settings.CURRENCY,
+      tid: await tidForUnpaid(tx, locked, now),
+      deviceId: locked.device.id,
+      creditTotalBefore: locked.device.creditTotal,
+      now,
+      expiresAt: later(now, CHECKOUT_LIFE_MS),
+    });
     return payment;
   });
 }
@@ -122,10 +156,13 @@ async function openCheckout(services: Services, payment: PaymentRow) {
       returnUrl: settings.PUBLIC_URL + CHECKOUT_RETURN_PATH,
       lifeMs: CHECKOUT_LIFE_MS,
     });
-    await db
-      .update(payments)
-      .set({ status: 'Pending', checkoutUrl, expiresAt, askAt: expiresAt })
-      .where(and(eq(payments.id, payment.id), eq(payments.status, 'Created')));
+    await executePrepared(
+      db,
+      'open_checkout',
+      sql`update payments set status = 'Pending', checkout_url = ${checkoutUrl},
+          expires_at = ${expiresAt}, ask_at = ${expiresAt}
+        where id = ${payment.id} and status = 'Created'`,
+    );
   });
   if (!opened)
     throw gatewayUnavailable('No money was taken. Try again shortly.');
@@ -137,7 +174,9 @@ export async function startPayment(
   order: Order,
 ): Promise<string> {
   checkAmount(order.amount);
-  let payment = await findEarlier(services, order);
+  const known = await whatIsKnown(services, order);
+  let payment = known?.request ? await findEarlier(services, order) : undefined;
+  if (!payment && !known?.meter) throw meterNotFound();
   // Asking again about a payment that is open costs nothing, and must never be refused.
   if (!payment || payment.status === 'Created')
     await countStart(services, order);

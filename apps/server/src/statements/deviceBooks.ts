@@ -7,7 +7,7 @@ import {
 } from '@smart-gas-meter/domain/wire/ledger';
 import { sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
-import { millisecondsOf } from '../adapters/givenRows';
+import { isAmong, millisecondsOf } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
 import { isUnusualEntry } from '../ledger/tables';
 import { readHeldSettings, type HeldSettings } from '../meter-settings/held';
@@ -56,7 +56,7 @@ const namedEntries = (deviceIds: string[]) => sql`
         and reference = entry.reference and cause in ${DELIVERY_CAUSES}
       order by at limit 1) end as "deliveredAt"
   from ledger_entries as entry
-  where device_id = any(${sql.param(deviceIds)}::uuid[]) and ${isUnusualEntry}
+  where ${isAmong(sql`device_id`, 'uuid', deviceIds)} and ${isUnusualEntry}
     and (to_place in ('Waiting', 'Meter') or from_place = 'Meter')
     and cause not in ${DELIVERY_CAUSES}
   order by id`;
@@ -83,7 +83,7 @@ export async function readDeviceBooks(
     select id, serial, ${millisecondsOf('opened_at')} as "openedAt",
       opening_balance as "openingBalance", opening_credit_total as "openingCreditTotal",
       ${millisecondsOf('reported_at')} as "reportedAt", ${millisecondsOf('removed_at')} as "removedAt"
-    from devices where id = any(${sql.param(deviceIds)}::uuid[])`);
+    from devices where ${isAmong(sql`id`, 'uuid', deviceIds)}`);
   const ids = rows.map(({ id }) => id);
   const allStays = await readStays(db, ids);
   const held = await readHeldSettings(db, ids);

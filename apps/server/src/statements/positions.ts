@@ -75,7 +75,7 @@ const surroundings = (moments: Moment[]) => sql`
   left join lateral (
     select at, rank, json_build_object('at', ${millisecondsOf('at')}, 'rank', rank,
       'litres', litres, 'balance', balance, 'creditTotal', credit_total) as reading
-    ${ofDevice} and balance is not null and at between opened_at and ${moment}
+    ${ofDevice} and balance is not null and at <= ${moment}
       and (litres > register and at > ${instantOf(`(given.at - ${STAMP_DOUBT_MS})`)}) is not true
     order by at desc, rank desc limit 1
   ) as before on true

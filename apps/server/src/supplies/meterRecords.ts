@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { perDatabase, type Queryable } from '../adapters/database';
 import { devices } from '../devices/tables';
 import { meterNotFound } from '../http/refusal';
 import { planTermsOf } from './planTerms';
@@ -48,23 +48,38 @@ export type MeterRecords = Awaited<
   ReturnType<typeof selectMeterRecords>
 >[number];
 
-/**
- * Locks a meter's device, which holds off its reports, new payments, moves and
- * replacements until the transaction ends.
- */
-export async function lockMeter(tx: Queryable, which: SQL) {
+function lockingOf(tx: Queryable, which: SQL, name = '') {
   const itsDevice = tx
     .select({ id: meters.deviceId })
     .from(meters)
     .where(which);
-  for (;;) {
-    const [device] = await tx
-      .select()
-      .from(devices)
-      .where(eq(devices.id, itsDevice))
-      .for('no key update');
-    // Read once the lock is won, since its holder may have replaced the device.
-    const meter = await requireMeter(tx, which);
-    if (meter.deviceId === device?.id) return { meter, device };
-  }
+  const lock = tx
+    .select()
+    .from(devices)
+    .where(eq(devices.id, itsDevice))
+    .for('no key update')
+    .prepare(name && `lock_${name}`);
+  const read = tx.select().from(meters).where(which).prepare(name);
+  return async (values?: Record<string, string>) => {
+    for (;;) {
+      const [device] = await lock.execute(values);
+      // Read once the lock is won, since its holder may have replaced the device.
+      const [meter] = await read.execute(values);
+      if (!meter) throw meterNotFound();
+      if (meter.deviceId === device?.id) return { meter, device };
+    }
+  };
 }
+
+/**
+ * Locks a meter's device, which holds off its reports, new payments, moves and
+ * replacements until the transaction ends.
+ */
+export const lockMeter = (tx: Queryable, which: SQL) => lockingOf(tx, which)();
+
+const lockingById = perDatabase(tx =>
+  lockingOf(tx, eq(meters.id, sql.placeholder('id')), 'meter_by_id'),
+);
+
+export const lockMeterById = (tx: Queryable, id: string) =>
+  lockingById(tx)({ id });

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { moneyOf } from '@smart-gas-meter/domain/money';
-import { afterEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createHyperswitchGateway } from './hyperswitch';
 import { GatewayFault } from './paymentGateway';
 
@@ -31,22 +31,21 @@ const checkout = {
   lifeMs: 900_000,
 };
 
-function answerWith(...replies) {
-  const fetch = vi.fn(async () => {
-    const [status, name] = replies.shift();
-    return Response.json(example(name), { status });
+const send = vi.hoisted(() => vi.fn());
+vi.mock('undici', () => ({ request: send }));
+
+const answerWith = (...replies) =>
+  send.mockReset().mockImplementation(async () => {
+    const [statusCode, name] = replies.shift();
+    return { statusCode, body: Response.json(example(name)) };
   });
-  vi.stubGlobal('fetch', fetch);
-  return fetch;
-}
-afterEach(() => vi.unstubAllGlobals());
 
 test("our request holds upstream's example, and its reply gives the link that a web view may load", async () => {
-  const fetch = answerWith([200, 'create_response_payment_link_part']);
+  answerWith([200, 'create_response_payment_link_part']);
   expect(await gateway.open(checkout)).toBe(
     example('create_response_payment_link_part').payment_link.link,
   );
-  expect(JSON.parse(fetch.mock.calls[0][1].body)).toMatchObject(request);
+  expect(JSON.parse(send.mock.calls[0][1].body)).toMatchObject(request);
 });
 
 test.each([

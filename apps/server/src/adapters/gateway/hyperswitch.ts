@@ -1,6 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { z } from 'zod';
+import { request } from 'undici';
 import type { Settings } from '../../settings';
 import {
   errorBody,
@@ -48,20 +49,19 @@ export function createHyperswitchGateway(settings: Settings): PaymentGateway {
     timeoutMs = Infinity,
   ): Promise<Reply> {
     try {
-      const response = await fetch(settings.GATEWAY_URL + path, {
+      // It follows no redirect, which would hand our key to another host.
+      const response = await request(settings.GATEWAY_URL + path, {
         method: body ? 'POST' : 'GET',
         headers: {
           'api-key': settings.GATEWAY_API_KEY,
           'content-type': 'application/json',
         },
         body: JSON.stringify(body),
-        // Following one would hand our key to another host.
-        redirect: 'error',
         signal: AbortSignal.timeout(
           Math.min(timeoutMs, settings.GATEWAY_TIMEOUT_MS),
         ),
       });
-      return { status: response.status, body: await response.json() };
+      return { status: response.statusCode, body: await response.body.json() };
     } catch (cause) {
       throw new GatewayFault('The gateway did not answer', { cause });
     }
