@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 
 /** With no customer about: enough for the database to work on one step while we prepare another. */
 const MOST_AT_ONCE = 3;
 const CUSTOMER_STAYS_MS = SECOND_MS;
 const LONGEST_REST_MS = 50;
+const ITEMS_AT_A_TIME = 50;
 
 /**
  * Imports, exports, statements and rounds share the process and the database
@@ -51,4 +53,17 @@ export class BulkWork {
     this.#running--;
     this.#admit();
   };
+}
+
+/** Like `map`, but lets other calls be answered between every few items. */
+export async function mapYielding<Item, Result>(
+  items: Item[],
+  work: (item: Item, index: number) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const [index, item] of items.entries()) {
+    if (index % ITEMS_AT_A_TIME === 0) await setImmediate();
+    results.push(await work(item, index));
+  }
+  return results;
 }

@@ -1,5 +1,6 @@
 import type { ReadingsResult } from '@smart-gas-meter/domain/wire/supplierData';
 import type { Queryable } from '../adapters/database';
+import { mapYielding } from '../bulkWork';
 import {
   isFuture,
   quoted,
@@ -120,8 +121,10 @@ export async function takeReadings(
   const counts = { stored: 0, setAside: 0, blank: 0 };
   const rejected: ReadingsResult['rejected'] = [];
   const rows: Row[] = [];
-  given.forEach((item, index) => {
-    const row = readRow(services, item, index);
+  const read = await mapYielding(given, (item, index) =>
+    readRow(services, item, index),
+  );
+  read.forEach((row, index) => {
     if (row === 'blank') counts.blank++;
     else if (row instanceof RowProblem)
       rejected.push({ index, message: row.message });

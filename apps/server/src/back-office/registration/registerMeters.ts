@@ -1,6 +1,7 @@
 import type { RegistrationResult } from '@smart-gas-meter/domain/wire/supplierData';
 import { eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../adapters/database';
+import { mapYielding } from '../../bulkWork';
 import { devices } from '../../devices/tables';
 import { RowProblem } from '../../http/supplierFields';
 import { noteBalances } from '../../notices/changes';
@@ -122,7 +123,7 @@ async function register(
     );
   }
 
-  const verdicts = rows.map(row => {
+  const verdicts = await mapYielding(rows, row => {
     if (row instanceof RowProblem) return row;
     const verdict = judge({ ...row, planId: planMeant(planIds, row.planId) });
     if (!(verdict instanceof RowProblem)) taken.add(row.serial);
@@ -156,9 +157,9 @@ export async function registerMeters(
   by: string,
 ): Promise<RegistrationResult> {
   const schema = registrationSchema(services);
-  const rows = given.map(row => readRow(schema, row));
-  const verdicts = await services.db.transaction(tx =>
-    register(services, tx, rows),
+  const rows = await mapYielding(given, row => readRow(schema, row));
+  const verdicts = await services.bulkWork.step(() =>
+    services.db.transaction(tx => register(services, tx, rows)),
   );
   const outcomes: Outcome[] = [];
   for (const verdict of verdicts)

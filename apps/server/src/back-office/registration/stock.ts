@@ -1,5 +1,7 @@
 import type { RegistrationResult } from '@smart-gas-meter/domain/wire/supplierData';
 import { eq, gt } from 'drizzle-orm';
+import type { Queryable } from '../../adapters/database';
+import { mapYielding } from '../../bulkWork';
 import { devices, type DeviceRow } from '../../devices/tables';
 import { toPage } from '../../http/schemas';
 import { RowProblem } from '../../http/supplierFields';
@@ -18,58 +20,65 @@ import {
 } from './registry';
 import { deviceChanges, isEmpty } from './reimport';
 
+async function addToStock(
+  services: Services,
+  tx: Queryable,
+  rows: (GivenDevice | RowProblem)[],
+) {
+  await takeRegistryTurn(tx);
+  const known = await lockKnownDevices(
+    tx,
+    rows.flatMap(row => (row instanceof RowProblem ? [] : row.serial)),
+  );
+  const added: DeviceRow[] = [];
+  const taken = new Map<string, DeviceRow>();
+
+  async function take(row: GivenDevice): Promise<Outcome> {
+    const { serial, openedAt = services.clock.now() } = row;
+    const [earlier, place] = [taken.get(serial), known.get(serial)];
+    if (place && !place.isInStock && !place.hangsAt) return wasReplaced(serial);
+    const device = earlier ?? place?.device;
+    if (!device) {
+      const made = newDevice(services, row, openedAt);
+      taken.set(serial, made);
+      added.push(made);
+      return 'registered';
+    }
+    const keys = deviceChanges(services, device, row);
+    if (keys instanceof RowProblem) return keys;
+    if (earlier && !isEmpty(keys)) {
+      return new RowProblem(
+        `An earlier row gives meter ${serial} other keys; keep only the right one`,
+      );
+    }
+    taken.set(serial, { ...device, ...keys });
+    if (isEmpty(keys)) return 'unchanged';
+    await tx.update(devices).set(keys).where(eq(devices.id, device.id));
+    return 'updated';
+  }
+
+  const outcomes = await mapYielding(rows, row =>
+    row instanceof RowProblem ? row : take(row),
+  );
+  if (added.length > 0) {
+    await insertDevices(tx, added);
+    await tx
+      .insert(stock)
+      .values(added.map(({ id, serial }) => ({ deviceId: id, serial })));
+  }
+  return tally(outcomes);
+}
+
 /** Adds meters that have no customer yet. Safe to repeat, even after some have been fitted. */
-export function registerStock(
+export async function registerStock(
   services: Services,
   given: unknown[],
 ): Promise<RegistrationResult> {
   const schema = deviceSchema(services);
-  const rows = given.map(row => readRow(schema, row));
-  return services.db.transaction(async tx => {
-    await takeRegistryTurn(tx);
-    const known = await lockKnownDevices(
-      tx,
-      rows.flatMap(row => (row instanceof RowProblem ? [] : row.serial)),
-    );
-    const added: DeviceRow[] = [];
-    const taken = new Map<string, DeviceRow>();
-
-    async function take(row: GivenDevice): Promise<Outcome> {
-      const { serial, openedAt = services.clock.now() } = row;
-      const [earlier, place] = [taken.get(serial), known.get(serial)];
-      if (place && !place.isInStock && !place.hangsAt)
-        return wasReplaced(serial);
-      const device = earlier ?? place?.device;
-      if (!device) {
-        const made = newDevice(services, row, openedAt);
-        taken.set(serial, made);
-        added.push(made);
-        return 'registered';
-      }
-      const keys = deviceChanges(services, device, row);
-      if (keys instanceof RowProblem) return keys;
-      if (earlier && !isEmpty(keys)) {
-        return new RowProblem(
-          `An earlier row gives meter ${serial} other keys; keep only the right one`,
-        );
-      }
-      taken.set(serial, { ...device, ...keys });
-      if (isEmpty(keys)) return 'unchanged';
-      await tx.update(devices).set(keys).where(eq(devices.id, device.id));
-      return 'updated';
-    }
-
-    const outcomes: Outcome[] = [];
-    for (const row of rows)
-      outcomes.push(row instanceof RowProblem ? row : await take(row));
-    if (added.length > 0) {
-      await insertDevices(tx, added);
-      await tx
-        .insert(stock)
-        .values(added.map(({ id, serial }) => ({ deviceId: id, serial })));
-    }
-    return tally(outcomes);
-  });
+  const rows = await mapYielding(given, row => readRow(schema, row));
+  return services.bulkWork.step(() =>
+    services.db.transaction(tx => addToStock(services, tx, rows)),
+  );
 }
 
 export async function listStock(
