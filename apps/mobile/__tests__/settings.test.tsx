@@ -47,6 +47,15 @@ test("it shows whose account it is, and the app's version", async () => {
   expect(screen.getByText('Version 1.2.3 (45)')).toBeOnTheScreen();
 });
 
+test('the switch says that it stops SMS too, and what still comes', async () => {
+  await openSettings();
+  expect(notificationsSwitch()).toHaveTextContent(/by SMS or e-mail/);
+  await tap(/^Notifications/, 'switch');
+  expect(
+    screen.getByText(/here or by SMS.*registered mobile still hears/),
+  ).toBeOnTheScreen();
+});
+
 test.each(['timeout', 'fault'])(
   'after a %s the switch goes back and says so',
   async how => {
