@@ -69,6 +69,16 @@ describe('C5: a complaint whose reply is lost', () => {
     expect(screen.queryByText(/not sent/i)).toBeNull();
   });
 
+  test('is named once before a sign-out, in its corrected words', async () => {
+    standIn.fail(RAISE, 'timeout', Infinity);
+    await tap('Correct or add details');
+    await typeInto('Description', 'No gas in flat 21.');
+    await tap('Send correction');
+    await goTo('Settings');
+    await tap('Sign out');
+    expect(screen.getByText('• No gas: “No gas in flat 21.”')).toBeVisible();
+  });
+
   test('stays one complaint under another category', async () => {
     await tap('Correct or add details');
     expect(

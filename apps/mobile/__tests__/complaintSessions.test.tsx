@@ -54,7 +54,7 @@ describe('a leak report that finds its session ended', () => {
   test('is pointed out on Welcome through a kill, with the helpline and without its words', async () => {
     await relaunchApp();
     shows(REMINDER);
-    hides(LEAK_WORDS);
+    [LEAK_WORDS, 'Keep the flame on'].forEach(hides);
     expect(
       screen.getByRole('button', { name: /^Call the helpline/ }),
     ).toBeVisible();

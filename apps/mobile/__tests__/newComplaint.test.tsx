@@ -317,6 +317,6 @@ describe('a draft', () => {
     await fillForm();
     await goTo('Settings');
     await tap('Sign out');
-    expect(screen.getByText(`No gas (Draft): “${WORDS}”`)).toBeVisible();
+    expect(screen.getByText(`• No gas: “${WORDS}”`)).toBeVisible();
   });
 });

@@ -44,6 +44,9 @@ export const categoryLook = (category: ComplaintCategory) => ({
   icon: CATEGORY_ICONS[category],
 });
 
+export const unsentTitle = (category?: ComplaintCategory) =>
+  t(category ? `complaints.category.${category}` : 'complaints.list.untitled');
+
 export const complaintTag = (status: ComplaintStatus) => ({
   label: t(`complaints.status.${status}`),
   tone: STATUS_TONES[status],

@@ -157,7 +157,6 @@ export const complaints = {
   },
   signOut: {
     title: 'This erases what we may not have yet',
-    item: '{{title}} ({{state}})',
     quoted: '{{title}}: “{{words}}”',
     leftTitle: 'Sign in again to send your complaint',
     left: 'We may not have what you last wrote. It is kept on this phone.',

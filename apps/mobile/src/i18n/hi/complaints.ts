@@ -154,7 +154,6 @@ export const complaints: Translation['complaints'] = {
   },
   signOut: {
     title: 'इससे वह भी मिट जाएगा जो शायद हम तक नहीं पहुँचा',
-    item: '{{title}} ({{state}})',
     quoted: '{{title}}: “{{words}}”',
     leftTitle: 'शिकायत भेजने के लिए फिर से साइन इन करें',
     left: 'आपकी आखिरी लिखी बात शायद हम तक नहीं पहुँची। वह इस फ़ोन में सेव है।',

@@ -11,6 +11,7 @@ import {
   Tappable,
 } from 'src/components/common';
 import { useKeptReceipts, useSupplier } from 'src/hooks';
+import { leftUnsent } from 'src/stores/complaintDrafts';
 import { chooseAppearance, gaps, useCramped, usePalette } from 'src/theme';
 import type { ScreenProps } from 'src/types/routes';
 import { openLink } from 'src/utils/contact';
@@ -23,6 +24,7 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
   const { dark } = usePalette();
   const cramped = useCramped();
   const kept = useKeptReceipts();
+  const left = leftUnsent.read();
   const policyUrl = useSupplier()?.privacyPolicyUrl;
 
   return (
@@ -47,7 +49,6 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
           />
         </>
       }>
-      <UnsentReminder />
       <KeptReceipts
         receipts={kept}
         onOpen={requestId =>
@@ -55,13 +56,20 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
         }
       />
       <Down style={styles.middle}>
-        {!cramped && <BurnerArt />}
-        <Label size="figure" role="heading" centred>
-          {t('quickPay.welcome.headline')}
-        </Label>
-        <Label size="large" ink="soft" centred>
-          {t('quickPay.welcome.lead')}
-        </Label>
+        {/* "Keep the flame on" is no thing to say beside a leak. */}
+        {left ? (
+          <UnsentReminder {...left} />
+        ) : (
+          <>
+            {!cramped && <BurnerArt />}
+            <Label size="figure" role="heading" centred>
+              {t('quickPay.welcome.headline')}
+            </Label>
+            <Label size="large" ink="soft" centred>
+              {t('quickPay.welcome.lead')}
+            </Label>
+          </>
+        )}
       </Down>
       <Down gap={gaps.medium}>
         <ActionButton

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { IconName } from 'src/assets/icons/outlines';
 import type { UnsentItem } from 'src/complaints/unsentItems';
-import { categoryLook } from 'src/wording/complaintWords';
+import { unsentTitle } from 'src/wording/complaintWords';
 import SummaryCard from './SummaryCard';
 
 const ICONS: Partial<Record<UnsentItem['state'], IconName>> = {
@@ -22,9 +22,7 @@ const UnsentCard = ({
   const tone = state === 'refused' ? 'problem' : 'caution';
   return (
     <SummaryCard
-      title={
-        category ? categoryLook(category).label : t('complaints.list.untitled')
-      }
+      title={unsentTitle(category)}
       icon={ICONS[state] ?? 'edit'}
       iconTone={tone}
       subtitle={t(`complaints.list.unsent.${state}.line`)}

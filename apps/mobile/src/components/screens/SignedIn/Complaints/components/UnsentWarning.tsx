@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { unsentItems, wordsOf } from 'src/complaints/unsentItems';
 import { Banner } from 'src/components/common';
 import { useUnsent } from 'src/hooks';
-import { categoryLook } from 'src/wording/complaintWords';
+import { unsentTitle } from 'src/wording/complaintWords';
 
 const EXCERPT_LENGTH = 40;
 
@@ -17,39 +17,30 @@ function excerpt(words: string) {
 const UnsentWarning = () => {
   const { t } = useTranslation();
   const unsent = useUnsent();
-  const named = (title: string, words = '') =>
+  const line = (title: string, words = '') =>
     words.trim()
       ? t('complaints.signOut.quoted', { title, words: excerpt(words) })
       : title;
-  const lines = [
-    ...unsentItems(unsent, []).map(({ state, category, words }) =>
-      named(
-        t('complaints.signOut.item', {
-          title: category
-            ? categoryLook(category).label
-            : t('complaints.list.untitled'),
-          state: t(`complaints.list.unsent.${state}.tag`),
-        }),
-        words,
+  const lines = new Set([
+    ...unsentItems(unsent, []).map(({ category, words }) =>
+      line(unsentTitle(category), words),
+    ),
+    ...Object.values(unsent.notes)
+      .filter(note => note?.text.trim() && !note.refused)
+      .map(note => line(t('complaints.comment.label'), note?.text)),
+    // What has no complaint yet is part of a report above.
+    ...unsent.outbox
+      .filter(({ about }) => about.id)
+      .map(item =>
+        line(t(`complaints.outbox.onItsWay.${item.kind}`), wordsOf(item)),
       ),
-    ),
-    ...Object.values(unsent.notes).flatMap(note =>
-      note?.text.trim() && !note.refused
-        ? named(t('complaints.comment.label'), note.text)
-        : [],
-    ),
-    ...unsent.outbox.flatMap(item =>
-      item.kind === 'Report'
-        ? []
-        : named(t(`complaints.outbox.onItsWay.${item.kind}`), wordsOf(item)),
-    ),
-  ];
-  if (lines.length === 0) return null;
+  ]);
+  if (lines.size === 0) return null;
   return (
     <Banner
       tone="caution"
       title={t('complaints.signOut.title')}
-      message={lines.join('\n')}
+      message={Array.from(lines, text => `• ${text}`).join('\n')}
     />
   );
 };

@@ -1,24 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { Banner } from 'src/components/common';
-import { leftUnsent } from 'src/stores/complaintDrafts';
+import { Down, NoticePanel } from 'src/components/common';
+import { gaps } from 'src/theme';
 import LeakReminder from '../../LeakNotice/components/LeakReminder';
 
 /** Someone whose session ended as they tapped Send must not think that we have it. */
-const UnsentReminder = () => {
+const UnsentReminder = ({ isLeak }: { isLeak: boolean }) => {
   const { t } = useTranslation();
-  const left = leftUnsent.read();
-  if (!left) return null;
   return (
-    <>
-      {left.isLeak && <LeakReminder answered />}
-      <Banner
-        announced
-        tone="caution"
+    <Down gap={gaps.gutter}>
+      {isLeak && <LeakReminder answered />}
+      <NoticePanel
         icon="clock"
+        tone="caution"
         title={t('complaints.signOut.leftTitle')}
         message={t('complaints.signOut.left')}
       />
-    </>
+    </Down>
   );
 };
 
