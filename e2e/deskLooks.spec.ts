@@ -57,6 +57,7 @@ test.describe('rare states', () => {
     const download = page.waitForEvent('download');
     await page.getByRole('button', { name: /^PDF/ }).first().click();
     expect((await download).suggestedFilename()).toMatch(/^invoice-.*pdf$/);
+    await (await download).saveAs(`${process.env.SCREENSHOT_DIR}/invoice.pdf`);
 
     await page.goto('/desk/#/uploads');
     await page.getByLabel('File', { exact: true }).setInputFiles({
@@ -108,6 +109,7 @@ test.describe('rare states', () => {
       await desk.look(`${name}-effect`);
       await desk.press(confirm);
       await expect(desk.dialog.getByRole('status')).toContainText(outcome);
+      await desk.look(`${name}-done`);
       await desk.press('Done');
     }
     const refusing = await sandbox.addMeter();
@@ -187,6 +189,14 @@ test.describe('rare states', () => {
       { Why },
       'Change the plan',
       'changes on',
+    );
+    const { serial } = await sandbox.control('POST', '/spare-meters', {});
+    await carryOut(
+      home,
+      'Replace the meter',
+      { serial, Why },
+      'Replace it',
+      'is fitted',
     );
     await carryOut(home, 'Unlink', { Why }, 'Unlink', 'is unlinked');
     await carryOut(

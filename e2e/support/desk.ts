@@ -33,6 +33,7 @@ function clerkAt(page, demo) {
       }
       await keyboard.press('Enter');
     },
+    go: name => desk.press(name, 'link'),
     async find(text) {
       await keyboard.press('Escape');
       await keyboard.press('/');
