@@ -13,10 +13,11 @@ test('staff are added and removed by command, with the reason logged', async () 
   vi.stubEnv('BACKOFFICE_KEY', server.settings.BACKOFFICE_KEY);
   const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
   async function run(...words) {
+    printed.mockClear();
     const program = new Command();
     addStaffCommands(program);
     await program.parseAsync(words, { from: 'user' });
-    return printed.mock.lastCall[0];
+    return printed.mock.calls.join('\n');
   }
 
   await run('staff', 'add', 'First@gas.example', 'First Admin', 'Admin');

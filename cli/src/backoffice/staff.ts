@@ -78,7 +78,7 @@ export function addStaffCommands(program: Command): void {
     .option('--by <email>', 'only those of one member, or of "key"')
     .option(
       '--subject <text>',
-      'only those on one consumer number, serial or payment',
+      'only those on one consumer number, serial or reference',
     )
     .action(async (filter: { by?: string; subject?: string }) => {
       const actions = await listFromBackOffice<StaffAction>(

@@ -65,7 +65,7 @@ describe.runIf(SUPPLIES)('among many supplies', () => {
     await server.db.$client.query(CITY);
     const found = await server.backOffice(
       'GET',
-      '/backoffice/consumers?q=5000000123',
+      '/backoffice/consumers?q=5000000120',
     );
     supplyId = found.body.items[0].meterId;
   }, 600_000);
