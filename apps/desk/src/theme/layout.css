@@ -19,6 +19,10 @@
 .spread {
   justify-content: space-between;
 }
+.unbroken {
+  flex-wrap: nowrap;
+  align-items: start;
+}
 .narrow {
   max-width: 720px;
 }

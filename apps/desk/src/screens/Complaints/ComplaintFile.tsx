@@ -40,7 +40,7 @@ function Conversation({ complaint }: { complaint: Complaint }) {
 
   return (
     <section className="panel stack" aria-label={`Complaint ${reference}`}>
-      <div className="spread">
+      <div className="spread unbroken">
         <div>
           <h2 className="headline">
             {category === 'Leak' ? 'Gas leak' : inWords(category)}

@@ -76,7 +76,7 @@ function Results({ text }: { text: string }) {
       />
       <Loaded query={search}>
         {({ items }) => (
-          <div className="panel" ref={focusFirst}>
+          <div className={only ? 'panel' : 'panel narrow'} ref={focusFirst}>
             <Table
               items={items}
               columns={COLUMNS}

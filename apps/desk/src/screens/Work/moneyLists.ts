@@ -81,7 +81,7 @@ export const MONEY_LISTS = {
   differences: workList({
     name: 'Settlement differences',
     remedy:
-      'The gateway or a settlement file shows money that our records do not explain. Finance credits it, refunds it, or says how it was put right.',
+      'The gateway or a settlement file shows money that our records do not explain. Finance credits it, refunds it, or says how it was put right. What only the processor can explain stays in the report under Uploads.',
     load: (query: Paging) =>
       api.GET('/backoffice/discrepancies', { params: { query } }),
     columns: {
