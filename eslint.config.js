@@ -46,6 +46,15 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/desk/**/*.tsx'],
+    rules: {
+      // A browser's own question is the one that can stand over a modal dialog.
+      'no-alert': 'off',
+      // A table's cells are called as functions, never mounted.
+      'react/no-unstable-nested-components': ['warn', { allowAsProps: true }],
+    },
+  },
+  {
     files: typedSource,
     ignores: tests,
     languageOptions: {

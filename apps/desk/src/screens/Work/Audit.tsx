@@ -4,6 +4,7 @@ import { findable, linkTo, twoLines } from '../../common/cells';
 import { Problem } from '../../common/Problem';
 import { Table, type Columns } from '../../common/Table';
 import { useApi, type Reply } from '../../networking/api';
+import { searchPage } from '../../utils/places';
 
 type Fault = Reply<'/backoffice/audit'>['faults'][number];
 
@@ -22,6 +23,8 @@ function remedyFor({ kind, serial, invoice, message }: Fault) {
     );
   if (kind === 'Discrepancy' || kind === 'LostCredit')
     return linkTo('/work/differences', 'Settle the difference');
+  if (kind === 'ResetNotTaken' && serial)
+    return linkTo(searchPage(serial), 'Replace the meter');
   if (kind === 'RefundedButDelivered')
     return 'Ask the customer to pay it again.';
   return 'Pass this to whoever runs the server.';
