@@ -4,6 +4,7 @@ import {
   DAY_SECONDS,
   LIST,
   loseReply,
+  onPost,
   test,
 } from './support/complaints';
 import { expect } from './support/fixtures';
