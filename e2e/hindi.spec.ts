@@ -96,7 +96,7 @@ test.describe('on a phone that is set to Hindi', () => {
     await phone.open();
     await tap('शिकायतें');
     await tap(complaint.reference);
-    await sees(/\d+ \S+ \d{4}, \S+ \d+:\d\d बजे हल हुई/, 'resolved');
+    await sees(/\d+\s\S+ \d{4}, \S+ \d+:\d\d\sबजे हल हुई/, 'resolved');
     await tap('दोबारा खोलें');
     await sees('आपने इसे दोबारा खोला');
     expect(await household.complaints()).toMatchObject([
@@ -157,9 +157,12 @@ test.describe('on a phone that is set to Hindi', () => {
     await tap(/^माँ का घर/);
     await sees('आख़िरी सिंक', 'whole-meter');
     await tap(/^खपत/);
-    await sees('गैस का खर्च', 'whole-days');
+    // A chart's bars are narrower than a thumb; its arrows do the same job.
+    await sees('गैस का खर्च');
+    await phone.inspect('hindi-whole-days');
     await page.getByRole('tab', { name: 'महीना' }).click();
-    await sees('गैस का खर्च', 'whole-months');
+    await sees('गैस का खर्च');
+    await phone.inspect('hindi-whole-months');
     await tap('वापस');
     await tap(/^स्टेटमेंट/);
     await page.getByRole('tab', { name: 'पिछले पेमेंट' }).click();

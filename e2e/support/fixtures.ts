@@ -5,6 +5,7 @@ import {
   FROM_SOURCE,
   startDemoProcess,
 } from '../../testing/demoProcess';
+import { PHONES } from './layout';
 import { phoneOn } from './phone';
 
 /** The browser logs every refusal and lost connection, which tests cause on purpose. */
@@ -67,6 +68,9 @@ export const test = base.extend({
     },
     { auto: true },
   ],
+
+  viewport: ({ viewport }, use) =>
+    use(process.env.INSPECT_IN_HINDI ? PHONES[0] : viewport),
 
   /** The phone's text size. FONT_SCALE=2 runs any journey with large text. */
   fontScale: [Number(process.env.FONT_SCALE ?? 1), { option: true }],
