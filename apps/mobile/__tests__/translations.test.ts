@@ -44,10 +44,10 @@ test('Hindi keeps Latin digits, in its texts and its dates', () => {
   const at = hour => dateTimeLabel(new Date(2027, 0, 6, hour, 5));
   expect([0, 9, 14, 18, 21].map(at)).toEqual(
     ['रात 12:05', 'सुबह 9:05', 'दोपहर 2:05', 'शाम 6:05', 'रात 9:05'].map(
-      time => `6 जनवरी 2027, ${time} बजे`,
+      time => `6\u00a0जनवरी 2027, ${time}\u00a0बजे`,
     ),
   );
-  expect(calendarLabel('2027-02-15')).toBe('15 फ़रवरी 2027');
+  expect(calendarLabel('2027-02-15')).toBe('15\u00a0फ़रवरी 2027');
   expect(moment.utc('2027-02-15').format('YYYY-MM-DD')).toBe('2027-02-15');
   showLanguage('en');
   expect(at(14)).toBe('6 Jan 2027, 2:05 pm');

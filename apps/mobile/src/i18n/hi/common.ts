@@ -28,9 +28,9 @@ export const common: Translation['common'] = {
     hours_other: '{{count}} घंटे पहले',
   },
   formats: {
-    date: 'D MMMM YYYY',
-    time: 'A h:mm [बजे]',
-    dateTime: 'D MMMM YYYY, A h:mm [बजे]',
+    date: 'D\u00a0MMMM YYYY',
+    time: 'A h:mm\u00a0[बजे]',
+    dateTime: 'D\u00a0MMMM YYYY, A h:mm\u00a0[बजे]',
   },
   step: {
     done: 'हो गया',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconName } from 'src/assets/icons/outlines';
+import { useLettering } from 'src/hooks';
 import { corners, gaps, paletteStyles, type Tone } from 'src/theme';
 import Across from '../Across';
 import Down from '../Down';
@@ -39,6 +40,9 @@ const Mark = ({ state, icon, tone }: TimelineStep) => {
 const StepTimeline = ({ steps }: { steps: readonly TimelineStep[] }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const levelWithMark = {
+    marginTop: (MARK - useLettering('normal').lineHeight) / 2,
+  };
   return (
     <View role="list">
       {steps.map((step, index) => {
@@ -65,7 +69,7 @@ const StepTimeline = ({ steps }: { steps: readonly TimelineStep[] }) => {
             <Down
               gap={gaps.hair}
               grow
-              style={[styles.words, !last && styles.spaced]}>
+              style={[levelWithMark, !last && styles.spaced]}>
               <Label weight="medium" ink={state === 'ahead' ? 'faint' : 'main'}>
                 {title}
               </Label>
@@ -103,7 +107,6 @@ const useStyles = paletteStyles(palette => ({
     marginVertical: gaps.hair,
     backgroundColor: palette.outline,
   },
-  words: { paddingTop: gaps.tiny },
   spaced: { paddingBottom: gaps.gutter },
 }));
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Down, Label } from 'src/components/common';
-import { corners, gaps, lettering, paletteStyles, usePalette } from 'src/theme';
+import { useLettering } from 'src/hooks';
+import { corners, gaps, paletteStyles, usePalette } from 'src/theme';
 import { latestRead, type UsageChart } from '../usageModel';
 import BarReadout from './BarReadout';
 
@@ -43,6 +44,7 @@ const UsageBars = ({ chart }: { chart: UsageChart }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const { lineHeight } = useLettering('tiny', '', AXIS_FONT_SCALE);
   const [chosen, setChosen] = useState(latestRead(bars));
   const heightOf = (value: number) =>
     (value / Math.max(...ticks)) * PLOT_HEIGHT;
@@ -58,7 +60,7 @@ const UsageBars = ({ chart }: { chart: UsageChart }) => {
           {ticks.map(tick => (
             <AxisText
               key={tick}
-              top={BASELINE - heightOf(tick) - lettering.tiny.lineHeight / 2}>
+              top={BASELINE - heightOf(tick) - lineHeight / 2}>
               {tick}
             </AxisText>
           ))}

@@ -14,7 +14,7 @@ import {
   SpotlightPanel,
 } from 'src/components/common';
 import { useHelpline } from 'src/hooks';
-import { gaps } from 'src/theme';
+import { gaps, useCramped } from 'src/theme';
 import { openContact } from 'src/utils/contact';
 
 const STEPS = [
@@ -34,6 +34,7 @@ interface LeakAdviceProps {
 const LeakAdvice = ({ afterwards, leading }: LeakAdviceProps) => {
   const { t } = useTranslation();
   const number = useHelpline();
+  const cramped = useCramped();
   return (
     <ScreenFrame
       title={t('complaints.leak.title')}
@@ -51,7 +52,7 @@ const LeakAdvice = ({ afterwards, leading }: LeakAdviceProps) => {
       }>
       <SpotlightPanel alarm>
         <Across gap={gaps.medium}>
-          <IconDisc icon="warning" />
+          {!cramped && <IconDisc icon="warning" />}
           <Down gap={0} grow>
             <Label size="title" role="heading">
               {t('complaints.leak.act')}
@@ -73,7 +74,7 @@ const LeakAdvice = ({ afterwards, leading }: LeakAdviceProps) => {
               accessible
               gap={gaps.medium}
               align="flex-start">
-              <IconDisc icon={icon} tone="problem" />
+              {!cramped && <IconDisc icon={icon} tone="problem" />}
               <Down gap={gaps.hair} grow>
                 <Label weight="semibold">
                   {t(`complaints.leak.steps.${step}.title`)}
