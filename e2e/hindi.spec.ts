@@ -104,18 +104,55 @@ test.describe('on a phone that is set to Hindi', () => {
     ]);
     expect((await customer.must('GET', '/settings')).language).toBe('hi');
   });
+});
 
-  test('pictures of the screens that no other tour reaches', async ({
+test.describe('pictures that no English journey can give', () => {
+  test.use({ locale: 'hi-IN' });
+  test.skip(!process.env.SCREENSHOT_DIR, 'The screen tests hold their words.');
+
+  test("a guest's mistakes, token and second payment", async ({
+    page,
+    phone,
+    sandbox,
+    tap,
+    sees,
+  }) => {
+    const meter = await sandbox.addMeter({ online: false });
+    async function lookUp(number) {
+      await page.getByRole('textbox').fill(number);
+      await tap('मीटर खोजें');
+    }
+    async function pay500() {
+      await lookUp(meter.consumerNumber);
+      await tap('आगे बढ़ें');
+      await page.getByRole('radio', { name: '₹500' }).click();
+      await tap('₹500 का पेमेंट करें');
+    }
+    await phone.open();
+    await tap('क्विक पे');
+    await lookUp('१२३४५');
+    await sees('नंबर छोटा है', 'lookup-short');
+    await lookUp('9999999999');
+    await sees('कोई मीटर नहीं है', 'lookup-missing');
+    await pay500();
+    await phone.pay('Success');
+    await sees('मीटर तक पहुँचना बाकी');
+    await page.getByRole('group', { name: /^टोकन/ }).scrollIntoViewIfNeeded();
+    await sees('रिचार्ज टोकन', 'token');
+    await tap('रसीद बंद करें');
+    await tap('अभी रखें');
+    await tap('क्विक पे');
+    await pay500();
+    await sees('फिर भी ₹500', 'twice');
+  });
+
+  test("an account's sheets and long screens", async ({
     page,
     phone,
     household,
     tap,
     sees,
   }) => {
-    test.skip(
-      !process.env.SCREENSHOT_DIR,
-      'The screen tests hold their words.',
-    );
     await phone.open();
     await tap('साइन इन करें');
     await page.getByRole('textbox').fill('asha@example.com');
