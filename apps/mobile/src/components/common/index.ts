@@ -26,6 +26,7 @@ export { default as NicknameField } from './NicknameField';
 export { default as NoticePanel } from './NoticePanel';
 export { default as OfflineBanner } from './OfflineBanner';
 export { default as Panel } from './Panel';
+export { default as PhotoNote } from './PhotoNote';
 export { default as PhotoRow } from './PhotoRow';
 export { default as PhotoSheet, type ShownPhoto } from './PhotoSheet';
 export { default as PhotoTile } from './PhotoTile';

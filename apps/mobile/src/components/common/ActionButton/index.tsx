@@ -1,5 +1,5 @@
 import type { IconName } from 'src/assets/icons/outlines';
-import { corners, gaps, paletteStyles, sizes } from 'src/theme';
+import { corners, gaps, paletteStyles, sizes, useCramped } from 'src/theme';
 import Icon from '../Icon';
 import type { Ink } from '../inks';
 import Label from '../Label';
@@ -41,6 +41,8 @@ const ActionButton = ({
 }: ActionButtonProps) => {
   const styles = useStyles();
   const ink = disabled ? 'faint' : INKS[kind];
+  // A link has no shape of its own, so it keeps its icon.
+  const wordsOnly = useCramped() && kind !== 'link';
   return (
     <Tappable
       onPress={onPress}
@@ -53,7 +55,11 @@ const ActionButton = ({
         disabled && kind !== 'link' && styles.disabled,
         grow && styles.grow,
       ]}>
-      {busy ? <Spinner ink={ink} /> : icon && <Icon name={icon} ink={ink} />}
+      {busy ? (
+        <Spinner ink={ink} />
+      ) : (
+        icon && !wordsOnly && <Icon name={icon} ink={ink} />
+      )}
       <Label
         size={kind === 'main' ? 'large' : 'normal'}
         weight="semibold"

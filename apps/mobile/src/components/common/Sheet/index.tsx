@@ -13,6 +13,7 @@ import Across from '../Across';
 import Down from '../Down';
 import Label from '../Label';
 import RoundButton from '../RoundButton';
+import { useToastRoom } from '../ToastHost/toastState';
 import { countOpenSheet, InsideSheet } from './sheetState';
 
 const SLIDE = { duration: 240 };
@@ -58,6 +59,7 @@ const ShownSheet = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const underToast = useToastRoom(({ height }) => tall && height > 0);
   useBackPress(onClose, open);
 
   useEffect(() => {
@@ -68,7 +70,7 @@ const ShownSheet = ({
 
   const heading = (
     <Across style={tall && styles.tallHeading}>
-      <Down gap={0} grow>
+      <Down gap={0} grow style={underToast && styles.underToast}>
         <Label size="title" role="heading">
           {title}
         </Label>
@@ -164,6 +166,7 @@ const useStyles = paletteStyles(palette => ({
   },
   content: { gap: gaps.gutter, paddingHorizontal: gaps.large },
   tallHeading: { paddingHorizontal: gaps.large },
+  underToast: { opacity: 0 },
   close: { marginRight: -gaps.medium },
 }));
 

@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { accountApi } from 'src/account/api';
 import {
-  Icon,
-  Label,
+  PhotoNote,
   PhotoTile,
   type ShownPhoto,
   Spinner,
@@ -47,16 +46,13 @@ const SentPhoto = ({ path, number, onView }: SentPhotoProps) => {
       {load.busy ? (
         <Spinner />
       ) : (
-        <>
-          <Icon name={online ? 'refresh' : 'offline'} ink="soft" />
-          <Label size="tiny" ink="soft" centred>
-            {t(
-              online
-                ? 'complaints.photos.retryShort'
-                : 'complaints.photos.offline',
-            )}
-          </Label>
-        </>
+        <PhotoNote icon={online ? 'refresh' : 'offline'} ink="soft">
+          {t(
+            online
+              ? 'complaints.photos.retryShort'
+              : 'complaints.photos.offline',
+          )}
+        </PhotoNote>
       )}
     </PhotoTile>
   );

@@ -5,8 +5,8 @@ import {
   Across,
   Down,
   Figure,
-  Icon,
   IconDisc,
+  IconLine,
   Label,
   Rule,
   SpotlightPanel,
@@ -48,19 +48,16 @@ const StatusPanel = ({
         )}
       </Across>
       <Rule />
-      <Across align="flex-start">
-        <Icon name={icon} size={18} ink="soft" />
-        <Down grow>
-          <Label size="small" weight="medium">
-            {text}
+      <IconLine name={icon} size={18} ink="soft" beside="small">
+        <Label size="small" weight="medium">
+          {text}
+        </Label>
+        {answer ? (
+          <Label size="small" ink="soft" numberOfLines={4}>
+            {answer}
           </Label>
-          {answer ? (
-            <Label size="small" ink="soft" numberOfLines={4}>
-              {answer}
-            </Label>
-          ) : null}
-        </Down>
-      </Across>
+        ) : null}
+      </IconLine>
     </SpotlightPanel>
   );
 };

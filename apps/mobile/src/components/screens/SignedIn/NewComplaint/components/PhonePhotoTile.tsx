@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Icon,
-  Label,
+  PhotoNote,
   PhotoTile,
   type ShownPhoto,
   Spinner,
@@ -65,10 +65,9 @@ const PhonePhotoTile = ({
     };
     return (
       <PhotoTile {...view} {...(!unusable && retry)}>
-        <Icon name={unusable ? 'alert' : 'refresh'} ink="problem" />
-        <Label size="tiny" ink="problem" centred>
+        <PhotoNote icon={unusable ? 'alert' : 'refresh'} ink="problem">
           {t(`complaints.photos.${unusable ? 'unusable' : 'retryShort'}`)}
-        </Label>
+        </PhotoNote>
       </PhotoTile>
     );
   }
