@@ -257,7 +257,7 @@ test('pictures of a meter that has been replaced, removed or left', async ({
     owed: true,
     creditToken: null,
   }));
-  await sees('Paid after the supply closed', 'receipt-owed');
+  await sees('Paid, but the supply has closed', 'receipt-owed');
   await app.button('Close receipt').click();
   await app.button('Erase and close').click();
   await button(page, /^Home/).click();
