@@ -29,9 +29,9 @@ export const bluetooth: Translation['bluetooth'] = {
     Preparing: 'ब्लूटूथ शुरू हो रहा है',
     Finding: 'मीटर खोज रहे हैं',
     Connecting: 'कनेक्ट हो रहा है',
-    Sending: '{{total}} में से टोकन {{position}} भेज रहे हैं',
+    Sending: 'टोकन {{position}} भेज रहे हैं (कुल {{total}})',
     Reading: 'मीटर की रीडिंग ले रहे हैं',
-    token: '{{total}} में से टोकन {{position}}',
+    token: 'टोकन {{position}} (कुल {{total}})',
     outcome: '{{amount}} · {{words}}',
     stayClose: 'मीटर के पास रहें और यह स्क्रीन खुली रखें।',
   },
@@ -71,7 +71,7 @@ export const bluetooth: Translation['bluetooth'] = {
     how_one: 'ये 20 अंक मीटर में डालें। कितनी भी बार डालें, टोकन एक ही बार जुड़ता है।',
     how_other:
       'इन्हें इसी क्रम में एक-एक करके डालें। कितनी भी बार डालें, टोकन एक ही बार जुड़ता है।',
-    which: '{{total}} में से टोकन {{position}} · {{amount}}',
+    which: 'टोकन {{position}} (कुल {{total}}) · {{amount}}',
   },
   problem: {
     BluetoothDenied: {

@@ -30,8 +30,8 @@ export const complaints: Translation['complaints'] = {
     title: 'गैस की गंध आ रही है?',
     act: 'बाहर निकलकर हमें कॉल करें',
     helpline: 'इमरजेंसी हेल्पलाइन',
-    call: 'हेल्पलाइन पर कॉल करें',
-    callSpoken: 'हेल्पलाइन पर कॉल करें, {{number}}',
+    call: 'अभी कॉल करें',
+    callSpoken: 'अभी कॉल करें, हेल्पलाइन {{number}}',
     steps: {
       flames: {
         title: 'न आग जलाएँ, न स्विच छुएँ',
@@ -156,7 +156,7 @@ export const complaints: Translation['complaints'] = {
     title: 'इससे वह भी मिट जाएगा जो शायद हम तक नहीं पहुँचा',
     quoted: '{{title}}: “{{words}}”',
     leftTitle: 'शिकायत भेजने के लिए फिर से साइन इन करें',
-    left: 'आपकी आखिरी लिखी बात शायद हम तक नहीं पहुँची। वह इस फ़ोन में सेव है।',
+    left: 'आपकी आख़िरी लिखी बात शायद हम तक नहीं पहुँची। वह इस फ़ोन में सेव है।',
   },
   reasons: {
     MeterNotFound: 'वह मीटर अब आपके अकाउंट में नहीं है।',
