@@ -75,7 +75,7 @@ test('a file agrees by either reference, as a clerk might save it', async () => 
   ).toMatch(/Kind +Cash[^]*Digits +\d{20}/);
 
   const { out, status } = await reconcile(
-    `Amount,Reference\n"₹1,500.00", ${one.reference.toLowerCase()}\n500,${other.gatewayRef}\n`,
+    `Amount,Reference\n"₹1,500.00", ${one.reference.toLowerCase()}\n500,${other.gatewayRef}\n2000,Grand Total\n`,
   );
   expect([status, out]).toEqual([0, expect.stringContaining('agree')]);
 });
@@ -189,11 +189,16 @@ test.each([
   },
 );
 
-test('a file in paise credits no more than was asked', async () => {
-  const payment = await server.cancel(await server.startPayment(meter));
-  await reconcile(`reference,amount\n${payment.reference},50000`);
-  expect((await ask(payment, 'credit')).payment.amount).toBe('500.00');
-});
+test.each([['50000'], ['500', '500']])(
+  'more than was asked, as in paise or with an unsigned refund, cannot be credited: %#',
+  async (...amounts) => {
+    const payment = await server.cancel(await server.startPayment(meter));
+    const rows = amounts.map(amount => `${payment.reference},${amount}`);
+    const { out } = await reconcile(`reference,amount\n${rows.join('\n')}`);
+    expect(out).toContain(`${payment.reference}  WrongAmount`);
+    expect((await ask(payment, 'credit')).code).toBe('NotFound');
+  },
+);
 
 async function paidUnknown() {
   const gatewayRef = `pay_for_${meter.serial}`;

@@ -74,10 +74,10 @@ async function daysCovered(
 }
 
 /**
- * Lists money that the processor took for a payment that we count as unpaid, never
- * above what was asked. Processors return such money by themselves, often in
- * another day's file, and from then on nobody can credit it. A wrong amount that
- * the gateway itself has told of stands.
+ * Lists money that the processor took for a payment that we count as unpaid.
+ * More than was asked is likelier a file in paise, or a refund with no sign.
+ * Processors return such money by themselves, often in another day's file, and
+ * from then on nobody can credit it. The gateway's own word of a wrong amount stands.
  */
 async function noteUnpaidMoney(
   { db, clock }: Services,
@@ -86,10 +86,11 @@ async function noteUnpaidMoney(
   await db.execute(sql`
     insert into discrepancies (gateway_ref, reference, kind, gateway_status, amount, currency, noticed_at)
     select gateway_ref, reference, case when settled > 0 then 'NotCredited' else 'TakenBack' end,
-      'in the settlement file', case when settled > 0 then least(settled, amount) else amount end,
+      'in the settlement file', case when settled > 0 then settled else amount end,
       currency, ${clock.now()}
     from (${filed(settlementId)}) as filed join payments using (reference)
-    where method = 'Gateway' and paid_at is null and (settled > 0 or taken - settled >= amount)
+    where method = 'Gateway' and paid_at is null
+      and (settled between 1 and amount or (settled <= 0 and taken - settled >= amount))
     order by gateway_ref
     on conflict (gateway_ref) do update set kind = excluded.kind, amount = excluded.amount,
       currency = excluded.currency, gateway_status = excluded.gateway_status, resolved_at = null
@@ -119,7 +120,7 @@ export async function compareSettlement(
         case
           when id is null then case when settled <> 0 then 'UnknownPayment' end
           when paid_at is null then case when ${isReturnedInFull} then null
-            when settled > 0 then 'NotCredited' when settled < 0 then 'WrongAmount' end
+            when settled between 1 and amount then 'NotCredited' when settled <> 0 then 'WrongAmount' end
           when taken not in (0, amount) and settled <> amount then 'WrongAmount'
           when settled < least(taken, amount) and status <> 'Refunded' then 'TakenBack'
         end as kind

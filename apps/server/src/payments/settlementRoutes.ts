@@ -27,6 +27,13 @@ const settlementRow = z.object({
   amount: decimalField(MONEY_PLACES, -10_000_000, 10_000_000),
 });
 
+const totalRow = z.object({
+  reference: z
+    .string()
+    .trim()
+    .regex(/^(grand |sub[ -]?)?total:?$/i),
+});
+
 const batch = z.object({
   first: z
     .int()
@@ -68,6 +75,7 @@ async function storeBatch(
   const rejected: RejectedRow[] = [];
   const receivedAt = clock.now();
   const good = rows.flatMap((given, index) => {
+    if (totalRow.safeParse(given).success) return [];
     const { data, error } = settlementRow.safeParse(given);
     if (data)
       return { ...data, settlementId, position: first + index, receivedAt };
