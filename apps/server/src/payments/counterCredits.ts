@@ -48,7 +48,7 @@ function checkCredit({ kind, amount, note }: Credit): void {
 }
 
 /** A payment that is paid from the start. Gives nothing if a twin of the request got there first. */
-const record = (services: Services, credit: Credit) =>
+const recordPaidCredit = (services: Services, credit: Credit) =>
   services.db.transaction(async tx => {
     const locked = await lockPayableMeter(tx, hasNumber(credit.consumerNumber));
     if (await tx.$count(payments, eq(payments.requestId, credit.requestId)))
@@ -109,7 +109,7 @@ async function recordOrRecall(services: Services, credit: Credit) {
     .from(discrepancies)
     .where(eq(discrepancies.gatewayRef, counterRefOf(requestId)));
   if (!forgotten) {
-    const payment = await record(services, credit);
+    const payment = await recordPaidCredit(services, credit);
     if (payment) await askGateway(services, payment, CUSTOMER_WAIT_MS);
     return;
   }

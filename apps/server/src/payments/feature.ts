@@ -7,7 +7,7 @@ import { discrepancyRoutes } from './discrepancyRoutes';
 import { awaitGatewayList, readGatewayList } from './gatewayList';
 import { gatewayRoutes } from './gatewayRoutes';
 import { historyRoute } from './history';
-import { reviewGatewayList } from './listPages';
+import { reviewGatewayList } from './catchUp';
 import { forgetOldSettlements } from './reconcile';
 import { customerRoutes } from './routes';
 import { settlementRoutes } from './settlementRoutes';
@@ -17,6 +17,14 @@ import {
   completeDueRefunds,
   pullBackDeadlines,
 } from './sweep';
+
+// A payment's steps. Each commits by itself and is safe to repeat, and the row's
+// `askAt` has the sweep go on from wherever a kill left it.
+//   1. start.ts    recordPayment  writes it as Created, and reserves its TID
+//   2. start.ts    openCheckout   gives the gateway its copy, and makes it Pending
+//   3. settle.ts   settle         takes the gateway's word, by webhook or inquiry.ts
+//   4. success.ts  creditPayment  makes it a Success, with its token and ledger entry
+// `tokens` then delivers it. After a restore, catchUp.ts puts it back before step 3.
 
 export const paymentsFeature: Feature = {
   name: 'payments',

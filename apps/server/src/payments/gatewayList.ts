@@ -4,7 +4,7 @@ import { eq, sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
 import type { Services } from '../services';
 import { unlessGatewayFails } from './inquiry';
-import { readOn } from './listPages';
+import { catchUpWithGateway } from './catchUp';
 import { payments } from './tables';
 
 // Whether this instance has read the gateway's list since its database last changed under it.
@@ -38,7 +38,7 @@ export function readGatewayList(
 ): Promise<boolean> {
   const reader = readerOf(services);
   reader.reading ??= unlessGatewayFails(services, async () => {
-    await readOn(services, stopping);
+    await catchUpWithGateway(services, stopping);
     reader.isUpToDate = true;
   }).finally(() => (reader.reading = undefined));
   return reader.reading;

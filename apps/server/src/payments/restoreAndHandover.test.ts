@@ -115,6 +115,13 @@ test.each(['online', 'offline'])(
   },
 );
 
+test('a replacement needs no gateway', async () => {
+  await server.simulated.setSwitches({ down: true });
+  const fitted = await server.replace(home, await addSpare(server));
+  await server.simulated.setSwitches({ down: false });
+  expect(keyIn(fitted, fitted.moved.token)).toBe('Applied');
+});
+
 test("the month's statements explain all of that", async () => {
   server.clock.set('2027-02-02T06:30:00Z');
   await server.runSweeps();

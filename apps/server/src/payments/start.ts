@@ -116,7 +116,7 @@ const insertPayment = perDatabase(tx =>
 );
 
 /** Writes the payment and reserves its TID. Gives nothing if a twin of the request got there first. */
-function record({ db, clock, settings }: Services, order: Order) {
+function recordPayment({ db, clock, settings }: Services, order: Order) {
   return db.transaction(async tx => {
     const locked = await lockMeterById(tx, order.meterId);
     await requirePayable(tx, locked);
@@ -181,7 +181,8 @@ export async function startPayment(
   if (!payment || payment.status === 'Created')
     await countStart(services, order);
   payment ??=
-    (await record(services, order)) ?? (await findEarlier(services, order));
+    (await recordPayment(services, order)) ??
+    (await findEarlier(services, order));
   if (!payment || !isFor(payment, order)) throw requestIdReused();
   if (payment.status !== 'Created') return payment.id;
   if (services.clock.now() < payment.expiresAt)

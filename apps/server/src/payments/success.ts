@@ -121,6 +121,36 @@ const tellOfLateSuccess = (
     },
   ]);
 
+/** A witness may also say that another sum came than was asked. */
+type Crediting = Omit<Witness, 'at'> & Partial<Pick<PaymentRow, 'amount'>>;
+
+const giveToken = (
+  services: Services,
+  due: PaymentRow & Reserved,
+  { amount = due.amount, ...who }: Crediting,
+) =>
+  services.db.transaction(async tx => {
+    const payment = { ...due, amount };
+    const at = services.clock.now();
+    const isGiven = await recordSuccess(services, tx, payment, { ...who, at });
+    if (isGiven && payment.endedAt) await tellOfLateSuccess(tx, at, payment);
+    return isGiven;
+  });
+
+const oweToLeaver = (
+  { db, clock }: Services,
+  key: PaymentKey,
+  crediting: Crediting,
+) =>
+  db.transaction(async tx => {
+    const { payment, device } = await lockPayment(tx, key);
+    if (payment.paidAt) return false;
+    const { amount = payment.amount, ...who } = crediting;
+    const witness = { ...who, at: clock.now() };
+    await recordOwed(tx, { ...payment, amount }, device.id, witness);
+    return true;
+  });
+
 /**
  * Any success: a token for the supply's present device, or a debt to a customer
  * who has left. Safe to repeat and to race; says whether this call did it.
@@ -128,26 +158,11 @@ const tellOfLateSuccess = (
 export async function creditPayment(
   services: Services,
   key: PaymentKey,
-  { amount, ...who }: Omit<Witness, 'at'> & Partial<Pick<PaymentRow, 'amount'>>,
+  crediting: Crediting,
 ): Promise<boolean> {
-  const { db, clock } = services;
-  // It goes round again if the payment or its device changed while the gateway was answering.
-  for (let due; (due = await tidForPaid(services, key));) {
-    const payment = { ...due, amount: amount ?? due.amount };
-    const at = clock.now();
-    const isDone = await db.transaction(async tx => {
-      if (!(await recordSuccess(services, tx, payment, { ...who, at })))
-        return false;
-      if (payment.endedAt) await tellOfLateSuccess(tx, at, payment);
-      return true;
-    });
-    if (isDone) return true;
-  }
-  return db.transaction(async tx => {
-    const { payment, device } = await lockPayment(tx, key);
-    if (payment.paidAt) return false;
-    const owed = { ...payment, amount: amount ?? payment.amount };
-    await recordOwed(tx, owed, device.id, { ...who, at: clock.now() });
-    return true;
-  });
+  const due = await tidForPaid(services, key);
+  if (!due) return oweToLeaver(services, key, crediting);
+  if (await giveToken(services, due, crediting)) return true;
+  // The payment or its device changed while the gateway was answering.
+  return creditPayment(services, key, crediting);
 }

@@ -119,7 +119,10 @@ async function readPlace({ db, clock }: Services): Promise<Date> {
   return readTo;
 }
 
-export async function readOn(services: Services, stopping?: AbortSignal) {
+export async function catchUpWithGateway(
+  services: Services,
+  stopping?: AbortSignal,
+) {
   const readTo = await readPlace(services);
   const now = services.clock.now();
   const isFromWrongClock = readTo > later(now, HOUR_MS);
