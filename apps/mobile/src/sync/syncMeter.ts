@@ -1,7 +1,6 @@
 import { answerTo } from '@smart-gas-meter/domain/creditEvidence';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { SettingsAndLog } from '@smart-gas-meter/domain/wire/management';
-import { publicApi } from 'src/account/api';
 import { linkedMeters } from 'src/account/linkedMeters';
 import { meterCredit } from 'src/account/meterCredit';
 import { reportCrash } from 'src/device/crashReports';
