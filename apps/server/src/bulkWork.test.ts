@@ -52,12 +52,15 @@ test('a step that fails gives up its turn', async () => {
 });
 
 test('other work gets in while a long list is mapped', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(vi.useRealTimers);
   let hasRun = false;
-  const seen = await mapYielding(Array(200).fill(), (_, index) => {
+  const seen = await mapYielding(Array(4).fill(), (_, index) => {
     if (index === 0) setImmediate(() => (hasRun = true));
+    vi.advanceTimersByTime(1);
     return hasRun;
   });
-  expect(seen.indexOf(true)).toBe(50);
+  expect(seen).toEqual([false, false, true, true]);
 });
 
 describe('on a server', () => {

@@ -5,7 +5,7 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 const MOST_AT_ONCE = 3;
 const CUSTOMER_STAYS_MS = SECOND_MS;
 const LONGEST_REST_MS = 50;
-const ITEMS_AT_A_TIME = 50;
+const YIELD_EVERY_MS = 2;
 
 /**
  * Imports, exports, statements and rounds share the process and the database
@@ -55,14 +55,18 @@ export class BulkWork {
   };
 }
 
-/** Like `map`, but lets other calls be answered between every few items. */
+/** Like `map`, but lets other calls be answered meanwhile. */
 export async function mapYielding<Item, Result>(
   items: Item[],
   work: (item: Item, index: number) => Result | Promise<Result>,
 ): Promise<Result[]> {
   const results: Result[] = [];
+  let yieldAt = 0;
   for (const [index, item] of items.entries()) {
-    if (index % ITEMS_AT_A_TIME === 0) await setImmediate();
+    if (performance.now() >= yieldAt) {
+      await setImmediate();
+      yieldAt = performance.now() + YIELD_EVERY_MS;
+    }
     results.push(await work(item, index));
   }
   return results;

@@ -8,14 +8,11 @@ export interface Calendar {
   startOf(date: CalendarDate): Date;
 }
 
-export const addDays = (date: CalendarDate, days: number): CalendarDate =>
-  new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
-
 /** Every zone's offset is a multiple of this, so no day starts inside one. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const MOST_REMEMBERED = 50_000;
 
-/** Zone look-ups cost far more than pricing a reading does. */
+/** Zone look-ups and dates as text cost far more than pricing a reading does. */
 function remembering<Key, Value>(compute: (key: Key) => Value) {
   const known = new Map<Key, Value>();
   return (key: Key) => {
@@ -28,6 +25,14 @@ function remembering<Key, Value>(compute: (key: Key) => Value) {
     return value;
   };
 }
+
+const utcDateOf = remembering((ms: number) =>
+  new Date(ms).toISOString().slice(0, 10),
+);
+const utcStartOf = remembering(Date.parse);
+
+export const addDays = (date: CalendarDate, days: number): CalendarDate =>
+  utcDateOf(utcStartOf(date) + days * DAY_MS);
 
 export function createCalendar(zone: string): Calendar {
   const dateOfQuarter = remembering((quarter: number) =>

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { SQL } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { PgDialect, type PgDatabase } from 'drizzle-orm/pg-core';
@@ -42,6 +43,8 @@ export function openDatabase(
     {
       connectionString: settings.DATABASE_URL,
       max: settings.DATABASE_CONNECTIONS,
+      // A new connection must sign in and plan every statement again.
+      idleTimeoutMillis: 10 * MINUTE_MS,
     },
     log,
   );

@@ -1,6 +1,7 @@
-import { max, sql } from 'drizzle-orm';
+import { getTableColumns, max, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { givenRows, instantOf } from '../adapters/givenRows';
+import { mapYielding } from '../bulkWork';
 import { recordEntries } from '../ledger/recordEntries';
 import { adjustMeter } from '../meter-settings/adjust';
 import { readRateBook } from '../plans/rateBook';
@@ -14,7 +15,7 @@ import { readPeriods } from './periods';
 import { readPositions } from './positions';
 import { endOf } from './schedule';
 import { momentsOf } from './meterPeriods';
-import { statements } from './tables';
+import { statements, type StatementRow } from './tables';
 
 async function giveBack(services: Services, tx: Queryable, one: Composed) {
   const { supply, last, month, isFinal } = one.period;
@@ -44,6 +45,22 @@ async function lastNumber(tx: Queryable): Promise<number> {
   return last?.number ?? 0;
 }
 
+const FIELDS = Object.entries(getTableColumns(statements))
+  .map(([name, column]) => `"${name}" ${column.getSQLType()}`)
+  .join();
+
+/** As one JSON value: a parameter for each figure would cost more than working it out. */
+async function storeNumbered(tx: Queryable, composed: Composed[]) {
+  const last = await lastNumber(tx);
+  const rows = composed.map(({ statement }, place): StatementRow => ({
+    ...statement,
+    id: crypto.randomUUID(),
+    number: last + place + 1,
+  }));
+  await tx.insert(statements).select(sql`
+    select * from json_to_recordset(${JSON.stringify(rows)}) as given (${sql.raw(FIELDS)})`);
+}
+
 /** Issues the next statement of each supply. The caller holds the locks on their devices. */
 export async function issueNext(
   services: Services,
@@ -66,8 +83,9 @@ export async function issueNext(
   const periods = await readPeriods(tx, calendar, supplyIds);
   const moments = periods.flatMap(period => momentsOf(calendar, period));
   const positionAt = await readPositions(tx, issuer, moments);
-  const composed = (await takeBilledUse(tx, calendar, periods)).map(period =>
-    composeStatement(issuer, period, positionAt),
+  const composed = await mapYielding(
+    await takeBilledUse(tx, calendar, periods),
+    period => composeStatement(issuer, period, positionAt),
   );
   for (const one of composed)
     if (one.givenBack > 0) await giveBack(services, tx, one);
@@ -82,12 +100,7 @@ export async function issueNext(
       ],
     })}
     where supplies.id = given.id`);
-  let number = await lastNumber(tx);
-  await tx
-    .insert(statements)
-    .values(
-      composed.map(({ statement }) => ({ ...statement, number: ++number })),
-    );
+  await storeNumbered(tx, composed);
   return composed;
 }
 

@@ -16,7 +16,7 @@ import {
   type Period,
 } from './kinds';
 
-const ROWS_IN_BATCH = 500;
+const ROWS_IN_BATCH = 250;
 
 type Row = Record<string, string | number | null> & { position: string[] };
 

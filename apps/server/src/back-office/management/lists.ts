@@ -143,9 +143,11 @@ function serve<Row, Item>(
       const { rows } = await db.execute(sql`
         select found.*, serial, consumer_number as "consumerNumber", concat_ws('_', ${order}) as cursor
         from (${list.rows(calendar.dateOf(clock.now()))}) as found
-        join devices on devices.id = found.device_id
-        join installations on installations.device_id = devices.id and ended_at is null
-        join supplies on supplies.id = supply_id
+        cross join lateral (
+          select serial, consumer_number from installations
+          join devices on devices.id = device_id join supplies on supplies.id = supply_id
+          where device_id = found.device_id and ended_at is null limit 1
+        ) as fitted
         where ${query.cursor ? sql`(${order}) > ${query.cursor.split('_')}` : sql`true`}
         order by ${order} limit ${query.limit + 1}`);
       return toPage(
