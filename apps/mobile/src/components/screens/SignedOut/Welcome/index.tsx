@@ -73,11 +73,12 @@ const Welcome = ({ navigation }: ScreenProps<'Welcome'>) => {
       </Down>
       <Down gap={gaps.medium}>
         <ActionButton
+          kind={left ? 'outline' : 'main'}
           label={t('quickPay.welcome.quickPay')}
           onPress={() => navigation.navigate('QuickPayLookup')}
         />
         <ActionButton
-          kind="outline"
+          kind={left ? 'main' : 'outline'}
           label={t('quickPay.welcome.signIn')}
           onPress={() => navigation.navigate('SignIn')}
         />
