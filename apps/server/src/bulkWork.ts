@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 
 /** With no customer about: enough for the database to work on one step while we prepare another. */
-const MOST_AT_ONCE = 3;
+const MOST_AT_ONCE = 4;
 const CUSTOMER_STAYS_MS = SECOND_MS;
 const LONGEST_REST_MS = 50;
 const YIELD_EVERY_MS = 2;

@@ -16,26 +16,52 @@ import {
 } from './prices';
 import { isAwaited } from './tables';
 
-/** A device with its settings, and the plan terms of the supply that it is on. */
-type InstalledDevice = {
+/** A device, with the plan terms of the supply that it is on. */
+export type Placement = {
   id: string;
-  supplyId: string;
-  terms: PlanTerm[];
   /** Unix milliseconds. */
   openedAt: number;
-  prices: DatedPrice[] | null;
-  heldPrices: DatedPrice[] | null;
-  /** From this day it lacks a price that is on its way. */
-  lateFrom: CalendarDate | null;
-  isAwaited: boolean | null;
+  /** Null in stock or in an empty home, where it keeps its prices but may still be owed an adjustment. */
+  supplyId: string | null;
+  terms: PlanTerm[] | null;
 };
 
-/** In stock, or in an empty home. It keeps its prices, but may still be owed an adjustment. */
-type LooseDevice = { id: string; supplyId: null; isAwaited: boolean | null };
+type StoredSettings = {
+  id: string;
+  prices: DatedPrice[];
+  heldPrices: DatedPrice[];
+  /** From this day it lacks a price that is on its way. */
+  lateFrom: CalendarDate | null;
+  isAwaited: boolean;
+};
 
 interface NewPrices extends PricesToSend {
-  device: InstalledDevice;
+  id: string;
+  supplyId: string;
+  was: DatedPrice[];
   heldPrices: DatedPrice[];
+}
+
+export async function readPlacements(db: Queryable, deviceIds: string[]) {
+  const { rows } = await db.execute<Placement>(sql`
+    select devices.id, supply_id as "supplyId", ${millisecondsOf('opened_at')} as "openedAt",
+      ${planTermsOf(sql`installations.supply_id`)} as terms
+    from devices
+    left join installations on installations.device_id = devices.id and ended_at is null
+    where ${isAmong(sql`devices.id`, 'uuid', deviceIds)}`);
+  return rows;
+}
+
+async function readStoredSettings(db: Queryable, deviceIds: string[]) {
+  const { rows } = await executePrepared<StoredSettings>(
+    db,
+    'stored_settings',
+    sql`
+    select device_id as id, prices, held_prices as "heldPrices", ${isAwaited} as "isAwaited",
+      case when number > held_number then differs_from::text end as "lateFrom"
+    from device_settings where ${isAmong(sql`device_id`, 'uuid', deviceIds)}`,
+  );
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 /**
@@ -45,26 +71,15 @@ interface NewPrices extends PricesToSend {
 export async function reviewPrices(
   { calendar, clock }: Services,
   db: Queryable,
-  deviceIds: string[],
+  placements: Placement[],
 ) {
-  const { rows: devices } = await executePrepared<
-    InstalledDevice | LooseDevice
-  >(
+  const settings = await readStoredSettings(
     db,
-    'review_prices',
-    sql`
-    select devices.id, supply_id as "supplyId", ${millisecondsOf('opened_at')} as "openedAt",
-      ${planTermsOf(sql`installations.supply_id`)} as terms,
-      prices, held_prices as "heldPrices", ${isAwaited} as "isAwaited",
-      case when number > held_number then differs_from::text end as "lateFrom"
-    from devices
-    left join installations on installations.device_id = devices.id and ended_at is null
-    left join device_settings on device_settings.device_id = devices.id
-    where ${isAmong(sql`devices.id`, 'uuid', deviceIds)}`,
+    placements.map(({ id }) => id),
   );
   const book = await readRateBook(db);
   const today = calendar.dateOf(clock.now());
-  function pricesAtOpening({ terms, openedAt }: InstalledDevice) {
+  function pricesAtOpening(terms: PlanTerm[], openedAt: number) {
     const validFrom = calendar.dateOf(new Date(openedAt));
     const { rate, fixedMonthly } = rateOn(book, terms, validFrom);
     return [{ validFrom, rate, fixedMonthly }];
@@ -72,27 +87,30 @@ export async function reviewPrices(
 
   const outdated: NewPrices[] = [];
   const awaited: string[] = [];
-  for (const device of devices) {
-    if (device.supplyId === null) {
-      if (device.isAwaited) awaited.push(device.id);
+  for (const { id, openedAt, supplyId, terms } of placements) {
+    const stored = settings.get(id);
+    if (!supplyId || !terms) {
+      if (stored?.isAwaited) awaited.push(id);
       continue;
     }
-    const prices = pricesFrom(book, device.terms, today);
-    const changedFrom = device.prices
-      ? firstDifference(device.prices, prices, today)
+    const prices = pricesFrom(book, terms, today);
+    const changedFrom = stored
+      ? firstDifference(stored.prices, prices, today)
       : today;
     if (changedFrom) {
       // Today's price goes only to a meter that lacks it: after a restore, another may hold a newer one.
-      const lacksTodays = [changedFrom, device.lateFrom].some(
-        day => day !== null && day <= today,
+      const lacksTodays = [changedFrom, stored?.lateFrom].some(
+        day => day && day <= today,
       );
       outdated.push({
-        device,
+        id,
+        supplyId,
+        was: stored?.prices ?? [],
         prices,
         sentFrom: lacksTodays ? null : addDays(today, 1),
-        heldPrices: device.heldPrices ?? pricesAtOpening(device),
+        heldPrices: stored?.heldPrices ?? pricesAtOpening(terms, openedAt),
       });
-    } else if (device.isAwaited) awaited.push(device.id);
+    } else if (stored?.isAwaited) awaited.push(id);
   }
   return { outdated, awaited };
 }
@@ -110,16 +128,16 @@ const decidedAt = sql`(
 export async function refreshPrices(
   services: Services,
   tx: Queryable,
-  deviceIds: string[],
+  placements: Placement[],
 ): Promise<string[]> {
-  const { outdated, awaited } = await reviewPrices(services, tx, deviceIds);
+  const { outdated, awaited } = await reviewPrices(services, tx, placements);
   if (outdated.length === 0) return awaited;
   await tx.execute(sql`
     insert into device_settings as stored (device_id, number, prices, sent_from, held_prices, differs_from)
     select device_id, ${decidedAt}, prices, sent_from, held_prices, differs_from
     from ${givenRows(outdated, {
-      device_id: ['uuid', row => row.device.id],
-      supply_id: ['uuid', row => row.device.supplyId],
+      device_id: ['uuid', row => row.id],
+      supply_id: ['uuid', row => row.supplyId],
       prices: ['jsonb', row => JSON.stringify(row.prices)],
       sent_from: ['date', row => row.sentFrom],
       held_prices: ['jsonb', row => JSON.stringify(row.heldPrices)],
@@ -131,13 +149,13 @@ export async function refreshPrices(
   await announcePrices(
     services,
     tx,
-    outdated.map(({ device, prices }) => ({
-      supplyId: device.supplyId,
-      was: device.prices ?? [],
+    outdated.map(({ supplyId, was, prices }) => ({
+      supplyId,
+      was,
       now: prices,
     })),
   );
-  return [...awaited, ...outdated.map(row => row.device.id)];
+  return [...awaited, ...outdated.map(row => row.id)];
 }
 
 /** The same for devices that the caller may not have locked. */
@@ -149,5 +167,5 @@ export async function lockAndRefresh(
   await tx.execute(
     sql`select from devices where ${isAmong(sql`id`, 'uuid', deviceIds)} order by id for no key update`,
   );
-  return refreshPrices(services, tx, deviceIds);
+  return refreshPrices(services, tx, await readPlacements(tx, deviceIds));
 }

@@ -5,7 +5,7 @@ import { devices } from '../devices/tables';
 import { readRateBook } from '../plans/rateBook';
 import type { Services } from '../services';
 import { sendSettings } from './delivery';
-import { lockAndRefresh, reviewPrices } from './refresh';
+import { lockAndRefresh, readPlacements, reviewPrices } from './refresh';
 import { settingsRound } from './tables';
 
 /** Few enough that a payment never waits long for one of their locks. */
@@ -41,13 +41,13 @@ async function visitNextMeters(services: Services, tx: Queryable) {
     .where(gt(devices.id, after))
     .orderBy(devices.id)
     .limit(METERS_AT_ONCE);
-  const { outdated } = await reviewPrices(
-    services,
+  const placements = await readPlacements(
     tx,
     next.map(({ id }) => id),
   );
+  const { outdated } = await reviewPrices(services, tx, placements);
   if (outdated.length > 0) {
-    const ids = outdated.map(({ device }) => device.id);
+    const ids = outdated.map(({ id }) => id);
     await sendSettings(services, tx, await lockAndRefresh(services, tx, ids));
   }
   const afterDeviceId = next[METERS_AT_ONCE - 1]?.id ?? null;

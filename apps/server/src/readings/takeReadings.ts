@@ -18,7 +18,7 @@ import { unsignedReading, type Reading } from './reading';
 import { looksLikeSerial } from './serials';
 import { addToSeries } from './series';
 
-const ROWS_IN_STEP = 400;
+const ROWS_IN_STEP = 320;
 
 interface Row {
   index: number;

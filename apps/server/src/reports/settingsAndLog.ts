@@ -6,7 +6,11 @@ import type { Api } from '../http/api';
 import { supplyClosed } from '../http/refusal';
 import { meterParams } from '../http/schemas';
 import { settingsMessages } from '../meter-settings/delivery';
-import { lockAndRefresh, reviewPrices } from '../meter-settings/refresh';
+import {
+  lockAndRefresh,
+  readPlacements,
+  reviewPrices,
+} from '../meter-settings/refresh';
 import type { Services } from '../services';
 import { requireMeter } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
@@ -26,7 +30,8 @@ async function settingsAndLogFor(
   const meter = await requireMeter(db, eq(meters.id, supplyId));
   if (meter.closedAt) throw supplyClosed();
   const { deviceId, serial, reportCounter } = meter;
-  const { outdated, awaited } = await reviewPrices(services, db, [deviceId]);
+  const placements = await readPlacements(db, [deviceId]);
+  const { outdated, awaited } = await reviewPrices(services, db, placements);
   const due =
     outdated.length > 0
       ? await db.transaction(tx => lockAndRefresh(services, tx, [deviceId]))

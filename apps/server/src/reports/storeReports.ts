@@ -66,8 +66,15 @@ async function keepSettings(
   tx: Queryable,
   hearings: Hearing[],
 ) {
-  const deviceIds = hearings.map(({ device }) => device.id);
-  const awaited = new Set(await refreshPrices(services, tx, deviceIds));
+  const placements = hearings.map(
+    ({ device: { id, openedAt, supplyId, stays } }) => ({
+      id,
+      openedAt,
+      supplyId,
+      terms: stays.find(stay => stay.supplyId === supplyId)?.terms ?? null,
+    }),
+  );
+  const awaited = new Set(await refreshPrices(services, tx, placements));
   await recordReceipts(
     tx,
     hearings.flatMap(({ receipts }) => receipts),
