@@ -92,6 +92,7 @@ async function live({ balance, signedIn, steps }) {
     world.tokens.filter(({ state }) => state === 'Issued'),
     [],
   );
+  assert.deepEqual([...world.unsentProof], [], 'it lost proof');
   assert.deepEqual(heldSyncData().flatMap(unsentReports), []);
   const credit = meterCredit(METER.meterId);
   assert.deepEqual([credit.balance, credit.waiting], [world.meter.balance, 0]);
