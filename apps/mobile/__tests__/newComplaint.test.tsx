@@ -138,6 +138,7 @@ describe('a recharge that was not credited', () => {
   const about = { meterId: 'meter-1', category: 'RechargeNotCredited' };
 
   test('offers Bluetooth sync only for a payment whose credit is waiting', async () => {
+    meters.list = [aMeter({ waitingCredit: '500.02624' })];
     billing.payments = [
       historyRecord('WAITING', { tokenState: 'Issued', creditedAt: null }),
       historyRecord('ARRIVED'),

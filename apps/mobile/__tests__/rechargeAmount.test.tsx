@@ -81,6 +81,7 @@ describe('before paying', () => {
     await typeInto('Amount', '100');
     shows('Gas will stay off');
     shows(/Pay at least ₹181/);
+    shows('All of it goes towards the ₹180.00 owed.');
     hides('Turn all gas appliances off');
     expect(payButton()).toBeEnabled();
     await tap('Change to ₹181');

@@ -5,6 +5,7 @@ import {
 } from '@smart-gas-meter/domain/creditPosition';
 import { moneyOf } from '@smart-gas-meter/domain/money';
 import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
+import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { isAnswered } from 'src/stores/receipt';
 import { heldReceipts } from 'src/stores/receiptStore';
 import {
@@ -66,6 +67,9 @@ export function meterCredit(meterId: string, view?: CreditView | null) {
   });
   return { ...position, tokens, reports };
 }
+
+export const hasWaitingCredit = (meter: Meter) =>
+  meterCredit(meter.id, meter).waiting > 0;
 
 /** The tokens to offer for a sync or the keypad. */
 export const waitingTokensOf = (credit: MeterCredit | null) =>

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { heldMeters, linkedMeters } from 'src/account/linkedMeters';
+import { hasWaitingCredit } from 'src/account/meterCredit';
 import { CallFailure } from 'src/networking';
-import { hasWaitingCredit } from 'src/utils/meters';
 import { type ShownResource, useResource } from './useResource';
 
 const REFRESH_MS = 30 * SECOND_MS;

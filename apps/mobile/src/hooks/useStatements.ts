@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { PaymentRecord } from '@smart-gas-meter/domain/wire/payments';
 import { accountApi } from 'src/account/api';
+import { followWaitingTokens } from 'src/account/linkedMeters';
 import { fetchPaymentHistory, fetchStatements } from 'src/networking';
 import { pagedResource } from 'src/stores/pagedResource';
 import { usePagedResource } from './usePagedResource';
@@ -11,9 +12,17 @@ const statementsOf = pagedResource(
   statement => statement.id,
 );
 
+/** A token that the credit position has not heard of would be taken for one that has arrived. */
+async function loadPayments(cursor: string | undefined, meterId: string) {
+  const page = await fetchPaymentHistory(accountApi, cursor, meterId);
+  if (page.items.some(({ tokenState }) => tokenState === 'Issued'))
+    await followWaitingTokens();
+  return page;
+}
+
 const paymentsOf = pagedResource(
   'paymentHistory',
-  (cursor, meterId: string) => fetchPaymentHistory(accountApi, cursor, meterId),
+  loadPayments,
   payment => payment.reference,
 );
 

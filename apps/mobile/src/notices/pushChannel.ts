@@ -1,6 +1,7 @@
 import type { Notice } from '@smart-gas-meter/domain/wire/notices';
 import { accountApi } from 'src/account/api';
 import { heldMeters } from 'src/account/linkedMeters';
+import { meterCredit } from 'src/account/meterCredit';
 import { reportCrash } from 'src/device/crashReports';
 import { notificationTray } from 'src/device/notifications';
 import { t } from 'src/i18n';
@@ -23,6 +24,13 @@ const listeners = new Set<(notice: Notice) => unknown>();
 /** Stops a notice showing twice when the server did not hear that it was seen. */
 const lastCollected = accountRecord<string[]>('noticesCollected');
 
+/** A notice of a meter's balance that the server wrote without a sync that this phone has yet to send. */
+function isOvertaken(notice: Notice) {
+  if (!('nextStep' in notice)) return false;
+  const credit = meterCredit(notice.meterId);
+  return credit?.provisional && credit.nextStep !== notice.nextStep;
+}
+
 /** The local version, which hears what `collectNotices` brings while the app is open. */
 export const pushChannel: PushChannel = {
   register: () => notificationTray.askPermission().catch(reportCrash),
@@ -34,7 +42,7 @@ export const pushChannel: PushChannel = {
 
   async show(notice) {
     const notification = notificationFor(notice, heldMeters());
-    if (!notification) return;
+    if (!notification || isOvertaken(notice)) return;
     try {
       if (await notificationTray.isAllowed())
         return await notificationTray.display(notification);

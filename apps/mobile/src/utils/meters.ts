@@ -1,4 +1,3 @@
-import { moneyOf } from '@smart-gas-meter/domain/money';
 import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
 import type { Meter, MeterStatus } from '@smart-gas-meter/domain/wire/meters';
 import { t } from 'src/i18n';
@@ -23,9 +22,6 @@ export const statusTag = ({ status }: Pick<Meter, 'status'>) => ({
   label: t(`accounts.meter.status.${status}`),
   tone: STATUS_TONES[status],
 });
-
-export const hasWaitingCredit = (meter: Meter) =>
-  moneyOf(meter.waitingCredit) > 0;
 
 /** Leaves behind whatever else came with the view, such as a name. */
 export const viewIn = (source: CreditView): CreditView => ({

@@ -152,7 +152,7 @@ export const accounts = {
     signOutMeaning:
       'Your meters stay in your account. What this phone has saved for offline use is erased.',
     creditWaiting:
-      'Paid credit has not reached a meter yet. We will keep sending it, but this phone will no longer be able to carry it by Bluetooth.',
+      'Paid credit has not reached a meter yet. We will keep sending it, but this phone will need a connection to carry it by Bluetooth.',
     delete: 'Delete account',
     deleteQuestion: 'Delete your account?',
     deleteMeaning:

@@ -58,6 +58,7 @@ export const quickPay = {
     },
     debtFirst:
       'The {{debt}} owed is paid first, which leaves about {{gas}} to use.',
+    debtOnly: 'All of it goes towards the {{debt}} owed.',
     twice: {
       late: {
         title: 'Your earlier payment went through',

@@ -59,6 +59,7 @@ export const quickPay: Translation['quickPay'] = {
     },
     debtFirst:
       'पहले {{debt}} का बकाया कटेगा, फिर इस्तेमाल के लिए लगभग {{gas}} गैस बचेगी।',
+    debtOnly: 'पूरी रकम {{debt}} के बकाए में कट जाएगी।',
     twice: {
       late: {
         title: 'आपका पिछला पेमेंट हो गया है',

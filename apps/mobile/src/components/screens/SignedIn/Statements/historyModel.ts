@@ -44,11 +44,23 @@ const CREDIT_LOOKS = {
   Void: { icon: 'info', tone: 'notice' },
 } satisfies Record<string, Omit<CreditLine, 'text'>>;
 
+/** Null for a payment with no token. */
+export const storyOf = (
+  { reference, tokenState: state, credited, route }: PaymentRecord,
+  credit: MeterCredit,
+) =>
+  state && credited
+    ? tokenStory(
+        { paymentReference: reference, state, credited, route },
+        credit,
+      )
+    : null;
+
 function creditLine(
   payment: PaymentRecord,
   credit: MeterCredit | null,
 ): CreditLine | null {
-  const { status, tokenState: state, credited, currency } = payment;
+  const { status, credited, currency } = payment;
   if (status !== 'Success') {
     const { words, icon } = WITHOUT_CREDIT[status];
     return { text: t(`statements.payments.${words}`), icon, tone: 'neutral' };
@@ -59,17 +71,9 @@ function creditLine(
       icon: 'info',
       tone: 'notice',
     };
-  if (!state || !credited || !credit) return null;
-  const { place, route } = tokenStory(
-    {
-      paymentReference: payment.reference,
-      state,
-      credited,
-      route: payment.route,
-    },
-    credit,
-  );
-  const words = place === 'OnMeter' ? route : place;
+  const story = credit && storyOf(payment, credit);
+  if (!story || !credited) return null;
+  const words = story.place === 'OnMeter' ? story.route : story.place;
   return {
     ...CREDIT_LOOKS[words],
     text: t(`statements.payments.${words}`, {

@@ -14,9 +14,8 @@ import {
 import { useMeterCredit, usePaymentHistory } from 'src/hooks';
 import { corners, paletteStyles } from 'src/theme';
 import type { RouteParams } from 'src/types/routes';
-import { hasWaitingCredit } from 'src/utils/meters';
 import { dateTimeLabel } from 'src/wording/dates';
-import { paymentLine } from '../../Statements/historyModel';
+import { paymentLine, storyOf } from '../../Statements/historyModel';
 import { paymentsToOffer } from '../newComplaintModel';
 import Question from './Question';
 
@@ -34,11 +33,11 @@ const PaymentChoice = ({ meter, chosen, onChoose }: PaymentChoiceProps) => {
   const { data, failure } = usePaymentHistory(meter.id);
   const payments = paymentsToOffer(data ?? [], chosen);
   const payment = payments.find(({ reference }) => reference === chosen);
+  const position = useMeterCredit(meter.id, meter);
   const syncWouldHelp = payment
-    ? payment.tokenState === 'Issued'
-    : hasWaitingCredit(meter);
+    ? storyOf(payment, position)?.place === 'Waiting'
+    : position.waiting > 0;
 
-  const position = useMeterCredit(meter.id);
   const rows = payments.map(record => {
     const { amount, when, reference, status, credit } = paymentLine(
       record,

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { deleteOwnAccount, leaveAccount } from 'src/account/leaving';
 import { heldMeters } from 'src/account/linkedMeters';
+import { hasWaitingCredit } from 'src/account/meterCredit';
 import { Banner, ConfirmSheet } from 'src/components/common';
 import { useAction } from 'src/hooks';
-import { hasWaitingCredit } from 'src/utils/meters';
 import { failureLine } from 'src/wording/failureWords';
 import UnsentWarning from '../../Complaints/components/UnsentWarning';
 

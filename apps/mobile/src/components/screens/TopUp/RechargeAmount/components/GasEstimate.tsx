@@ -19,6 +19,7 @@ const GasEstimate = ({ meter, credit, amount }: GasEstimateProps) => {
   const gasFor = (sum: number) => scmLabel(estimatedScm(sum, rate));
   const known = amount !== null && rate > 0;
   const debt = -(credit.balance + credit.waiting);
+  const left = Math.max(0, (amount ?? 0) - debt / MONEY_PER_WHOLE);
   return (
     <Down>
       <SideBySide>
@@ -33,9 +34,9 @@ const GasEstimate = ({ meter, credit, amount }: GasEstimateProps) => {
       </SideBySide>
       {known && debt > 0 && (
         <Label size="small" ink="soft" centred>
-          {t('quickPay.amount.debtFirst', {
+          {t(`quickPay.amount.${left > 0 ? 'debtFirst' : 'debtOnly'}`, {
             debt: sumLabel(debt, meter.currency),
-            gas: gasFor(Math.max(0, amount - debt / MONEY_PER_WHOLE)),
+            gas: gasFor(left),
           })}
         </Label>
       )}
