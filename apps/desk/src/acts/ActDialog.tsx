@@ -92,7 +92,7 @@ export function ActDialog({ act, onClose }: { act: Act; onClose(): void }) {
             {review.data}
           </section>
           <Problem error={change.error} />
-          {isInDoubt && (
+          {isInDoubt && change.isError && (
             <p>
               It may have been done. Confirm again to find out: it will not be
               done twice.

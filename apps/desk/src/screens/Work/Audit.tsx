@@ -32,7 +32,7 @@ function remedyFor({ kind, serial, invoice, message }: Fault) {
 
 const COLUMNS: Columns<Fault> = {
   About: ({ reference, serial }) =>
-    twoLines(findable(reference), findable(serial)),
+    twoLines(findable(reference ?? serial), reference && serial),
   Fault: fault => fault.message,
   Remedy: remedyFor,
 };
