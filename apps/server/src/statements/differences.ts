@@ -9,6 +9,7 @@ import type { BilledDay } from './billedUse';
 import type { BalanceLine, LineCause } from './lines';
 import { datesBetween } from './months';
 import type { Installed } from './periods';
+import type { Position } from './positions';
 import { total } from './total';
 
 /** A known reason for a meter's balance to differ from our pricing, and how far it can reach either way. */
@@ -84,11 +85,11 @@ export function priceAllowances(
   ];
 }
 
-/** We cannot know whether a meter took fixed charges while it stood unheard, before it was this customer's. */
+/** We cannot know what a meter charged while it stood unheard, before it was this customer's. */
 export function unheardAllowance(
   prices: Prices,
   one: Installed,
-  signedAt: number,
+  { signedAt, signedLitres, litres, chargedThrough }: Position,
 ): Allowance {
   const [after, through] = [new Date(signedAt), one.startedAt];
   const chargeOn = (stays: Installed['device']['stays']) =>
@@ -98,7 +99,11 @@ export function unheardAllowance(
       prices.calendar.dateOf(after),
       prices.calendar.dateOf(through),
     );
+  const { rate } = rateOn(prices.book, one.terms, chargedThrough);
+  const gas =
+    litres === null ? 0 : gasCost(litres - (signedLitres ?? litres), rate);
   return allowanceOf('FirstBalance', [
+    [gas, -gas],
     [chargeOn(one.device.stays), -chargeOn([{ ...one, from: 0 }])],
   ]);
 }

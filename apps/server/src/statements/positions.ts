@@ -36,19 +36,21 @@ export interface Position {
   /** The last reading by then, and the last that the meter signed. */
   readAt: number;
   signedAt: number;
+  signedLitres: Litres | null;
 }
 
 type Surroundings = {
   before: Reading | null;
   after: Use | null;
-  signedAt: number | null;
+  signed: Pick<Reading, 'at' | 'litres'> | null;
   ledgerTotal: Money | null;
 };
 
 const moment = instantOf('given.at');
 const ofDevice = sql`from readings where device_id = given.device_id`;
 
-// A reading at the stroke of midnight holds the use of the day before. The
+// A reading at the stroke of midnight holds the use of the day before, and one
+// whose gas `sharesOf` puts after a handover is not counted before it. The
 // ledger's total is counted back from now, so as to read only the entries since.
 const surroundings = (moments: Moment[]) => sql`
   select before.reading as before,
@@ -57,9 +59,10 @@ const surroundings = (moments: Moment[]) => sql`
       ${ofDevice} and ${isAccepted} and at >= coalesce(before.at, opened_at)
         and (at, rank) > (coalesce(before.at, opened_at), coalesce(before.rank, -1))
       order by at, rank limit 1) as after,
-    (select ${millisecondsOf('at')} ${ofDevice} and ${isTrusted}
+    (select json_build_object('at', ${millisecondsOf('at')}, 'litres', litres)
+      ${ofDevice} and ${isTrusted}
         and reported_at is not null and at <= least(${moment}, reported_at)
-      order by at desc, rank desc limit 1) as "signedAt",
+      order by at desc, rank desc limit 1) as signed,
     case when given.supply_id is not null then ${explainedTotal} - (
       select ${sumDelivered} from ledger_entries
       where supply_id = given.supply_id and device_id = given.device_id and at > ${moment}
@@ -76,7 +79,8 @@ const surroundings = (moments: Moment[]) => sql`
     select at, rank, json_build_object('at', ${millisecondsOf('at')}, 'rank', rank,
       'litres', litres, 'balance', balance, 'creditTotal', credit_total) as reading
     ${ofDevice} and balance is not null and at <= ${moment}
-      and (litres > register and at > ${instantOf(`(given.at - ${STAMP_DOUBT_MS})`)}) is not true
+      and (litres > register
+        and at > ${instantOf(`(given.at - ${STAMP_DOUBT_MS} + span_ms)`)}) is not true
     order by at desc, rank desc limit 1
   ) as before on true
   order by place`;
@@ -84,7 +88,7 @@ const surroundings = (moments: Moment[]) => sql`
 function positionOf(
   prices: Prices,
   { device, at, day }: Moment,
-  { before, after, signedAt, ledgerTotal }: Surroundings,
+  { before, after, signed, ledgerTotal }: Surroundings,
 ): Position {
   const dateOf = (time: number) => prices.calendar.dateOf(new Date(time));
   const read = figuresAt(device, before);
@@ -114,7 +118,8 @@ function positionOf(
     ledgerTotal: ledgerTotal ?? 0,
     chargedThrough,
     readAt: read.at,
-    signedAt: signedAt ?? device.openedAt,
+    signedAt: signed?.at ?? device.openedAt,
+    signedLitres: signed?.litres ?? device.stays[0]?.startLitres ?? null,
   };
 }
 

@@ -44,10 +44,10 @@ function allowancesFor(
     ({ moment }) =>
       moment.device === installed.device && moment.at === installed.from,
   );
-  if (handover) {
-    const { signedAt } = positionAt(handover.moment);
-    allowances.push(unheardAllowance(prices, installed, signedAt));
-  }
+  if (handover)
+    allowances.push(
+      unheardAllowance(prices, installed, positionAt(handover.moment)),
+    );
   if (installed.startLitres === null)
     allowances.push(allowanceOf('BeforeFirstReading', [[-Infinity]]));
   return allowances;
@@ -108,15 +108,16 @@ export function reckon(
   // A late reading can move gas that the meter has been paid for to another rate.
   const { rate } = rateOn(book, terms, previous?.lastDay ?? firstDay);
   const repricing = lateCost - gasCost(lateLitres, rate);
+  // A removed meter's last balance stands, whatever its late gas comes to at the plan's price.
+  const lastBalance = amountFor(corrections.lines, 'LastBalance');
+  const notTaken = lastBalance && lateCost - amountFor(known, 'FirstBalance');
   const lines = [
     ...known,
     ...explain(end.balance - expected, () => [
       ...meterPeriods.flatMap(one =>
         allowancesFor(prices, period, positionAt, one),
       ),
-      allowanceOf('LastBalance', [
-        [amountFor(corrections.lines, 'LastBalance')],
-      ]),
+      allowanceOf('LastBalance', [[lastBalance, notTaken]]),
       allowanceOf('PriceChange', [[repricing]]),
     ]),
   ];
