@@ -34,8 +34,9 @@ const takeCash = ({ consumerNumber }, amount) =>
 
 async function backUp() {
   const restore = await takeBackup(server);
-  return async () => {
+  return async ({ beforeSweep } = {}) => {
     await restore();
+    await beforeSweep?.();
     await server.sweepAfter(HOUR_MS);
   };
 }
@@ -120,6 +121,18 @@ test('a replacement needs no gateway', async () => {
   const fitted = await server.replace(home, await addSpare(server));
   await server.simulated.setSwitches({ down: false });
   expect(keyIn(fitted, fitted.moved.token)).toBe('Applied');
+});
+
+test("a forgotten payment that was mistaken for a leaver's token of the same sum still reaches its payer", async () => {
+  await server.pay(home);
+  const newcomer = await server.moveIn(home);
+  const restore = await backUp();
+  await server.pay(newcomer);
+  await server.bringOnline(newcomer);
+  await restore({ beforeSweep: () => server.enter(newcomer, null) });
+  await stayOnline(newcomer);
+
+  expect(balanceOn(home)).toBe('500.02624');
 });
 
 test("the month's statements explain all of that", async () => {

@@ -50,17 +50,19 @@ async function readTotals(tx: Queryable, deviceId: string) {
   return totals;
 }
 
+/** A leaver's token is among them, since it may have been counted on the strength of this one's credit. */
 const deliveredBeside = (tx: Queryable, token: TokenRow) =>
   tx
     .select()
     .from(creditTokens)
     .where(
       and(
-        eq(creditTokens.supplyId, token.supplyId),
+        sql`supply_id = any(array(select supply_id from installations where device_id = ${token.deviceId}))`,
         eq(creditTokens.deviceId, token.deviceId),
         isNotNull(creditTokens.deliveredAt),
         or(
           eq(creditTokens.tid, token.tid),
+          eq(creditTokens.withdrawnTo, 'Owed'),
           gte(creditTokens.deliveredAt, token.issuedAt),
           sql`credit_total_before + credited > ${token.creditTotalBefore}`,
         ),
