@@ -68,8 +68,16 @@ export function judgeByTotal(
   // One that is withdrawn, or shares its TID, counts only if nothing else explains the total.
   const isUnlikely =
     token.withdrawnTo !== null || [...delivered, ...likelier].some(isTwin);
+  // While live tokens are still to be answered, another withdrawn one may make up the total with them.
+  const rivals =
+    token.withdrawnTo && likelier.length > 0
+      ? others.filter(
+          other =>
+            likelier.includes(other) || other.credited !== token.credited,
+        )
+      : likelier;
   const isOnMeter = isUnlikely
-    ? fits && !tokensMaking(unexplained, likelier)
+    ? fits && !tokensMaking(unexplained, rivals)
     : fits || isNeededForGain(token, facts);
   if (isOnMeter) return 'OnMeter';
   return unexplained < token.credited ? 'TidTaken' : 'Unexplained';

@@ -134,6 +134,18 @@ test("a leaver's waiting token is owed to them, and is no gift to whoever keys i
   ]);
 });
 
+test("a total that two of the leaver's tokens could make waits for the newcomer's to be answered", async () => {
+  const pay = async (meter, amount) =>
+    (await server.pay(meter, { amount })).creditToken.token;
+  const leaver = await addMeter(server);
+  const [, thousand] = [await pay(leaver, 900), await pay(leaver, 1_000)];
+  const newcomer = await server.moveIn(leaver);
+  const [own] = [await pay(newcomer, 400), await pay(newcomer, 500)];
+  for (const digits of [thousand, own]) newcomer.device.keyIn(digits, now());
+  await server.bringOnline(newcomer);
+  expect(newcomer.device.state.balance).toBe(moneyOf('900.05248'));
+});
+
 test('L10: a payment that succeeds after the move is owed to the leaver', async () => {
   const leaver = await addMeter(server, { balance: '10' });
   const payment = await server.startPayment(leaver);
