@@ -3,7 +3,7 @@ import type { Difference, PaymentFile } from '../networking/records';
 import { money } from '../utils/format';
 import { act, WHY } from './act';
 
-export const refundPayment = ({ reference, amount, method }: PaymentFile) =>
+const refundPayment = ({ reference, amount, method }: PaymentFile) =>
   act({
     title: `Refund ${reference}`,
     call: 'POST /backoffice/payments/{reference}/refund',
@@ -28,11 +28,7 @@ export const refundPayment = ({ reference, amount, method }: PaymentFile) =>
     },
   });
 
-export const closePayment = ({
-  reference,
-  amount,
-  meterCreditTotal,
-}: PaymentFile) =>
+const closePayment = ({ reference, amount, meterCreditTotal }: PaymentFile) =>
   act({
     title: `Count ${reference} as delivered`,
     call: 'POST /backoffice/payments/{reference}/close',

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { openPool } from '../adapters/database';
 import type { Services } from '../services';
 
-const PATIENCE_MS = 3 * SECOND_MS;
+const TIMEOUT_MS = 3 * SECOND_MS;
 const FRESH_FOR_MS = SECOND_MS;
 
 /**
@@ -10,7 +10,7 @@ const FRESH_FOR_MS = SECOND_MS;
  * blocks for a table that empties at each commit, and then waits for the log.
  */
 const PROBE = `
-  set local statement_timeout = ${PATIENCE_MS};
+  set local statement_timeout = ${TIMEOUT_MS};
   create temp table if not exists health_probe (n int) on commit delete rows;
   insert into health_probe select generate_series(1, 2000);
   insert into try_counts (key, tries, resets_at) values ('health', 0, 'epoch')
@@ -26,8 +26,8 @@ export function openProbe({ settings, log }: Services) {
       connectionString: settings.DATABASE_URL,
       max: 1,
       idleTimeoutMillis: 0,
-      connectionTimeoutMillis: PATIENCE_MS,
-      query_timeout: PATIENCE_MS,
+      connectionTimeoutMillis: TIMEOUT_MS,
+      query_timeout: TIMEOUT_MS,
     },
     log,
   );

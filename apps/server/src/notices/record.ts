@@ -7,7 +7,7 @@ import { givenRows } from '../adapters/givenRows';
  * Passes over an account or link that is being deleted at this moment, which
  * would otherwise block or fail the payment or reading that brought the news.
  */
-export const unlessBeingRemoved = sql`for key share of users, meter_links skip locked`;
+const unlessBeingRemoved = sql`for key share of users, meter_links skip locked`;
 
 /** Records a notice once for each `onceKey`, unless the user has notifications off. */
 export async function notifyUser(

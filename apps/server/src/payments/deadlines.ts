@@ -8,7 +8,7 @@ import type { PaymentRow } from './tables';
 
 export const CHECKOUT_LIFE_MS = 15 * MINUTE_MS;
 /** Gateways confirm late, so a payment that ended unpaid is asked about for this long. */
-export const LATE_SUCCESS_MS = 3 * DAY_MS;
+const LATE_SUCCESS_MS = 3 * DAY_MS;
 export const GUEST_RECEIPT_MS = 7 * DAY_MS;
 
 const LONGEST_GAP_MS = 6 * HOUR_MS;

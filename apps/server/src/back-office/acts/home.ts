@@ -6,7 +6,7 @@ import { meters } from '../../supplies/tables';
 import { takeTurn } from './act';
 
 /** For a query on `meters`: a consumer number's open supply or, if its home is empty, the last. */
-export const isLatestAt = (consumerNumber: string) => sql`${meters.id} = (
+const isLatestAt = (consumerNumber: string) => sql`${meters.id} = (
   select id from supplies where consumer_number = ${consumerNumber}
   order by closed_at desc nulls first, opened_at desc limit 1)`;
 
