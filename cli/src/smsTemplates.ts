@@ -5,7 +5,7 @@ export function addSmsTemplatesCommand(program: Command): void {
   program
     .command('sms-templates')
     .description(
-      'Print the name and text of each SMS template, for DLT registration',
+      'print the name and text of each SMS template, for DLT registration',
     )
     .addOption(
       new Option('--supplier <name>', "the supplier's name, as in messages")

@@ -32,9 +32,9 @@ function decode(groups: string[], { decoderKey }: { decoderKey: string }) {
 export function addTokenCommands(program: Command): void {
   program
     .command('token')
-    .description('Work with STS credit tokens')
+    .description('work with STS credit tokens')
     .command('decode')
-    .description('Print the subclass, TID and units of a credit token as JSON')
+    .description('print the subclass, TID and units of a credit token as JSON')
     .requiredOption(
       '--decoder-key <hex>',
       `the meter's key, ${KEY_DIGITS} hex digits`,

@@ -13,7 +13,7 @@ export function addLinkCommands(program: Command): void {
   links
     .command('list')
     .description("list the accounts linked to a consumer's meter")
-    .argument('<consumer-number>')
+    .argument('<consumerNumber>')
     .action(async (consumerNumber: string) => {
       const reply = await callBackOffice<LinkList>(
         'GET',
@@ -32,7 +32,7 @@ export function addLinkCommands(program: Command): void {
   links
     .command('remove')
     .description("remove one account's link; the meter and its credit stay")
-    .argument('<consumer-number>')
+    .argument('<consumerNumber>')
     .argument('<account>', "the account's mobile number or e-mail address")
     .action(async (consumerNumber: string, identifier: string) => {
       await callBackOffice('POST', `${pathOf(consumerNumber)}/remove`, {

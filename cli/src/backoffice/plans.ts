@@ -64,7 +64,7 @@ export function addPlanCommands(program: Command): void {
 
   plans
     .command('set')
-    .description('make a plan, change its wording, or add a rate to it')
+    .description('make a plan, change its terms, or add a rate to it')
     .argument('<id>', "the supplier's code for the plan")
     .option('--name <name>', 'as customers see it')
     .option('--benefit <text...>', 'the whole list of benefits')
@@ -75,7 +75,7 @@ export function addPlanCommands(program: Command): void {
     .option('--fixed-monthly <amount>', 'the fixed charge for a month')
     .addHelpText(
       'after',
-      '\nA new plan needs a name, a threshold and a rate that has begun. Later rates start\nafter today. Meters are not told: set the same tariff in the meter system.',
+      '\nA new plan needs a name, a threshold and a rate that has begun. Later rates start\nafter today. Meters are sent each new rate, by network or by a phone sync.',
     )
     .action(setPlan);
 }

@@ -2,13 +2,13 @@ import type { Command } from 'commander';
 
 const SETTINGS_HELP = `
 Settings come from the environment. Run it with none to see those that are
-required; docs/production.md explains them all.`;
+required; docs/install.md explains them.`;
 
 export function addServeCommand(program: Command): void {
   program
     .command('serve')
     .description(
-      'Run one production instance: the API, jobs and the meter network',
+      'run one production instance: the API, the desk, sweeps and the meter network',
     )
     .addHelpText('after', SETTINGS_HELP)
     .action(async () => {
@@ -19,7 +19,7 @@ export function addServeCommand(program: Command): void {
   program
     .command('rotate-key')
     .description(
-      "Seal every meter's keys with MASTER_KEY, so that OTHER_MASTER_KEYS can go",
+      "seal every meter's keys with MASTER_KEY, so that OTHER_MASTER_KEYS can go",
     )
     .addHelpText('after', SETTINGS_HELP)
     .action(async () => {

@@ -77,7 +77,7 @@ export function addImportCommands(program: Command): void {
   const imports = program
     .command('import')
     .description(
-      'bring in meters, readings, moves and replacements from CSV; safe to run twice',
+      'bring in meters, stock, readings, moves and replacements from CSV; safe to run twice',
     );
   const importing = (name: string, description: string, help: string) =>
     takingFile(imports.command(name))
