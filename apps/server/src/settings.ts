@@ -68,7 +68,7 @@ const reviewerSignIn = text
   )
   .transform(typed => ({ code: typed.slice(0, 6), lastDay: typed.slice(-10) }));
 
-/** Keyed by the environment's own names; docs/production.md explains each. */
+/** Keyed by the environment's own names; docs/install.md and docs/production.md explain them. */
 const settingsSchema = z.object({
   PORT: port.default(3000),
   HOST: text.default('127.0.0.1'),
