@@ -75,9 +75,9 @@ export const creditView = (
   row: CreditRow,
   now: Date,
 ): GuestCreditView & CreditDetails => ({
+  creditTotal: moneyText(row.creditTotal),
   ...guestCreditView(row, now),
   waitingCredit: moneyText(row.waitingCredit),
-  creditTotal: moneyText(row.creditTotal),
   refusedCredit: moneyText(refusedPart(row)),
   supplierReason: row.supplierReason,
 });

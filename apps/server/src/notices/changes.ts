@@ -39,7 +39,7 @@ export async function noteBalances(
       lowest: ['bigint', ({ before, after }) => Math.min(before, after)],
     })}
     where lowest <= (select max(low_balance_default) from plans)
-      or (lowest < (select max(low_balance_threshold) from users) and lowest < (
+      or ((lowest < (select max(low_balance_threshold) from users)) is true and lowest < (
         select max(low_balance_threshold) from meter_links join users on users.id = user_id
         where meter_links.supply_id = given.supply_id))`,
   );

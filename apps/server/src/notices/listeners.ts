@@ -1,8 +1,9 @@
 import { daysLeft } from '@smart-gas-meter/domain/daysLeft';
 import type { Money } from '@smart-gas-meter/domain/money';
 import { creditPosition } from '@smart-gas-meter/domain/creditPosition';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
+import { isAmong } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
 import { creditColumns, creditView } from '../ledger/creditView';
 import type { Services } from '../services';
@@ -35,7 +36,7 @@ const readAccounts = (tx: Queryable, supplyIds: string[]) =>
     })
     .from(meterLinks)
     .innerJoin(users, eq(users.id, meterLinks.userId))
-    .where(inArray(meterLinks.supplyId, supplyIds))
+    .where(isAmong(meterLinks.supplyId, 'uuid', supplyIds))
     .for('key share', { skipLocked: true });
 
 export async function readListeners(
@@ -55,7 +56,7 @@ export async function readListeners(
       recentUse: recentUse(today, settings.TIME_ZONE),
     })
     .from(meters)
-    .where(inArray(meters.id, supplyIds));
+    .where(isAmong(meters.id, 'uuid', supplyIds));
   const linked = groupBy(
     await readAccounts(tx, supplyIds),
     ({ supplyId }) => supplyId,
@@ -69,10 +70,10 @@ export async function readListeners(
         supplyId: id,
         figures: `${credit.balance} ${credit.creditTotal}`,
         situation: {
-          ...creditPosition({ views: [view], lowBalanceThreshold: threshold }),
           meterId: id,
+          ...creditPosition({ views: [view], lowBalanceThreshold: threshold }),
           threshold,
-          daysLeft: daysLeft({ ...credit, ...supply }, now),
+          daysLeft: daysLeft({ recentUse: supply.recentUse, ...credit }, now),
         },
       };
     };
@@ -83,14 +84,14 @@ export async function readListeners(
     );
     return [
       {
-        ...seenWith(holder?.threshold),
         userId: null,
+        ...seenWith(holder?.threshold),
         getsNotices: false,
         getsMessages: holder?.notifyOn === false ? 'GasOffAndOn' : 'All',
       },
       ...accounts.map((account): Listener => ({
-        ...seenWith(account.threshold),
         userId: account.userId,
+        ...seenWith(account.threshold),
         getsNotices: account.notifyOn,
         getsMessages: account.notifyOn && account !== holder ? 'All' : 'None',
       })),

@@ -1,6 +1,6 @@
 import { inArray, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
-import { givenRows } from '../adapters/givenRows';
+import { givenRows, isAmong } from '../adapters/givenRows';
 import {
   lockUnsent,
   queueMessages,
@@ -68,7 +68,7 @@ async function review(services: Services, tx: Queryable, changes: Change[]) {
   const told = await tx
     .select()
     .from(warnings)
-    .where(inArray(warnings.supplyId, supplyIds));
+    .where(isAmong(warnings.supplyId, 'uuid', supplyIds));
   const lastTold = new Map(told.map(row => [whose(row), row]));
   const allUnsent = await lockUnsent(tx, supplyIds);
   const unsentByKey = new Map(allUnsent.map(row => [row.key, row]));
@@ -84,8 +84,8 @@ async function review(services: Services, tx: Queryable, changes: Change[]) {
           roseTo >= listener.situation.threshold,
       );
       return {
-        ...listener,
         last,
+        ...listener,
         unsent,
         ...decide(listener, { last, unsent, recovered }),
       };
@@ -138,7 +138,7 @@ export async function reviewChanges(
       await tx.execute(sql`select pg_advisory_xact_lock(hashtext('notices'))`);
       const taken = await tx
         .delete(supplyChanges)
-        .where(inArray(supplyChanges.supplyId, suppliesOf(changes)))
+        .where(isAmong(supplyChanges.supplyId, 'uuid', suppliesOf(changes)))
         .returning();
       if (taken.length > 0) await review(services, tx, taken);
     });

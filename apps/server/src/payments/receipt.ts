@@ -58,7 +58,7 @@ export async function readReceipt(
     ? await receiptById(db).execute({ id, gatewayRef: gatewayRefOf(id) })
     : [];
   if (!receipt) throw paymentNotFound();
-  return { ...receipt, id: id.toLowerCase() };
+  return { id: id.toLowerCase(), ...receipt };
 }
 
 /** A guest's receipt lasts while money or credit is unaccounted for, and a week more. */
@@ -87,8 +87,8 @@ export function paymentView(receipt: Receipt, now: Date): Payment {
   const balanceAfter = token?.balanceAfter ?? null;
   const meter = guestCreditView(receipt.meter, now);
   return {
-    ...paymentRecord(receipt),
     id: receipt.id,
+    ...paymentRecord(receipt),
     meterId: payment.supplyId,
     serial,
     userId: payment.userId,

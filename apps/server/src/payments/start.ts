@@ -123,8 +123,8 @@ function recordPayment({ db, clock, settings }: Services, order: Order) {
     const id = randomUUID();
     const now = clock.now();
     const [payment] = await insertPayment(tx).execute({
-      ...order,
       id,
+      ...order,
       reference: newReference(),
       gatewayRef: gatewayRefOf(id),
       amount: wholeMoney(order.amount),
@@ -152,9 +152,9 @@ async function openCheckout(services: Services, payment: PaymentRow) {
   const expiresAt = later(clock.now(), CHECKOUT_LIFE_MS);
   const opened = await unlessGatewayFails(services, async () => {
     const checkoutUrl = await gateway.open({
+      lifeMs: CHECKOUT_LIFE_MS,
       ...(await gatewayRecordOf(db, payment)),
       returnUrl: settings.PUBLIC_URL + CHECKOUT_RETURN_PATH,
-      lifeMs: CHECKOUT_LIFE_MS,
     });
     await executePrepared(
       db,

@@ -19,8 +19,8 @@ const paidIn = (
   witness: Witness,
 ) =>
   ({
-    ...witness,
     from: method,
+    ...witness,
     cause: 'Paid',
     causeKey: `paid:${reference}`,
   }) as const;
@@ -60,7 +60,7 @@ const forPayment =
     issue(
       services,
       db,
-      { ...payment, paymentId: payment.id, paidAt: witness.at },
+      { paymentId: payment.id, ...payment, paidAt: witness.at },
       paidIn(payment, witness),
     );
 

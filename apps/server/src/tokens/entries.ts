@@ -25,9 +25,9 @@ const whereCreditIs = ({ withdrawnTo }: TokenRow) =>
   withdrawnTo === 'Owed' ? 'Owed' : withdrawnTo ? 'WrittenOff' : 'Waiting';
 
 export const deliveryEntry = (token: TokenRow, reason: Reason): NewEntry => ({
-  ...creditOf(token),
-  ...reason,
   from: whereCreditIs(token),
   to: 'Meter',
+  ...creditOf(token),
+  ...reason,
   causeKey: `delivered:${token.id}`,
 });

@@ -66,18 +66,19 @@ export function tokenIssuing(name: string, steps: Record<string, SQL>) {
     source: Source,
   ): Promise<boolean> => {
     const { device, tid, amount } = order;
-    const token = {
-      ...order,
-      ...(await services.tokenIssuer.issue(device, tid, amount)),
-      deviceId: device.id,
-    };
-    const entry: NewEntry = { ...creditOf(token), ...source, to: 'Waiting' };
+    const { digits, credited } = await services.tokenIssuer.issue(
+      device,
+      tid,
+      amount,
+    );
+    const token = { digits, ...order, credited, deviceId: device.id };
+    const entry: NewEntry = { to: 'Waiting', ...creditOf(token), ...source };
     const [stored] = await statement(db).execute({
+      entries: JSON.stringify([entry]),
       ...token,
       issuedAt: source.at,
       sendAt: later(source.at, FIRST_RETRY_MS),
       textAt: later(source.at, TEXT_AFTER_MS),
-      entries: JSON.stringify([entry]),
     });
     if (!stored) return false;
     afterCommit(db, () =>
