@@ -72,10 +72,9 @@ export async function noteEarlyReturn(
 export const isUnexplained = sql`discrepancies.resolved_at is null and not exists (
   select from payments where payments.gateway_ref = discrepancies.gateway_ref
     and case discrepancies.kind
-      when 'WrongAmount' then payments.paid_at is not null
-      when 'NotCredited' then payments.paid_at is not null
       when 'Held' then payments.status <> 'Pending'
       when 'TakenBack' then payments.paid_at is null
+      else payments.paid_at is not null
     end)`;
 
 const discrepancyView = (

@@ -6,6 +6,7 @@ import { takeBackup } from '../testing/testBackup';
 import { addMeter } from '../testing/testMeters';
 import { startPaymentServer } from '../testing/testPayments';
 import { addUser } from '../testing/testUsers';
+import { rebuildOrList } from './rebuild';
 
 let server;
 let meter;
@@ -234,6 +235,11 @@ test('forgotten cash shows in the audit, keeps its TID, and gets the same digits
   expect((await server.pay(meter)).creditToken.token).not.toBe(cash.token);
 
   const { payment } = await post(`discrepancies/${cash.reference}/credit`);
+  // As a read of the gateway's list does, if it began just before that.
+  await rebuildOrList(
+    server.services,
+    await server.gateway.read(cash.gatewayRef),
+  );
 
   expect(payment).toMatchObject({ method: 'Cash', token: cash.token });
   await expectMeterToEndWith(2 * 500_02624);
