@@ -18,6 +18,7 @@ const everyBuildReads = [
   'scripts',
   'packages',
 ];
+const look = ['apps/mobile/web/look.css', 'apps/mobile/src/assets/fonts'];
 const vite = config => [
   'node_modules/vite/bin/vite.js',
   'build',
@@ -33,11 +34,11 @@ const builds = {
   },
   app: { reads: ['apps/mobile'], runs: vite('apps/mobile/web/vite.config.ts') },
   desk: {
-    reads: ['apps/desk', 'apps/mobile/src/assets/fonts'],
+    reads: ['apps/desk', ...look],
     runs: vite('apps/desk/vite.config.ts'),
   },
   page: {
-    reads: ['apps/sandbox', 'apps/mobile/src/assets/fonts'],
+    reads: ['apps/sandbox', ...look],
     runs: vite('apps/sandbox/page/vite.config.ts'),
   },
 };

@@ -11,7 +11,7 @@ const WORDS: Record<
   { templates: Templates; days(count: number): string }
 > = { en, hi };
 
-export const MESSAGE_KINDS = Object.keys(en.templates) as MessageKind[];
+export const MESSAGE_KINDS = Object.keys(WORDS.en.templates) as MessageKind[];
 
 /** Fills each blank of a template with what `fill` gives for its name. */
 export const fillTemplate = (
