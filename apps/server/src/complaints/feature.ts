@@ -9,8 +9,8 @@ import { dropUnusedPhotos } from './photos/store';
 import { complaints, STAGES } from './tables';
 import { changeComplaint } from './timeline';
 
-/** LEAK_CONTACTS may name someone who has not been paged about a leak that still waits. */
-async function pageNewContacts(services: Services) {
+/** LEAK_CONTACTS may have changed since a leak that still waits was reported. */
+async function pagePresentContacts(services: Services) {
   const { id, stage, canWait, takenBy } = complaints;
   const waiting = await services.db
     .select({ id })
@@ -28,7 +28,7 @@ export const complaintsFeature: Feature = {
     photoRoutes(api, services);
   },
   async start(services) {
-    await pageNewContacts(services);
+    await pagePresentContacts(services);
     return async () => {};
   },
   async sweep(services) {

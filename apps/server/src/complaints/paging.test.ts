@@ -88,7 +88,7 @@ describe('a leak', () => {
     expect(await pagedAfter(10, complaint)).toEqual([]);
   });
 
-  test('that still waits at a restart pages a new contact at once, and the others in their turn', async () => {
+  test('that still waits at a restart pages a new contact at once, a kept one in their turn, and a removed one never', async () => {
     const { body: leak } = await asha.raise(LEAK);
     await sentAfter(0, leak);
     const { services, settings } = server;
@@ -97,11 +97,11 @@ describe('a leak', () => {
       ...services,
       settings: {
         ...settings,
-        LEAK_CONTACTS: [...settings.LEAK_CONTACTS, added],
+        LEAK_CONTACTS: [settings.LEAK_CONTACTS[0], added],
       },
     });
     expect(await pagedAfter(1, leak)).toEqual([added.value]);
-    expect(await pagedAfter(9, leak)).toEqual(CONTACTS);
+    expect(await pagedAfter(9, leak)).toEqual([CONTACTS[0]]);
   });
 });
 

@@ -1,7 +1,11 @@
 import { isOpen } from '@smart-gas-meter/domain/complaintStates';
 import { MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { Queryable } from '../adapters/database';
-import { queueMessages, withdrawMessages } from '../messages/outbox';
+import {
+  queueMessages,
+  withdrawFromOthers,
+  withdrawMessages,
+} from '../messages/outbox';
 import type { Services } from '../services';
 import { referenceOf } from './reference';
 import type { FullComplaint } from './views';
@@ -29,10 +33,12 @@ export async function pageStaff(
   if (before && needsPaging(before) && !(isWanted && isAtSameAddress))
     await withdrawMessages(tx, [key]);
   if (!isWanted) return;
+  const contacts = services.settings.LEAK_CONTACTS;
+  await withdrawFromOthers(tx, key, contacts);
   await queueMessages(
     services,
     tx,
-    services.settings.LEAK_CONTACTS.map(to => ({
+    contacts.map(to => ({
       key,
       to,
       content: {

@@ -1,5 +1,13 @@
 import { DAY_MS, later } from '@smart-gas-meter/domain/time';
-import { and, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  inArray,
+  isNotNull,
+  notInArray,
+  eq,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { afterCommit, type Queryable } from '../adapters/database';
 import { givenRows } from '../adapters/givenRows';
 import type { Services } from '../services';
@@ -92,14 +100,31 @@ export const lockUnsent = (
   supplyIds: string[],
 ): Promise<Unsent[]> => selectUnsent(tx, inArray(outbox.supplyId, supplyIds));
 
+async function dropUnsent(tx: Queryable, which: SQL): Promise<void> {
+  const unsent = selectUnsent(tx, which).as('unsent');
+  await tx
+    .delete(outbox)
+    .where(inArray(outbox.id, tx.select({ id: unsent.id }).from(unsent)));
+}
+
 /** Drops what is still to be sent under these keys. Call it in the transaction that makes it untrue. */
 export async function withdrawMessages(
   tx: Queryable,
   keys: string[],
 ): Promise<void> {
   if (keys.length === 0) return;
-  const unsent = selectUnsent(tx, inArray(outbox.key, keys)).as('unsent');
-  await tx
-    .delete(outbox)
-    .where(inArray(outbox.id, tx.select({ id: unsent.id }).from(unsent)));
+  await dropUnsent(tx, inArray(outbox.key, keys));
+}
+
+/** Drops what is still to be sent under a key to any address but these. */
+export function withdrawFromOthers(
+  tx: Queryable,
+  key: string,
+  kept: Contact[],
+) {
+  const addresses = kept.map(({ value }) => value);
+  return dropUnsent(
+    tx,
+    sql`${eq(outbox.key, key)} and ${notInArray(outbox.address, addresses)}`,
+  );
 }
