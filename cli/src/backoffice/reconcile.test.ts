@@ -53,6 +53,20 @@ const ask = async ({ gatewayRef }, act, fields) =>
     )
   ).body;
 
+const listed = async () =>
+  (await server.backOffice('GET', '/backoffice/discrepancies')).body.items;
+
+/** Gives the kind of each entry, which can be neither credited nor refunded. */
+async function resolveAll() {
+  const kinds = {};
+  for (const entry of await listed()) {
+    for (const act of ['credit', 'refund'])
+      expect((await ask(entry, act)).code).toBe('CannotSettle');
+    kinds[entry.reference] = (await ask(entry, 'resolve')).kind;
+  }
+  return kinds;
+}
+
 async function takenAfterCancel() {
   const payment = await server.cancel(await server.startPayment(meter));
   await server.simulated.bankTakesMoney(payment.gatewayRef);
@@ -80,7 +94,7 @@ test('a file agrees by either reference, as a clerk might save it', async () => 
   expect([status, out]).toEqual([0, expect.stringContaining('agree')]);
 });
 
-test('each difference is named, both ways', async () => {
+test('each difference is named, both ways, and waits for a person once', async () => {
   const paid = [];
   while (paid.length < 4) paid.push((await server.pay(meter)).reference);
   const [short, twice, returned, missing] = paid;
@@ -92,10 +106,8 @@ test('each difference is named, both ways', async () => {
     'ORDER-77,120',
   ];
 
-  const { out, status } = await reconcile(
-    `reference,amount\n${rows.join('\n')}`,
-    '--json',
-  );
+  const file = `reference,amount\n${rows.join('\n')}`;
+  const { out, status } = await reconcile(file, '--json');
 
   expect(status).toBe(1);
   expect(
@@ -112,6 +124,17 @@ test('each difference is named, both ways', async () => {
     [missing]: 'NotSettled',
     'ORDER-77': 'UnknownPayment',
   });
+
+  await reconcile(file);
+  expect(await server.faults()).toHaveLength(4);
+  expect(await resolveAll()).toEqual({
+    [short]: 'WrongAmountInFile',
+    [twice]: 'WrongAmountInFile',
+    [returned]: 'TakenBackInFile',
+    'ORDER-77': 'UnknownPaymentInFile',
+  });
+  await reconcile(file);
+  expect(await listed()).toEqual([]);
 });
 
 test('the days can be given, and a bad row or date stops the comparison', async () => {
@@ -197,6 +220,7 @@ test.each([['50000'], ['500', '500']])(
     const { out } = await reconcile(`reference,amount\n${rows.join('\n')}`);
     expect(out).toContain(`${payment.reference}  WrongAmount`);
     expect((await ask(payment, 'credit')).code).toBe('NotFound');
+    expect(Object.keys(await resolveAll())).toHaveLength(amounts.length - 1);
   },
 );
 

@@ -16,7 +16,12 @@ import { askForRefund, completeRefund, recordIntent } from './refunds';
 import { recordRefunded } from './settleRefund';
 import { findByGatewayRef, settle } from './settle';
 import { creditPayment, recordOwed } from './success';
-import { canBeSettled, discrepancies, type PaymentRow } from './tables';
+import {
+  canBeSettled,
+  discrepancies,
+  FILE_KINDS,
+  type PaymentRow,
+} from './tables';
 import { lockPayment } from './tids';
 
 // Money that came and made no token is credited or refunded, once. Either marks
@@ -48,14 +53,15 @@ export async function findDiscrepancy(
         eq(discrepancies.gatewayRef, name),
         eq(discrepancies.reference, readReference(name)),
       ),
-    );
+    )
+    .orderBy(inArray(discrepancies.kind, FILE_KINDS));
   if (!found)
     throw new Refusal(404, 'NotFound', 'There is no such discrepancy.');
   if (!(await db.$count(discrepancies, isThisOpen(found))))
     throw alreadySettled();
   if (!canBeSettled(found.kind))
     throw refuse(
-      'The gateway holds this money back, or has returned it. Deal with it there, then resolve it.',
+      'This money is held back, returned or wrongly settled. Deal with it at the gateway, then resolve it.',
     );
   return found;
 }

@@ -102,7 +102,45 @@ const isReturnedInFull = sql`exists (select from discrepancies
   where discrepancies.gateway_ref = payments.gateway_ref
     and discrepancies.kind = 'TakenBack' and discrepancies.amount >= payments.amount)`;
 
-/** Holds a file against our payments, both ways. Money that made no token is also listed as a discrepancy. */
+/** For a query that has `filed`: how each of its payments differs from ours, if it does. */
+const filedAgainstOurs = sql`
+  select filed.reference, gateway_ref, settled,
+    case when paid_at is null then 0 else amount end as paid,
+    case
+      when id is null then case when settled <> 0 then 'UnknownPayment' end
+      when paid_at is null then case when ${isReturnedInFull} then null
+        when settled between 1 and amount then 'NotCredited' when settled <> 0 then 'WrongAmount' end
+      when taken not in (0, amount) and settled <> amount then 'WrongAmount'
+      when settled < least(taken, amount) and status <> 'Refunded' then 'TakenBack'
+    end as kind
+  from filed left join payments on payments.reference = filed.reference and method = 'Gateway'`;
+
+/**
+ * Lists what only the processor can put right, unless the gateway has told us of it.
+ * An entry is named by what it says, so a file that is checked again adds and reopens nothing.
+ * A hundred times the amount is a file in paise, which would list every payment.
+ */
+async function noteOtherDifferences(
+  { db, clock, settings }: Services,
+  settlementId: string,
+): Promise<void> {
+  await db.execute(sql`
+    with filed as (${filed(settlementId)}), found as (${filedAgainstOurs})
+    insert into discrepancies (gateway_ref, reference, kind, gateway_status, amount, currency, noticed_at)
+    select 'file_' || left(md5(concat_ws(' ', kind, settled, reference)), 20), reference,
+      kind || 'InFile', 'in the settlement file', settled, ${settings.CURRENCY}, ${clock.now()}
+    from found
+    where kind <> 'NotCredited'
+      and not exists (select from payments
+        where payments.reference = found.reference and payments.amount * 100 = abs(settled))
+      and not exists (select from discrepancies as known
+        where known.gateway_ref = coalesce(found.gateway_ref, found.reference)
+          and (found.gateway_ref is null or (known.kind = found.kind and (known.kind = 'TakenBack' or paid = 0))))
+    order by 1
+    on conflict do nothing`);
+}
+
+/** Holds a file against our payments, both ways, and lists what its rows show as discrepancies. */
 export async function compareSettlement(
   services: Services,
   settlementId: string,
@@ -113,18 +151,10 @@ export async function compareSettlement(
   const start = from && calendar.startOf(from);
   const end = to && calendar.startOf(addDays(to, 1));
   await noteUnpaidMoney(services, settlementId);
+  await noteOtherDifferences(services, settlementId);
   const { rows } = await db.execute<Found>(sql`
     with filed as (${filed(settlementId)}), compared as (
-      select filed.reference, gateway_ref, settled,
-        case when paid_at is null then 0 else amount end as paid,
-        case
-          when id is null then case when settled <> 0 then 'UnknownPayment' end
-          when paid_at is null then case when ${isReturnedInFull} then null
-            when settled between 1 and amount then 'NotCredited' when settled <> 0 then 'WrongAmount' end
-          when taken not in (0, amount) and settled <> amount then 'WrongAmount'
-          when settled < least(taken, amount) and status <> 'Refunded' then 'TakenBack'
-        end as kind
-      from filed left join payments on payments.reference = filed.reference and method = 'Gateway'
+      ${filedAgainstOurs}
       union all
       select reference, gateway_ref, 0, amount, 'NotSettled' from payments
       where paid_at >= ${start} and created_at >= ${start} and created_at < ${end}

@@ -104,6 +104,13 @@ export const isStillOpen = inArray(payments.status, ['Created', 'Pending']);
 /** Joins a payment to its present token. */
 export const isTokenOfPayment = sql`${creditTokens.paymentId} = ${payments.id} and ${hasNoSuccessor}`;
 
+/** Only a settlement file shows these, and only the processor can put them right. */
+export const FILE_KINDS = [
+  'WrongAmountInFile',
+  'TakenBackInFile',
+  'UnknownPaymentInFile',
+] as const;
+
 export const DISCREPANCY_KINDS = [
   'WrongAmount',
   'Held',
@@ -115,17 +122,19 @@ export const DISCREPANCY_KINDS = [
   'NotCredited',
   /** Cash or goodwill that a restore forgot. */
   'LostCredit',
+  ...FILE_KINDS,
 ] as const;
 export type DiscrepancyKind = (typeof DISCREPANCY_KINDS)[number];
 
-/** Money that the gateway is holding, or has taken back, is not ours to credit or refund. */
+/** Money that the gateway is holding, or that must be put right at the processor, is not ours to credit or refund. */
 export const canBeSettled = (kind: DiscrepancyKind) =>
-  kind !== 'Held' && kind !== 'TakenBack';
+  !['Held', 'TakenBack', ...FILE_KINDS].includes(kind);
 
 /** Money that the gateway holds, or has given back, in a way that our records do not explain. */
 export const discrepancies = pgTable(
   'discrepancies',
   {
+    /** One of `FILE_KINDS` has a name of its own here, since its payment may have other entries. */
     gatewayRef: text().primaryKey(),
     kind: text({ enum: DISCREPANCY_KINDS }).notNull(),
     /** Ours, or the gateway's copy of it for a payment that we do not know. */

@@ -45,6 +45,9 @@ const DIFFERENCES: Record<Difference['kind'], string> = {
   UnknownMeter: 'It was paid for a meter that we do not know',
   NotCredited: 'It was settled, and never credited',
   LostCredit: 'A restored backup lacks this cash or goodwill',
+  WrongAmountInFile: 'It was settled twice, or for another amount',
+  TakenBackInFile: 'The processor returned money that is still credited',
+  UnknownPaymentInFile: 'It was settled, and we have no record of it',
 };
 
 export const MONEY_LISTS = {
@@ -81,7 +84,7 @@ export const MONEY_LISTS = {
   differences: workList({
     name: 'Settlement differences',
     remedy:
-      'The gateway or a settlement file shows money that our records do not explain. Finance credits it, refunds it, or says how it was put right. What only the processor can explain stays in the report under Uploads.',
+      'The gateway or a settlement file shows money that our records do not explain. Finance credits it, refunds it, or says how it was put right. A payment that a file lacks shows only in its report under Uploads.',
     load: (query: Paging) =>
       api.GET('/backoffice/discrepancies', { params: { query } }),
     columns: {
