@@ -9,6 +9,7 @@ import {
 import { Option, type Command } from 'commander';
 import { CommandError } from '../commandError';
 import { callBackOffice, printJson } from './client';
+import { earlierCustomer } from './earlierCustomer';
 import { addListCommand } from './listCommand';
 import { requestIdFor, takingRequestId } from './requestId';
 
@@ -120,7 +121,9 @@ export function addConsumerCommands(program: Command): void {
   );
 
   calling<DetailsResult>(
-    takingDetails(about('set', "change the present customer's details")),
+    takingDetails(about('set', "change a customer's details")).addOption(
+      earlierCustomer(),
+    ),
     {
       method: 'PATCH',
       path: ofConsumer(''),

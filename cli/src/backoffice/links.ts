@@ -1,6 +1,11 @@
 import type { LinkList } from '@smart-gas-meter/server/back-office/links';
 import type { Command } from 'commander';
 import { callBackOffice, printTable } from './client';
+import { earlierCustomer } from './earlierCustomer';
+
+interface Options {
+  meterId?: string;
+}
 
 const pathOf = (consumerNumber: string) =>
   `/backoffice/links/${encodeURIComponent(consumerNumber)}`;
@@ -14,10 +19,13 @@ export function addLinkCommands(program: Command): void {
     .command('list')
     .description("list the accounts linked to a consumer's meter")
     .argument('<consumerNumber>')
-    .action(async (consumerNumber: string) => {
+    .addOption(earlierCustomer())
+    .action(async (consumerNumber: string, { meterId }: Options) => {
+      const query =
+        meterId === undefined ? '' : `?${new URLSearchParams({ meterId })}`;
       const reply = await callBackOffice<LinkList>(
         'GET',
-        pathOf(consumerNumber),
+        pathOf(consumerNumber) + query,
       );
       printTable(
         reply.links.map(({ user, linkedAt }) => ({
@@ -34,10 +42,18 @@ export function addLinkCommands(program: Command): void {
     .description("remove one account's link; the meter and its credit stay")
     .argument('<consumerNumber>')
     .argument('<account>', "the account's mobile number or e-mail address")
-    .action(async (consumerNumber: string, identifier: string) => {
-      await callBackOffice('POST', `${pathOf(consumerNumber)}/remove`, {
-        identifier,
-      });
-      console.log('Link removed.');
-    });
+    .addOption(earlierCustomer())
+    .action(
+      async (
+        consumerNumber: string,
+        identifier: string,
+        { meterId }: Options,
+      ) => {
+        await callBackOffice('POST', `${pathOf(consumerNumber)}/remove`, {
+          identifier,
+          meterId,
+        });
+        console.log('Link removed.');
+      },
+    );
 }

@@ -18,7 +18,11 @@ export function changeDetails(supply: Supply) {
     Object.entries(typed).filter(([detail, value]) => value !== before[detail]);
   const callWith = (typed: Record<string, string>) => ({
     params: { path: supply },
-    body: { ...Object.fromEntries(changesIn(typed)), note: typed.note },
+    body: {
+      ...Object.fromEntries(changesIn(typed)),
+      meterId: supply.meterId,
+      note: typed.note,
+    },
   });
   return act({
     title: 'Change details',

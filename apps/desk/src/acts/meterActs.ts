@@ -1,4 +1,5 @@
 import { api, because, dataOf } from '../networking/api';
+import type { Supply } from '../networking/records';
 import { money } from '../utils/format';
 import { act, WHY } from './act';
 
@@ -48,7 +49,10 @@ export const acceptFromMeter = (
     },
   });
 
-export const removeLink = (consumerNumber: string, identifier: string) =>
+export const removeLink = (
+  { consumerNumber, meterId }: Supply,
+  identifier: string,
+) =>
   act({
     title: 'Unlink this account',
     call: 'POST /backoffice/links/{consumerNumber}/remove',
@@ -59,7 +63,7 @@ export const removeLink = (consumerNumber: string, identifier: string) =>
     async run({ why }) {
       await api.POST('/backoffice/links/{consumerNumber}/remove', {
         params: { path: { consumerNumber } },
-        body: { identifier },
+        body: { identifier, meterId },
         headers: because(why),
       });
       return `${identifier} is unlinked.`;

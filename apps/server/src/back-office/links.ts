@@ -8,8 +8,8 @@ import { instantText } from '../http/schemas';
 import type { Services } from '../services';
 import { requireContact } from '../users/identifier';
 import { users } from '../users/tables';
-import { hasNumber, requireMeter } from '../supplies/meterRecords';
-import { consumerParams } from '../supplies/schemas';
+import { isSupplyAt, requireMeter } from '../supplies/meterRecords';
+import { consumerParams, whichSupply } from '../supplies/schemas';
 import { meterLinks } from '../supplies/tables';
 
 const config = { access: 'backOffice', role: 'Agent' } as const;
@@ -21,8 +21,8 @@ export type LinkList = z.output<typeof linkListSchema>;
 
 /** For when a tenant leaves, or a code reached the wrong person. */
 export function linkRoutes(api: Api, { db, settings }: Services): void {
-  const meterIdOf = async (consumerNumber: string) =>
-    (await requireMeter(db, hasNumber(consumerNumber))).id;
+  const meterIdOf = async (consumerNumber: string, meterId?: string) =>
+    (await requireMeter(db, isSupplyAt(consumerNumber, meterId))).id;
 
   api.get(
     '/backoffice/links/:consumerNumber',
@@ -31,15 +31,17 @@ export function linkRoutes(api: Api, { db, settings }: Services): void {
       schema: {
         summary: "The accounts linked to a consumer's meter",
         params: consumerParams,
+        querystring: z.object(whichSupply),
         response: { 200: linkListSchema },
       },
     },
-    async ({ params }) => {
+    async ({ params, query }) => {
+      const meterId = await meterIdOf(params.consumerNumber, query.meterId);
       const rows = await db
         .select({ user: users, linkedAt: meterLinks.linkedAt })
         .from(meterLinks)
         .innerJoin(users, eq(users.id, meterLinks.userId))
-        .where(eq(meterLinks.supplyId, await meterIdOf(params.consumerNumber)))
+        .where(eq(meterLinks.supplyId, meterId))
         .orderBy(meterLinks.linkedAt);
       return {
         links: rows.map(({ user, linkedAt }) => ({
@@ -57,13 +59,13 @@ export function linkRoutes(api: Api, { db, settings }: Services): void {
       schema: {
         summary: "Removes one account's link to a consumer's meter",
         params: consumerParams,
-        body: z.object({ identifier: typedIdentifier }),
+        body: z.object({ identifier: typedIdentifier, ...whichSupply }),
         response: { 200: z.object({}) },
       },
     },
     async ({ params, body }) => {
       const { kind, value } = requireContact(settings, body.identifier);
-      const meterId = await meterIdOf(params.consumerNumber);
+      const meterId = await meterIdOf(params.consumerNumber, body.meterId);
       const account = db
         .select({ id: users.id })
         .from(users)

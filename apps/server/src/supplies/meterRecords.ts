@@ -9,6 +9,12 @@ import { installations, isLastInstallation, meters, supplies } from './tables';
 export const hasNumber = (consumerNumber: string | SQLWrapper) =>
   sql`${eq(meters.consumerNumber, consumerNumber)} and ${isNull(meters.closedAt)}`;
 
+/** For a query on `meters`: one of a consumer number's supplies, open or closed; by default the open one. */
+export const isSupplyAt = (consumerNumber: string, meterId?: string) =>
+  meterId
+    ? sql`${eq(meters.consumerNumber, consumerNumber)} and ${eq(meters.id, meterId)}`
+    : hasNumber(consumerNumber);
+
 /** For a query on `meters`: the supply that this device is on now. */
 export const hasSerial = (serial: string) =>
   sql`${meters.id} = (

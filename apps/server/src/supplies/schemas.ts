@@ -27,3 +27,10 @@ export const meterQuerySchema = z.object({
 });
 
 export const consumerParams = z.object({ consumerNumber: typedConsumerNumber });
+
+export const whichSupply = {
+  meterId: z
+    .guid()
+    .optional()
+    .describe("An earlier customer's supply; by default, the present one's"),
+};

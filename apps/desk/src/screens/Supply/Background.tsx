@@ -13,9 +13,10 @@ import { StatusTag } from '../Complaints/StatusTag';
 const span = (from: string, to: string | null) =>
   to ? `${day(from)} to ${day(to)}` : `Since ${day(from)}`;
 
-function LinkedAccounts({ consumerNumber }: { consumerNumber: string }) {
+function LinkedAccounts({ supply }: { supply: Supply }) {
+  const { consumerNumber, meterId } = supply;
   const query = useApi('get', '/backoffice/links/{consumerNumber}', {
-    params: { path: { consumerNumber } },
+    params: { path: { consumerNumber }, query: { meterId } },
   });
   return (
     <Panel title="App accounts">
@@ -26,9 +27,7 @@ function LinkedAccounts({ consumerNumber }: { consumerNumber: string }) {
             return (
               <div key={user.id} className="spread">
                 <div>{twoLines(phone(account), span(linkedAt, null))}</div>
-                <ActButton act={removeLink(consumerNumber, account)}>
-                  Unlink
-                </ActButton>
+                <ActButton act={removeLink(supply, account)}>Unlink</ActButton>
               </div>
             );
           })
@@ -78,9 +77,7 @@ export function Background({ supply }: { supply: Supply }) {
           </div>
         ))}
       </Panel>
-      {!supply.closedAt && (
-        <LinkedAccounts consumerNumber={supply.consumerNumber} />
-      )}
+      <LinkedAccounts supply={supply} />
       {others.length > 0 && (
         <Panel title="Other tenants">
           {others.map(({ meterId, customerName, openedAt, closedAt }) => (

@@ -16,6 +16,7 @@ export function SupplyActs({ supply }: { supply: Supply }) {
     const isEmpty = supply.tenancies.every(({ closedAt }) => closedAt);
     return (
       <>
+        <ActButton act={changeDetails(supply)} look="plain" />
         {isEmpty && <ActButton act={recordMoveIn(supply)} look="plain" />}
         {Number(supply.owed) !== 0 && (
           <ActButton act={settleWithLeaver(supply)} look="main">

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../../adapters/database';
 import { passComplaintsTo } from '../../complaints/newMobile';
 import { payments } from '../../payments/tables';
+import { isSupplyAt, lockMeter } from '../../supplies/meterRecords';
 import { meterLinks, supplies } from '../../supplies/tables';
 import { users } from '../../users/tables';
 import type { Act } from './act';
@@ -52,13 +53,16 @@ export async function saveDetails(
 
 type DetailsOrder = Omit<Details, 'customerName'> & {
   consumerNumber: string;
+  meterId?: string;
   name?: string;
 };
 
 export const changeDetails: Act<DetailsOrder, DetailsResult> = {
   name: 'details',
-  async perform({ tx }, { consumerNumber, name, ...others }) {
-    const { meter } = await lockLivedInHome(tx, consumerNumber);
+  async perform({ tx }, { consumerNumber, meterId, name, ...others }) {
+    const { meter } = meterId
+      ? await lockMeter(tx, isSupplyAt(consumerNumber, meterId))
+      : await lockLivedInHome(tx, consumerNumber);
     const details = { ...others, customerName: name };
     return { linksEnded: await saveDetails(tx, meter, details) };
   },

@@ -6,6 +6,7 @@ import {
 import { z } from 'zod';
 import { decimal, storableText } from '../../http/schemas';
 import type { Services } from '../../services';
+import { whichSupply } from '../../supplies/schemas';
 import {
   addressField,
   balanceField,
@@ -40,11 +41,13 @@ export const moveFields = (services: Services) =>
     );
 
 export const detailsFields = (services: Services) =>
-  customer(services).refine(
-    ({ name, mobile, address, language }) =>
-      (name ?? mobile ?? address ?? language) !== undefined,
-    'Give a name, mobile, address or language',
-  );
+  customer(services)
+    .extend(whichSupply)
+    .refine(
+      ({ name, mobile, address, language }) =>
+        (name ?? mobile ?? address ?? language) !== undefined,
+      'Give a name, mobile, address or language',
+    );
 
 export const replacementFields = noted.extend({
   serial: serialField,
