@@ -14,7 +14,7 @@ CREATE TABLE "statement_findings" (
 	"note" text NOT NULL
 );--> statement-breakpoint
 ALTER TABLE "supplies" ALTER COLUMN "statement_due_at" DROP NOT NULL;--> statement-breakpoint
-ALTER TABLE "plans" ADD COLUMN "tax_rate" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "plans" ADD COLUMN "tax_rates" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "daily_usage" ADD COLUMN "estimates" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "readings" ADD COLUMN "span_ms" bigint;--> statement-breakpoint
 ALTER TABLE "statements" ADD COLUMN "first_day" date;--> statement-breakpoint

@@ -9,6 +9,16 @@ CREATE INDEX "complaints_by_time" ON "complaints" USING btree ("created_at","num
 CREATE INDEX "devices_tampered" ON "devices" USING btree ("serial") WHERE tamper;--> statement-breakpoint
 CREATE INDEX "ledger_entries_paid_in_or_out" ON "ledger_entries" USING btree ("at","id") WHERE (from_place in ('Gateway', 'Cash', 'Goodwill', 'Refunded') or to_place in ('Gateway', 'Cash', 'Goodwill', 'Refunded'));--> statement-breakpoint
 CREATE INDEX "supplies_of_number" ON "supplies" USING btree ("consumer_number","id");--> statement-breakpoint
-CREATE INDEX "supplies_by_whole_name" ON "supplies" USING btree ((btrim(regexp_replace(lower(regexp_replace(normalize(customer_name, NFKD), '[\u0300-\u036f\u0027\u2019\u200b-\u200f]', '', 'g')), '[\s.,/()-]+', ' ', 'g')) collate "C"));--> statement-breakpoint
-CREATE INDEX "supplies_by_second_name" ON "supplies" USING btree ((substr((btrim(regexp_replace(lower(regexp_replace(normalize(customer_name, NFKD), '[\u0300-\u036f\u0027\u2019\u200b-\u200f]', '', 'g')), '[\s.,/()-]+', ' ', 'g')) collate "C"), strpos((btrim(regexp_replace(lower(regexp_replace(normalize(customer_name, NFKD), '[\u0300-\u036f\u0027\u2019\u200b-\u200f]', '', 'g')), '[\s.,/()-]+', ' ', 'g')) collate "C"), ' ') + 1)));--> statement-breakpoint
-CREATE INDEX "supplies_by_last_name" ON "supplies" USING btree ((regexp_replace((btrim(regexp_replace(lower(regexp_replace(normalize(customer_name, NFKD), '[\u0300-\u036f\u0027\u2019\u200b-\u200f]', '', 'g')), '[\s.,/()-]+', ' ', 'g')) collate "C"), '^(.*) (.*)$', '\2 \1')));
+-- Only a UTF8 database can take accents off. An SQL_ASCII one sees a curly apostrophe as three bytes.
+CREATE FUNCTION plain_name(written text) RETURNS text LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+BEGIN
+  IF getdatabaseencoding() = 'UTF8' THEN
+    written := regexp_replace(normalize(written, NFKD), '[\u0300-\u036f\u0027\u2019\u200b-\u200f]', '', 'g');
+  ELSE
+    written := regexp_replace(written, '\u0027|\u00e2\u0080[\u0099\u008b-\u008f]', '', 'g');
+  END IF;
+  RETURN btrim(regexp_replace(lower(written), '[\s.,/()-]+', ' ', 'g'));
+END $$;--> statement-breakpoint
+CREATE INDEX "supplies_by_whole_name" ON "supplies" USING btree ((plain_name(customer_name) collate "C"));--> statement-breakpoint
+CREATE INDEX "supplies_by_second_name" ON "supplies" USING btree ((substr((plain_name(customer_name) collate "C"), strpos((plain_name(customer_name) collate "C"), ' ') + 1)));--> statement-breakpoint
+CREATE INDEX "supplies_by_last_name" ON "supplies" USING btree ((regexp_replace((plain_name(customer_name) collate "C"), '^(.*) (.*)$', '\2 \1')));

@@ -84,7 +84,7 @@ export const changeTerms = (plan: Plan) =>
     fields: { ...termFields(plan), why: WHY },
     effect(typed) {
       const { name, lowBalanceDefault, taxPercent } = termsOf(typed);
-      return `${name} warns below ${money(lowBalanceDefault)}. Each invoice issued from now on shows ${Number(taxPercent)}% tax for its whole month. Prices and issued invoices stay as they are.`;
+      return `${name} warns below ${money(lowBalanceDefault)}. Its prices include ${Number(taxPercent)}% tax from today. A plan's first tax also covers earlier days that have no invoice yet. Prices and issued invoices stay as they are.`;
     },
     confirm: 'Change the terms',
     async run(typed) {

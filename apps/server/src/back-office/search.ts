@@ -43,7 +43,7 @@ type Way = [matchedBy: Match['matchedBy'], supplyIds: SQL, reference?: string];
 
 const startingWith = (key: SQL, start: SQL): Way => [
   'Name',
-  sql`select id from supplies where ${key} >= ${start} and ${key} < ${start} || chr(1114111) order by ${key}`,
+  sql`select id from supplies where starts_with(${key}, ${start}) order by ${key}`,
 ];
 
 function byName(typed: string): Way[] {

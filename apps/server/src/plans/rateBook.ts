@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { perDatabase, type Queryable } from '../adapters/database';
-import { planRates } from './tables';
+import { planRates, type DatedTax } from './tables';
 
 export type PlanRate = Omit<typeof planRates.$inferSelect, 'setAt'>;
 
@@ -48,3 +48,8 @@ export const rateOn = (
   terms: PlanTerm[],
   date: CalendarDate,
 ): PlanRate => inForce(book.get(planOn(terms, date)) ?? [], date);
+
+export const taxOn = (taxRates: DatedTax[], date: CalendarDate) =>
+  taxRates.length > 0 ? inForce(taxRates, date).rate : 0;
+
+export const latestTax = (taxRates: DatedTax[]) => taxRates.at(-1)?.rate ?? 0;

@@ -2,9 +2,9 @@ import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { eq, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { invalidInput, Refusal } from '../http/refusal';
-import type { PlanRate } from './rateBook';
+import { latestTax, type PlanRate } from './rateBook';
 import type { PlanChange } from './schemas';
-import { planRates, plans } from './tables';
+import { planRates, plans, type DatedTax } from './tables';
 
 /** Gas used today has been priced already, so even today's rate is past changing. */
 function refuseBackDating(
@@ -29,6 +29,19 @@ function refuseBackDating(
   }
 }
 
+/** A new tax starts today, and replaces one that was given earlier today. */
+const withTax = (
+  known: DatedTax[],
+  rate: number | undefined,
+  today: CalendarDate,
+) =>
+  rate === undefined || rate === latestTax(known)
+    ? known
+    : [
+        ...known.filter(({ validFrom }) => validFrom < today),
+        { validFrom: today, rate },
+      ];
+
 /** Makes a plan, or changes the given parts of one. A rate that has not begun can be replaced. */
 export async function savePlan(
   tx: Queryable,
@@ -46,20 +59,23 @@ export async function savePlan(
     .select()
     .from(planRates)
     .where(eq(planRates.planId, id));
-  if (known.length > 0) {
+  const [plan] = await tx.select().from(plans).where(eq(plans.id, id));
+  if (plan) {
     refuseBackDating(known, rates, today);
     await tx
       .update(plans)
-      .set({ ...terms, taxRate })
+      .set({ ...terms, taxRates: withTax(plan.taxRates, taxRate, today) })
       .where(eq(plans.id, id));
   } else if (
     name !== undefined &&
     lowBalanceDefault !== undefined &&
     rates.some(rate => rate.validFrom <= today)
   ) {
+    const taxRates =
+      taxRate === undefined ? [] : [{ validFrom: today, rate: taxRate }];
     await tx
       .insert(plans)
-      .values({ id, name, benefits, lowBalanceDefault, taxRate });
+      .values({ id, name, benefits, lowBalanceDefault, taxRates });
   } else {
     throw invalidInput(
       `There is no plan ${id} yet. A new plan needs a name, a low-balance default and a rate that is in force today.`,

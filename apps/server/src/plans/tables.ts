@@ -1,13 +1,21 @@
+import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { sql } from 'drizzle-orm';
 import {
   check,
   date,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
 } from 'drizzle-orm/pg-core';
 import { bigCount, instant } from '../adapters/columns';
+
+/** The tax that a plan's prices include from a date, in hundredths of a percent. */
+export interface DatedTax {
+  validFrom: CalendarDate;
+  rate: number;
+}
 
 export const plans = pgTable('plans', {
   /** The supplier's own code for the plan. */
@@ -15,8 +23,8 @@ export const plans = pgTable('plans', {
   name: text().notNull(),
   benefits: text().array().notNull(),
   lowBalanceDefault: bigCount().notNull(),
-  /** The tax that its prices include, in hundredths of a percent. */
-  taxRate: integer().notNull().default(0),
+  /** Oldest first; empty until the supplier gives one. */
+  taxRates: jsonb().$type<DatedTax[]>().notNull().default([]),
 });
 
 /** A plan's prices from one day until the next row's. */

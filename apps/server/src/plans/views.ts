@@ -4,12 +4,13 @@ import {
   moneyText,
   rateText,
 } from '@smart-gas-meter/domain/money';
+import { latestTax } from './rateBook';
 import type { plans } from './tables';
 
 export const planOnWire = (plan: typeof plans.$inferSelect) => ({
   ...plan,
   lowBalanceDefault: moneyText(plan.lowBalanceDefault),
-  taxPercent: decimalText(plan.taxRate, 2),
+  taxPercent: decimalText(latestTax(plan.taxRates), 2),
 });
 
 export const pricesOnWire = ({

@@ -1,6 +1,6 @@
 import { roundMoney, type Money } from '@smart-gas-meter/domain/money';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
-import { planOn } from '../plans/rateBook';
+import { planOn, taxOn } from '../plans/rateBook';
 import type { plans } from '../plans/tables';
 import { STAMP_DOUBT_MS, type Prices } from '../readings/spreading';
 import type { BilledUse } from './billedUse';
@@ -78,7 +78,8 @@ export function composeStatement(
 
   const planOf = (date: CalendarDate) =>
     issuer.plans.find(({ id }) => id === planOn(period.terms, date));
-  const taxRateOn = (date: CalendarDate) => planOf(date)?.taxRate ?? 0;
+  const taxRateOn = (date: CalendarDate) =>
+    taxOn(planOf(date)?.taxRates ?? [], date);
   const planNames = datesBetween(firstDay, lastDay).map(
     date => planOf(date)?.name,
   );

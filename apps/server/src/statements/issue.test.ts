@@ -226,6 +226,30 @@ test('an invoice keeps the names, addresses and tax that it was issued with', as
   });
 });
 
+test.each([
+  { before: '5', on: '02-01', rates: [500] },
+  { before: '0', on: '02-01', rates: [] },
+  { before: '5', on: '01-20', rates: [500, 1_800] },
+  { before: undefined, on: '01-20', rates: [1_800] },
+])(
+  'a tax of $before that becomes 18 on $on leaves January at $rates',
+  async ({ before, on, rates }) => {
+    const meter = await addMeter(server, {
+      plan: { ...testPlan, taxPercent: before },
+    });
+    server.clock.set(india(`2027-${on}T00:00`));
+    await server.backOffice('POST', '/backoffice/plans', {
+      id: 'home',
+      taxPercent: '18',
+    });
+    await heard(meter, '2027-02-01T00:10', { litres: 3_580 });
+    await sweepAt(server, india('2027-02-01T01:00'));
+
+    const [january] = await statementsOf(server, meter);
+    expect(january.taxLines.map(({ rate }) => rate)).toEqual(rates);
+  },
+);
+
 test('a debt that a silent meter turns out not to have is not Due', async () => {
   const tariff = { rate: 5_000, fixedMonthly: 0, timeZone: 'Asia/Kolkata' };
   const meter = await addMeter(server, { balance: '10', firmware: { tariff } });

@@ -1,8 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 /** A name without its case, accents or punctuation, in an order that an index can give by prefix. */
-export const plainName = (name: SQL) =>
-  sql`(btrim(regexp_replace(lower(regexp_replace(normalize(${name}, NFKD), '[\\u0300-\\u036f\\u0027\\u2019\\u200b-\\u200f]', '', 'g')), '[\\s.,/()-]+', ' ', 'g')) collate "C")`;
+export const plainName = (name: SQL) => sql`(plain_name(${name}) collate "C")`;
 
 export const surnameFirst = (plain: SQL) =>
   sql`(regexp_replace(${plain}, '^(.*) (.*)$', '\\2 \\1'))`;
