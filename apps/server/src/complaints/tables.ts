@@ -46,6 +46,8 @@ export const complaints = pgTable(
     /** As last corrected. */
     description: text().notNull(),
     correctedAt: instant(),
+    /** The ids of the latest corrections that changed nothing, and so have no entry. */
+    emptyCorrections: uuid().array().notNull().default([]),
     paymentReference: text(),
     followUpOf: uuid()
       .unique()

@@ -22,6 +22,9 @@ export const hasUnknownPrices = sql<boolean>`(held_number >= number and differs_
 /** The meter holds what we have no record of sending, as after a restore. */
 export const hasUnknownSettings = sql<boolean>`(${hasUnknownPrices} or held_given > given or held_taken > taken)`;
 
+/** Its balance is to rise, and it has never signed for a rise. */
+export const awaitsFirstRise = sql<boolean>`(held_given = 0 and given > taken)`;
+
 /** What we have set on a device, beside the most that it has signed for. Written with the device's row locked. */
 export const deviceSettings = pgTable(
   'device_settings',
@@ -49,6 +52,9 @@ export const deviceSettings = pgTable(
     index('device_settings_unknown')
       .on(table.deviceId)
       .where(hasUnknownSettings),
+    index('device_settings_first_rise')
+      .on(table.deviceId)
+      .where(awaitsFirstRise),
   ],
 );
 

@@ -8,6 +8,7 @@ import { awaitGatewayList, readGatewayList } from './gatewayList';
 import { gatewayRoutes } from './gatewayRoutes';
 import { historyRoute } from './history';
 import { reviewGatewayList } from './catchUp';
+import { sendOverchargesByToken } from './overcharges';
 import { forgetOldSettlements } from './reconcile';
 import { customerRoutes } from './routes';
 import { settlementRoutes } from './settlementRoutes';
@@ -53,6 +54,7 @@ export const gatewayListFeature: Feature = {
   async sweep(services, stopping) {
     if (!(await readGatewayList(services, stopping))) return;
     await placeOnReturnedMeters(services);
+    await sendOverchargesByToken(services, stopping);
     await reviewGatewayList(services, stopping);
   },
 };

@@ -44,7 +44,7 @@ export const creditTokens = pgTable(
      * With `paidAt`, the foreign key `credit_tokens_only_for_paid`, which only the
      * migrations declare, since payments are a floor above. An unpaid payment has
      * no `paid_at`, so it can have no token; nor can one with a token be made unpaid.
-     * Both are null for a token that brings a balance from another device.
+     * Both are null for a token that brings a balance from another device, or an overcharge back.
      */
     paymentId: uuid(),
     paidAt: instant(),

@@ -1,0 +1,2 @@
+ALTER TABLE "complaints" ADD COLUMN "empty_corrections" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+CREATE INDEX "device_settings_first_rise" ON "device_settings" USING btree ("device_id") WHERE (held_given = 0 and given > taken);
