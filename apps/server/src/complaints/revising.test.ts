@@ -148,6 +148,14 @@ test('a request that is delayed past a later correction undoes nothing', async (
   );
 });
 
+test('nor does one that changed no words, as when the app only adds a photo', async () => {
+  const { body: first } = await asha.raise();
+  const early = { requestId: randomUUID(), description: first.description };
+  expect((await revise(first, early)).body).toEqual(first);
+  const { body: latest } = await revise(first, { description: LATER_WORDS });
+  expect((await revise(first, early)).body).toEqual(latest);
+});
+
 test('photos follow a complaint once each, even after the answer, up to the limit', async () => {
   const first = await asha.complaintThatIs('Resolved');
   const follow = (photoId, author = asha) =>

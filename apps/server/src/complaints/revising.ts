@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { MOST_COMMENTS } from '@smart-gas-meter/domain/complaintInput';
 import type {
   ReplacedDetails,
   RevisionRequest,
@@ -8,7 +9,7 @@ import { answerByFor } from './answerTime';
 import { replacePhotos } from './photos/store';
 import { checkLink, checkPayment } from './raising';
 import { refuse } from './refusals';
-import { UNTAKEN } from './tables';
+import { complaints, UNTAKEN } from './tables';
 import { addEntry, changeComplaint, checkRoomFor } from './timeline';
 import { byAuthor, requireComplaint } from './views';
 
@@ -43,7 +44,15 @@ export function reviseComplaint(
       }),
     };
     const hasNewPhotos = !isDeepStrictEqual(photoIds, held.photoIds);
-    if (Object.keys(before).length === 0 && !hasNewPhotos) return;
+    if (Object.keys(before).length === 0 && !hasNewPhotos) {
+      if (!requestId) return;
+      // Else a delayed copy would put back what a later correction had replaced.
+      const emptyCorrections = [...row.emptyCorrections, requestId].slice(
+        -MOST_COMMENTS,
+      );
+      await tx.update(complaints).set({ emptyCorrections }).where(which);
+      return;
+    }
 
     const entry = { kind: 'Revision', by: 'Customer', at: now } as const;
     await checkRoomFor(tx, row, entry);

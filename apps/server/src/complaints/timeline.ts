@@ -52,10 +52,11 @@ async function lockComplaint(tx: Queryable, which: SQL) {
 
 async function isRepeat(
   tx: Queryable,
-  { id }: ComplaintRow,
+  { id, emptyCorrections }: ComplaintRow,
   { requestId, note }: Partial<Writing>,
 ) {
   if (!requestId) return false;
+  if (!note && emptyCorrections.includes(requestId)) return true;
   const [made] = await tx
     .select({ note: complaintEntries.note })
     .from(complaintEntries)
