@@ -69,6 +69,18 @@ describe('C5: a complaint whose reply is lost', () => {
     expect(screen.queryByText(/not sent/i)).toBeNull();
   });
 
+  test('is called received if it has gone to a new mobile number meanwhile', async () => {
+    standIn.fail(RAISE, refusal(409, 'ComplaintPassedOn'));
+    meters.list = [];
+    await tap('Try again now');
+    expect(screen.queryByText(/not accept/i)).toBeNull();
+    await relaunchApp();
+    await goTo('Complaints');
+    await tap(/^No gas\..*Received/);
+    expect(screen.getByText(/Sign in with that number/)).toBeVisible();
+    expect(screen.queryByText(/not accept/i)).toBeNull();
+  });
+
   test('is named once before a sign-out, in its corrected words', async () => {
     standIn.fail(RAISE, 'timeout', Infinity);
     await tap('Correct or add details');

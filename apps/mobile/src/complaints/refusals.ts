@@ -67,7 +67,7 @@ function backToNote(
   };
 }
 
-/** The server holds nothing of it, so it is the customer's again, with the reason. */
+/** The server will not take it from this account, so it is the customer's again, with the reason. */
 export const settleRefused = (item: Outgoing, refusal: string) =>
   changeUnsent(held => {
     if ('details' in item) return backToDraft(held, item, refusal);

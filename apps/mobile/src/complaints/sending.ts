@@ -8,6 +8,7 @@ import { asFailure, CallFailure } from 'src/networking';
 import { heldUnsent } from 'src/stores/complaintDrafts';
 import type { Outgoing } from 'src/types/complaints';
 import { flashMessage } from 'src/utils/toast';
+import { isPassedOn } from 'src/wording/complaintWords';
 import { complaintResource, keepComplaint, keepNewComplaint } from './held';
 import { isAbout, isInOutbox, settleArrived } from './outbox';
 import { settleRefused } from './refusals';
@@ -59,9 +60,12 @@ function takeAnswer(item: Outgoing, complaint: Complaint) {
 
 function takeRefusal(item: Outgoing, { code = 'Refused' }: CallFailure) {
   settleRefused(item, code);
-  if (code === 'MeterNotFound') void linkedMeters().refresh();
+  if (code === 'MeterNotFound' || isPassedOn(code))
+    void linkedMeters().refresh();
   // The complaint has moved on since the screen last heard.
   if (item.about.id) void complaintResource(item.about.id).refresh();
+  if (isPassedOn(code))
+    return flashMessage(t('complaints.outbox.passedOnTitle'));
   const isLeak = item.category === 'Leak' && item.kind !== 'Photo';
   flashMessage(
     t(`complaints.outbox.refused.${isLeak ? 'Leak' : item.kind}`),

@@ -10,21 +10,30 @@ import type {
   OutgoingReport,
   Unsent,
 } from 'src/types/complaints';
+import { isPassedOn } from 'src/wording/complaintWords';
 import { heldComplaint } from './held';
 import { isAbout } from './outbox';
 
 /** Something that the customer wrote, with all that the phone can truly say of it. */
 export interface UnsentItem {
   state:
-    'notSent' | 'correctionNotSent' | 'refused' | 'checking' | 'unconfirmed';
+    | 'notSent'
+    | 'correctionNotSent'
+    | 'refused'
+    | 'passedOn'
+    | 'checking'
+    | 'unconfirmed';
   category?: ComplaintCategory;
   words: string;
   opens: { draftId: string } | { complaintId: string };
 }
 
+const stateAfter = (refusal: string) =>
+  isPassedOn(refusal) ? 'passedOn' : 'refused';
+
 function stateOf({ earlierSend, refusal, corrects }: ComplaintDraft) {
   if (earlierSend) return 'checking';
-  if (refusal) return 'refused';
+  if (refusal) return stateAfter(refusal);
   return corrects ? 'correctionNotSent' : 'notSent';
 }
 
@@ -49,10 +58,10 @@ export function unsentItems(unsent: Unsent, listed: Complaint[]): UnsentItem[] {
   const notes = Object.entries(unsent.notes).flatMap(
     ([complaintId, note]): UnsentItem[] => {
       if (!note?.refused) return [];
-      const { category } = note.refused;
+      const { category, code } = note.refused;
       return [
         {
-          state: 'refused',
+          state: stateAfter(code),
           category,
           words: note.text,
           opens: { complaintId },

@@ -58,6 +58,14 @@ export const unconfirmedLine = (failure?: CallFailure) =>
     ? t('complaints.outbox.tooMany', { wait: waitText(failure) })
     : t('complaints.outbox.unconfirmed');
 
+/** The one refusal which says that an earlier try had arrived. */
+export const isPassedOn = (code?: string) => code === 'ComplaintPassedOn';
+
+export const refusalTitle = (
+  code: string,
+  usual: string = t('complaints.outbox.refusedTitle'),
+) => (isPassedOn(code) ? t('complaints.outbox.passedOnTitle') : usual);
+
 /** Why the server turned something back. A later server may have a reason that this release cannot word. */
 export function refusalReason(code: string) {
   const { megabytes, megapixels, count: most } = PHOTO_LIMITS;

@@ -4,6 +4,7 @@ import type { Api } from '../http/api';
 import { pageLimit, pageOf, toPage } from '../http/schemas';
 import type { Services } from '../services';
 import { moveComplaint } from './moving';
+import { checkEntryNotPassedOn } from './newMobile';
 import { raiseComplaint } from './raising';
 import { reviseComplaint } from './revising';
 import {
@@ -111,14 +112,16 @@ export function customerRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    async ({ userId, params: { id }, body }) =>
-      forAuthor(
+    async ({ userId, params: { id }, body }) => {
+      await checkEntryNotPassedOn(services.db, { ...body, userId, id });
+      return forAuthor(
         await moveComplaint(services, byAuthor(userId, id), {
           ...body,
           status: 'Reopened',
           by: 'Customer',
         }),
-      ),
+      );
+    },
   );
 
   api.post(
@@ -132,13 +135,15 @@ export function customerRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    async ({ userId, params: { id }, body }) =>
-      forAuthor(
+    async ({ userId, params: { id }, body }) => {
+      await checkEntryNotPassedOn(services.db, { ...body, userId, id });
+      return forAuthor(
         await addComment(services, byAuthor(userId, id), {
           ...body,
           by: 'Customer',
         }),
-      ),
+      );
+    },
   );
 
   api.post(
@@ -152,8 +157,10 @@ export function customerRoutes(api: Api, services: Services): void {
         response,
       },
     },
-    async ({ userId, params: { id }, body }) =>
-      forAuthor(await reviseComplaint(services, { userId, id }, body)),
+    async ({ userId, params: { id }, body }) => {
+      await checkEntryNotPassedOn(services.db, { ...body, userId, id });
+      return forAuthor(await reviseComplaint(services, { userId, id }, body));
+    },
   );
 
   api.post(

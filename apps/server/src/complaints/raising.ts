@@ -9,6 +9,7 @@ import { payments } from '../payments/tables';
 import type { Services } from '../services';
 import { users } from '../users/tables';
 import { answerByFor } from './answerTime';
+import { checkReportNotPassedOn } from './newMobile';
 import { pageStaff } from './paging';
 import { attachPhotos } from './photos/store';
 import { refuse } from './refusals';
@@ -143,6 +144,7 @@ export function raiseComplaint(
       throw refuse('RequestIdReused');
     }
 
+    await checkReportNotPassedOn(tx, request);
     const now = clock.now();
     await checkSubject(tx, request, now);
     await checkDailyLimit(tx, request, settings.COMPLAINTS_PER_DAY, now);

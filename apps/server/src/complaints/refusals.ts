@@ -8,6 +8,10 @@ import { Refusal } from '../http/refusal';
 
 const REFUSALS: Record<ComplaintRefusalCode, [number, string]> = {
   ComplaintNotFound: [404, 'We could not find that complaint.'],
+  ComplaintPassedOn: [
+    409,
+    'We have this already. The complaint is now under your new mobile number.',
+  ],
   PhotoNotFound: [
     404,
     'That photo is not here. Unused uploads expire, so upload it again.',

@@ -32,6 +32,8 @@ export type PhotoRefusalCode =
 export type ComplaintRefusalCode =
   | PhotoRefusalCode
   | 'ComplaintNotFound'
+  /** The request had arrived before its complaint went to the customer's new mobile. */
+  | 'ComplaintPassedOn'
   | 'PhotoNotFound'
   | 'PaymentNotFound'
   | 'RequestIdReused'

@@ -68,6 +68,7 @@ export const complaints = {
       correctionNotSent: { tag: 'Draft', line: 'Correction not sent yet' },
       checking: { tag: 'Draft', line: 'Checking whether it was sent' },
       refused: { tag: 'Not accepted', line: 'Open it to see why' },
+      passedOn: { tag: 'Received', line: 'Now under your new mobile number' },
       unconfirmed: { tag: 'Sending', line: 'Not confirmed yet' },
     },
     reopening: 'Your request to reopen',
@@ -149,6 +150,7 @@ export const complaints = {
       Photo: 'A photo could not be added',
       Leak: 'Your message about the leak was not accepted. Call the helpline.',
     },
+    passedOnTitle: 'We have received this',
     refusedTitle: 'We could not accept this',
     kept: '{{reason}} Your words are kept: “{{words}}”',
     openDraft: 'See what you wrote',
@@ -171,6 +173,8 @@ export const complaints = {
       'The earlier complaint cannot take this follow-up. Send again to raise it as a new one.',
     ComplaintNotFound:
       'The complaint that this was for is no longer on your account.',
+    ComplaintPassedOn:
+      'The complaint is now under your new mobile number. Sign in with that number to follow it, and to send any photo or later change that it lacks.',
     ComplaintNotOpen: 'The complaint was resolved before this reached it.',
     TooManyComments:
       'The complaint has as many changes and comments as it can take. Raise a new one to say more.',

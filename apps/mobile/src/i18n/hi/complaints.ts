@@ -68,6 +68,7 @@ export const complaints: Translation['complaints'] = {
       correctionNotSent: { tag: 'ड्राफ़्ट', line: 'सुधार भेजना बाकी है' },
       checking: { tag: 'ड्राफ़्ट', line: 'जाँच रहे हैं कि यह भेजी गई या नहीं' },
       refused: { tag: 'स्वीकार नहीं', line: 'वजह देखने के लिए खोलें' },
+      passedOn: { tag: 'मिल गई', line: 'अब आपके नए मोबाइल नंबर पर है' },
       unconfirmed: { tag: 'भेज रहे हैं', line: 'अभी पुष्टि नहीं हुई' },
     },
     reopening: 'दोबारा खोलने का आपका अनुरोध',
@@ -146,6 +147,7 @@ export const complaints: Translation['complaints'] = {
       Photo: 'एक फ़ोटो नहीं जुड़ पाई',
       Leak: 'गैस लीक के बारे में आपका मैसेज स्वीकार नहीं हुआ। हेल्पलाइन पर कॉल करें।',
     },
+    passedOnTitle: 'आपकी बात हमें मिल चुकी है',
     refusedTitle: 'हम इसे स्वीकार नहीं कर पाए',
     kept: '{{reason}} आपकी लिखी बात सेव है: “{{words}}”',
     openDraft: 'अपनी लिखी बात देखें',
@@ -167,6 +169,8 @@ export const complaints: Translation['complaints'] = {
     FollowUpNotAllowed:
       'इसे पिछली शिकायत से नहीं जोड़ा जा सकता। नई शिकायत दर्ज करने के लिए फिर से भेजें।',
     ComplaintNotFound: 'यह जिस शिकायत के लिए था, वह अब आपके अकाउंट में नहीं है।',
+    ComplaintPassedOn:
+      'शिकायत अब आपके नए मोबाइल नंबर पर है। उसे देखने के लिए, और कोई छूटी हुई फ़ोटो या बाद का बदलाव भेजने के लिए, उसी नंबर से साइन इन करें।',
     ComplaintNotOpen: 'इसके पहुँचने से पहले ही शिकायत हल कर दी गई थी।',
     TooManyComments:
       'इस शिकायत में और बदलाव या कमेंट नहीं हो सकते। कुछ और कहना हो तो नई शिकायत करें।',

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { saveNote } from 'src/complaints/drafts';
 import { ActionButton, Banner } from 'src/components/common';
 import { useUnsent } from 'src/hooks';
-import { refusalReason } from 'src/wording/complaintWords';
+import { refusalReason, refusalTitle } from 'src/wording/complaintWords';
 
 /** A comment or reopening that the server turned back, with its words. Draws nothing if there is none. */
 const RefusedNote = ({ complaintId }: { complaintId: string }) => {
@@ -13,7 +13,7 @@ const RefusedNote = ({ complaintId }: { complaintId: string }) => {
   return (
     <Banner
       tone="caution"
-      title={t('complaints.outbox.refusedTitle')}
+      title={refusalTitle(note.refused.code)}
       message={
         note.text
           ? t('complaints.outbox.kept', { reason, words: note.text })

@@ -5,7 +5,11 @@ import { sendOutbox } from 'src/complaints/sending';
 import { onItsWayTo } from 'src/complaints/unsentItems';
 import { ActionButton, Banner } from 'src/components/common';
 import { useAttempt, useOnline, useUnsent } from 'src/hooks';
-import { refusalReason, unconfirmedLine } from 'src/wording/complaintWords';
+import {
+  refusalReason,
+  refusalTitle,
+  unconfirmedLine,
+} from 'src/wording/complaintWords';
 import RefusedNote from './RefusedNote';
 
 interface SendingNoticesProps {
@@ -51,7 +55,10 @@ const SendingNotices = ({ complaint, onOpenDraft }: SendingNoticesProps) => {
             <Banner
               key={id}
               tone="caution"
-              title={t('complaints.outbox.refused.Correction')}
+              title={refusalTitle(
+                refusal,
+                t('complaints.outbox.refused.Correction'),
+              )}
               message={refusalReason(refusal)}>
               <ActionButton
                 kind="link"

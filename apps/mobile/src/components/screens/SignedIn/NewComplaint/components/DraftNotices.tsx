@@ -3,7 +3,7 @@ import { heldComplaint } from 'src/complaints/held';
 import { Banner, HelplineButton } from 'src/components/common';
 import LeakReminder from 'src/components/screens/SignedOut/LeakNotice/components/LeakReminder';
 import type { ComplaintDraft } from 'src/types/complaints';
-import { refusalReason } from 'src/wording/complaintWords';
+import { refusalReason, refusalTitle } from 'src/wording/complaintWords';
 
 /** What the customer should know before writing. */
 const DraftNotices = ({ draft }: { draft: ComplaintDraft }) => {
@@ -15,7 +15,7 @@ const DraftNotices = ({ draft }: { draft: ComplaintDraft }) => {
       {refusal !== undefined && (
         <Banner
           tone="caution"
-          title={t('complaints.outbox.refusedTitle')}
+          title={refusalTitle(refusal)}
           message={refusalReason(refusal)}>
           {category !== 'Leak' && <HelplineButton kind="link" />}
         </Banner>
