@@ -56,6 +56,27 @@ test('the meter is updated after as many radio calls with a full log as with non
   ]);
 });
 
+test('syncs that lose the receipt keep no balance that only it explains', async () => {
+  const { meter, sync } = scene();
+  for (let lost = 0; lost < 2; lost++) {
+    let isOutOfRange = false;
+    const { problem, answers } = await sync({
+      meddle({ args }) {
+        isOutOfRange ||= args[0] === GATT.receipt;
+        if (isOutOfRange) cutLink();
+      },
+    });
+    expect([problem, meter.state.balance]).toEqual(['OutOfRange', 0]);
+    expect(answers.map(({ report }) => report.balance)).not.toContain(0);
+  }
+  const { answers } = await sync();
+  expect(answers.map(({ report }) => [report.logged, report.balance])).toEqual([
+    [undefined, 0],
+    ['Settings', 0],
+    [undefined, CREDIT],
+  ]);
+});
+
 test('a link that is lost in the log spoils nothing', async () => {
   let isUpdated = false;
   const { problem, outcomes } = await scene().sync({

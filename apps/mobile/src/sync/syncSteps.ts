@@ -9,11 +9,10 @@ const READING = { name: 'Reading' } as const;
 
 /** They go ahead of credit, since they may clear an earlier customer's balance. A meter that will not take them still gets its credit. */
 async function sendSettings(visit: MeterVisit, job: SyncJob, reading: Report) {
-  if (!reading.isManaged || !job.settings) return;
+  if (!reading.isManaged || !job.settings) return null;
   const answer = await visit.offer({ settings: job.settings }, READING);
-  if (answer?.report.logged !== 'Settings') return;
-  const isOld = answer.report.counter < reading.counter;
-  await job.onAnswer({ ...answer, isOld });
+  if (answer?.report.logged !== 'Settings') return null;
+  return { ...answer, isOld: answer.report.counter < reading.counter };
 }
 
 async function sendTokens(
@@ -58,8 +57,10 @@ export async function takeSyncSteps(
 ) {
   await visit.find();
   const reading = await visit.ask({}, READING);
+  const receipt = await sendSettings(visit, job, reading.report);
+  // Not sooner: its balance may hold an adjustment, which the server would count again if it had no receipt.
   await job.onAnswer(reading);
-  await sendSettings(visit, job, reading.report);
+  if (receipt) await job.onAnswer(receipt);
   const tokens = [...(await job.collectTokens())].sort((a, b) => a.tid - b.tid);
   await sendTokens(visit, job, tokens);
   job.onUpdated?.();
