@@ -39,7 +39,7 @@ test.each([
     HOME,
   ],
   ['GasOn', /^Home has gas again. Check that no burner was left open.$/, HOME],
-  ['CreditArrived', /^Home has been credited with ₹500.03/, HOME],
+  ['CreditArrived', /^Home has received a recharge of ₹500\.$/, HOME],
   [
     'PriceChange',
     /^Home will be charged ₹60.00 per SCM and ₹62.00 a month from 15 Feb 2027.$/,

@@ -18,7 +18,8 @@ function figureOf(notice: MeterNotice): string {
     case 'PriceChange':
       return moneyLabel(notice.ratePerScm, notice.currency);
     case 'CreditArrived':
-      return moneyLabel(notice.credited, notice.currency);
+      // Not the credit: a screen beneath rounds that to fit its balances, and may differ by 0.01.
+      return amountLabel(notice.amount ?? notice.credited, notice.currency);
     case 'PaymentConfirmedLate':
       return amountLabel(notice.amount, notice.currency);
   }

@@ -31,6 +31,7 @@ export const noticeListSchema = z.object({
       meterNotice.extend({
         kind: z.literal('CreditArrived'),
         credited: decimal,
+        amount: decimal.optional(),
       }),
       meterNotice.extend({
         kind: z.literal('PriceChange'),

@@ -42,7 +42,7 @@ test('acceptance 5: the token is sent at once, and delivered when the meter sign
     creditToken: { state: 'DeliveredRemote' },
   });
   expect(await server.noticesOf(user)).toMatchObject([
-    { kind: 'CreditArrived', credited: '500.02624' },
+    { kind: 'CreditArrived', amount: '500.00', credited: '500.02624' },
   ]);
 });
 

@@ -83,16 +83,19 @@ async function recordArrivals(tx: Queryable, now: Date, tokens: TokenRow[]) {
     now,
     delivered
       .filter(({ token }) => !token.withdrawnTo)
-      .map(({ token: { id, supplyId: meterId, credited, currency } }) => ({
-        meterId,
-        onceKey: `credit:${id}`,
-        content: {
-          kind: 'CreditArrived',
+      .map(
+        ({ token: { id, supplyId: meterId, amount, credited, currency } }) => ({
           meterId,
-          credited: moneyText(credited),
-          currency,
-        },
-      })),
+          onceKey: `credit:${id}`,
+          content: {
+            kind: 'CreditArrived',
+            meterId,
+            credited: moneyText(credited),
+            amount: moneyText(amount),
+            currency,
+          },
+        }),
+      ),
   );
 }
 

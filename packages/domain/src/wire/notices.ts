@@ -27,6 +27,8 @@ export type NoticeContent =
       kind: 'CreditArrived';
       meterId: string;
       credited: Decimal;
+      /** What was paid for it. The first release's notices lack it. */
+      amount?: Decimal;
       currency: string;
     }
   | {

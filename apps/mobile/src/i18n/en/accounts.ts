@@ -196,7 +196,7 @@ export const accounts = {
     },
     CreditArrived: {
       title: 'Credit arrived',
-      body: '{{name}} has been credited with {{figure}}.',
+      body: '{{name}} has received a recharge of {{figure}}.',
     },
     PriceChange: {
       title: 'Your gas price is changing',

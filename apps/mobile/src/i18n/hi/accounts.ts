@@ -195,7 +195,7 @@ export const accounts: Translation['accounts'] = {
     },
     CreditArrived: {
       title: 'रिचार्ज पहुँच गया',
-      body: '{{name}} में {{figure}} जुड़ गए हैं।',
+      body: '{{name}} में {{figure}} का रिचार्ज पहुँच गया है।',
     },
     PriceChange: {
       title: 'आपकी गैस का दाम बदल रहा है',

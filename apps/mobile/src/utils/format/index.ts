@@ -30,9 +30,9 @@ function currencyText(amount: number, currency: string, places: number) {
 export const moneyLabel = (money: Decimal, currency: string) =>
   currencyText(roundMoney(moneyOf(money)) / MONEY_PER_WHOLE, currency, 2);
 
-/** A recharge amount, which is always whole: "₹500". */
+/** A recharge amount: "₹500". Only a moved balance or an overcharge is not whole. */
 export const amountLabel = (amount: Decimal | number, currency: string) =>
-  currencyText(Number(amount), currency, 0);
+  currencyText(Number(amount), currency, Number(amount) % 1 ? 2 : 0);
 
 export const currencySign = (currency: string) =>
   amountLabel(0, currency).replace(/[\d\s]/g, '');
