@@ -9,7 +9,11 @@ function dayFrom(text: string): Date {
 
 async function archive(
   folder: string,
-  { before, remove = false }: { before: Date; remove?: boolean },
+  {
+    before,
+    remove = false,
+    why,
+  }: { before: Date; remove?: boolean; why?: string },
 ) {
   const { DATABASE_URL } = process.env;
   if (!DATABASE_URL)
@@ -19,13 +23,15 @@ async function archive(
   const { createLog } = await import('@smart-gas-meter/server/log');
   const { ArchiveError, archiveReadings } =
     await import('@smart-gas-meter/server/readings/archive');
+  const { logCommand } =
+    await import('@smart-gas-meter/server/staff/commandLog');
   const db = openDatabase(
     { DATABASE_URL, DATABASE_CONNECTIONS: 1 },
     createLog('warn'),
   );
   const order = { folder, before, remove };
   let files = 0;
-  try {
+  async function writeFiles() {
     for await (const { file, readings } of archiveReadings(
       db,
       new Date(),
@@ -36,6 +42,14 @@ async function archive(
       );
       files++;
     }
+  }
+  const what = 'Archive old readings';
+  try {
+    await logCommand(
+      db,
+      { call: 'archive-readings', what, why, details: order },
+      writeFiles,
+    );
   } catch (error) {
     throw error instanceof ArchiveError
       ? new CommandError(error.message)
@@ -53,5 +67,7 @@ export function addArchiveCommand(program: Command): void {
     .argument('<folder>')
     .requiredOption('--before <date>', 'at least a year ago', dayFrom)
     .option('--remove', 'then delete them from the database')
-    .action(archive);
+    .action((folder: string, _options, command: Command) =>
+      archive(folder, command.optsWithGlobals()),
+    );
 }

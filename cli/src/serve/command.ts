@@ -23,7 +23,8 @@ export function addServeCommand(program: Command): void {
     )
     .addHelpText('after', SETTINGS_HELP)
     .action(async () => {
+      const { why } = program.opts<{ why?: string }>();
       const { rotateKey } = await import('./rotateKey');
-      await rotateKey(process.env);
+      await rotateKey(process.env, why);
     });
 }

@@ -47,6 +47,7 @@ export function productionSettings(environment: NodeJS.ProcessEnv): Settings {
 
 /** For what fails once the settings meet the database. */
 export function explainFailure(cause: unknown): never {
+  if (cause instanceof CommandError) throw cause;
   const reason = cause instanceof Error ? cause.message : String(cause);
   throw new CommandError(
     cause instanceof SettingsError

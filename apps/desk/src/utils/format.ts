@@ -30,7 +30,11 @@ export const phone = (contact: string) =>
   contact.replace(/^\+91(\d{5})(\d{5})$/, '+91\u00a0$1\u00a0$2');
 
 export const actorName = (actor: string) =>
-  actor === 'key' ? 'Back-office key' : actor;
+  actor === 'key'
+    ? 'Back-office key'
+    : actor === 'command'
+      ? 'Server command'
+      : actor;
 
 export const dayAt = (ms = now()): CalendarDate =>
   new Date(ms).toLocaleDateString('sv', { timeZone: supplier.timeZone });
