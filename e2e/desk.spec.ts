@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@smart-gas-meter/domain/time';
 import { test } from './support/desk';
 import { expect } from './support/fixtures';
 import { phoneOn } from './support/phone';
@@ -30,6 +31,11 @@ test("a caller's mobile leads to the waiting digits", async ({
   await expect(desk.region('Balance')).toContainText('Valve closed');
   await expect(page.getByText(/Cash or goodwill|Exports|Staff/)).toHaveCount(0);
   await desk.look('supply-waiting');
+
+  await page.clock.setSystemTime(Date.now() + 2 * MINUTE_MS);
+  await page.waitForRequest(poll => 'x-unattended' in poll.headers());
+  await page.keyboard.press('Shift');
+  await page.waitForRequest(poll => !('x-unattended' in poll.headers()));
 
   await demo.backOffice('DELETE', `/backoffice/staff/${member.id}`);
   await page.keyboard.press('2');

@@ -1,3 +1,4 @@
+import { UNATTENDED_HEADER } from '@smart-gas-meter/domain/wire/staff';
 import { keyCheck, notBackOffice, type Guards } from './http/access';
 import { bearerOf } from './http/caller';
 import type { Services } from './services';
@@ -22,7 +23,9 @@ export function guardsFor(services: Services): Guards {
     async backOffice(request) {
       const member = bearsKey(request)
         ? KEY_HOLDER
-        : await findSignedInMember(services, bearerOf(request));
+        : await findSignedInMember(services, bearerOf(request), {
+            isAttended: !request.headers[UNATTENDED_HEADER],
+          });
       if (!member) throw notBackOffice();
       request.actor = member.email;
       request.actorRole = member.role;

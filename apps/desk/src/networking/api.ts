@@ -3,9 +3,13 @@ import {
   SERVER_TIME_HEADER,
   type RefusalBody,
 } from '@smart-gas-meter/domain/wire/common';
-import { REASON_HEADER } from '@smart-gas-meter/domain/wire/staff';
+import {
+  REASON_HEADER,
+  UNATTENDED_HEADER,
+} from '@smart-gas-meter/domain/wire/staff';
 import createClient, { type MethodResponse } from 'openapi-fetch';
 import createHooks from 'openapi-react-query';
+import { isAttended } from '../utils/attendance';
 import { supplier } from '../utils/format';
 import { session, sessionLapsed } from '../utils/kept';
 import type { paths } from './openapi';
@@ -38,6 +42,9 @@ const READS_ALL_THE_BOOKS = /\/backoffice\/(audit|exports|settlements)/;
 async function send(request: Request): Promise<Response> {
   const token = session.get();
   if (token) request.headers.set('authorization', `Bearer ${token}`);
+  // Only reads poll. A long upload goes on with nobody at the page.
+  if (request.method === 'GET' && !isAttended())
+    request.headers.set(UNATTENDED_HEADER, 'yes');
   const signal = READS_ALL_THE_BOOKS.test(request.url)
     ? request.signal
     : AbortSignal.any([request.signal, AbortSignal.timeout(REPLY_WITHIN_MS)]);

@@ -37,7 +37,11 @@ export async function openStaffSession(
 }
 
 /** Read afresh for each request, so that a removal or a new role holds at once. */
-export async function findSignedInMember(services: Services, token: string) {
+export async function findSignedInMember(
+  services: Services,
+  token: string,
+  { isAttended }: { isAttended: boolean },
+) {
   const [secret = ''] = token.split('.');
   if (token !== tokenFrom(services, secret)) return undefined;
   const now = services.clock.now();
@@ -50,7 +54,7 @@ export async function findSignedInMember(services: Services, token: string) {
     .from(staffSessions)
     .innerJoin(staff, eq(staff.id, staffSessions.staffId))
     .where(and(hasToken(token), isAlive(now)));
-  if (member && member.lastUsedAt <= later(now, -MINUTE_MS)) {
+  if (member && isAttended && member.lastUsedAt <= later(now, -MINUTE_MS)) {
     await services.db
       .update(staffSessions)
       .set({ lastUsedAt: now })

@@ -52,6 +52,18 @@ describe('a staff session', () => {
     }
   });
 
+  test('is not kept alive by a page that nobody is at', async () => {
+    const { call } = await addStaff(server, 'Agent');
+    for (const status of [200, 401]) {
+      server.clock.advance(15 * MINUTE_MS);
+      expect(
+        await call('GET', '/backoffice/complaints', undefined, {
+          'x-unattended': 'yes',
+        }),
+      ).toMatchObject({ status });
+    }
+  });
+
   test("is never a customer's, even at one e-mail address", async () => {
     const { email: identifier, call } = await addStaff(server, 'Admin');
     expect(await statusOf(await signIn(server, identifier))).toBe(401);

@@ -10,6 +10,9 @@ export const roleCovers = (held: StaffRole, needed: StaffRole) =>
 /** Why a change is made, percent-encoded, for a call whose body has no note. */
 export const REASON_HEADER = 'x-reason';
 
+/** Marks a call that a page made with nobody at it, which does not keep a session alive. */
+export const UNATTENDED_HEADER = 'x-unattended';
+
 export interface StaffMember {
   id: string;
   email: string;
@@ -21,7 +24,7 @@ export interface StaffMember {
 /** One change that was asked of the back office. */
 export interface StaffAction {
   at: Instant;
-  /** An e-mail address, or `key`. */
+  /** An e-mail address, `key`, or `command` for one that works on the database directly. */
   by: string;
   what: string;
   /** The method and the route. */

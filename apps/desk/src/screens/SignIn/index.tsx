@@ -53,7 +53,8 @@ export function SignIn({ supplierName }: { supplierName: string }) {
       </div>
       {!isSent && sessionLapsed.get() && (
         <p className="banner notice">
-          Your session has ended. Sign in to go on where you were.
+          Your session has ended, so new gas leaks do not show here. Sign in to
+          go on where you were.
         </p>
       )}
       {isSent ? (
