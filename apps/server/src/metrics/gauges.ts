@@ -2,6 +2,7 @@ import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { and, eq, gt, inArray, isNotNull, isNull, min } from 'drizzle-orm';
 import { Gauge } from 'prom-client';
 import { outbox } from '../messages/tables';
+import { isUnexplained } from '../payments/discrepancies';
 import { discrepancies, payments } from '../payments/tables';
 import type { Services } from '../services';
 import { creditTokens } from '../tokens/tables';
@@ -59,7 +60,7 @@ export function addGauges({
   gauge(
     'discrepancies_open',
     'Money at the gateway that our records do not explain',
-    () => db.$count(discrepancies, isNull(discrepancies.resolvedAt)),
+    () => db.$count(discrepancies, isUnexplained),
   );
   gauge('messages_failing', 'SMS and e-mail that wait after a failed try', () =>
     db.$count(outbox, and(isNotNull(outbox.dueAt), gt(outbox.failures, 0))),

@@ -58,6 +58,8 @@ test.each(['Success', 'Cancelled'])(
     await server.gatewaySays(payment, outcome);
     expect((await server.receipt(payment)).status).toBe(outcome);
     expect(await server.faults()).toEqual([]);
+    const { body } = await server.backOffice('GET', '/metrics');
+    expect(String(body)).toContain('gas_discrepancies_open 0');
   },
 );
 

@@ -68,6 +68,25 @@ describe('tokens that the meter calls "old"', () => {
     expect((await close(payment)).code).toBe('NotClosable');
   });
 
+  test("a payment's file offers closing or a refund, whichever its meter's total allows", async () => {
+    const offerFor = async ({ reference }) => {
+      const { body } = await server.backOffice(
+        'GET',
+        `/backoffice/payments/${reference}`,
+      );
+      return ['closable', 'refundable'].filter(offer => body[offer]);
+    };
+    const [applied, lost] = await overtaken(500, 200);
+    const waiting = await server.pay(await addMeter(server));
+    expect(await offerFor(applied)).toEqual(['closable']);
+    await close(applied);
+    expect(await Promise.all([applied, lost, waiting].map(offerFor))).toEqual([
+      [],
+      ['refundable'],
+      [],
+    ]);
+  });
+
   test('of two equal ones, only one is closed and only one refunded, whoever races', async () => {
     const both = await overtaken(500, 500);
     for (let round = 0; round < 2; round++)
