@@ -15,7 +15,7 @@ import { addDays } from '../calendar';
 import { takeReports } from '../reports/takeReports';
 import { managementOf } from '../testing/testManagement';
 import { addMeter, testPlan } from '../testing/testMeters';
-import { messageOf } from '../testing/testReadings';
+import { hearReports, messageOf } from '../testing/testReadings';
 import { startTestServer } from '../testing/testServer';
 import {
   india,
@@ -80,6 +80,20 @@ function live(home, date, day) {
   );
 }
 
+/** A meter that is on its network enters the tokens that it is sent, which here are all for overcharges. */
+async function enterSentTokens(server, homes) {
+  const { sent } = server.meterNetwork;
+  while (sent.length > 0) {
+    const { serial, command } = sent.shift();
+    const home = homes.find(one => one.serial === serial);
+    if (!home.isHeard) continue;
+    const { device } = home;
+    const { creditTotal } = device.state;
+    await hearReports(server, home, [device.hear(command, server.clock.now())]);
+    home.givenByToken += device.state.creditTotal - creditTotal;
+  }
+}
+
 /** The plan's price for the registers that the server was told, with an even share where it has none at a change. */
 function gasCostAsTold(told) {
   const points = [...told].sort(([a], [b]) => a - b);
@@ -122,6 +136,7 @@ test(
         number,
         gasCost: 0,
         fixedCost: 0,
+        givenByToken: 0,
         monthEnds: [],
         told: new Map([[server.clock.now().getTime(), 0]]),
       });
@@ -129,11 +144,13 @@ test(
 
     for (const [day, date] of datesBetween('2027-01-06', LAST_DAY).entries()) {
       server.clock.set(india(`${date}T20:00`));
+      if (date.endsWith('-01')) await server.runSweeps();
       await takeReports(
         server.services,
         'network',
         homes.flatMap(home => live(home, date, day)),
       );
+      await enterSentTokens(server, homes);
       for (const home of homes) {
         if (date !== LAST_DAY && chance(home.number, date, 'sync') > 1 / 30)
           continue;
@@ -201,6 +218,14 @@ test(
       expect(paidForGas, which).toBeLessThan(
         Math.max(gasCost, billable) + slack,
       );
+    }
+    await server.runSweeps();
+    await enterSentTokens(server, homes);
+    for (const home of homes.filter(({ kind }) => kind === 'tokens only')) {
+      const given = moneyOf((await managementOf(server, home)).sent.given);
+      expect(given).toBeGreaterThan(0);
+      expect(home.givenByToken).toBeGreaterThanOrEqual(given);
+      expect(home.givenByToken).toBeLessThan(given + wholeMoney(1));
     }
     expect([...causes]).toEqual(
       expect.arrayContaining(['LatePrice', 'GivenBack', 'Rounding']),
