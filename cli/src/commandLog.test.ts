@@ -15,7 +15,7 @@ function run(...words) {
   return program.parseAsync(words, { from: 'user' });
 }
 
-test('commands that work on the database directly are in the action log', async () => {
+async function startServerAndShell() {
   const server = await startTestServer();
   const printed = vi.spyOn(console, 'log').mockImplementation(() => {});
   onTestFinished(() => {
@@ -31,6 +31,25 @@ test('commands that work on the database directly are in the action log', async 
   };
   for (const [name, value] of Object.entries(environment))
     vi.stubEnv(name, value);
+  return { server, printed };
+}
+
+test('rotate-key lets the old key go only when it was run with both keys', async () => {
+  const { printed } = await startServerAndShell();
+
+  await run('rotate-key');
+  expect(printed.mock.lastCall[0]).toMatch(/^No meter changed key/);
+
+  vi.stubEnv('MASTER_KEY', '33'.repeat(32));
+  vi.stubEnv('OTHER_MASTER_KEYS', testEnvironment.MASTER_KEY);
+  await run('rotate-key');
+  expect(printed).toHaveBeenLastCalledWith(
+    'OTHER_MASTER_KEYS can now be removed.',
+  );
+});
+
+test('commands that work on the database directly are in the action log', async () => {
+  const { server } = await startServerAndShell();
 
   await run('rotate-key', '--why', 'Yearly');
   await run('archive-readings', tmpdir(), '--before', '2001-01-01', '--remove');

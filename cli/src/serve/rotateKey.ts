@@ -31,5 +31,9 @@ export async function rotateKey(
   )
     .catch(explainFailure)
     .finally(() => db.$client.end());
-  console.log('OTHER_MASTER_KEYS can now be removed.');
+  console.log(
+    settings.OTHER_MASTER_KEYS.length > 0
+      ? 'OTHER_MASTER_KEYS can now be removed.'
+      : "No meter changed key, since OTHER_MASTER_KEYS is not set here. If the server's settings have changed, load them and run this again.",
+  );
 }
