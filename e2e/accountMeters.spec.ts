@@ -106,9 +106,9 @@ test('each state of a meter says what to do, and waiting credit stands apart fro
   await inspectAtBothWidths({ page, phone }, 'meters');
 
   for (const [name, advice] of [
-    ['Farm', 'Your phone can carry the credit'],
+    ['Farm', 'sync beside the meter or key in its token'],
     ['Grandmother’s flat in Kothrud', 'Pay at least ₹181'],
-    ['Shop', 'a recharge will not reopen the valve'],
+    ['Shop', 'paying will not reopen the valve'],
   ]) {
     await card(page, name).click();
     await expect(page.getByText(advice)).toBeVisible();
