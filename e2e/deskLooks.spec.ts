@@ -70,6 +70,18 @@ test.describe('rare states', () => {
     await desk.look('settlement');
     for (const list of ['refused', 'waiting', 'differences', 'audit'])
       await lookAt({ page, desk }, `work/${list}`);
+    await page.goto('/desk/#/work/differences');
+    const putRight = page.getByRole('button', {
+      name: 'Put right',
+      exact: true,
+    });
+    for (const left of [1, 0]) {
+      await putRight.first().click();
+      await desk.submit({ 'What was done': 'Settled with the processor' });
+      await desk.press('Mark as put right');
+      await desk.press('Done');
+      await expect(putRight).toHaveCount(left);
+    }
     await lookAt({ page, desk }, 'search/ravi');
     await lookAt({ page, desk }, 'search/1000000005', 'supply-tampered');
 

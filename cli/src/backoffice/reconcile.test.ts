@@ -126,7 +126,9 @@ test('each difference is named, both ways, and waits for a person once', async (
   });
 
   await reconcile(file);
-  expect(await server.faults()).toHaveLength(4);
+  expect((await server.faults()).map(fault => fault.reference).sort()).toEqual(
+    [short, twice, returned, 'ORDER-77'].sort(),
+  );
   expect(await resolveAll()).toEqual({
     [short]: 'WrongAmountInFile',
     [twice]: 'WrongAmountInFile',

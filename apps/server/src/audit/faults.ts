@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Queryable } from '../adapters/database';
 import { isUnexplained } from '../payments/discrepancies';
+import { FILE_KINDS } from '../payments/tables';
 import { lifetimeTotal, pendingAdjustment } from '../devices/condition';
 import { sumDelivered, sumWaiting } from '../ledger/totals';
 import { invoiceNumberText } from '../statements/amounts';
@@ -133,7 +134,8 @@ const settingsFaults = sql`
 
 const gatewayFaults = sql`
   select case kind when 'LostCredit' then kind else 'Discrepancy' end,
-    coalesce(payments.reference, gateway_ref), supply_id,
+    case when kind in ${FILE_KINDS} then discrepancies.reference
+      else coalesce(payments.reference, gateway_ref) end, supply_id,
     (select id from devices where serial = discrepancies.serial), discrepancies.amount, 0
   from discrepancies left join payments using (gateway_ref)
   where ${isUnexplained}`;
