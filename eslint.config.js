@@ -99,7 +99,7 @@ export default defineConfig(
   },
   {
     files: tests,
-    ignores: ['**/*.mocked.test.ts'],
+    ignores: ['**/*.{mocked,reference}.test.ts'],
     rules: {
       'no-restricted-properties': [
         'error',

@@ -68,7 +68,10 @@ test('files of stock, replacements and moves are each safe to run twice', async 
       });
     }
   const owed = JSON.parse((await consumers('owed --json')).out);
-  expect(owed.map(leaver => leaver.owed).sort()).toEqual(['425.02624', '500.00']);
+  expect(owed.map(leaver => leaver.owed).sort()).toEqual([
+    '425.02624',
+    '500.00',
+  ]);
 });
 
 test('a file of moves with no column of names empties no home', async () => {
