@@ -3,15 +3,18 @@ import type { Language } from '@smart-gas-meter/domain/wire/account';
 import { DateTime } from 'luxon';
 import type { Settings } from '../settings';
 import type { MessageContent, MessageKind, Templates } from './kinds';
-import * as en from './templates/en';
-import * as hi from './templates/hi';
+import { days as daysInEnglish, templates as english } from './templates/en';
+import { days as daysInHindi, templates as hindi } from './templates/hi';
 
 const WORDS: Record<
   Language,
   { templates: Templates; days(count: number): string }
-> = { en, hi };
+> = {
+  en: { templates: english, days: daysInEnglish },
+  hi: { templates: hindi, days: daysInHindi },
+};
 
-export const MESSAGE_KINDS = Object.keys(WORDS.en.templates) as MessageKind[];
+export const MESSAGE_KINDS = Object.keys(english) as MessageKind[];
 
 /** Fills each blank of a template with what `fill` gives for its name. */
 export const fillTemplate = (
