@@ -51,6 +51,17 @@ test('a step that fails gives up its turn', async () => {
     ).rejects.toThrow('No');
 });
 
+test('a long job does not keep a later one waiting for its end', async () => {
+  const bulkWork = new BulkWork();
+  let done = '';
+  const note = async letter => (done += letter);
+  await Promise.all([
+    bulkWork.steps([...'abcdefgh'], note),
+    bulkWork.step(() => note('X')),
+  ]);
+  expect(done).toBe('abcdXefgh');
+});
+
 test('other work gets in while a long list is mapped', async () => {
   vi.useFakeTimers({ toFake: ['performance'] });
   onTestFinished(vi.useRealTimers);

@@ -37,6 +37,20 @@ export class BulkWork {
     }
   }
 
+  /** A step for each item, with results in any order. Only a few wait at a time, so other work gets turns in between. */
+  async steps<Item, Result>(
+    items: Item[],
+    work: (item: Item) => PromiseLike<Result>,
+  ): Promise<Result[]> {
+    const left = items.values();
+    const results: Result[] = [];
+    const takeTurns = async () => {
+      for (const item of left) results.push(await this.step(() => work(item)));
+    };
+    await Promise.all(Array.from({ length: MOST_AT_ONCE }, takeTurns));
+    return results;
+  }
+
   get #hasCustomers() {
     return performance.now() < this.#customerLeavesAt;
   }

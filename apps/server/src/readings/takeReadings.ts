@@ -131,12 +131,8 @@ export async function takeReadings(
     else rows.push(row);
   });
 
-  const results = await Promise.all(
-    stepsOf(rows).map(some =>
-      services.bulkWork.step(() =>
-        services.db.transaction(tx => storeRows(services, tx, some)),
-      ),
-    ),
+  const results = await services.bulkWork.steps(stepsOf(rows), some =>
+    services.db.transaction(tx => storeRows(services, tx, some)),
   );
   for (const { stored, setAside, refused } of results) {
     counts.stored += stored;
