@@ -21,3 +21,8 @@ export const lifetimeTotal = sql<Money>`case when ${isRemoved}
 export const pendingAdjustment = sql<Money>`coalesce((
   select given - taken - (held_given - held_taken)
   from device_settings where device_settings.device_id = devices.id), 0)`;
+
+/** Of a query's `devices` row: what it has signed for and the ledger lacks, as after a restore. */
+export const forgottenAdjustment = sql<Money>`coalesce((
+  select greatest(held_given - given, 0) - greatest(held_taken - taken, 0)
+  from device_settings where device_settings.device_id = devices.id), 0)`;

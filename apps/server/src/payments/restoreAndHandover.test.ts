@@ -116,6 +116,27 @@ test.each(['online', 'offline'])(
   },
 );
 
+test.each(['300', '-180'])(
+  'a forgotten replacement takes its first balance of %s again, though the old meter has been brought to zero',
+  async finalBalance => {
+    const old = await addMeter(server, { balance: finalBalance });
+    const spare = await addSpare(server);
+    await server.bringOnline(old);
+    const restore = await backUp();
+    const fitted = await server.replace(old, spare, { finalBalance });
+    for (const meter of [old, fitted]) await stayOnline(meter);
+    const before = balanceOn(fitted);
+    await restore();
+    for (const meter of [old, fitted]) await stayOnline(meter);
+
+    const again = await server.replace(old, spare, { finalBalance });
+    for (const meter of [old, fitted]) await stayOnline(meter);
+
+    expect(again.moved).toEqual(fitted.moved);
+    expect([balanceOn(old), balanceOn(fitted)]).toEqual(['0.00', before]);
+  },
+);
+
 test('a replacement needs no gateway', async () => {
   await server.simulated.setSwitches({ down: true });
   const fitted = await server.replace(home, await addSpare(server));

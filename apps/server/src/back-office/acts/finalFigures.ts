@@ -6,6 +6,7 @@ import {
 } from '@smart-gas-meter/domain/money';
 import { eq } from 'drizzle-orm';
 import {
+  forgottenAdjustment,
   isRemoved,
   lifetimeTotal,
   pendingAdjustment,
@@ -42,6 +43,7 @@ async function readBooks({ tx, supplyId }: Handover) {
       lifetimeTotal,
       explainedTotal,
       pendingAdjustment,
+      forgottenAdjustment,
       waitingCredit,
     })
     .from(meters)
@@ -97,6 +99,10 @@ function believeBalance(
   { finalBalance, finalCreditTotal }: ReadOff,
 ): Money {
   if (finalBalance === undefined) return reckoned.balance;
+  // The meter has signed for giving up this very balance, at a replacement that a restore forgot.
+  const reset = books.forgottenAdjustment;
+  if (reset !== 0 && Math.abs(finalBalance + reset) <= READING_SLACK)
+    return finalBalance;
   const balance = finalBalance + books.pendingAdjustment;
   if (balance <= reckoned.balance + READING_SLACK) return balance;
   if (books.waitingCredit > 0 && finalCreditTotal === undefined) {
