@@ -138,21 +138,26 @@ export async function catchUpWithGateway(
     .where(eq(gatewayList.readTo, readTo));
 }
 
-/** Once a day, one instance reads the past week again, for successes that came after we stopped asking. */
+/**
+ * Once a day, one instance looks for successes that came after we stopped asking.
+ * It goes back a week from the last look, so each payment's whole week is watched.
+ */
 export async function reviewGatewayList(
   services: Services,
   stopping?: AbortSignal,
 ): Promise<void> {
   const now = services.clock.now();
+  const isDue = sql`${gatewayList.reviewedAt} not between ${later(now, -DAY_MS)} and ${later(now, HOUR_MS)}`;
+  const [last] = await services.db.select().from(gatewayList).where(isDue);
+  if (!last) return;
   const claimed = await services.db
     .update(gatewayList)
     .set({ reviewedAt: now })
-    .where(
-      sql`${gatewayList.reviewedAt} not between ${later(now, -DAY_MS)} and ${later(now, HOUR_MS)}`,
-    )
+    .where(isDue)
     .returning();
   if (claimed.length === 0) return;
+  const lookedAt = last.reviewedAt < now ? last.reviewedAt : now;
   await unlessGatewayFails(services, async () => {
-    await readSince(services, later(now, -REVIEW_MS), stopping);
+    await readSince(services, later(lookedAt, -REVIEW_MS), stopping);
   });
 }

@@ -96,6 +96,16 @@ test('a failed payment is asked about at least every 6 hours for 3 days, then le
   expect(await storedStatus()).toBe('Success');
 });
 
+test("a success in a payment's first week is found with no webhook, though the next look comes after that week", async () => {
+  await server.gatewaySays(payment, 'Failed');
+  await server.sweepAfter(6 * DAY_MS);
+  await server.startPayment(meter);
+  await server.sweepAfter(MINUTE_MS);
+  await server.gatewaySays(payment, 'Success', lost);
+  await server.sweepAfter(2 * DAY_MS);
+  expect(await storedStatus()).toBe('Success');
+});
+
 test('the watch for a late success does not end on a question that got no answer', async () => {
   await server.gatewaySays(payment, 'Failed');
   await server.gatewaySays(payment, 'Success', lost);
