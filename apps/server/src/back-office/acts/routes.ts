@@ -1,3 +1,4 @@
+import type { StaffRole } from '@smart-gas-meter/domain/wire/staff';
 import { z } from 'zod';
 import type { Api } from '../../http/api';
 import { decimal, meterParams } from '../../http/schemas';
@@ -22,7 +23,7 @@ import { settle } from './settle';
 interface ActRoute<Params, Fields, Reply> {
   method: 'POST' | 'PATCH';
   url: string;
-  role: 'Agent' | 'Finance';
+  role: StaffRole;
   summary: string;
   params: z.ZodType<Params>;
   fields: z.ZodObject & z.ZodType<Fields>;
@@ -104,6 +105,7 @@ export function actRoutes(api: Api, services: Services): void {
   });
   actRoute(api, services, {
     ...ofConsumer('/plan'),
+    role: 'Admin',
     summary: "Change a supply's plan from a date",
     fields: planFields,
     reply: z.object({ plan: z.string(), from: z.string() }),
