@@ -150,6 +150,9 @@ test('the days can be given, and a bad row or date stops the comparison', async 
     `${reference}  NotSettled`,
   );
   expect((await reconcile(file, '--from', 'Monday')).err).toContain('from');
+  expect((await reconcile(file, '--to', '9999-12-31')).err).toContain(
+    'to: is out of range',
+  );
   expect(await reconcile(`${file},20\n`)).toMatchObject({
     status: 1,
     out: '',

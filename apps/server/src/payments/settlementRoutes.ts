@@ -9,6 +9,7 @@ import { z } from 'zod';
 import type { Api } from '../http/api';
 import { decimal, storableText } from '../http/schemas';
 import { decimalField, rejectedRowsSchema } from '../http/supplierFields';
+import { calendarDate } from '../plans/schemas';
 import type { Services } from '../services';
 import { compareSettlement } from './reconcile';
 import { readEitherReference } from './references';
@@ -115,7 +116,7 @@ export function settlementRoutes(api: Api, services: Services): void {
         summary: 'Hold a settlement file against our payments',
         params,
         body: z
-          .object({ from: z.iso.date(), to: z.iso.date() })
+          .object({ from: calendarDate, to: calendarDate })
           .partial()
           .nullish(),
         response: { 200: resultSchema },

@@ -5,6 +5,7 @@ import {
 } from '@smart-gas-meter/domain/wire/supplyActs';
 import { z } from 'zod';
 import { decimal, storableText } from '../../http/schemas';
+import { calendarDate } from '../../plans/schemas';
 import type { Services } from '../../services';
 import { whichSupply } from '../../supplies/schemas';
 import {
@@ -58,7 +59,7 @@ export const replacementFields = noted.extend({
 
 export const planFields = noted.extend({
   plan: planField,
-  from: z.iso.date('must be a date such as 2027-01-31'),
+  from: calendarDate,
 });
 
 export const settleFields = z.strictObject({
