@@ -9,6 +9,7 @@ import type {
   MeterRegistration,
   RegisteredMeter,
   RegistrationResult,
+  SupplierPlan,
 } from '@smart-gas-meter/domain/wire/supplierData';
 import type { ManagementState } from '@smart-gas-meter/domain/wire/management';
 import { PLAN, STAFF, TARIFF } from './demoTerms';
@@ -17,7 +18,14 @@ import type { MeterState } from './meters/meterState';
 import { SandboxRefusal } from './refusal';
 
 const LONGEST_WAIT_MS = 20_000;
+/** After months have been skipped, each meter sends a report for every midnight. */
+const MORE_FOR_EACH_METER_MS = 1_000;
 const LOOK_EVERY_MS = 10;
+
+function nullIfUnknown(error: unknown): null {
+  if (error instanceof SandboxRefusal && error.statusCode === 404) return null;
+  throw error;
+}
 
 /** The server's back-office API, which is all that the sandbox knows of the server. */
 export class BackOffice {
@@ -41,8 +49,10 @@ export class BackOffice {
     });
   }
 
-  /** Safe to repeat. */
+  /** Only where it is missing, so that changes made at the desk last. */
   async registerPlan() {
+    const known = await this.#call<{ plans: SupplierPlan[] }>('GET', '/plans');
+    if (known.plans.some(({ id }) => id === PLAN.id)) return;
     const { validFrom, lowBalanceDefault, ...plan } = PLAN;
     const ratePerScm = rateText(TARIFF.rate);
     const fixedMonthly = moneyText(TARIFF.fixedMonthly);
@@ -87,9 +97,7 @@ export class BackOffice {
         await this.#call<RegisteredMeter>('GET', `/meters/${serial}`);
       return { consumerNumber, customerName, mobile };
     } catch (error) {
-      if (error instanceof SandboxRefusal && error.statusCode === 404)
-        return null;
-      throw error;
+      return nullIfUnknown(error);
     }
   }
 
@@ -110,7 +118,8 @@ export class BackOffice {
 
   /** Waits until the server has taken in all that these meters have sent, and wants nothing more of them. */
   async untilHeard(meters: FleetMeter[]) {
-    const giveUpAt = Date.now() + LONGEST_WAIT_MS;
+    const giveUpAt =
+      Date.now() + LONGEST_WAIT_MS + meters.length * MORE_FOR_EACH_METER_MS;
     for (const meter of meters) {
       while (!(await this.#isInStep(meter))) {
         if (Date.now() > giveUpAt) {
@@ -124,8 +133,13 @@ export class BackOffice {
 
   async #isInStep({ serial, lastSent, premises, isManaged }: FleetMeter) {
     if (!lastSent) return true;
-    const { reportCounter, settingsAwaited, logAwaited } =
-      await this.#call<ManagementState>('GET', `/meters/${serial}/management`);
+    const path = `/meters/${serial}/management`;
+    const state = await this.#call<ManagementState>('GET', path).catch(
+      nullIfUnknown,
+    );
+    // A restore has forgotten the meter, so the server wants nothing of it.
+    if (!state) return true;
+    const { reportCounter, settingsAwaited, logAwaited } = state;
     const owesAnswer =
       premises.online && isManaged && (settingsAwaited || logAwaited);
     return reportCounter >= lastSent.counter && !owesAnswer;

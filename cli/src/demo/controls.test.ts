@@ -1,5 +1,7 @@
 import { request } from 'node:http';
+import { TARIFF } from '@smart-gas-meter/sandbox/demoTerms';
 import { dateIn, dayAfter } from '@smart-gas-meter/sandbox/meters/calendar';
+import { factoryState } from '@smart-gas-meter/sandbox/meters/meterState';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startWorld } from '../../../testing/world';
 
@@ -189,4 +191,17 @@ test("the demo's own rate starts tomorrow, and a bad one is refused by name", as
   expect((await sandbox.meter(meter)).ratePerScm).not.toBe('42.00');
   await sandbox.advanceClock(86_400);
   expect((await sandbox.meter(meter)).ratePerScm).toBe('42.00');
+});
+
+test('a meter that the server does not know, as after a restore, does not stop the clock', async () => {
+  const forgotten = { serial: '54710000024', balance: 0, tariff: TARIFF };
+  await world.fleet.add({
+    state: factoryState(forgotten, world.clock.now()),
+    premises: { online: true, burnsDownTo: null },
+  });
+  const payment = await world.startPayment(await sandbox.addMeter(), 500);
+  await sandbox.settle(payment, 'Success', 0);
+  await sandbox.advanceClock(3_600);
+  const credited = await world.paymentWhen(payment, paid => paid.creditedAt);
+  expect(credited.status).toBe('Success');
 });

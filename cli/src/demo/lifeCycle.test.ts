@@ -85,6 +85,8 @@ test(
     await first.sandbox.setMeter(meter, { online: false });
     const unheard = await first.startPayment(meter, 500);
     await first.sandbox.settle(unheard, 'Success', 0);
+    const plan = { id: 'home-prepaid', lowBalanceDefault: '150.00' };
+    await first.backOffice('POST', '/backoffice/plans', plan);
     await first.stop('SIGKILL');
 
     const second = await start();
@@ -92,6 +94,9 @@ test(
     expect((await sandbox.control('GET', '/clock')).aheadSeconds).toBe(60);
     expect((await sandbox.control('GET', '/meters')).meters).toHaveLength(6);
     expect(await sandbox.inbox(customer.identifier)).toHaveLength(1);
+    expect(await second.backOffice('GET', '/backoffice/plans')).toMatchObject({
+      plans: [plan],
+    });
     expect(
       (await second.call('GET', '/meters', { token: customer.token })).status,
     ).toBe(200);
