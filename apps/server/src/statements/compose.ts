@@ -50,9 +50,11 @@ export function composeStatement(
   const { supply, month, firstDay, lastDay, isFinal, lateLitres } = period;
   const exact = reckon(issuer, period, positionAt);
   const { start, end, days, overcharge } = exact;
-  // It must not turn the gas on at midnight, with nobody warned. A customer who has left gets it with their closing statement.
+  // Giving it back must not turn the gas on at midnight, with nobody warned.
   const wouldOpenValve = end.balance <= 0 && end.balance + overcharge > 0;
-  const mustWait = !isFinal && (wouldOpenValve || supply.closedAt !== null);
+  // After a replacement or a move, it goes with a later statement: to the new meter, or as owed.
+  const hasMeterGone = period.last.endedAt !== null;
+  const mustWait = !isFinal && (wouldOpenValve || hasMeterGone);
   const givenBack = mustWait ? 0 : overcharge;
   const givenAtOnce = isFinal ? givenBack : 0;
 

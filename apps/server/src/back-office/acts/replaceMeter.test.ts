@@ -2,7 +2,7 @@ import { moneyOf } from '@smart-gas-meter/domain/money';
 import { DAY_MS, HOUR_MS } from '@smart-gas-meter/domain/time';
 import { afterAll, afterEach, beforeEach, expect, test } from 'vitest';
 import { startActServer } from '../../testing/testActs';
-import { addMeter, addSpare } from '../../testing/testMeters';
+import { addMeter, addSpare, testPlan } from '../../testing/testMeters';
 import { usageOf } from '../../testing/testReadings';
 import {
   india,
@@ -226,4 +226,27 @@ test('one spare goes on one wall, and a replaced meter on none', async () => {
   expect(
     (await server.backOffice('GET', '/backoffice/stock')).body.items,
   ).toEqual([]);
+});
+
+test('an overcharge goes to the new meter, if the old one left before the statement was issued', async () => {
+  const cut = { validFrom: '2027-01-15', ratePerScm: '40', fixedMonthly: '62' };
+  const old = await addMeter(server, {
+    plan: { ...testPlan, id: 'cut', rates: [...testPlan.rates, cut] },
+  });
+  old.device.burn(2_500, india('2027-01-17T10:00'));
+  server.clock.set(india('2027-01-31T20:00'));
+  await server.bringOnline(old);
+  server.clock.set(india('2027-02-01T00:05'));
+  const fitted = await server.replace(old, await addSpare(server));
+  await server.bringOnline(fitted);
+
+  await sweepAt(server, india('2027-03-01T00:00'));
+  await server.bringOnline(fitted);
+  expect(fitted.device.state.settings.given).toBe(moneyOf('25'));
+  await sweepAt(server, india('2027-04-01T00:00'));
+  const [january, , march] = await statementsOf(server, old);
+  expect([january, march].map(linesOf)).toEqual([
+    { LatePrice: '-25.00' },
+    { GivenBack: '25.00' },
+  ]);
 });
