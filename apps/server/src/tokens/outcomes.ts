@@ -3,7 +3,7 @@ import {
   provesDelivery,
 } from '@smart-gas-meter/domain/meterFrames';
 import { moneyText } from '@smart-gas-meter/domain/money';
-import { and, desc, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, desc, isNull, or, sql } from 'drizzle-orm';
 import {
   afterCommit,
   executePrepared,
@@ -14,7 +14,6 @@ import { givenRows, isAmong } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
 import { recordEntries } from '../ledger/recordEntries';
 import { adjustMeter } from '../meter-settings/adjust';
-import { deviceSettings } from '../meter-settings/tables';
 import { notifyLinkedUsers } from '../notices/record';
 import type { Services } from '../services';
 import { judgeAnswers } from './answers';
@@ -108,14 +107,6 @@ export async function takeBackFromNewcomer(
 ) {
   for (const token of arrived) {
     if (token.withdrawnTo !== 'Owed') continue;
-    // A device that has never had settings cannot be adjusted, so the credit stays written off.
-    if (
-      !(await tx.$count(
-        deviceSettings,
-        eq(deviceSettings.deviceId, token.deviceId),
-      ))
-    )
-      continue;
     await adjustMeter(services, tx, {
       supplyId: token.supplyId,
       deviceId: token.deviceId,

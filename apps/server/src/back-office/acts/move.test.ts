@@ -134,6 +134,18 @@ test("a leaver's waiting token is owed to them, and is no gift to whoever keys i
   ]);
 });
 
+test('a leaver is still owed a token that is keyed in at their empty home, on a meter that had never reported', async () => {
+  const leaver = await addMeter(server, { balance: '0' });
+  const { creditToken } = await server.pay(leaver);
+  await server.act(leaver, '/move');
+  expect(leaver.device.keyIn(creditToken.token, now())).toBe('Applied');
+  await server.bringOnline(leaver);
+  expect([await owedTo(leaver), leaver.device.state.balance]).toEqual([
+    '500.02624',
+    0,
+  ]);
+});
+
 test("a total that two of the leaver's tokens could make waits for the newcomer's to be answered", async () => {
   const pay = async (meter, amount) =>
     (await server.pay(meter, { amount })).creditToken.token;

@@ -2,6 +2,7 @@ import { moneyText, type Litres } from '@smart-gas-meter/domain/money';
 import type { MoveResult } from '@smart-gas-meter/domain/wire/supplyActs';
 import { eq } from 'drizzle-orm';
 import { meterNotFound, Refusal } from '../../http/refusal';
+import { lockAndRefresh } from '../../meter-settings/refresh';
 import { withdrawWaitingTokens } from '../../payments/handover';
 import { issueClosingStatement } from '../../statements/closing';
 import { firstStatementDueAt } from '../../statements/schedule';
@@ -50,6 +51,8 @@ async function moveOut(leaving: Handover, { finalScm }: MoveOrder) {
     );
   }
   const figures = await takeFinalFigures(leaving, { finalScm });
+  // A token that is keyed in later is taken back by settings, which a device first gets while it is on a supply.
+  await lockAndRefresh(services, tx, [leaving.deviceId]);
   const waiting = await withdrawWaitingTokens(tx, leaving, witnessOf(leaving));
   await endInstallation(leaving, 'Move', figures);
   await tx
