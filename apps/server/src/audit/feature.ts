@@ -2,7 +2,7 @@ import { moneyText } from '@smart-gas-meter/domain/money';
 import { z } from 'zod';
 import type { Feature } from '../feature';
 import { decimal, storableText } from '../http/schemas';
-import { creditFigure } from '../payments/backOfficeSchemas';
+import { creditField } from '../http/supplierFields';
 import { faultSchema, findFaults, MOST_FAULTS_LISTED } from './faults';
 import { acceptUnrecordedCredit } from './unrecordedCredit';
 
@@ -28,7 +28,7 @@ export const auditFeature: Feature = {
         schema: {
           summary: 'Accept credit on a meter that has no token in our records',
           params: z.object({ serial: storableText }),
-          body: z.object({ amount: creditFigure.optional() }).nullish(),
+          body: z.object({ amount: creditField.optional() }).nullish(),
           response: { 200: z.object({ accepted: decimal }) },
         },
       },

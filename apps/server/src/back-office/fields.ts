@@ -1,22 +1,15 @@
 import { readConsumerNumber } from '@smart-gas-meter/domain/consumerNumber';
-import { MONEY_PLACES } from '@smart-gas-meter/domain/money';
 import { ungroupedDigits } from '@smart-gas-meter/domain/typedText';
 import { LANGUAGES } from '@smart-gas-meter/domain/wire/account';
 import { isSerial } from '@smart-gas-meter/sts/meterNumber';
 import { z } from 'zod';
 import { storableText } from '../http/schemas';
-import {
-  decimalField,
-  quoted,
-  readRegister,
-  RowProblem,
-} from '../http/supplierFields';
+import { quoted, readRegister, RowProblem } from '../http/supplierFields';
 import type { Services } from '../services';
 import { readMobile } from '../users/identifier';
 
 // What staff type, read alike in a call and in a file's row.
 
-const MOST_MONEY = 1_000_000_000;
 const LOST_ZERO = 'a spreadsheet may have dropped a leading zero';
 
 const text = z.string({
@@ -75,17 +68,6 @@ export const languageField = readWith(
     ) ?? new RowProblem(`${quoted(given)} is not ${LANGUAGES.join(' or ')}`),
 );
 
-export const balanceField = decimalField(MONEY_PLACES, -MOST_MONEY, MOST_MONEY);
-export const creditTotalField = decimalField(MONEY_PLACES, 0, MOST_MONEY);
 export const registerField = z
   .union([z.string(), z.number().transform(String)])
   .pipe(readWith(readRegister));
-
-export function readRow<Row>(schema: z.ZodType<Row>, given: unknown) {
-  const parsed = schema.safeParse(given);
-  if (parsed.success) return parsed.data;
-  const problems = parsed.error.issues.map(({ path, message }) =>
-    [...path, message].join(' '),
-  );
-  return new RowProblem(problems.join('; ').slice(0, 500));
-}

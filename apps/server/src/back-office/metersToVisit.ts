@@ -6,6 +6,7 @@ import type { Queryable } from '../adapters/database';
 import { devices } from '../devices/tables';
 import type { Api } from '../http/api';
 import {
+  cursorLike,
   decimal,
   instantText,
   pageLimit,
@@ -99,13 +100,9 @@ export function metersToVisitRoutes(api: Api, { db }: Services): void {
           'Meters with no reading by any route for a day, the longest silence first',
         querystring: z.object({
           limit: pageLimit,
-          cursor: z
-            .string()
-            .regex(
-              /^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
-              'must be the nextCursor of a page',
-            )
-            .optional(),
+          cursor: cursorLike(
+            /^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
+          ),
         }),
         response,
       },

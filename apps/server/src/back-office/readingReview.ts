@@ -8,6 +8,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import {
+  cursorLike,
   decimal,
   instantText,
   pageLimit,
@@ -25,13 +26,9 @@ const reviewQuery = z.object({
     .refine(looksLikeSerial, 'must be 11 or 13 digits')
     .optional(),
   limit: pageLimit,
-  cursor: z
-    .string()
-    .regex(
-      /^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}_\d{1,14}$/,
-      'must be the nextCursor of a page',
-    )
-    .optional(),
+  cursor: cursorLike(
+    /^\d{1,14}_[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}_\d{1,14}$/,
+  ),
 });
 
 type Found<Extra> = Extra & {

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { pageLimit, pageOf, toPage } from '../http/schemas';
+import { cursorLike, pageLimit, pageOf, toPage } from '../http/schemas';
 import type { Services } from '../services';
 import { moveComplaint } from './moving';
 import { checkEntryNotPassedOn } from './newMobile';
@@ -31,10 +31,7 @@ const response = { 200: complaintSchema };
 const listQuery = z.object({
   requestId: anyId.optional(),
   limit: pageLimit,
-  cursor: z
-    .string()
-    .regex(/^\d\.\d{1,9}$/, 'must be the nextCursor of a page')
-    .optional(),
+  cursor: cursorLike(/^\d\.\d{1,9}$/),
 });
 
 /** Negated, so that one rising index gives the newest first within each stage. */

@@ -3,7 +3,7 @@ import { COMPLAINT_STATUSES } from '@smart-gas-meter/domain/wire/complaints';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { invalidInput } from '../http/refusal';
-import { pageLimit, toPage } from '../http/schemas';
+import { cursorLike, pageLimit, toPage } from '../http/schemas';
 import type { Services } from '../services';
 import { category } from './schemas';
 import { complaints, STAGES } from './tables';
@@ -18,10 +18,7 @@ export const queueQuery = z.object({
   overdue: z.stringbool().default(false),
   consumerNumber: z.string().optional(),
   limit: pageLimit,
-  cursor: z
-    .string()
-    .regex(/^\d\.[01]\.\d{1,13}\.\d{1,9}$/, 'must be the nextCursor of a page')
-    .optional(),
+  cursor: cursorLike(/^\d\.[01]\.\d{1,13}\.\d{1,9}$/),
 });
 type QueueQuery = z.output<typeof queueQuery>;
 

@@ -20,6 +20,15 @@ export const pageOf = <Item extends z.ZodType>(item: Item) =>
 
 export const pageLimit = z.coerce.number().int().min(1).max(200).default(30);
 
+/** For a list in the order of one text column. */
+export const paging = z.object({
+  limit: pageLimit,
+  cursor: storableText.optional(),
+});
+
+export const cursorLike = (form: RegExp) =>
+  z.string().regex(form, 'must be the nextCursor of a page').optional();
+
 /** Makes a page from a query that asked for one row more than `limit`. */
 export function toPage<Row, Item>(
   rows: Row[],

@@ -1,4 +1,8 @@
-import { parseDecimal, VOLUME_PLACES } from '@smart-gas-meter/domain/money';
+import {
+  MONEY_PLACES,
+  parseDecimal,
+  VOLUME_PLACES,
+} from '@smart-gas-meter/domain/money';
 import { DAY_MS, MINUTE_MS } from '@smart-gas-meter/domain/time';
 import type { RejectedRow } from '@smart-gas-meter/domain/wire/supplierData';
 import { DateTime } from 'luxon';
@@ -8,6 +12,15 @@ import type { Services } from '../services';
 /** What is wrong with one row of a batch. Not an Error: a stack for each would cost more than the batch. */
 export class RowProblem {
   constructor(readonly message: string) {}
+}
+
+export function readRow<Row>(schema: z.ZodType<Row>, given: unknown) {
+  const parsed = schema.safeParse(given);
+  if (parsed.success) return parsed.data;
+  const problems = parsed.error.issues.map(({ path, message }) =>
+    [...path, message].join(' '),
+  );
+  return new RowProblem(problems.join('; ').slice(0, 500));
 }
 
 export const rejectedRowsSchema = z.array(
@@ -93,6 +106,10 @@ export const decimalField = (places: number, least: number, most: number) =>
     });
     return z.NEVER;
   });
+
+const MOST_MONEY = 1_000_000_000;
+export const balanceField = decimalField(MONEY_PLACES, -MOST_MONEY, MOST_MONEY);
+export const creditField = decimalField(MONEY_PLACES, 0, MOST_MONEY);
 
 /** A supplier's clock may run a little ahead of ours. */
 export const isFuture = (at: number, now: Date) =>

@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { pageOf, storableText } from '../http/schemas';
+import { pageOf, paging, storableText } from '../http/schemas';
+import { creditField } from '../http/supplierFields';
 import type { Services } from '../services';
-import {
-  creditFigure,
-  paging,
-  paymentFileSchema,
-  withNote,
-} from './backOfficeSchemas';
+import { paymentFileSchema, withNote } from './backOfficeSchemas';
 import { askGateway, gatewayUnavailable } from './inquiry';
 import {
   fileView,
@@ -107,7 +103,7 @@ export function backOfficeRoutes(api: Api, services: Services): void {
         summary:
           'Record that a dead meter is out of service; gives its undelivered credit',
         params: z.object({ serial: storableText }),
-        body: withNote.extend({ creditTotal: creditFigure }),
+        body: withNote.extend({ creditTotal: creditField }),
         response: {
           200: z.object({ undelivered: z.array(paymentFileSchema) }),
         },

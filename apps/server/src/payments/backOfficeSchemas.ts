@@ -1,7 +1,5 @@
-import { MONEY_PLACES } from '@smart-gas-meter/domain/money';
 import { z } from 'zod';
-import { decimal, instantText, pageLimit, storableText } from '../http/schemas';
-import { decimalField } from '../http/supplierFields';
+import { decimal, instantText, storableText } from '../http/schemas';
 import { TOKEN_FAILURES } from '../tokens/tables';
 import { paymentRecordSchema } from './schemas';
 import { DISCREPANCY_KINDS, REFUND_STATES } from './tables';
@@ -15,12 +13,6 @@ export interface Decision {
 export const withNote = z.object({
   note: storableText.trim().min(1).max(1_000),
 });
-export const paging = z.object({
-  limit: pageLimit,
-  cursor: storableText.optional(),
-});
-
-export const creditFigure = decimalField(MONEY_PLACES, 0, 1_000_000_000);
 
 /** All that the back office sees of a payment. Its id stays the payer's. */
 export const paymentFileSchema = paymentRecordSchema.extend({

@@ -9,7 +9,7 @@ import { storableText } from '../http/schemas';
 import { queueMessages } from '../messages/outbox';
 import type { Services } from '../services';
 import { findMeter, hasNumber } from '../supplies/meterRecords';
-import { typedConsumerNumber } from '../supplies/schemas';
+import { consumerParams } from '../supplies/schemas';
 import { paymentFileSchema } from './backOfficeSchemas';
 import { creditDiscrepancy } from './creditOrRefund';
 import { awaitGatewayList, noteLastPayment } from './gatewayList';
@@ -158,7 +158,7 @@ export function counterCreditRoute(api: Api, services: Services): void {
       config: { access: 'backOffice', role: 'Finance' },
       schema: {
         summary: 'Give credit for cash, or as goodwill',
-        params: z.object({ consumerNumber: typedConsumerNumber }),
+        params: consumerParams,
         body: creditRequest,
         response: { 200: paymentFileSchema },
       },

@@ -2,12 +2,11 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
-import { pageOf, storableText } from '../http/schemas';
+import { pageOf, paging, storableText } from '../http/schemas';
 import type { Services } from '../services';
 import { typedConsumerNumber } from '../supplies/schemas';
 import {
   discrepancySchema,
-  paging,
   settledDifferenceSchema,
   withNote,
   type SettledDifference,

@@ -3,7 +3,13 @@ import type { PaymentRecord } from '@smart-gas-meter/domain/wire/payments';
 import { and, desc, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { meterParams, pageLimit, pageOf, toPage } from '../http/schemas';
+import {
+  cursorLike,
+  meterParams,
+  pageLimit,
+  pageOf,
+  toPage,
+} from '../http/schemas';
 import type { Services } from '../services';
 import { creditTokens, type TokenRow } from '../tokens/tables';
 import { isShown, routeOnWire, stateOnWire } from '../tokens/tokenView';
@@ -49,10 +55,7 @@ function isAfter(cursor: string) {
 
 const historyQuery = z.object({
   limit: pageLimit,
-  cursor: z
-    .string()
-    .regex(/^[01]-\d{1,13}-\d{1,15}$/, 'is not one that we gave')
-    .optional(),
+  cursor: cursorLike(/^[01]-\d{1,13}-\d{1,15}$/),
 });
 
 export function historyRoute(api: Api, { db }: Services): void {

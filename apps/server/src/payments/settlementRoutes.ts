@@ -8,7 +8,12 @@ import type { RejectedRow } from '@smart-gas-meter/domain/wire/supplierData';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { decimal, storableText } from '../http/schemas';
-import { decimalField, rejectedRowsSchema } from '../http/supplierFields';
+import {
+  decimalField,
+  readRow,
+  rejectedRowsSchema,
+  RowProblem,
+} from '../http/supplierFields';
 import { calendarDate } from '../plans/schemas';
 import type { Services } from '../services';
 import { compareSettlement } from './reconcile';
@@ -77,13 +82,10 @@ async function storeBatch(
   const receivedAt = clock.now();
   const good = rows.flatMap((given, index) => {
     if (totalRow.safeParse(given).success) return [];
-    const { data, error } = settlementRow.safeParse(given);
-    if (data)
-      return { ...data, settlementId, position: first + index, receivedAt };
-    const causes = error.issues.map(issue =>
-      [...issue.path, issue.message].join(' '),
-    );
-    rejected.push({ index, message: causes.join('; ') });
+    const row = readRow(settlementRow, given);
+    if (!(row instanceof RowProblem))
+      return { ...row, settlementId, position: first + index, receivedAt };
+    rejected.push({ index, message: row.message });
     return [];
   });
   if (good.length > 0)

@@ -10,7 +10,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { z } from 'zod';
 import { devices } from '../devices/tables';
 import type { Api } from '../http/api';
-import { decimal } from '../http/schemas';
+import { decimal, meterParams } from '../http/schemas';
 import {
   creditColumns,
   guestCreditView,
@@ -134,7 +134,6 @@ async function sync(
 /** Public: the meter's own signature says all that a session could. */
 export function syncRoutes(api: Api, services: Services): void {
   const config = { access: 'public' } as const;
-  const ofMeter = z.object({ meterId: z.guid() });
 
   api.post(
     '/quickpay/challenge',
@@ -143,7 +142,7 @@ export function syncRoutes(api: Api, services: Services): void {
       schema: {
         summary:
           'A nonce for the meter to sign, which shows that a phone is beside it',
-        body: ofMeter,
+        body: meterParams,
         response: {
           200: z.object({
             nonce: z.string(),
@@ -163,7 +162,7 @@ export function syncRoutes(api: Api, services: Services): void {
       schema: {
         summary:
           "Hand in signed reports; one that answers a challenge gets the meter's waiting tokens",
-        body: reportUploadSchema.extend(ofMeter.shape),
+        body: reportUploadSchema.extend(meterParams.shape),
         response: { 200: syncReplySchema },
       },
     },

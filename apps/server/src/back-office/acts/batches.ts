@@ -4,9 +4,13 @@ import {
 } from '@smart-gas-meter/domain/wire/supplyActs';
 import { z } from 'zod';
 import type { Api } from '../../http/api';
-import { rejectedRowsSchema, RowProblem } from '../../http/supplierFields';
+import {
+  readRow,
+  rejectedRowsSchema,
+  RowProblem,
+} from '../../http/supplierFields';
 import type { Services } from '../../services';
-import { consumerNumberField, lineField, readRow } from '../fields';
+import { consumerNumberField, lineField } from '../fields';
 import { asRowProblem, doOnce, requestIdOf, type Act } from './act';
 import { move } from './move';
 import { replaceMeter } from './replaceMeter';

@@ -5,13 +5,12 @@ import {
 } from '@smart-gas-meter/domain/wire/supplyActs';
 import { z } from 'zod';
 import { decimal, storableText } from '../../http/schemas';
+import { balanceField, creditField } from '../../http/supplierFields';
 import { calendarDate } from '../../plans/schemas';
 import type { Services } from '../../services';
 import { whichSupply } from '../../supplies/schemas';
 import {
   addressField,
-  balanceField,
-  creditTotalField,
   languageField,
   mobileField,
   nameField,
@@ -54,7 +53,7 @@ export const replacementFields = noted.extend({
   serial: serialField,
   finalScm: registerField.optional(),
   finalBalance: balanceField.optional(),
-  finalCreditTotal: creditTotalField.optional(),
+  finalCreditTotal: creditField.optional(),
 });
 
 export const planFields = noted.extend({

@@ -3,7 +3,7 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../../adapters/database';
 import { mapYielding } from '../../bulkWork';
 import { devices } from '../../devices/tables';
-import { RowProblem } from '../../http/supplierFields';
+import { readRow, RowProblem } from '../../http/supplierFields';
 import { noteBalances } from '../../notices/changes';
 import type { Services } from '../../services';
 import {
@@ -13,7 +13,6 @@ import {
 import { supplies } from '../../supplies/tables';
 import { asRowProblem } from '../acts/act';
 import { saveDetails } from '../acts/changeDetails';
-import { readRow } from '../fields';
 import { noSuchPlan, planMeant, readPlanIds } from '../planChoice';
 import { insertMeters } from './insertMeters';
 import { newMeterRecords } from './meterRows';

@@ -2,6 +2,8 @@ import { KEY_BYTES } from '@smart-gas-meter/sts/misty1';
 import { z } from 'zod';
 import { RECEIPT_KEY_BYTES } from '../../adapters/meterKeys';
 import {
+  balanceField,
+  creditField,
   isFuture,
   quoted,
   readTime,
@@ -10,9 +12,7 @@ import {
 import type { Services } from '../../services';
 import {
   addressField,
-  balanceField,
   consumerNumberField,
-  creditTotalField,
   languageField,
   mobileField,
   nameField,
@@ -53,7 +53,7 @@ export const deviceSchema = (services: Services) =>
     openedAt: readWith(given => readOpeningTime(services, given)).optional(),
     openingBalance: balanceField.optional(),
     openingScm: registerField.optional(),
-    openingCreditTotal: creditTotalField.optional(),
+    openingCreditTotal: creditField.optional(),
   });
 
 export const registrationSchema = (services: Services) =>

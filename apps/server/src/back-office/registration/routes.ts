@@ -12,7 +12,13 @@ import { planOn } from '../../plans/rateBook';
 import type { Services } from '../../services';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { meterNotFound } from '../../http/refusal';
-import { decimal, instantText, pageOf, storableText } from '../../http/schemas';
+import {
+  decimal,
+  instantText,
+  pageOf,
+  paging,
+  storableText,
+} from '../../http/schemas';
 import {
   selectMeterRecords,
   type MeterRecords,
@@ -20,7 +26,6 @@ import {
 import { installations } from '../../supplies/tables';
 import { registerMeters } from './registerMeters';
 import { listStock, registerStock } from './stock';
-import { paging } from '../../payments/backOfficeSchemas';
 import { rejectedRowsSchema } from '../../http/supplierFields';
 import { devices } from '../../devices/tables';
 
