@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@smart-gas-meter/domain/time';
-import type { SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { PgDialect, type PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -72,6 +72,12 @@ export type Database = ReturnType<typeof openDatabase>;
 
 /** The database, or a transaction on it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+/** Makes transactions about one subject run one after another. */
+export const takeTurn = (tx: Queryable, subject: string) =>
+  tx.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`,
+  );
 
 /** Does `step` once the transaction has committed, and never if it fails. Outside one, at once. */
 export function afterCommit(tx: Queryable, step: () => void): void {

@@ -1,5 +1,5 @@
 import { inArray, sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { takeTurn, type Queryable } from '../adapters/database';
 import { givenRows, isAmong } from '../adapters/givenRows';
 import {
   lockUnsent,
@@ -135,7 +135,7 @@ export async function reviewChanges(
     if (changes.length === 0) return;
     await db.transaction(async tx => {
       // Reviews take turns, so that two instances cannot both find one change new.
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('notices'))`);
+      await takeTurn(tx, 'notices');
       const taken = await tx
         .delete(supplyChanges)
         .where(isAmong(supplyChanges.supplyId, 'uuid', suppliesOf(changes)))

@@ -99,7 +99,7 @@ export async function askAboutSupply(
 }
 
 /** Of any number of polls on any number of instances, one takes the turn. */
-async function takeTurn(
+async function claimPrompt(
   { db, clock }: Services,
   { id, promptedAt }: PaymentRow,
 ): Promise<boolean> {
@@ -139,7 +139,7 @@ export async function askForCustomer(
   if (
     !payment.askAt ||
     !turnHasCome(payment, prompt, services.clock.now()) ||
-    !(await takeTurn(services, payment))
+    !(await claimPrompt(services, payment))
   ) {
     return false;
   }

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { eq, sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { takeTurn, type Queryable } from '../adapters/database';
 import { invalidInput, Refusal } from '../http/refusal';
 import { latestTax, type PlanRate } from './rateBook';
 import type { PlanChange } from './schemas';
@@ -54,7 +54,7 @@ export async function savePlan(
     planId: id,
     rate: ratePerScm,
   }));
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('plans'))`);
+  await takeTurn(tx, 'plans');
   const known = await tx
     .select()
     .from(planRates)

@@ -6,7 +6,7 @@ import {
   type CodeSent,
 } from '@smart-gas-meter/domain/wire/account';
 import { and, eq, not, sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { takeTurn, type Queryable } from '../adapters/database';
 import { Refusal } from '../http/refusal';
 import { giveBackTries } from '../limits/tries';
 import type { MessageContent } from '../messages/kinds';
@@ -98,9 +98,7 @@ export async function redeemCode<Result>(
     : isUnused;
   const result = await services.db.transaction(async tx => {
     // Two right codes sent at once would each wait to delete the other.
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(${match.subject.readInt32BE()})`,
-    );
+    await takeTurn(tx, `codes ${match.subject.toString('hex')}`);
     const spent = await tx
       .update(oneTimeCodes)
       // A repeat must not lengthen the code's life again.

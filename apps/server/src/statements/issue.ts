@@ -1,5 +1,5 @@
 import { getTableColumns, max, sql } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
+import { takeTurn, type Queryable } from '../adapters/database';
 import { givenRows, instantOf } from '../adapters/givenRows';
 import { mapYielding } from '../bulkWork';
 import { recordEntries } from '../ledger/recordEntries';
@@ -36,9 +36,7 @@ async function giveBack(services: Services, tx: Queryable, one: Composed) {
 
 /** The lock is held to the commit, so a transaction that fails leaves no gap in the series. */
 async function lastNumber(tx: Queryable): Promise<number> {
-  await tx.execute(
-    sql`select pg_advisory_xact_lock(hashtext('invoice numbers'))`,
-  );
+  await takeTurn(tx, 'invoice numbers');
   const [last] = await tx
     .select({ number: max(statements.number) })
     .from(statements);

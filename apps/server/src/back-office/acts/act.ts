@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { eq, sql, TransactionRollbackError } from 'drizzle-orm';
-import type { Queryable } from '../../adapters/database';
+import { eq, TransactionRollbackError } from 'drizzle-orm';
+import { takeTurn, type Queryable } from '../../adapters/database';
 import { Refusal } from '../../http/refusal';
 import { RowProblem } from '../../http/supplierFields';
 import { awaitGatewayList } from '../../payments/gatewayList';
@@ -32,12 +32,6 @@ export interface Act<Order, Reply> {
   /** Takes out of a preview what must not be seen unless the act is done. */
   asPreview?(reply: Reply): Reply;
 }
-
-/** Makes transactions about one subject run one after another. */
-export const takeTurn = (tx: Queryable, subject: string) =>
-  tx.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`,
-  );
 
 const digestOf = (name: string, order: object) =>
   hash('sha256', name + JSON.stringify(order, Object.keys(order).sort()));

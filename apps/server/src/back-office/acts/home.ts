@@ -1,9 +1,8 @@
 import { sql } from 'drizzle-orm';
-import type { Queryable } from '../../adapters/database';
+import { takeTurn, type Queryable } from '../../adapters/database';
 import { Refusal } from '../../http/refusal';
 import { lockMeter } from '../../supplies/meterRecords';
 import { meters } from '../../supplies/tables';
-import { takeTurn } from './act';
 
 /** For a query on `meters`: a consumer number's open supply or, if its home is empty, the last. */
 const isLatestAt = (consumerNumber: string) => sql`${meters.id} = (

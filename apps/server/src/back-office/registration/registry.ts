@@ -1,6 +1,6 @@
 import type { RegistrationResult } from '@smart-gas-meter/domain/wire/supplierData';
 import { eq, inArray, sql } from 'drizzle-orm';
-import type { Queryable } from '../../adapters/database';
+import { takeTurn, type Queryable } from '../../adapters/database';
 import { devices } from '../../devices/tables';
 import { RowProblem } from '../../http/supplierFields';
 import { stock } from '../tables';
@@ -8,8 +8,7 @@ import { stock } from '../tables';
 export type Outcome = 'registered' | 'updated' | 'unchanged' | RowProblem;
 
 /** Imports take turns, so that two cannot give one serial or consumer number to two meters. */
-export const takeRegistryTurn = (tx: Queryable) =>
-  tx.execute(sql`select pg_advisory_xact_lock(hashtext('registry'))`);
+export const takeRegistryTurn = (tx: Queryable) => takeTurn(tx, 'registry');
 
 /** The consumer number at which a device hangs, lived in or empty. */
 const hangsAt = sql<string | null>`(
