@@ -5,8 +5,7 @@ import type { Queryable } from '../adapters/database';
 import { devices } from '../devices/tables';
 import { explainedTotal } from '../ledger/totals';
 import type { Services } from '../services';
-import { hasNumber, lockMeter } from '../supplies/meterRecords';
-import { meters } from '../supplies/tables';
+import { hasNumber, lockMeterById } from '../supplies/meterRecords';
 import { closeToken, stopToken, withdrawToken } from '../tokens/endings';
 import { creditIn, READING_SLACK, tokensMaking } from '../tokens/evidence';
 import { issueToken } from '../tokens/issue';
@@ -139,7 +138,7 @@ export async function moveCreditToNewDevice(
   witness: Witness,
 ): Promise<{ digits: string | null; waiting: Money }> {
   const { supplyId } = ending;
-  const locked = await lockMeter(tx, eq(meters.id, supplyId));
+  const locked = await lockMeterById(tx, supplyId);
   const { device } = locked;
   let tid = firstTid ?? (await takeTid(tx, locked, witness.at));
 

@@ -9,13 +9,12 @@ import { adjustMeter } from '../meter-settings/adjust';
 import { awaitsFirstRise, deviceSettings } from '../meter-settings/tables';
 import { reportNotes } from '../reports/tables';
 import type { Services } from '../services';
-import { lockMeter } from '../supplies/meterRecords';
-import { installations, meters } from '../supplies/tables';
+import { lockMeterById } from '../supplies/meterRecords';
+import { installations } from '../supplies/tables';
 import { issueToken } from '../tokens/issue';
-import { keepTid } from './gatewayCopy';
 import { unlessGatewayFails } from './inquiry';
 import { newReference } from './references';
-import { noteTidUsed, takeTid } from './tids';
+import { issueWithKeptTid } from './tids';
 
 const AT_ONCE = 200;
 
@@ -54,33 +53,23 @@ const findOvercharges = (db: Queryable, which?: SQL) =>
 type Overcharge = Awaited<ReturnType<typeof findOvercharges>>[number];
 
 async function sendByToken(services: Services, overcharge: Overcharge) {
-  const { db, clock, settings } = services;
+  const { clock, settings } = services;
   const { supplyId, deviceId, amount, taken } = overcharge;
-  async function lockIfStillOwed(tx: Queryable) {
-    const locked = await lockMeter(tx, eq(meters.id, supplyId));
+  async function lockIfDue(tx: Queryable) {
+    const locked = await lockMeterById(tx, supplyId);
     const [still] = await findOvercharges(tx, eq(devices.id, deviceId));
     return still?.amount === amount && still.taken === taken ? locked : null;
   }
   const reference = newReference();
-  const offer = await db.transaction(async tx => {
-    const locked = await lockIfStillOwed(tx);
-    if (!locked) return null;
-    const tid = await takeTid(tx, locked, clock.now());
-    return { reference, serial: locked.device.serial, tid };
-  });
-  if (!offer) return;
-  // `taken` rises with each such token, so one that a restore forgot gets its TID again.
-  const tid = await keepTid(services, `overcharge ${taken}`, offer);
-  await db.transaction(async tx => {
-    const locked = await lockIfStillOwed(tx);
-    if (!locked) return;
+  // `taken` rises with each such token, so it tells one from the next.
+  const token = { purpose: `overcharge ${taken}`, reference, lockIfDue };
+  await issueWithKeptTid(services, token, async (tx, device, tid) => {
     const reason = {
       at: clock.now(),
       cause: 'GivenBack',
       by: 'statement',
       note: 'Sent by token, since the meter takes no settings',
     } as const;
-    await noteTidUsed(tx, { ...offer, tid });
     await adjustMeter(services, tx, {
       ...reason,
       supplyId,
@@ -97,7 +86,7 @@ async function sendByToken(services: Services, overcharge: Overcharge) {
         amount,
         reference,
         tid,
-        device: locked.device,
+        device,
         paymentId: null,
         paidAt: null,
         currency: settings.CURRENCY,

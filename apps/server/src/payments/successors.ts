@@ -1,15 +1,13 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import type { Services } from '../services';
-import { lockMeter } from '../supplies/meterRecords';
-import { meters } from '../supplies/tables';
+import { lockMeterById } from '../supplies/meterRecords';
 import { stopToken, withdrawToken } from '../tokens/endings';
 import { issueToken } from '../tokens/issue';
 import { creditTokens, type TokenRow } from '../tokens/tables';
-import { keepTid } from './gatewayCopy';
 import { unlessGatewayFails } from './inquiry';
 import type { Witness } from './success';
-import { noteTidUsed, takeTid, type LockedMeter } from './tids';
+import { issueWithKeptTid, type LockedMeter } from './tids';
 
 const AT_ONCE = 200;
 
@@ -47,9 +45,8 @@ export async function issueSuccessor(
 const isTaken = and(isStillDue, eq(creditTokens.failure, 'TidTaken'));
 
 async function replaceTaken(services: Services, dead: TokenRow) {
-  const { db, clock } = services;
-  async function lockIfStillTaken(tx: Queryable) {
-    const locked = await lockMeter(tx, eq(meters.id, dead.supplyId));
+  async function lockIfDue(tx: Queryable) {
+    const locked = await lockMeterById(tx, dead.supplyId);
     const isStill = await tx.$count(
       creditTokens,
       and(eq(creditTokens.id, dead.id), isTaken),
@@ -58,30 +55,19 @@ async function replaceTaken(services: Services, dead: TokenRow) {
       !locked.meter.closedAt && locked.device.id === dead.deviceId;
     return isStill && isInPlace ? locked : null;
   }
-  const offer = await db.transaction(async tx => {
-    const locked = await lockIfStillTaken(tx);
-    return (
-      locked && {
-        serial: locked.device.serial,
-        tid: await takeTid(tx, locked, clock.now()),
-      }
-    );
-  });
-  if (!offer) return;
-  // By the digits: of two payments that share them, another restore may find the other one dead.
-  const tid = await keepTid(services, dead.token, { ...dead, ...offer });
-  await db.transaction(async tx => {
-    const locked = await lockIfStillTaken(tx);
-    if (!locked) return;
-    await noteTidUsed(tx, { ...offer, tid });
-    await issueSuccessor(
-      services,
-      tx,
-      dead,
-      { device: locked.device, tid },
-      { at: clock.now(), by: 'meter' },
-    );
-  });
+  await issueWithKeptTid(
+    services,
+    // By the digits: of two payments that share them, another restore may find the other one dead.
+    { purpose: dead.token, reference: dead.reference, lockIfDue },
+    (tx, device, tid) =>
+      issueSuccessor(
+        services,
+        tx,
+        dead,
+        { device, tid },
+        { at: services.clock.now(), by: 'meter' },
+      ),
+  );
 }
 
 /** A token whose TID was taken can never be applied, so a second one cannot double its credit. */

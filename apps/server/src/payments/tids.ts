@@ -1,10 +1,9 @@
 import { nextTid, tidAt } from '@smart-gas-meter/sts/tid';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { perDatabase, type Queryable } from '../adapters/database';
-import { devices } from '../devices/tables';
+import { devices, type DeviceRow } from '../devices/tables';
 import type { Services } from '../services';
-import { lockMeter } from '../supplies/meterRecords';
-import { meters } from '../supplies/tables';
+import { lockMeter, lockMeterById } from '../supplies/meterRecords';
 import { keepTid } from './gatewayCopy';
 import { paymentNotFound } from './receipt';
 import { payments, type PaymentRow } from './tables';
@@ -75,9 +74,43 @@ export async function takeTid(
   return tid;
 }
 
+interface ExtraToken {
+  /** Must be the same after a restore, so that the token gets its TID again. */
+  purpose: string;
+  reference: string;
+  /** Locks the meter, and gives it only if the token is still due. */
+  lockIfDue(tx: Queryable): Promise<LockedMeter | null>;
+}
+
+/**
+ * Issues a token whose TID is in no payment's copy, once the gateway has kept
+ * that TID. No lock is held while it answers, so the need is checked twice.
+ */
+export async function issueWithKeptTid(
+  services: Services,
+  { purpose, reference, lockIfDue }: ExtraToken,
+  issue: (tx: Queryable, device: DeviceRow, tid: number) => Promise<void>,
+): Promise<void> {
+  const { db, clock } = services;
+  const offer = await db.transaction(async tx => {
+    const locked = await lockIfDue(tx);
+    if (!locked) return null;
+    const tid = await takeTid(tx, locked, clock.now());
+    return { reference, serial: locked.device.serial, tid };
+  });
+  if (!offer) return;
+  const tid = await keepTid(services, purpose, offer);
+  await db.transaction(async tx => {
+    const locked = await lockIfDue(tx);
+    if (!locked) return;
+    await noteTidUsed(tx, { ...offer, tid });
+    await issue(tx, locked.device, tid);
+  });
+}
+
 /** Locks a payment's meter, and reads the payment as it then stands. */
 export async function lockPayment(tx: Queryable, { id, supplyId }: PaymentKey) {
-  const locked = await lockMeter(tx, eq(meters.id, supplyId));
+  const locked = await lockMeterById(tx, supplyId);
   const [payment] = await tx.select().from(payments).where(eq(payments.id, id));
   if (!payment) throw paymentNotFound();
   return { ...locked, payment };

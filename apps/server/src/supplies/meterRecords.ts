@@ -54,6 +54,7 @@ export type MeterRecords = Awaited<
   ReturnType<typeof selectMeterRecords>
 >[number];
 
+/** With a `name`, its two statements are planned once for each connection. */
 function lockingOf(tx: Queryable, which: SQL, name = '') {
   const itsDevice = tx
     .select({ id: meters.deviceId })

@@ -5,8 +5,8 @@ import { adjustMeter } from '../../meter-settings/adjust';
 import { reportNotes } from '../../reports/tables';
 import type { Services } from '../../services';
 import { firstBalanceShortfall } from '../../statements/closing';
-import { lockMeter } from '../../supplies/meterRecords';
-import { installations, meters } from '../../supplies/tables';
+import { lockMeterById } from '../../supplies/meterRecords';
+import { installations } from '../../supplies/tables';
 
 const isUnconfirmed = sql`${installations.isStartUnconfirmed}`;
 
@@ -15,7 +15,7 @@ async function confirm(
   tx: Queryable,
   { id, supplyId }: { id: string; supplyId: string },
 ) {
-  const { meter } = await lockMeter(tx, eq(meters.id, supplyId));
+  const { meter } = await lockMeterById(tx, supplyId);
   const [installation] = await tx
     .update(installations)
     .set({ isStartUnconfirmed: false })

@@ -13,7 +13,7 @@ import { Refusal } from '../../http/refusal';
 import { recordEntries } from '../../ledger/recordEntries';
 import { owedToLeaver } from '../../ledger/totals';
 import { payments, refunds } from '../../payments/tables';
-import { lockMeter } from '../../supplies/meterRecords';
+import { lockMeterById } from '../../supplies/meterRecords';
 import { meters } from '../../supplies/tables';
 import type { Act } from './act';
 
@@ -68,7 +68,7 @@ function checkOwed(owed: Money, seen = owed) {
 export const settle: Act<SettleOrder, SettleResult> = {
   name: 'settle',
   async perform({ services, tx, requestId, by, note }, order) {
-    const { meter } = await lockMeter(tx, eq(meters.id, order.meterId));
+    const { meter } = await lockMeterById(tx, order.meterId);
     await refuseDuringRefund(tx, meter.id);
     const owed = await readOwed(tx, meter.id);
     checkOwed(owed, order.amount);
