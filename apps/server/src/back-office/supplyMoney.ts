@@ -6,17 +6,15 @@ import { moneyText } from '@smart-gas-meter/domain/money';
 import { SUPPLIER_REASONS } from '@smart-gas-meter/domain/wire/creditView';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
-import { devices } from '../devices/tables';
 import { meterNotFound } from '../http/refusal';
 import { decimal, instantText } from '../http/schemas';
 import { creditColumns, creditView } from '../ledger/creditView';
 import { isStillOpen, payments } from '../payments/tables';
-import { plans } from '../plans/tables';
 import type { Services } from '../services';
-import { planInForce } from '../supplies/planTerms';
+import { planThreshold } from '../supplies/planTerms';
 import { meters } from '../supplies/tables';
 import { creditTokens } from '../tokens/tables';
-import { tokenView } from '../tokens/tokenView';
+import { selectTokens, tokenView } from '../tokens/tokenView';
 
 export const supplyMoneySchema = z.object({
   balance: decimal,
@@ -48,17 +46,14 @@ export async function readSupplyMoney(
   { db, clock, calendar }: Services,
   supplyId: string,
 ): Promise<z.output<typeof supplyMoneySchema>> {
+  const today = calendar.dateOf(clock.now());
   const [row] = await db
-    .select({ ...creditColumns, threshold: plans.lowBalanceDefault })
+    .select({ ...creditColumns, threshold: planThreshold(today) })
     .from(meters)
-    .innerJoin(plans, eq(plans.id, planInForce(calendar.dateOf(clock.now()))))
     .where(eq(meters.id, supplyId));
   if (!row) throw meterNotFound();
   const view = creditView(row, clock.now());
-  const undelivered = await db
-    .select({ token: creditTokens, serial: devices.serial })
-    .from(creditTokens)
-    .innerJoin(devices, eq(devices.id, creditTokens.deviceId))
+  const undelivered = await selectTokens(db)
     .where(
       and(
         eq(creditTokens.supplyId, supplyId),

@@ -30,6 +30,9 @@ export const notSignedIn = () =>
 export const meterNotFound = () =>
   new Refusal(404, 'MeterNotFound', 'We could not find that meter.');
 
+export const meterRemoved = () =>
+  new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
+
 export const supplyClosed = () =>
   new Refusal(
     409,

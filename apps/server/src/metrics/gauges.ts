@@ -1,10 +1,11 @@
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
-import { and, eq, gt, inArray, isNotNull, isNull, min } from 'drizzle-orm';
+import { and, gt, isNotNull, min } from 'drizzle-orm';
 import { Gauge } from 'prom-client';
 import { outbox } from '../messages/tables';
 import { isUnexplained } from '../payments/discrepancies';
-import { discrepancies, payments } from '../payments/tables';
+import { discrepancies, isStillOpen, payments } from '../payments/tables';
 import type { Services } from '../services';
+import { isIssued } from '../tokens/delivery';
 import { creditTokens } from '../tokens/tables';
 
 /** Where money is waiting. Each count reads a partial index, so none grows with history. */
@@ -14,10 +15,6 @@ export function addGauges({
   meterNetwork,
   metrics,
 }: Services): void {
-  const waiting = and(
-    isNull(creditTokens.deliveredAt),
-    eq(creditTokens.state, 'Issued'),
-  );
   const gauge = (
     name: string,
     help: string,
@@ -33,16 +30,10 @@ export function addGauges({
     });
 
   gauge('payments_open', 'Payments that are Created or Pending', () =>
-    db.$count(
-      payments,
-      and(
-        isNotNull(payments.askAt),
-        inArray(payments.status, ['Created', 'Pending']),
-      ),
-    ),
+    db.$count(payments, and(isNotNull(payments.askAt), isStillOpen)),
   );
   gauge('tokens_waiting', 'Credit paid for and not yet on its meter', () =>
-    db.$count(creditTokens, waiting),
+    db.$count(creditTokens, isIssued),
   );
   gauge(
     'oldest_waiting_token_seconds',
@@ -51,7 +42,7 @@ export function addGauges({
       const [oldest] = await db
         .select({ at: min(creditTokens.issuedAt) })
         .from(creditTokens)
-        .where(waiting);
+        .where(isIssued);
       return oldest?.at
         ? (clock.now().getTime() - oldest.at.getTime()) / SECOND_MS
         : 0;

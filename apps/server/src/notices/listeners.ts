@@ -1,13 +1,13 @@
 import { daysLeft } from '@smart-gas-meter/domain/daysLeft';
 import type { Money } from '@smart-gas-meter/domain/money';
 import { creditPosition } from '@smart-gas-meter/domain/creditPosition';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Queryable } from '../adapters/database';
 import { isAmong } from '../adapters/givenRows';
 import { groupBy } from '../groupBy';
 import { creditColumns, creditView } from '../ledger/creditView';
 import type { Services } from '../services';
-import { planInForce } from '../supplies/planTerms';
+import { planThreshold } from '../supplies/planTerms';
 import { recentUse } from '../supplies/recentUse';
 import { meterLinks, meters } from '../supplies/tables';
 import { users } from '../users/tables';
@@ -51,8 +51,7 @@ export async function readListeners(
       id: meters.id,
       mobile: meters.mobile,
       credit: creditColumns,
-      planThreshold: sql<Money>`(
-        select low_balance_default from plans where plans.id = ${planInForce(today)})`,
+      planThreshold: planThreshold(today),
       recentUse: recentUse(today, settings.TIME_ZONE),
     })
     .from(meters)

@@ -5,7 +5,7 @@ import type { QuickPayMeter } from '@smart-gas-meter/domain/wire/payments';
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
 import { sql } from 'drizzle-orm';
 import { perDatabase } from '../adapters/database';
-import { meterNotFound, Refusal } from '../http/refusal';
+import { meterNotFound, meterRemoved } from '../http/refusal';
 import { requireSerialEnd } from '../limits/lookups';
 import { tryCounts } from '../limits/tables';
 import { rateInForce } from '../supplies/planTerms';
@@ -105,8 +105,7 @@ export async function lookUpMeter(
 ): Promise<QuickPayMeter> {
   const { clock, settings } = services;
   const { meter, rate } = await findWithinLimits(services, address, query);
-  if (meter.supplierReason === 'MeterRemoved')
-    throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
+  if (meter.supplierReason === 'MeterRemoved') throw meterRemoved();
   return {
     meterId: meter.id,
     maskedName: maskedName(meter.customerName),

@@ -12,7 +12,12 @@ import {
   perDatabase,
   type Queryable,
 } from '../adapters/database';
-import { meterNotFound, Refusal, supplyClosed } from '../http/refusal';
+import {
+  meterNotFound,
+  meterRemoved,
+  Refusal,
+  supplyClosed,
+} from '../http/refusal';
 import { countStart } from './startLimits';
 import { isRemoved } from '../devices/condition';
 import { devices } from '../devices/tables';
@@ -81,7 +86,7 @@ async function requirePayable(tx: Queryable, { meter, device }: LockedMeter) {
     device.removedAt &&
     (await tx.$count(devices, and(eq(devices.id, device.id), isRemoved)))
   )
-    throw new Refusal(409, 'MeterRemoved', 'This meter is out of service.');
+    throw meterRemoved();
   return { meter, device };
 }
 

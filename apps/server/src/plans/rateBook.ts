@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import { perDatabase, type Queryable } from '../adapters/database';
+import { groupBy } from '../groupBy';
 import { planRates, type DatedTax } from './tables';
 
 export type PlanRate = Omit<typeof planRates.$inferSelect, 'setAt'>;
@@ -17,10 +18,7 @@ const allRates = perDatabase(db => {
 });
 
 export async function readRateBook(db: Queryable): Promise<RateBook> {
-  const book: RateBook = new Map();
-  for (const row of await allRates(db).execute())
-    book.set(row.planId, [...(book.get(row.planId) ?? []), row]);
-  return book;
+  return groupBy(await allRates(db).execute(), row => row.planId);
 }
 
 /** A supply's plan from a date. */

@@ -28,6 +28,9 @@ export async function readNotes(db: Queryable, deviceIds: string[]) {
   });
 }
 
+export const notesOf = async (db: Queryable, deviceId: string) =>
+  (await readNotes(db, [deviceId]))(deviceId);
+
 export const haveChanged = (now: Notes, was: Notes) =>
   now.logAfter !== was.logAfter ||
   now.clockSlowBy !== was.clockSlowBy ||

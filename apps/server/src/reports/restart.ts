@@ -5,7 +5,7 @@ import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { hasSerial, lockMeter } from '../supplies/meterRecords';
 import { rankOf } from './counters';
-import { readNotes, saveNotes } from './notes';
+import { notesOf, saveNotes } from './notes';
 import { counterClashes } from './tables';
 import { decodeMessage } from './takeReports';
 
@@ -36,7 +36,7 @@ export async function acceptCounterRestart(
       throw new Refusal(409, 'NothingToAccept', message);
     }
 
-    const notes = (await readNotes(tx, [device.id]))(device.id);
+    const notes = await notesOf(tx, device.id);
     const { meterTime, creditTotal } = refused.report;
     const restart = {
       base: rankOf(notes, device.reportCounter),

@@ -14,7 +14,7 @@ import {
 import type { Services } from '../services';
 import { requireMeter } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
-import { readNotes } from './notes';
+import { notesOf } from './notes';
 
 const settingsAndLogSchema = z.object({
   bleId: z.string(),
@@ -37,7 +37,7 @@ async function settingsAndLogFor(
       ? await db.transaction(tx => lockAndRefresh(services, tx, [deviceId]))
       : awaited;
   const [settings] = await settingsMessages(services, db, due);
-  const { logAfter } = (await readNotes(db, [deviceId]))(deviceId);
+  const { logAfter } = await notesOf(db, deviceId);
   return {
     bleId: panOf(serial),
     settings: settings?.message.toString('base64') ?? null,

@@ -20,10 +20,9 @@ import type { Services } from '../services';
 import { requireMeter, type MeterRow } from '../supplies/meterRecords';
 import { meters } from '../supplies/tables';
 import { isIssued } from '../tokens/delivery';
-import { selectTokens } from '../tokens/routes';
 import { creditTokenSchema } from '../tokens/schemas';
 import { creditTokens } from '../tokens/tables';
-import { tokenView } from '../tokens/tokenView';
+import { selectTokens, tokenView } from '../tokens/tokenView';
 import { challengeFor, validChallenges } from './challenge';
 import {
   reportUploadResultSchema,

@@ -22,8 +22,10 @@ export const rateInForce = (date: Day) => sql<number>`(
   order by valid_from desc limit 1
 )`;
 
-/** The low-balance threshold of a query's `users` row for its `meters` row. */
-export const thresholdOfViewer = (date: Day) => sql<number>`coalesce(
-  users.low_balance_threshold,
-  (select low_balance_default from plans where plans.id = ${planInForce(date)})
+export const planThreshold = (date: Day) => sql<number>`(
+  select low_balance_default from plans where plans.id = ${planInForce(date)}
 )`;
+
+/** The low-balance threshold of a query's `users` row for its `meters` row. */
+export const thresholdOfViewer = (date: Day) =>
+  sql<number>`coalesce(users.low_balance_threshold, ${planThreshold(date)})`;

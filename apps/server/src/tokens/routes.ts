@@ -1,9 +1,7 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
-import type { Queryable } from '../adapters/database';
 import type { Api } from '../http/api';
 import { meterParams, pageOf, toPage } from '../http/schemas';
 import { meterLinks, meters } from '../supplies/tables';
-import { devices } from '../devices/tables';
 import type { Services } from '../services';
 import { isIssued } from './delivery';
 import {
@@ -12,13 +10,7 @@ import {
   waitingTokensSchema,
 } from './schemas';
 import { creditTokens } from './tables';
-import { isShown, tokenView } from './tokenView';
-
-export const selectTokens = (db: Queryable) =>
-  db
-    .select({ token: creditTokens, serial: devices.serial })
-    .from(creditTokens)
-    .innerJoin(devices, eq(devices.id, creditTokens.deviceId));
+import { isShown, selectTokens, tokenView } from './tokenView';
 
 export function tokenRoutes(api: Api, { db }: Services): void {
   api.get(

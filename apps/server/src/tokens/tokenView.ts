@@ -5,13 +5,21 @@ import type {
   TokenState,
 } from '@smart-gas-meter/domain/wire/tokens';
 import { panOf } from '@smart-gas-meter/sts/meterNumber';
-import { sql } from 'drizzle-orm';
-import type { TokenRow } from './tables';
+import { eq, sql } from 'drizzle-orm';
+import type { Queryable } from '../adapters/database';
+import { devices } from '../devices/tables';
+import { creditTokens, type TokenRow } from './tables';
 
 export interface TokenFacts {
   token: TokenRow;
   serial: string;
 }
+
+export const selectTokens = (db: Queryable) =>
+  db
+    .select({ token: creditTokens, serial: devices.serial })
+    .from(creditTokens)
+    .innerJoin(devices, eq(devices.id, creditTokens.deviceId));
 
 /** The API has no state for a closing by staff; what a customer needs to know is that the credit arrived. */
 export const stateOnWire = ({ state }: TokenRow): TokenState =>

@@ -11,7 +11,7 @@ import { lockAndRefresh } from '../../meter-settings/refresh';
 import { noteBalances } from '../../notices/changes';
 import { forgottenCredit } from '../../payments/meterBooks';
 import type { Witness } from '../../payments/success';
-import { readNotes } from '../../reports/notes';
+import { notesOf } from '../../reports/notes';
 import { takeHandoverFigures } from '../../statements/closing';
 import { installations } from '../../supplies/tables';
 import type { Acting } from './act';
@@ -34,7 +34,7 @@ export const witnessOf = ({ at, by, note }: Handover): Witness => ({
 
 /** Its firmware takes no settings, so only a token can change its balance. */
 export const knowsOnlyTokens = async ({ tx, deviceId }: Handover) =>
-  (await readNotes(tx, [deviceId]))(deviceId).knowsOnlyTokens;
+  (await notesOf(tx, deviceId)).knowsOnlyTokens;
 
 /** The device's figures now. Credit from payments that a restore forgot stays on it, for whoever they prove to be. */
 export async function reckonFigures(handover: Handover): Promise<Figures> {

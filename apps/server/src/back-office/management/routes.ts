@@ -17,7 +17,7 @@ import { acceptUnknownSettings } from '../../meter-settings/unknown';
 import { datedRateSchema } from '../../plans/schemas';
 import { pricesOnWire } from '../../plans/views';
 import { looksLikeSerial } from '../../readings/serials';
-import { readNotes } from '../../reports/notes';
+import { notesOf } from '../../reports/notes';
 import { acceptCounterRestart } from '../../reports/restart';
 import type { Services } from '../../services';
 import { managementLists } from './lists';
@@ -63,7 +63,7 @@ async function stateOf(
     .where(eq(devices.serial, serial));
   if (!device) throw meterNotFound();
   const { settings } = device;
-  const notes = (await readNotes(db, [device.id]))(device.id);
+  const notes = await notesOf(db, device.id);
   return {
     reportCounter: device.reportCounter,
     sent: settings && viewOf(settings),
