@@ -31,7 +31,7 @@ export const features: Feature[] = [
   metricsFeature,
   supplierFeature,
   limitsFeature,
-  // It shares some of the routes that follow it.
+  // Before the customer's routes that it also serves to staff: see customerViews.ts.
   deskFeature,
   gatewayListFeature,
   paymentsFeature,

@@ -16,6 +16,7 @@ async function pagePresentContacts(services: Services) {
     .select({ id })
     .from(complaints)
     .where(and(eq(stage, STAGES.open), not(canWait), isNull(takenBy)));
+  // Every change brings a leak's pages up to date, even an empty one.
   for (const leak of waiting)
     await changeComplaint(services, eq(id, leak.id), {}, async () => {});
 }

@@ -45,7 +45,7 @@ const presentSupply = (stays: Stay[]) =>
   stays.find(({ until }) => until === null)?.supplyId ?? null;
 
 /** Field by field, because V8 is many times slower at changing the driver's own rows, or a spread of them. */
-const lockedMeterOf = (row: StoredFigures, stays: Stay[]): LockedDevice => ({
+const lockedDeviceOf = (row: StoredFigures, stays: Stay[]): LockedDevice => ({
   id: row.id,
   serial: row.serial,
   supplyId: presentSupply(stays),
@@ -92,12 +92,12 @@ export async function lockDevices(
   return new Map(
     rows.map((row, place) => [
       row.serial,
-      lockedMeterOf(row, stays[place] ?? []),
+      lockedDeviceOf(row, stays[place] ?? []),
     ]),
   );
 }
 
-/** Writes back the devices that changed, and tells the users whose balance has run low. */
+/** Writes back the devices that changed, and lists for review the supplies that may need a warning. */
 export async function saveDevices(
   services: Services,
   tx: Queryable,

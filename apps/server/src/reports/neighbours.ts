@@ -19,22 +19,22 @@ const ofDevice = sql`from readings where device_id = given.device_id and ${isTru
 /** In the order asked. */
 export async function readNeighbours(
   tx: Queryable,
-  reports: { deviceId: string; counter: number }[],
+  reports: { deviceId: string; rank: number }[],
 ): Promise<Neighbours[]> {
   if (reports.length === 0) return [];
   const { rows } = await tx.execute<Pick<Neighbours, keyof Neighbours>>(sql`
     select
-      (select encode(tag, 'hex') ${ofDevice} and rank = counter) as tag,
-      (select ${millisecondsOf('at')} ${ofDevice} and rank < counter
+      (select encode(tag, 'hex') ${ofDevice} and rank = given.rank) as tag,
+      (select ${millisecondsOf('at')} ${ofDevice} and rank < given.rank
         order by rank desc limit 1) as "previousAt",
-      (select ${millisecondsOf('at')} ${ofDevice} and rank > counter
+      (select ${millisecondsOf('at')} ${ofDevice} and rank > given.rank
         order by rank limit 1) as "nextAt",
-      (select ${isArchived(sql`at`)} ${ofDevice} and rank > counter
+      (select ${isArchived(sql`at`)} ${ofDevice} and rank > given.rank
         order by rank limit 1) as "isArchived"
     from ${givenRows([...reports.entries()], {
       place: ['integer', ([place]) => place],
       device_id: ['uuid', ([, report]) => report.deviceId],
-      counter: ['bigint', ([, report]) => report.counter],
+      rank: ['bigint', ([, report]) => report.rank],
     })} order by place`);
   return rows;
 }

@@ -25,7 +25,7 @@ async function findNeighbours(tx: Queryable, placed: Placed) {
     tx,
     late.map(({ device, notes, arrival }) => ({
       deviceId: device.id,
-      counter: rankOf(notes, arrival.report.counter),
+      rank: rankOf(notes, arrival.report.counter),
     })),
   );
   late.forEach(({ arrival }, index) => (arrival.neighbours = found[index]));
@@ -34,9 +34,9 @@ async function findNeighbours(tx: Queryable, placed: Placed) {
 /** Marks the reports that were stored before their meter's counter started again. */
 async function findReplays(tx: Queryable, placed: Placed) {
   const places = placed.flatMap(({ device, notes, arrival }) =>
-    formerRanksOf(notes, arrival.report.counter).map(counter => ({
+    formerRanksOf(notes, arrival.report.counter).map(rank => ({
       deviceId: device.id,
-      counter,
+      rank,
       arrival,
     })),
   );
