@@ -13,9 +13,9 @@ jest.mock('@sentry/react-native', () => ({
   setUser: jest.fn(),
   captureException: jest.fn(),
 }));
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: require('react-native').FlatList,
-}));
+jest.mock('@shopify/flash-list', () =>
+  require('./__tests__/fixtures/libraries/flashList'),
+);
 jest.mock('react-native-ble-plx', () => {
   const { nativeBlePlx } = require('./__tests__/fixtures/libraries/bluetooth');
   require('react-native').NativeModules.BlePlx = nativeBlePlx;

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FlatList, Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import {
   currentRoute,
   goTo,
   launchApp,
   relaunchApp,
+  scrollToEnd,
   setOnline,
   storedOnDevice,
   tap,
@@ -52,9 +53,7 @@ describe('the list', () => {
     complaints.list = [1, 2, 3, 4].map(number => aComplaint(number));
     await openList();
     expect(screen.queryByText('C-100004')).toBeNull();
-    await act(async () =>
-      fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1), 'endReached'),
-    );
+    await scrollToEnd();
     expect(await screen.findByText('C-100004')).toBeVisible();
   });
 

@@ -1,8 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import Share from 'react-native-share';
 import { signOut } from '../src/account/signInAndOut';
-import { currentRoute, goTo, launchApp, setOnline, tap } from './fixtures/app';
+import {
+  currentRoute,
+  goTo,
+  launchApp,
+  scrollToEnd,
+  setOnline,
+  tap,
+} from './fixtures/app';
 import { downloadReply, filesOnPhone } from './fixtures/libraries/fileSystem';
 import {
   billing,
@@ -20,10 +26,6 @@ const PDF = { status: 200, content: '%PDF-1.3\nan invoice\n%%EOF\n' };
 const open = () =>
   launchApp({ signedIn: true, route: 'Statements', params: METER });
 const savedFiles = () => [...filesOnPhone.values()].filter(Boolean);
-const scrollToEnd = () =>
-  act(async () =>
-    fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1), 'endReached'),
-  );
 
 function holdDownload() {
   let finish;
