@@ -3,6 +3,7 @@ import { changeSettings, fetchSettings } from 'src/networking';
 import { accountRecord } from 'src/stores/accountRecord';
 import { languageStore, preferredLanguage } from 'src/stores/language';
 import { currentSession } from 'src/stores/session';
+import { createTurns } from 'src/utils/turns';
 import { accountApi } from './api';
 
 /** Each preference is sent once, so that two phones on one account do not keep undoing each other. */
@@ -21,10 +22,7 @@ async function sendIfNew() {
   lastSent.write(preference);
 }
 
-let sending = Promise.resolve();
+const inTurn = createTurns();
 
 /** Has the account's SMS and e-mail follow the app. Sends go in turn, and the next one makes up for a failure. */
-export function sendLanguage() {
-  sending = sending.then(sendIfNew).catch(() => {});
-  return sending;
-}
+export const sendLanguage = () => inTurn(sendIfNew).catch(() => {});

@@ -7,6 +7,7 @@ import {
   type RecordFormat,
 } from 'src/utils/recordFormat';
 import { storedRecord } from 'src/utils/records';
+import { createTurns } from 'src/utils/turns';
 
 interface SecretFormat<Value> extends RecordFormat<Value> {
   /** What outlives a sign-out; null if nothing does. */
@@ -28,12 +29,7 @@ export function secretRecord<Value>(
     return keys === 'all' || keys.some(marked => marked === key);
   }
 
-  let lastCall: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(call: () => Promise<Result>) {
-    const result = lastCall.then(call, call);
-    lastCall = result;
-    return result;
-  }
+  const inTurn = createTurns();
 
   async function textsFrom(position: number): Promise<string[]> {
     const text = await readSecret(copyKey(name, position));

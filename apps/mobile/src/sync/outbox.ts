@@ -19,6 +19,7 @@ import {
 import { heldSyncData, restoreSyncData } from 'src/stores/syncDataStore';
 import { type Verdicts, verdictStore } from 'src/stores/verdicts';
 import { toBase64 } from 'src/utils/base64';
+import { createTurns } from 'src/utils/turns';
 import type { MeterAnswer } from './meterLink';
 
 const exchangeOf = (answer: MeterAnswer): SignedExchange => ({
@@ -123,24 +124,24 @@ async function uploadLogOf({ meterId, log = [] }: MeterData) {
   }
 }
 
-function inTurns(work: () => Promise<void>) {
-  let last = Promise.resolve();
-  return () => (last = last.then(work, work));
-}
+const inLogTurn = createTurns();
+const inReportTurn = createTurns();
 
-const uploadLogs = inTurns(async () => {
-  for (const data of heldSyncData()) await uploadLogOf(data);
-});
+const uploadLogs = () =>
+  inLogTurn(async () => {
+    for (const data of heldSyncData()) await uploadLogOf(data);
+  });
 
 /** What fails to go stays in the outbox for the next call. Logs follow by themselves, so that credit never waits for one. */
-export const uploadReports = inTurns(async () => {
-  await restoreSyncData();
-  const settled: string[] = [];
-  for (const data of heldSyncData())
-    if (await uploadOf(data)) settled.push(data.meterId);
-  void uploadLogs();
-  if (settled.length === 0 || !currentSession()) return;
-  // The server now has newer figures than the screens.
-  void linkedMeters().refresh();
-  refreshCachedTokens(settled);
-});
+export const uploadReports = () =>
+  inReportTurn(async () => {
+    await restoreSyncData();
+    const settled: string[] = [];
+    for (const data of heldSyncData())
+      if (await uploadOf(data)) settled.push(data.meterId);
+    void uploadLogs();
+    if (settled.length === 0 || !currentSession()) return;
+    // The server now has newer figures than the screens.
+    void linkedMeters().refresh();
+    refreshCachedTokens(settled);
+  });

@@ -1,10 +1,9 @@
 import type { Radio } from '../types/radio';
+import { createTurns } from '../utils/turns';
 import type { MeterLink } from './meterLink';
 import { MeterVisit } from './meterVisit';
 import { takeSyncSteps } from './syncSteps';
 import { TIME_LIMITS, Waiter } from './waiting';
-
-const ignore = () => {};
 
 /**
  * The sync procedure, the same over a phone's Bluetooth and the simulated air.
@@ -14,25 +13,22 @@ export function createRadioLink(
   openRadio: () => Radio,
   timeLimits = TIME_LIMITS,
 ): MeterLink {
-  let radioFree = Promise.resolve();
+  const inTurn = createTurns();
   let syncsBegun = 0;
 
   const briefly = (call: () => Promise<void>) =>
     new Waiter().within(timeLimits.call, 'RadioNotReady', call);
 
   /** Uses take turns, since on Android a second connection drops the first. */
-  function withRadio(work: (radio: Radio) => Promise<void>) {
-    const turn = radioFree.then(async () => {
+  const withRadio = (work: (radio: Radio) => Promise<void>) =>
+    inTurn(async () => {
       const radio = openRadio();
       try {
         await work(radio);
       } finally {
-        await briefly(radio.release).catch(ignore);
+        await briefly(radio.release).catch(() => {});
       }
     });
-    radioFree = turn.catch(ignore);
-    return turn;
-  }
 
   return {
     checkPermission: () => withRadio(radio => briefly(radio.checkPermission)),
