@@ -1,13 +1,9 @@
 import { AMOUNT_LIMITS } from '@smart-gas-meter/domain/amount';
 import type { CreditPosition } from '@smart-gas-meter/domain/creditPosition';
-import {
-  type Money,
-  moneyText,
-  roundCredit,
-} from '@smart-gas-meter/domain/money';
+import { moneyText, roundCredit } from '@smart-gas-meter/domain/money';
 import { t } from 'src/i18n';
 import type { Tone } from 'src/theme';
-import { amountLabel, moneyLabel } from 'src/utils/format';
+import { amountLabel, sumLabel } from 'src/utils/format';
 
 export interface Advice {
   topic:
@@ -22,9 +18,6 @@ export interface Advice {
   /** The gist, for beside the Pay button, where the keyboard cannot hide it. */
   reminder?: string;
 }
-
-export const sumLabel = (sum: Money, currency: string) =>
-  moneyLabel(moneyText(sum), currency);
 
 export const waitingLabel = (
   { waiting, balance }: CreditPosition,

@@ -1,7 +1,7 @@
-import { moneyOf, moneyText, roundMoney } from '@smart-gas-meter/domain/money';
+import { moneyOf, roundMoney } from '@smart-gas-meter/domain/money';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { t } from 'src/i18n';
-import { moneyLabel, scmLabel } from 'src/utils/format';
+import { scmLabel, sumLabel } from 'src/utils/format';
 import { supplierMoment } from './dates';
 
 /** With no reading today the use is unknown, not zero; and yesterday's cached figure is not today's. */
@@ -42,7 +42,7 @@ export function closingOf(
   return {
     ...t(`moves.${state}`, { returnObjects: true }),
     when: t('moves.closedOn', { date }),
-    sum: moneyLabel(moneyText(Math.abs(sum)), currency),
+    sum: sumLabel(Math.abs(sum), currency),
     ink: CLOSING_INKS[state],
   };
 }

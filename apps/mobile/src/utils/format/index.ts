@@ -2,6 +2,7 @@ import {
   decimalText,
   divideRounded,
   litresOf,
+  type Money,
   MONEY_PER_WHOLE,
   moneyOf,
   roundMoney,
@@ -27,8 +28,12 @@ function currencyText(amount: number, currency: string, places: number) {
 }
 
 /** A balance or cost, to hundredths: "₹1,240.50". */
+export const sumLabel = (sum: Money, currency: string) =>
+  currencyText(roundMoney(sum) / MONEY_PER_WHOLE, currency, 2);
+
+/** `sumLabel` for a figure as the server writes it. */
 export const moneyLabel = (money: Decimal, currency: string) =>
-  currencyText(roundMoney(moneyOf(money)) / MONEY_PER_WHOLE, currency, 2);
+  sumLabel(moneyOf(money), currency);
 
 /** A recharge amount: "₹500". Only a moved balance or an overcharge is not whole. */
 export const amountLabel = (amount: Decimal | number, currency: string) =>

@@ -1,6 +1,7 @@
 import { t } from 'src/i18n';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
-import { sumLabel, waitingLabel } from 'src/topUp/advice';
+import { waitingLabel } from 'src/topUp/advice';
+import { sumLabel } from 'src/utils/format';
 import { meterName, statusTag } from 'src/utils/meters';
 import { ageLabel } from 'src/wording/dates';
 import { todayLabel } from 'src/wording/meterWords';

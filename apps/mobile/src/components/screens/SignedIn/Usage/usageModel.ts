@@ -1,9 +1,4 @@
-import {
-  litresOf,
-  moneyOf,
-  moneyText,
-  scmText,
-} from '@smart-gas-meter/domain/money';
+import { litresOf, moneyOf, scmText } from '@smart-gas-meter/domain/money';
 import type { CalendarDate } from '@smart-gas-meter/domain/wire/common';
 import type { Usage, UsagePeriod } from '@smart-gas-meter/domain/wire/usage';
 import moment from 'moment';
@@ -13,6 +8,7 @@ import {
   moneyLabel,
   scmFigure,
   scmLabel,
+  sumLabel,
 } from 'src/utils/format';
 import { barSpans, type Span } from 'src/utils/usageWindow';
 import { calendarLabel } from 'src/wording/dates';
@@ -132,6 +128,6 @@ export function usageTotals({ buckets, currency }: Usage) {
   const money = buckets.reduce((sum, { cost }) => sum + moneyOf(cost), 0);
   return {
     scm: scmFigure(scmText(litres)),
-    cost: moneyLabel(moneyText(money), currency),
+    cost: sumLabel(money, currency),
   };
 }

@@ -6,8 +6,7 @@ import type { SyncProblem } from 'src/device/syncFailure';
 import { t } from 'src/i18n';
 import type { SyncStep } from 'src/sync/meterLink';
 import type { Tone } from 'src/theme';
-import { sumLabel } from 'src/topUp/advice';
-import { amountLabel, moneyLabel } from 'src/utils/format';
+import { amountLabel, moneyLabel, sumLabel } from 'src/utils/format';
 import {
   creditAdded,
   settingsChanges,

@@ -7,14 +7,14 @@ import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import type { TimelineStep } from 'src/components/common';
 import { t } from 'src/i18n';
 import type { AnsweredReceipt } from 'src/stores/receipt';
-import {
-  type Advice,
-  creditAdvice,
-  sumLabel,
-  applianceAdvice,
-} from 'src/topUp/advice';
+import { type Advice, creditAdvice, applianceAdvice } from 'src/topUp/advice';
 import type { PaymentProgress } from 'src/topUp/progress';
-import { amountLabel, moneyLabel, tokenGroups } from 'src/utils/format';
+import {
+  amountLabel,
+  moneyLabel,
+  sumLabel,
+  tokenGroups,
+} from 'src/utils/format';
 import { dateTimeLabel, timeLabel } from 'src/wording/dates';
 
 /** Rounded so that the balances before and after it add up. */

@@ -13,7 +13,7 @@ import {
 import { useClock } from 'src/hooks';
 import type { SyncedMeter } from 'src/sync/provisionalMeter';
 import { corners, gaps, paletteStyles } from 'src/theme';
-import { sumLabel } from 'src/topUp/advice';
+import { sumLabel } from 'src/utils/format';
 import { statusTag } from 'src/utils/meters';
 import { daysLeftLabel, todayLabel } from 'src/wording/meterWords';
 import { hasFreshReading } from '../detailModel';

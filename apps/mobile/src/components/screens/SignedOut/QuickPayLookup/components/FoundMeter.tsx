@@ -14,9 +14,10 @@ import {
 } from 'src/components/common';
 import { useOpenSync } from 'src/hooks';
 import { gaps, useCramped } from 'src/theme';
-import { creditAdvice, sumLabel } from 'src/topUp/advice';
+import { creditAdvice } from 'src/topUp/advice';
 import { noteLookup } from 'src/topUp/openReceipts';
 import type { RechargeMeter } from 'src/types/routes';
+import { sumLabel } from 'src/utils/format';
 
 interface FoundMeterProps {
   meter: RechargeMeter;

@@ -14,8 +14,8 @@ import {
 } from 'src/components/common';
 import { useAnnouncement } from 'src/hooks';
 import { gaps } from 'src/theme';
-import { sumLabel } from 'src/topUp/advice';
 import { PHASE_LOOKS, type PaymentProgress } from 'src/topUp/progress';
+import { sumLabel } from 'src/utils/format';
 import { headlineOf, isFollowed } from '../receiptModel';
 import Reference from './Reference';
 

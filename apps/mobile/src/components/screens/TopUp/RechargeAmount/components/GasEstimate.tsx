@@ -3,9 +3,8 @@ import { MONEY_PER_WHOLE, rateOf } from '@smart-gas-meter/domain/money';
 import { estimatedScm } from '@smart-gas-meter/domain/tariff';
 import { useTranslation } from 'react-i18next';
 import { Down, FigureTile, Label, SideBySide } from 'src/components/common';
-import { sumLabel } from 'src/topUp/advice';
 import type { RechargeMeter } from 'src/types/routes';
-import { moneyLabel, scmLabel } from 'src/utils/format';
+import { moneyLabel, scmLabel, sumLabel } from 'src/utils/format';
 
 interface GasEstimateProps {
   meter: RechargeMeter;

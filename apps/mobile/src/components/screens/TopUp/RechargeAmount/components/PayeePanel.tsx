@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Across, Down, Label, Panel } from 'src/components/common';
 import { gaps, useCramped } from 'src/theme';
-import { sumLabel } from 'src/topUp/advice';
 import type { RechargeMeter } from 'src/types/routes';
+import { sumLabel } from 'src/utils/format';
 
 /** Names the meter that the money will go to. */
 const PayeePanel = ({
