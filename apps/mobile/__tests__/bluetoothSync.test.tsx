@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { keepWord } from '../src/account/meterCredit';
+import { keepCreditView } from '../src/account/meterData';
 import { SYNC_PROBLEMS, SyncFailure } from '../src/device/syncFailure';
 import { navigationHandle } from '../src/routes/navigationHandle';
 import {
@@ -176,7 +176,7 @@ test('a sync that opens on a refused permission warns before Try again', async (
 test("with no signal at the meter, a guest collects someone else's credit by walking to one", async () => {
   tokensWait(1);
   await launchApp();
-  await act(() => keepWord(SYNC.meterId, meters.list[0]));
+  await act(() => keepCreditView(SYNC.meterId, meters.list[0]));
   await setOnline(false);
   await goTo('BluetoothSync', SYNC);
   await tap('Start sync');

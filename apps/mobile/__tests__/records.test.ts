@@ -1,5 +1,5 @@
 import { getGenericPassword } from 'react-native-keychain';
-import { keepWord } from '../src/account/meterCredit';
+import { changeMeterData } from '../src/account/meterData';
 import { signOut, startSession } from '../src/account/signInAndOut';
 import { heldDraft, saveDraft } from '../src/complaints/drafts';
 import { putReceipt } from '../src/stores/receiptStore';
@@ -88,7 +88,7 @@ describe("an account's token and draft, and a guest's token", () => {
   const signInAs = id => startSession({ token: id, user: { ...USER, id } });
 
   const keepToken = (token, ofAccount = true) =>
-    keepWord(token.meterId, null, data => ({
+    changeMeterData(token.meterId, data => ({
       ...data,
       ofAccount,
       tokens: [token],

@@ -62,6 +62,9 @@ export async function followWaitingTokens() {
 /** The cached meters, for code that must not ask the server. */
 export const heldMeters = () => linkedMeters().peek()?.data ?? [];
 
+export const heldMeter = (meterId: string) =>
+  heldMeters().find(({ id }) => id === meterId);
+
 /** Takes in a meter that was just linked or renamed. */
 export function keepMeter(saved: Meter) {
   const held = heldMeters();

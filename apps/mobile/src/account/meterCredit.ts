@@ -1,4 +1,3 @@
-import { newestFirst } from '@smart-gas-meter/domain/creditEvidence';
 import {
   creditPosition,
   type CreditPosition,
@@ -8,17 +7,10 @@ import type { CreditView } from '@smart-gas-meter/domain/wire/creditView';
 import type { Meter } from '@smart-gas-meter/domain/wire/meters';
 import { isAnswered } from 'src/stores/receipt';
 import { heldReceipts } from 'src/stores/receiptStore';
-import {
-  dataOf,
-  type HeldToken,
-  type MeterData,
-  type SavedReport,
-  withData,
-} from 'src/stores/syncData';
-import { changeSyncData, heldSyncData } from 'src/stores/syncDataStore';
-import { saysTheSame, viewIn } from 'src/utils/meters';
+import { dataOf, type HeldToken, type SavedReport } from 'src/stores/syncData';
+import { heldSyncData } from 'src/stores/syncDataStore';
 import { joinLists } from 'src/utils/recordFormat';
-import { heldMeters } from './linkedMeters';
+import { heldMeter } from './linkedMeters';
 
 /** A meter's credit position, with the tokens and reports behind it. */
 export interface MeterCredit extends CreditPosition {
@@ -27,9 +19,6 @@ export interface MeterCredit extends CreditPosition {
   reports: SavedReport[];
 }
 
-const linkedMeter = (meterId: string) =>
-  heldMeters().find(({ id }) => id === meterId);
-
 /** Where a meter's money is, by all that this phone knows. Null if it has never heard of the meter. */
 export function meterCredit(meterId: string, view: CreditView): MeterCredit;
 export function meterCredit(
@@ -37,7 +26,7 @@ export function meterCredit(
   view?: CreditView | null,
 ): MeterCredit | null;
 export function meterCredit(meterId: string, view?: CreditView | null) {
-  const linked = linkedMeter(meterId);
+  const linked = heldMeter(meterId);
   const { reports, ...data } = dataOf(heldSyncData(), meterId);
   const receipts = heldReceipts().filter(
     ({ request }) => request.meterId === meterId,
@@ -74,22 +63,3 @@ export const hasWaitingCredit = (meter: Meter) =>
 /** The tokens to offer for a sync or the keypad. */
 export const waitingTokensOf = (credit: MeterCredit | null) =>
   credit?.tokens.filter(({ id }) => credit.places[id] === 'Waiting') ?? [];
-
-/** Keeps the server's word on a meter, with any change to its tokens or reports that came with it. */
-export const keepWord = (
-  meterId: string,
-  view: CreditView | null,
-  change = (data: MeterData) => data,
-) =>
-  changeSyncData(syncData => {
-    const data = change(dataOf(syncData, meterId));
-    const held = data.view;
-    const isNews =
-      view &&
-      (!held || (newestFirst(view, held) <= 0 && !saysTheSame(view, held)));
-    return withData(syncData, {
-      ...data,
-      ofAccount: data.ofAccount || linkedMeter(meterId) !== undefined,
-      view: isNews ? viewIn(view) : held,
-    });
-  });

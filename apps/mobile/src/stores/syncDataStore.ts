@@ -115,10 +115,10 @@ export async function changeSyncData(change: Change) {
   });
 }
 
-/** Brings the keychain into line with the receipts. */
+/** For after a receipt has changed, since receipts decide what is worth saving. */
 export const saveSyncData = () => changeSyncData(syncData => syncData);
 
-/** The same, and memory too forgets this meter unless something still needs it. */
+/** Forgets a meter, in memory too, unless something still needs it. */
 export const releaseMeter = (meterId: string) =>
   changeSyncData(syncData =>
     syncData.filter(data => data.meterId !== meterId || isWorthSaving(data)),

@@ -5,7 +5,7 @@ import {
 } from '@smart-gas-meter/domain/wire/tokens';
 import { publicApi } from 'src/account/api';
 import { linkedMeters } from 'src/account/linkedMeters';
-import { keepWord } from 'src/account/meterCredit';
+import { changeMeterData, keepCreditView } from 'src/account/meterData';
 import { refreshCachedTokens } from 'src/account/meterTokens';
 import { asFailure, sendReports } from 'src/networking';
 import { serverNow } from 'src/stores/serverClock';
@@ -40,7 +40,7 @@ export function saveAnswer(
     at: serverNow().toISOString(),
     confirmed: false,
   };
-  return keepWord(meterId, null, data => ({
+  return changeMeterData(meterId, data => ({
     ...data,
     reports: answer.isOld ? [heard, ...data.reports] : [...data.reports, heard],
   }));
@@ -53,7 +53,7 @@ export async function saveAndUploadLog(
 ) {
   const logAfter = entries[entries.length - 1]?.report.counter;
   if (logAfter === undefined) return;
-  await keepWord(meterId, null, ({ log = [], settingsAndLog, ...data }) => ({
+  await changeMeterData(meterId, ({ log = [], settingsAndLog, ...data }) => ({
     ...data,
     settingsAndLog: settingsAndLog && { ...settingsAndLog, logAfter },
     log: [...log, ...entries.map(exchangeOf)],
@@ -86,7 +86,7 @@ function settle(whenAsked: MeterData, batch: SavedReport[], reply: Reply) {
     ]),
   );
   verdictStore.setState(verdicts);
-  return keepWord(whenAsked.meterId, reply.meter, data => ({
+  return keepCreditView(whenAsked.meterId, reply.meter, data => ({
     ...(reply.tokens ? withWaitingTokens(data, reply.tokens, whenAsked) : data),
     reports: data.reports.flatMap(heard => {
       const verdict = verdicts[heard.exchange.report];
@@ -117,7 +117,7 @@ async function uploadLogOf({ meterId, log = [] }: MeterData) {
   for (let sent = 0; sent < log.length; sent += MOST_REPORTS_IN_UPLOAD) {
     const batch = log.slice(sent, sent + MOST_REPORTS_IN_UPLOAD);
     if (!(await replyTo(meterId, batch))) return;
-    await keepWord(meterId, null, data => ({
+    await changeMeterData(meterId, data => ({
       ...data,
       log: data.log?.filter(entry => !batch.includes(entry)),
     }));

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand';
 import { publicApi } from 'src/account/api';
 import { heldMeters } from 'src/account/linkedMeters';
-import { keepWord, meterCredit } from 'src/account/meterCredit';
+import { meterCredit } from 'src/account/meterCredit';
+import { changeMeterData } from 'src/account/meterData';
 import { fetchChallenge, fetchSettingsAndLog } from 'src/networking';
 import { heldReceipts } from 'src/stores/receiptStore';
 import { heldSyncData } from 'src/stores/syncDataStore';
@@ -21,7 +22,7 @@ export async function collectChallenge(meterId: string) {
 
 export async function collectSettings(meterId: string) {
   const settingsAndLog = await fetchSettingsAndLog(publicApi, meterId);
-  await keepWord(meterId, null, data => ({ ...data, settingsAndLog }));
+  await changeMeterData(meterId, data => ({ ...data, settingsAndLog }));
   return settingsAndLog;
 }
 

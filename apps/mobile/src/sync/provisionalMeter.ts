@@ -26,7 +26,7 @@ function usedOnDayOf({ report, at }: SavedReport, meter: Meter) {
 }
 
 /** The account's copy of a meter, moved on by anything newer that this phone has heard. */
-export function withLatestWord(
+export function syncedMeterOf(
   meter: Meter,
   credit: MeterCredit,
   now: Date,

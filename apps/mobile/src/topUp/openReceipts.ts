@@ -1,4 +1,4 @@
-import { keepWord } from 'src/account/meterCredit';
+import { keepCreditView } from 'src/account/meterData';
 import {
   canStillChange,
   isAnswered,
@@ -68,7 +68,7 @@ export const checkReceiptsFor = (meterId: string) =>
 /** There is a connection, so all else that the phone holds of the meter is brought up to date too. */
 export const noteLookup = (meter: RechargeMeter) =>
   Promise.all([
-    keepWord(meter.meterId, meter),
+    keepCreditView(meter.meterId, meter),
     checkReceiptsFor(meter.meterId),
     uploadReports(),
   ]);

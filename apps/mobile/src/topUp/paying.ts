@@ -1,6 +1,6 @@
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
 import { accountApi, publicApi } from 'src/account/api';
-import { keepWord } from 'src/account/meterCredit';
+import { keepCreditView } from 'src/account/meterData';
 import {
   asFailure,
   cancelPayment,
@@ -52,7 +52,7 @@ async function takeReply(
   const meter = held && saysTheSame(held, payment.meter) ? held : payment.meter;
   await Promise.all([
     amendReceipt(requestId, { ...fields, payment: { ...payment, meter } }),
-    keepWord(payment.meterId, payment.meter, withTokenOf(payment)),
+    keepCreditView(payment.meterId, payment.meter, withTokenOf(payment)),
   ]);
 }
 
@@ -110,7 +110,7 @@ export async function startPayment(
 ): Promise<string | null> {
   if (!mayGoOn()) return null;
   const { receipt, reply } = await requestFor(meter, amount, guest);
-  await keepWord(meter.meterId, reply.meter);
+  await keepCreditView(meter.meterId, reply.meter);
   if (!mayGoOn()) return null;
   await takeReply(receipt, reply);
   return receipt.request.requestId;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { heldMeters } from 'src/account/linkedMeters';
+import { heldMeter } from 'src/account/linkedMeters';
 import { waitingTokensOf } from 'src/account/meterCredit';
 import {
   ActionButton,
@@ -23,7 +23,7 @@ const MeterTokens = ({ navigation, route }: ScreenProps<'MeterTokens'>) => {
   const { meterId } = route.params;
   const list = useMeterTokens(meterId);
   const credit = useMeterCredit(meterId);
-  const meter = heldMeters().find(({ id }) => id === meterId);
+  const meter = heldMeter(meterId);
   const [oldest] = waitingTokensOf(credit);
   const tokens = credit && withHeldTokens(list.data, credit.tokens);
   const whyOnlyHeld = tokens && !list.data && list.failure;

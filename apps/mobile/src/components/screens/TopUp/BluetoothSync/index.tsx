@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { heldMeters } from 'src/account/linkedMeters';
+import { heldMeter } from 'src/account/linkedMeters';
 import { waitingTokensOf } from 'src/account/meterCredit';
 import { ActionButton, Banner, ScreenFrame } from 'src/components/common';
 import { isFinal } from 'src/device/syncFailure';
@@ -36,7 +36,7 @@ const BluetoothSync = ({ navigation, route }: ScreenProps<'BluetoothSync'>) => {
   const waiting = isVoid ? [] : waitingTokensOf(credit);
   const mayRetry = problem && !(run.failure && isFinal(run.failure.problem));
 
-  const complain = heldMeters().some(({ id }) => id === meterId)
+  const complain = heldMeter(meterId)
     ? () =>
         navigation.navigate('NewComplaint', {
           meterId,

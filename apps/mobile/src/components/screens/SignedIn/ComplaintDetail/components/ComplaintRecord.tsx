@@ -1,7 +1,7 @@
 import { isOpen } from '@smart-gas-meter/domain/complaintStates';
 import type { Complaint } from '@smart-gas-meter/domain/wire/complaints';
 import { useTranslation } from 'react-i18next';
-import { heldMeters } from 'src/account/linkedMeters';
+import { heldMeter } from 'src/account/linkedMeters';
 import { detailsOfComplaint, startCorrection } from 'src/complaints/drafts';
 import { isAbout } from 'src/complaints/outbox';
 import { onItsWayTo } from 'src/complaints/unsentItems';
@@ -48,7 +48,7 @@ const ComplaintRecord = ({
     paymentReference,
     followUpOf,
   } = complaint;
-  const nickname = heldMeters().find(({ id }) => id === meterId)?.nickname;
+  const nickname = heldMeter(meterId)?.nickname;
   const unsent = useUnsent();
   const waiting = onItsWayTo(unsent, complaint);
   const steps = [
