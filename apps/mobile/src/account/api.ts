@@ -13,7 +13,7 @@ import { currentSession } from 'src/stores/session';
 import { flashMessage } from 'src/utils/toast';
 import { lapseSession, signOut } from './signInAndOut';
 
-const notSignedIn = () => new CallFailure('refused', 'NotSignedIn', 401);
+export const notSignedIn = () => new CallFailure('refused', 'NotSignedIn', 401);
 
 export function requireSession() {
   const session = currentSession();

@@ -4,7 +4,7 @@ import { download, eraseDownloads } from 'src/device/files';
 import { CallFailure, http, sessionHeaders } from 'src/networking';
 import { currentSession } from 'src/stores/session';
 import type { Download } from 'src/types/files';
-import { requireSession } from './api';
+import { notSignedIn, requireSession } from './api';
 
 const TIMEOUT_MS = 30 * SECOND_MS;
 
@@ -29,7 +29,7 @@ export async function downloadInvoice(statement: Statement): Promise<Download> {
   const whole = file?.status === 200 && isWholePdf(await file.read());
   if (currentSession() !== session) {
     await eraseDownloads();
-    throw new CallFailure('refused', 'NotSignedIn', 401);
+    throw notSignedIn();
   }
   if (!file) throw new CallFailure('offline');
   if (whole) return file;

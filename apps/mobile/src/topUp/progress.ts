@@ -4,11 +4,12 @@ import { MINUTE_MS, SECOND_MS } from '@smart-gas-meter/domain/time';
 import type { TokenPlace } from '@smart-gas-meter/domain/tokenPlace';
 import type { Instant } from '@smart-gas-meter/domain/wire/common';
 import type { Payment } from '@smart-gas-meter/domain/wire/payments';
+import type { TokenRoute } from '@smart-gas-meter/domain/wire/tokens';
 import type { MeterCredit } from 'src/account/meterCredit';
 import type { IconName } from 'src/assets/icons/outlines';
 import { type AnsweredReceipt, type Stage, stageOf } from 'src/stores/receipt';
 import type { Tone } from 'src/theme';
-import { type Route, routeOf } from './tokenStory';
+import { routeOf } from './tokenStory';
 
 /** A meter that is listening answers well within this. */
 const USUAL_DELIVERY_MS = 15 * SECOND_MS;
@@ -20,6 +21,10 @@ const USUAL_ANSWER_MS = 15 * MINUTE_MS;
 /** A stage as the customer is told it. An issued token is `sending` at first, then `waiting`; it is `void` once its meter is replaced. */
 export type Phase =
   Exclude<Stage, 'issued'> | 'sending' | 'waiting' | 'void' | 'lapsed';
+
+/** Paid, and only the supplier can now put it right. */
+export const isWithSupplier = (phase: Phase) =>
+  phase === 'refused' || phase === 'void' || phase === 'owed';
 
 export const PHASE_LOOKS: Record<Phase, { icon: IconName; tone: Tone }> = {
   pending: { icon: 'clock', tone: 'caution' },
@@ -44,7 +49,7 @@ const PHASE_OF_PLACE = {
 } satisfies Record<TokenPlace, Phase>;
 
 interface Delivery {
-  route: Route;
+  route: TokenRoute;
   at: Instant;
   /** Known only if the meter was heard taking the token. */
   balanceAfter: Money | null;
@@ -105,11 +110,7 @@ export function progressOf(
       };
     }
     default:
-      return {
-        phase,
-        credit,
-        stuck: ['refused', 'void', 'owed'].includes(phase),
-      };
+      return { phase, credit, stuck: isWithSupplier(phase) };
   }
 }
 

@@ -3,17 +3,18 @@ import {
   placeOfListed,
   type TokenPlace,
 } from '@smart-gas-meter/domain/tokenPlace';
-import type { CreditToken } from '@smart-gas-meter/domain/wire/tokens';
+import type {
+  CreditToken,
+  TokenRoute,
+} from '@smart-gas-meter/domain/wire/tokens';
 import type { MeterCredit } from 'src/account/meterCredit';
 import type { SavedReport } from 'src/stores/syncData';
-
-export type Route = NonNullable<CreditToken['route']>;
 
 /** Only the meter's "applied" says how a token arrived. "Used" may mean that it was keyed in. */
 export const routeOf = (
   token: Pick<CreditToken, 'route'> | null,
   heard?: SavedReport,
-): Route =>
+): TokenRoute =>
   heard?.report.outcome === 'Applied'
     ? 'Bluetooth'
     : (token?.route ?? 'Unknown');

@@ -14,7 +14,6 @@ export const common = {
   staleSince: 'Could not refresh · Last updated {{age}}',
   scm: 'SCM',
   scmAmount: '{{scm}} SCM',
-  token: 'Token',
   tokenSpoken: 'Token {{digits}}',
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',

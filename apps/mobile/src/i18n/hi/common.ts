@@ -16,7 +16,6 @@ export const common: Translation['common'] = {
   staleSince: 'रिफ़्रेश नहीं हुआ · आख़िरी अपडेट: {{age}}',
   scm: 'SCM',
   scmAmount: '{{scm}} SCM',
-  token: 'टोकन',
   tokenSpoken: 'टोकन {{digits}}',
   minutes_one: '{{count}} मिनट',
   minutes_other: '{{count}} मिनट',

@@ -7,6 +7,9 @@ import type {
 } from '@smart-gas-meter/domain/wire/meters';
 import type { AccountApi } from '../client';
 
+export const meterPath = (meterId: string) =>
+  `/meters/${encodeURIComponent(meterId)}`;
+
 export const fetchMeters = async (api: AccountApi) =>
   (await api.get<MeterList>('/meters')).meters;
 
@@ -23,7 +26,7 @@ export const renameMeter = (
   api: AccountApi,
   meterId: string,
   nickname: string | null,
-) => api.patch<Meter>(`/meters/${meterId}`, { nickname });
+) => api.patch<Meter>(meterPath(meterId), { nickname });
 
 export const unlinkMeter = (api: AccountApi, meterId: string) =>
-  api.delete(`/meters/${meterId}`);
+  api.delete(meterPath(meterId));

@@ -8,8 +8,7 @@ import type {
   WaitingTokens,
 } from '@smart-gas-meter/domain/wire/tokens';
 import type { AccountApi, PublicApi } from '../client';
-
-const meterPath = (meterId: string) => `/meters/${encodeURIComponent(meterId)}`;
+import { meterPath } from '../meters';
 
 export const fetchWaitingTokens = (api: AccountApi) =>
   api.get<WaitingTokens>('/waiting-tokens');

@@ -8,7 +8,7 @@ import type { TimelineStep } from 'src/components/common';
 import { t } from 'src/i18n';
 import type { AnsweredReceipt } from 'src/stores/receipt';
 import { type Advice, creditAdvice, applianceAdvice } from 'src/topUp/advice';
-import type { PaymentProgress } from 'src/topUp/progress';
+import { isWithSupplier, type PaymentProgress } from 'src/topUp/progress';
 import {
   amountLabel,
   moneyLabel,
@@ -81,7 +81,8 @@ export const usableToken = (
   { creditToken }: Payment,
   { phase }: PaymentProgress,
 ) =>
-  ['refunded', 'refused', 'void', 'owed'].includes(phase) ||
+  phase === 'refunded' ||
+  isWithSupplier(phase) ||
   creditToken?.state === 'Failed'
     ? null
     : creditToken;
@@ -196,7 +197,5 @@ export function reasonToKeep({ phase }: PaymentProgress) {
   if (phase === 'pending') return t('quickPay.result.keep.pending');
   if (phase === 'sending' || phase === 'waiting')
     return t('quickPay.result.keep.waiting');
-  return ['refused', 'void', 'owed'].includes(phase)
-    ? t('quickPay.result.keep.refused')
-    : null;
+  return isWithSupplier(phase) ? t('quickPay.result.keep.refused') : null;
 }
