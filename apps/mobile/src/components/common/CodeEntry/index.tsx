@@ -11,7 +11,6 @@ import Banner from '../Banner';
 import CodeBoxes from '../CodeBoxes';
 import Down from '../Down';
 import FormHeading from '../FormHeading';
-import RoundButton from '../RoundButton';
 import ScreenFrame from '../ScreenFrame';
 import { type CodeCalls, useCodeEntry } from './useCodeEntry';
 
@@ -41,9 +40,7 @@ const CodeEntry = ({
     <ScreenFrame
       title={title}
       showEnd={!!entry.problem || !!lockedFor}
-      leading={
-        <RoundButton icon="back" label={t('common.back')} onPress={onBack} />
-      }
+      onBack={onBack}
       footer={
         <ActionButton
           label={submitLabel}

@@ -12,6 +12,8 @@ import { useToastRoom } from '../ToastHost/toastState';
 export interface TitleBarProps {
   title?: string;
   subtitle?: ReactNode;
+  /** For a step within a screen, where Back must not leave the screen. */
+  onBack?(): void;
   /** Replaces the back button; null leaves the place empty. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -22,14 +24,14 @@ const BAR_TEXT = {
   maxFontSizeMultiplier: MOST_BAR_FONT_SCALE,
 };
 
-const BackButton = () => {
+const BackButton = ({ onBack }: Pick<TitleBarProps, 'onBack'>) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <RoundButton
       icon="back"
       label={t('common.back')}
-      onPress={navigation.goBack}
+      onPress={onBack ?? navigation.goBack}
     />
   );
 };
@@ -37,7 +39,8 @@ const BackButton = () => {
 const TitleBar = ({
   title,
   subtitle,
-  leading = <BackButton />,
+  onBack,
+  leading = <BackButton onBack={onBack} />,
   trailing,
 }: TitleBarProps) => {
   const { height } = useToastRoom();

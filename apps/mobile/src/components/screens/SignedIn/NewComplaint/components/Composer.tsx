@@ -77,16 +77,9 @@ const Composer = ({
   }
 
   if (advice === 'asked' || (isLeak && advice === 'unread')) {
-    const back = (
-      <RoundButton
-        icon="back"
-        label={t('common.back')}
-        onPress={backFromAdvice}
-      />
-    );
     return (
       <LeakAdvice
-        leading={isLeak ? undefined : back}
+        onBack={isLeak ? undefined : backFromAdvice}
         afterwards={{ label: t('complaints.leak.carryOn'), onPress: carryOn }}
       />
     );

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Across,
@@ -27,18 +26,18 @@ const STEPS = [
 interface LeakAdviceProps {
   /** Offered under the call, never in its place. */
   afterwards?: ButtonAction;
-  leading?: ReactNode;
+  onBack?(): void;
 }
 
 /** Needs no session and no network: the words and the number are in the app. */
-const LeakAdvice = ({ afterwards, leading }: LeakAdviceProps) => {
+const LeakAdvice = ({ afterwards, onBack }: LeakAdviceProps) => {
   const { t } = useTranslation();
   const number = useHelpline();
   const cramped = useCramped();
   return (
     <ScreenFrame
       title={t('complaints.leak.title')}
-      leading={leading}
+      onBack={onBack}
       footer={
         <>
           <ActionButton
