@@ -1,6 +1,8 @@
 import { Dialog } from '../common/Dialog';
 import { Facts } from '../common/Facts';
+import { Tabs } from '../common/Tabs';
 import { useKept } from '../hooks/useKept';
+import { inWords } from '../utils/format';
 import { appearance, shortcutsOff } from '../utils/kept';
 
 const KEYS = {
@@ -14,7 +16,7 @@ const KEYS = {
   'Leave a box or a dialog': <kbd>Esc</kbd>,
 };
 
-const SCHEMES = { System: null, Light: 'light', Dark: 'dark' };
+const SCHEMES = [null, 'light', 'dark'];
 
 export function Preferences({ onClose }: { onClose(): void }) {
   const scheme = useKept(appearance);
@@ -32,16 +34,13 @@ export function Preferences({ onClose }: { onClose(): void }) {
           Use single-key shortcuts
         </label>
         <div className="spread">
-          <div className="tabs" role="group" aria-label="Colours">
-            {Object.entries(SCHEMES).map(([words, value]) => (
-              <button
-                key={words}
-                aria-pressed={value === scheme}
-                onClick={() => appearance.set(value)}>
-                {words}
-              </button>
-            ))}
-          </div>
+          <Tabs
+            label="Colours"
+            choices={SCHEMES}
+            chosen={scheme}
+            wordsOf={choice => inWords(choice ?? 'system')}
+            onChoose={appearance.set}
+          />
           <button className="button main" onClick={onClose}>
             Done
           </button>

@@ -5,6 +5,7 @@ import { howLongAgo } from '../../common/cells';
 import { Empty } from '../../common/Empty';
 import { Loaded } from '../../common/Loaded';
 import { ShowMore } from '../../common/Table';
+import { Tabs } from '../../common/Tabs';
 import { Tag } from '../../common/Tag';
 import { useMember } from '../../hooks/useMember';
 import { STAGES, useQueue, type Stage } from '../../hooks/useQueue';
@@ -102,16 +103,13 @@ export function Complaints() {
     <div className="with-list">
       <section className="stack queue" aria-label="Queue">
         <h1>Complaints</h1>
-        <div className="tabs" role="group" aria-label="Show">
-          {STAGES.map(stage => (
-            <button
-              key={stage}
-              aria-pressed={stage === status}
-              onClick={() => setStatus(stage)}>
-              {stage}
-            </button>
-          ))}
-        </div>
+        <Tabs
+          label="Show"
+          choices={STAGES}
+          chosen={status}
+          wordsOf={inWords}
+          onChoose={setStatus}
+        />
         <Loaded query={pages}>
           {items =>
             items.length === 0 ? (

@@ -2,6 +2,7 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Facts } from '../../common/Facts';
 import { PageTitle } from '../../common/PageTitle';
+import { Tabs } from '../../common/Tabs';
 import { useMember } from '../../hooks/useMember';
 import { inWords } from '../../utils/format';
 import { FILE_KINDS } from './fileKinds';
@@ -30,16 +31,13 @@ export function Uploads() {
         title="Uploads"
         note="CSV files, as a spreadsheet saves them. Sending one twice does no harm."
       />
-      <div className="tabs" role="group" aria-label="Kind of file">
-        {FILE_KINDS.filter(({ call }) => may(call)).map(one => (
-          <button
-            key={one.name}
-            aria-pressed={one === kind}
-            onClick={() => setKind(one)}>
-            {one.name}
-          </button>
-        ))}
-      </div>
+      <Tabs
+        label="Kind of file"
+        choices={FILE_KINDS.filter(({ call }) => may(call))}
+        chosen={kind}
+        wordsOf={({ name }) => name}
+        onChoose={setKind}
+      />
       <form
         className="panel stack"
         onSubmit={event => {

@@ -1,13 +1,16 @@
+import {
+  USAGE_PERIODS,
+  type UsagePeriod,
+} from '@smart-gas-meter/domain/wire/usage';
 import { useState } from 'react';
 import { Loaded } from '../../common/Loaded';
 import { Table } from '../../common/Table';
+import { Tabs } from '../../common/Tabs';
 import { useApi, type Reply } from '../../networking/api';
 import type { Supply } from '../../networking/records';
 import { day, inWords, money, month } from '../../utils/format';
 
 type Bucket = Reply<'/backoffice/supplies/{meterId}/usage'>['buckets'][number];
-
-const PERIODS = ['daily', 'weekly', 'monthly'] as const;
 
 /** The table below it holds the same figures in words. */
 function Bars({ buckets }: { buckets: Bucket[] }) {
@@ -29,22 +32,19 @@ function Bars({ buckets }: { buckets: Bucket[] }) {
 }
 
 export function Use({ supply: { meterId } }: { supply: Supply }) {
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('daily');
+  const [period, setPeriod] = useState<UsagePeriod>('daily');
   const usage = useApi('get', '/backoffice/supplies/{meterId}/usage', {
     params: { path: { meterId }, query: { period } },
   });
   return (
     <>
-      <div className="tabs" role="group" aria-label="Period">
-        {PERIODS.map(one => (
-          <button
-            key={one}
-            aria-pressed={one === period}
-            onClick={() => setPeriod(one)}>
-            {inWords(one)}
-          </button>
-        ))}
-      </div>
+      <Tabs
+        label="Period"
+        choices={USAGE_PERIODS}
+        chosen={period}
+        wordsOf={inWords}
+        onChoose={setPeriod}
+      />
       <Loaded query={usage}>
         {({ buckets }) => (
           <>

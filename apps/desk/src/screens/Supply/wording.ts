@@ -6,7 +6,7 @@ import { inWords, money } from '../../utils/format';
 type Position = Supply['money'];
 type Advice = [tone: Tone, headline: string, detail: string];
 
-const OUR_MOVE: Partial<Record<string, Advice>> = {
+const NEEDS_ENGINEER: Partial<Record<string, Advice>> = {
   Tamper: [
     'problem',
     'Send an engineer: the meter reports tampering',
@@ -50,7 +50,7 @@ export function adviceFor({ money: position, owed }: Supply): Advice {
       'This customer has moved out',
       `${Number(owed) ? owingWords(owed) : 'Nothing is owed'}. Nobody can pay into this supply.`,
     ],
-    AskSupplier: OUR_MOVE[position.supplierReason ?? ''] ?? NEEDS_METER,
+    AskSupplier: NEEDS_ENGINEER[position.supplierReason ?? ''] ?? NEEDS_METER,
     DeliverCredit: deliveryAdvice(position),
     AwaitPayment: [
       'notice',
