@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@smart-gas-meter/domain/time';
+import { grouped } from './support/bluetooth';
+import { loseReply } from './support/complaints';
 import { test } from './support/desk';
 import { expect } from './support/fixtures';
 import { phoneOn } from './support/phone';
 
 const MARKUP = '<img src=x onerror=alert(1)><b>bold</b>';
-
-const inFours = token => token.match(/\d{4}/g).join(' ');
 
 test("a caller's mobile leads to the waiting digits", async ({
   page,
@@ -26,7 +26,7 @@ test("a caller's mobile leads to the waiting digits", async ({
   await page.keyboard.type(meter.mobile.replace(/^\+91(\d{5})/, '0$1 '));
   await page.keyboard.press('Enter');
   await expect(desk.region('Next step')).toContainText(
-    inFours(creditToken.token),
+    grouped(creditToken.token),
   );
   await expect(desk.region('Balance')).toContainText('Valve closed');
   await expect(page.getByText(/Cash or goodwill|Exports|Staff/)).toHaveCount(0);
@@ -109,6 +109,34 @@ test('a clerk takes and resolves a leak, and the customer reopens it', async ({
   );
 });
 
+test('a reply whose answer is lost goes once, and its words can still resolve the complaint', async ({
+  page,
+  desk,
+  household,
+}) => {
+  const { reference } = await household.raise();
+  const file = desk.region(`Complaint ${reference}`);
+  await desk.signIn('Agent');
+  await desk.find(reference);
+  await file.getByRole('textbox').fill('The valve is open again.');
+  await page.route('**/comments', loseReply);
+  for (let tries = 0; tries < 2; tries++) {
+    const lost = page.waitForEvent('requestfailed');
+    await desk.press('Send reply');
+    await lost;
+    await expect(file.getByRole('alert')).toContainText('did not answer');
+  }
+
+  await desk.press('Send and resolve');
+  await expect(file).toContainText('The customer can reopen it until');
+  const [{ history }] = await household.complaints();
+  expect(history).toMatchObject([
+    { kind: 'Change', status: 'Open' },
+    { kind: 'Comment' },
+    { kind: 'Change', status: 'Resolved' },
+  ]);
+});
+
 test('cash is shown before it is confirmed, and given once though its reply is lost', async ({
   page,
   desk,
@@ -123,11 +151,7 @@ test('cash is shown before it is confirmed, and given once though its reply is l
   expect((await sandbox.meter(meter)).balance).toBe('0.00');
   await desk.look('cash-effect');
 
-  await page.route(
-    '**/credits',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await page.route('**/credits', loseReply, { times: 1 });
   await desk.press('Give the credit');
   await expect(desk.dialog).toContainText('It may have been done');
   await desk.press('Give the credit');

@@ -9,7 +9,8 @@ import type { Complaint } from '../../networking/records';
 
 interface Draft {
   note: string;
-  requestId: string;
+  /** One for each button, or the server would take a resolution for a repeat of the reply. */
+  requestIds: { reply: string; resolution: string };
   /** How long the timeline was when the writing began. */
   seenEntries: number;
 }
@@ -36,7 +37,8 @@ export function ReplyBox({
 
   function write(note: string) {
     const seenEntries = draft?.seenEntries ?? history.length;
-    if (note) drafts.set(key, { note, seenEntries, requestId: newId() });
+    const requestIds = { reply: newId(), resolution: newId() };
+    if (note) drafts.set(key, { note, seenEntries, requestIds });
     else drafts.delete(key);
     setDraft(drafts.get(key));
   }
@@ -51,7 +53,8 @@ export function ReplyBox({
     }) {
       if (!draft?.note.trim()) throw new Error('Write to the customer first.');
       const params = { path: { id: reference } };
-      const body = { ...draft, seenEntries };
+      const requestId = draft.requestIds[resolves ? 'resolution' : 'reply'];
+      const body = { note: draft.note, requestId, seenEntries };
       await (resolves
         ? api.POST('/backoffice/complaints/{id}/status', {
             params,
