@@ -141,6 +141,10 @@ for (const viewport of PHONES) {
       await app.button('View photo 1').waitFor();
       await page.route(LIST, onPost(refusal(404, 'MeterNotFound')));
       await app.button('Send complaint').click();
+      await app.text('We could not accept').waitFor();
+      await expect(
+        page.getByRole('button', { name: /^Call the helpline/ }),
+      ).toBeInViewport();
       await look('form-leak-refused', 'We could not accept');
       await page.unrouteAll();
 

@@ -26,8 +26,8 @@ const ComplaintDetail = ({
     />
   ) : (
     <ScreenFrame title={t('complaints.detail.title')}>
-      <RefusedNote complaintId={complaintId} />
       {refused?.category === 'Leak' && <LeakReminder />}
+      <RefusedNote complaintId={complaintId} />
       {complaint.failure?.code === 'ComplaintNotFound' ? (
         <NoticePanel
           icon="message"

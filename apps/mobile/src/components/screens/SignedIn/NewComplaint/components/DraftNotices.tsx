@@ -12,6 +12,7 @@ const DraftNotices = ({ draft }: { draft: ComplaintDraft }) => {
   const earlier = followUpOf && !corrects ? heldComplaint(followUpOf) : null;
   return (
     <>
+      {category === 'Leak' && <LeakReminder />}
       {refusal !== undefined && (
         <Banner
           tone="caution"
@@ -20,7 +21,6 @@ const DraftNotices = ({ draft }: { draft: ComplaintDraft }) => {
           {category !== 'Leak' && <HelplineButton kind="link" />}
         </Banner>
       )}
-      {category === 'Leak' && <LeakReminder />}
       {corrects && (
         <Banner
           tone="notice"
