@@ -11,7 +11,7 @@ import { useToastRoom } from '../ToastHost/toastState';
 
 export interface TitleBarProps {
   title?: string;
-  subtitle?: ReactNode;
+  subtitle?: string | null;
   /** For a step within a screen, where Back must not leave the screen. */
   onBack?(): void;
   /** Replaces the back button; null leaves the place empty. */
@@ -59,13 +59,11 @@ const TitleBar = ({
             {title}
           </Label>
         )}
-        {typeof subtitle === 'string' ? (
+        {subtitle ? (
           <Label size="note" ink="soft" {...BAR_TEXT}>
             {subtitle}
           </Label>
-        ) : (
-          subtitle
-        )}
+        ) : null}
       </Down>
       {trailing}
     </Across>

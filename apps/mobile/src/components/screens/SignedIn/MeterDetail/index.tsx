@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import {
   ActionButton,
   Label,
-  ReadingAge,
   ResourceView,
   RoundButton,
   ScreenFrame,
   Sheet,
   SideBySide,
 } from 'src/components/common';
-import { useMeter, useSyncedMeter } from 'src/hooks';
+import { useClock, useMeter, useSyncedMeter } from 'src/hooks';
 import type { ScreenProps } from 'src/types/routes';
 import { meterName, rechargeMeterOf } from 'src/utils/meters';
+import { ageLabel } from 'src/wording/dates';
 import { closingOf } from 'src/wording/meterWords';
 import ClosedSupply from './components/ClosedSupply';
 import MeterOverview from './components/MeterOverview';
@@ -26,6 +26,7 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
   const { t } = useTranslation();
   const resource = useMeter(route.params.meterId);
   const meter = useSyncedMeter(resource.data);
+  const now = useClock();
   const [sheet, setSheet] = useState<'rename' | 'remove' | null>(null);
   const closeSheet = () => setSheet(null);
   const offline = resource.failure?.kind === 'offline';
@@ -33,6 +34,11 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
   const leaving = !useIsFocused() && !meter;
 
   const closing = meter?.closed && closingOf(meter.closed, meter.currency);
+  const lastReading =
+    meter &&
+    t('accounts.meter.lastReading', {
+      age: ageLabel(meter.lastReadingAt, now),
+    });
   const payee = resource.data && rechargeMeterOf(resource.data);
   const recharge = payee && meter?.credit.supplierReason === null && (
     <>
@@ -59,16 +65,7 @@ const MeterDetail = ({ navigation, route }: ScreenProps<'MeterDetail'>) => {
     <>
       <ScreenFrame
         title={meter && meterName(meter)}
-        subtitle={
-          closing
-            ? closing.when
-            : meter && (
-                <ReadingAge
-                  at={meter.lastReadingAt}
-                  wording={age => t('accounts.meter.lastReading', { age })}
-                />
-              )
-        }
+        subtitle={closing?.when ?? lastReading}
         trailing={
           <RoundButton
             washed
