@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { inspectLooks } from './support/looks';
+import { inspectLooks, poppinsWeights } from './support/looks';
 
 test.use({
   viewport: { width: 1440, height: 900 },
@@ -38,6 +38,7 @@ test('the page shows the app, and a meter for each status that uses gas as you w
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe(
     '1000000001',
   );
+  expect(await poppinsWeights(page)).toEqual(['400', '500', '600']);
   await inspectLooks(page, 'demo-page');
 });
 

@@ -1,6 +1,7 @@
 import { jpegPhoto } from '@smart-gas-meter/server/testing/testPhotos';
 import { test } from './support/desk';
 import { expect } from './support/fixtures';
+import { poppinsWeights } from './support/looks';
 
 const PAGES = [
   'search',
@@ -21,6 +22,7 @@ async function lookAt({ page, desk }, path, name = path.replace('/', '-')) {
 
 test('each page meets WCAG AA', async ({ page, desk }) => {
   await desk.signIn('Admin');
+  expect(await poppinsWeights(page)).toEqual(['400', '500', '600']);
   for (const path of PAGES) await lookAt({ page, desk }, path);
 });
 

@@ -71,6 +71,16 @@ async function accessibilityFaults(page, runOnly) {
   );
 }
 
+/** Rejects if a file is missing, which a browser hides by drawing in another font. */
+export const poppinsWeights = page =>
+  page.evaluate(() =>
+    Promise.all(
+      [...document.fonts]
+        .filter(({ family }) => family === 'Poppins')
+        .map(async font => (await font.load()).weight),
+    ),
+  );
+
 /** Holds the page to WCAG AA in both themes. With SCREENSHOT_DIR set, it also saves their pictures there. */
 export async function inspectLooks(page, name) {
   for (const [theme, rules] of Object.entries(RULES_BY_THEME)) {

@@ -3,19 +3,19 @@
   font-family: Poppins;
   font-weight: 400;
   font-display: swap;
-  src: url('../../../mobile/src/assets/fonts/Poppins-Regular.ttf');
+  src: url('../src/assets/fonts/Poppins-Regular.ttf');
 }
 @font-face {
   font-family: Poppins;
   font-weight: 500;
   font-display: swap;
-  src: url('../../../mobile/src/assets/fonts/Poppins-Medium.ttf');
+  src: url('../src/assets/fonts/Poppins-Medium.ttf');
 }
 @font-face {
   font-family: Poppins;
   font-weight: 600;
   font-display: swap;
-  src: url('../../../mobile/src/assets/fonts/Poppins-SemiBold.ttf');
+  src: url('../src/assets/fonts/Poppins-SemiBold.ttf');
 }
 
 :root {
