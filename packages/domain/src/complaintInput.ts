@@ -1,4 +1,4 @@
-import { textLength } from './typedText';
+import { looksBlank, textLength } from './typedText';
 
 export interface TextLimits {
   least: number;
@@ -29,7 +29,7 @@ export function textProblem(
   { least, most }: TextLimits,
 ): TextProblem | null {
   const length = textLength(text);
-  if (length < least) return 'TooShort';
+  if ((looksBlank(text) ? 0 : length) < least) return 'TooShort';
   return length > most ? 'TooLong' : null;
 }
 

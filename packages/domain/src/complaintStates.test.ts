@@ -88,6 +88,7 @@ test('only a complaint that still waits for its answer is overdue', () => {
 
 test.each([
   ['🔥'.repeat(9), 'TooShort'],
+  ['\u200b'.repeat(12), 'TooShort'],
   [`  ${'a'.repeat(9)}\n`, 'TooShort'],
   ['गैस बंद है', null],
   ['🔥'.repeat(1000), null],

@@ -22,3 +22,9 @@ export const ungroupedDigits = (typed: string) =>
 
 /** Length in Unicode code points after trimming, the same in app and server. */
 export const textLength = (text: string) => Array.from(text.trim()).length;
+
+/** Spaces, joiners, direction marks, fillers and selectors: they shape words, but alone show nothing. */
+const DRAWS_NOTHING =
+  /\u034f|[\u17b4-\u17b5]|[\u180b-\u180f]|[\ufe00-\ufe0f]|\udb40[\udc00-\uddef]|[\s\u00ad\u061c\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]/g;
+
+export const looksBlank = (text: string) => !text.replace(DRAWS_NOTHING, '');

@@ -1,5 +1,5 @@
 import { readConsumerNumber } from '@smart-gas-meter/domain/consumerNumber';
-import { ungroupedDigits } from '@smart-gas-meter/domain/typedText';
+import { looksBlank, ungroupedDigits } from '@smart-gas-meter/domain/typedText';
 import { LANGUAGES } from '@smart-gas-meter/domain/wire/account';
 import { isSerial } from '@smart-gas-meter/sts/meterNumber';
 import { z } from 'zod';
@@ -43,7 +43,9 @@ export const consumerNumberField = readWith(given => {
 export const lineField = (least: number, most: number) =>
   text
     .normalize()
-    .overwrite(line => line.replace(/\s+/g, ' ').trim())
+    .overwrite(line =>
+      looksBlank(line) ? '' : line.replace(/\s+/g, ' ').trim(),
+    )
     .min(least, 'is empty')
     .max(most, `is over ${most} characters`)
     .pipe(storableText.regex(/^\P{Cc}*$/u, 'holds a control character'));

@@ -240,6 +240,7 @@ test('a batch of moves is safe to send twice, and names its bad rows', async () 
     { consumerNumber },
     { job: 'Total', consumerNumber },
     { job: '10', consumerNumber, name: '\x1b[31mRaj', mobile: '9876500003' },
+    { job: '11', consumerNumber, name: '\u200b', mobile: '9876500003' },
   ];
   const rejected = [
     'could not find',
@@ -247,6 +248,7 @@ test('a batch of moves is safe to send twice, and names its bad rows', async () 
     'job is missing',
     'job has no number',
     'name holds a control character',
+    'name is empty',
   ].map((cause, at) => ({
     index: at + 2,
     message: expect.stringContaining(cause),
