@@ -6,7 +6,7 @@ import { CallFailed } from './api';
 /** For what a clerk watches during a call. */
 export const LIVE = { refetchInterval: 5 * SECOND_MS };
 
-export const cache = new QueryClient({
+export const cache: QueryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
