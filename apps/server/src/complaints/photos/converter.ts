@@ -1,13 +1,12 @@
 import { execFile } from 'node:child_process';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { workerArguments } from '../../adapters/workers';
-import { tooManyTries } from '../../http/refusal';
+import { waitingLine } from '../../http/waitingLine';
 import { refuse } from '../refusals';
 import type { PhotoFormat } from './receive';
 import { CONVERTER_EXIT } from './verdicts';
 
 const MOST_IN_LINE = 32;
-const BUSY_WAIT_MS = 10 * SECOND_MS;
 const TIME_LIMIT_MS = 30 * SECOND_MS;
 
 /**
@@ -36,15 +35,6 @@ const runWorker = (format: PhotoFormat, from: string, to: string) =>
  * turns, since one 64-megapixel HEIC needs about 800 MB while it is decoded.
  */
 export function createConverter(): typeof runWorker {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  let inLine = 0;
-  return async (format, from, to) => {
-    if (inLine >= MOST_IN_LINE) throw tooManyTries(BUSY_WAIT_MS);
-    inLine += 1;
-    const turn = lastTurn
-      .then(() => runWorker(format, from, to))
-      .finally(() => (inLine -= 1));
-    lastTurn = turn.catch(() => {});
-    return turn;
-  };
+  const inTurn = waitingLine(MOST_IN_LINE);
+  return (format, from, to) => inTurn(() => runWorker(format, from, to));
 }

@@ -2,11 +2,10 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { SECOND_MS } from '@smart-gas-meter/domain/time';
 import { workerArguments } from '../../adapters/workers';
-import { tooManyTries } from '../../http/refusal';
+import { waitingLine } from '../../http/waitingLine';
 import type { invoicePdf } from './invoicePdf';
 
 const MOST_IN_LINE = 200;
-const BUSY_WAIT_MS = 10 * SECOND_MS;
 const TIME_LIMIT_MS = 60 * SECOND_MS;
 const IDLE_LIMIT_MS = 30 * SECOND_MS;
 
@@ -47,28 +46,27 @@ async function replyOf(worker: ChildProcess): Promise<Buffer> {
 export function createPrinter() {
   let worker: ChildProcess | undefined;
   let idle: NodeJS.Timeout | undefined;
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  let inLine = 0;
+  const inTurn = waitingLine(MOST_IN_LINE);
   const close = () => {
     clearTimeout(idle);
     worker?.kill();
     worker = undefined;
   };
-  const print: typeof invoicePdf = async (statement, meter, settings) => {
-    if (inLine >= MOST_IN_LINE) throw tooManyTries(BUSY_WAIT_MS);
-    const { CURRENCY, TIME_ZONE, SUPPLIER_NAME, HELPLINE } = settings;
-    const shown = { CURRENCY, TIME_ZONE, SUPPLIER_NAME, HELPLINE };
-    inLine += 1;
-    clearTimeout(idle);
-    const turn = lastTurn.then(() => {
-      if (!worker?.connected) worker = startWorker();
-      worker.send([statement, meter, shown]);
-      return replyOf(worker);
+  const print: typeof invoicePdf = (statement, meter, settings) =>
+    inTurn(async () => {
+      const { CURRENCY, TIME_ZONE, SUPPLIER_NAME, HELPLINE } = settings;
+      const shown = { CURRENCY, TIME_ZONE, SUPPLIER_NAME, HELPLINE };
+      clearTimeout(idle);
+      try {
+        if (!worker?.connected) worker = startWorker();
+        worker.send([statement, meter, shown]);
+        const pdf = await replyOf(worker);
+        idle = setTimeout(close, IDLE_LIMIT_MS).unref();
+        return pdf;
+      } catch (error) {
+        close();
+        throw error;
+      }
     });
-    lastTurn = turn.catch(close).then(() => {
-      if (--inLine === 0) idle = setTimeout(close, IDLE_LIMIT_MS).unref();
-    });
-    return turn;
-  };
   return { print, close };
 }
