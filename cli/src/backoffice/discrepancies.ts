@@ -24,14 +24,14 @@ async function printDiscrepancies({ json }: { json?: boolean }) {
 async function credit(
   name: string,
   note: string,
-  { consumer }: { consumer?: string },
+  { consumerNumber }: { consumerNumber?: string },
 ) {
   const { payment } = await callBackOffice<SettledDifference>(
     'POST',
     pathOf(name, 'credit'),
     {
       note,
-      consumerNumber: consumer,
+      consumerNumber,
     },
   );
   console.log(
@@ -71,7 +71,10 @@ export function addDiscrepancyCommands(payments: Command): void {
     .description("give a token for a discrepancy's money")
     .argument('<reference>', "ours or the gateway's")
     .argument('<note>', 'why, for the record')
-    .option('--consumer <number>', 'whose it is, if we have no such payment')
+    .option(
+      '--consumer-number <digits>',
+      'whose it is, if we have no such payment',
+    )
     .action(credit);
 
   payments
